@@ -1,0 +1,121 @@
+/** Everything that the screens need from the phone. `index.js` hands the real ones to `<App>`. */
+import type {
+  ClientPorts,
+  KeyValueStore,
+  LocalSource,
+  NetworkKind,
+  Resource,
+} from '@hearthroll/client';
+import type { ComponentType } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+export type Unsubscribe = () => void;
+
+export interface PhotoAccess {
+  level: 'unasked' | 'full' | 'limited' | 'denied';
+  /** False where Android would blank a file's coordinates, so that it is not the original. */
+  keepsLocation: boolean;
+}
+
+export interface PhoneAlbum {
+  id: string;
+  title: string;
+  count: number;
+}
+
+export interface PhotoLibrary extends LocalSource {
+  access(): Promise<PhotoAccess>;
+  /** Shows the system's prompt, where it will still show one. */
+  requestAccess(): Promise<PhotoAccess>;
+  openSystemSettings(): Promise<void>;
+  albums(): Promise<PhoneAlbum[]>;
+  /** A URI that `<Image>` can show, for a video too. */
+  pictureUri(localId: string): string;
+  /** A URI that the video player can play. */
+  videoUri(localId: string): string;
+  onChange(listener: () => void): Unsubscribe;
+  /** Adds a downloaded file to the phone's library, unchanged, with its Live clip if it has one. */
+  save(file: { uri: string; kind: 'photo' | 'video'; motionUri?: string }): Promise<void>;
+}
+
+export interface NetworkMonitor {
+  current(): Promise<NetworkKind>;
+  onChange(listener: (network: NetworkKind) => void): Unsubscribe;
+}
+
+export interface CachedFile {
+  name: string;
+  byteSize: number;
+  modifiedMs: number;
+}
+
+/** The app's cache folder, which the system may empty. Paths are relative, with `/` between. */
+export interface FileCache {
+  /** Writes the whole file or nothing, and gives its size. Any status but 200 rejects. */
+  download(from: Resource, path: string, signal?: AbortSignal): Promise<number>;
+  /** A URI to show, save or share the file by; null if it is not there. */
+  locate(path: string): Promise<string | null>;
+  /** The files directly in a folder; none if it is not there. */
+  list(folder: string): Promise<CachedFile[]>;
+  /** Removes a file or a whole folder, if it is there. */
+  remove(path: string): Promise<void>;
+}
+
+export interface Background {
+  /** Has the system wake the app now and then. `signal` aborts when the time is up. */
+  schedule(work: (signal: AbortSignal) => Promise<void>): Promise<void>;
+  unschedule(): Promise<void>;
+  keepScreenAwake(awake: boolean): void;
+}
+
+export interface Notice {
+  /** What the system's settings call this kind of notification. */
+  channelName: string;
+  title: string;
+  body: string;
+}
+
+export interface Notifier {
+  requestPermission(): Promise<void>;
+  /** Shows or updates the backup's progress. On Android that holds the foreground service. */
+  showProgress(notice: Notice, fraction: number): Promise<void>;
+  hideProgress(): Promise<void>;
+  /** Replaces the one reminder, which the system shows even if the app never runs again. */
+  remindAt(timeMs: number, notice: Notice): Promise<void>;
+  cancelReminder(): Promise<void>;
+}
+
+export interface Sharing {
+  /** Resolves also when the person closes the sheet. */
+  shareFiles(files: { uri: string; mimeType: string }[]): Promise<void>;
+  copyText(text: string): void;
+}
+
+export interface Locale {
+  /** BCP 47 tags, the preferred one first. */
+  languages(): string[];
+  timeZone(): string;
+}
+
+export interface VideoPlayerProps {
+  source: Resource;
+  paused: boolean;
+  /** The system's own controls, with seeking. */
+  controls: boolean;
+  style?: StyleProp<ViewStyle>;
+  onReady?(): void;
+  onEnd?(): void;
+  onError?(): void;
+}
+
+export interface Platform extends ClientPorts {
+  storage: KeyValueStore;
+  photos: PhotoLibrary;
+  network: NetworkMonitor;
+  cache: FileCache;
+  background: Background;
+  notifier: Notifier;
+  sharing: Sharing;
+  locale: Locale;
+  VideoPlayer: ComponentType<VideoPlayerProps>;
+}

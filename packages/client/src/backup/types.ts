@@ -1,0 +1,111 @@
+import type { ErrorCode, UploadIntent } from '@hearthroll/contracts';
+import type { MediaStore } from '../media-store/types';
+import type { Observable } from '../observable';
+import type { FileAccess, KeyValueStore, LocalItem, LocalSource } from '../ports';
+
+export interface BackupSettings {
+  enabled: boolean;
+  wifiOnly: boolean;
+  includeVideos: boolean;
+  /** The phone albums to back up; null for everything. */
+  albumIds: string[] | null;
+}
+
+export type NetworkKind = 'wifi' | 'cellular' | 'none';
+
+export interface JobFault {
+  code: ErrorCode;
+  message: string;
+}
+
+/** One local item with all its parts. A change makes a new object. */
+export interface UploadJob extends LocalItem {
+  /** Null until done, and for a photo that backup skips because it was deleted on the device. */
+  assetId: string | null;
+  /** The original's hash, once it is known. */
+  contentHash: string | null;
+  bytesSent: number;
+  total: number;
+  state: 'queued' | 'sending' | 'paused' | 'done' | 'failed';
+  attempts: number;
+  /** How a finished job ended. */
+  outcome: 'sent' | 'duplicate' | 'deleted' | null;
+  /** Why the last attempt failed, while the job waits for another or has run out of them. */
+  fault: JobFault | null;
+  retryAtMs: number | null;
+}
+
+/** What stops the whole run. None of these spends an attempt. */
+export type PauseReason =
+  | 'turnedOff'
+  | 'noNetwork'
+  | 'waitingForWifi'
+  | 'unreachable'
+  | 'deviceFull'
+  | 'noSoundDisk'
+  | 'signedOut'
+  | 'phoneFull'
+  | 'photoAccess'
+  | 'locationAccess';
+
+export interface ActiveUpload {
+  job: UploadJob;
+  step: 'downloading' | 'hashing' | 'sending';
+  fraction: number;
+}
+
+export interface BackupStatus {
+  settings: BackupSettings;
+  /** `starting` lasts until the first scan has ended, so nothing claims to be complete before. */
+  activity: 'starting' | 'scanning' | 'sending' | 'paused' | 'idle';
+  pauseReason: PauseReason | null;
+  doneCount: number;
+  /** Everything that is not done, `faulted` included. */
+  remainingCount: number;
+  /** Of the items whose size is known. */
+  remainingBytes: number;
+  /** Items finished since the queue was last empty, for a bar that starts at nothing. */
+  roundDoneCount: number;
+  bytesPerSecond: number | null;
+  secondsLeft: number | null;
+  active: ActiveUpload[];
+  /** Jobs with a fault: those that wait to be retried, and those that have failed. */
+  faulted: UploadJob[];
+  lastDoneAtMs: number | null;
+  /** Since when the longest-waiting item has been queued. */
+  waitingSinceMs: number | null;
+}
+
+export interface BackupOptions {
+  media: MediaStore;
+  files: FileAccess;
+  source: LocalSource;
+  /** Belongs to one account. The engine's keys start with `backup/`. */
+  storage: KeyValueStore;
+  intent: UploadIntent;
+  timeZone(): string;
+}
+
+export interface BackupEngine {
+  status: Observable<BackupStatus>;
+  jobs(): ReadonlyMap<string, UploadJob>;
+  /** Tells, in batches, which jobs were added, removed or moved to another state. */
+  onJobsChanged(listener: (localIds: string[]) => void): () => void;
+
+  /**
+   * Looks for new items and sends what is due. Resolves when nothing more can be done for now,
+   * or once `signal` ends the run (out of background time). Calls that overlap share one run.
+   */
+  run(signal?: AbortSignal): Promise<void>;
+  /** Runs now, and again whenever a retry falls due or a pause lifts, until `stop`. */
+  start(): void;
+  /** Halts what is in flight and saves the queue. */
+  stop(): Promise<void>;
+
+  setNetwork(network: NetworkKind): void;
+  /** A change of the device's epoch makes the engine check again what it had marked done. */
+  setEpoch(epoch: string): void;
+  updateSettings(change: Partial<BackupSettings>): Promise<void>;
+  /** Tries one faulted job again now, or all of them. */
+  retry(localId?: string): void;
+}

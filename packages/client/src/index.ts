@@ -1,0 +1,6 @@
+export * from './backup';
+export * from './library';
+export * from './media-store';
+export type * from './observable';
+export type * from './ports';
+export * from './session';

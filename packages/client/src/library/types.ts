@@ -1,0 +1,52 @@
+import type { Asset, UploadState } from '@hearthroll/contracts';
+import type { BackupEngine, UploadJob } from '../backup/types';
+import type { MediaStore } from '../media-store/types';
+import type { Observable } from '../observable';
+import type { KeyValueStore } from '../ports';
+
+/** One tile: a photo on the device, on this phone, or on both. */
+export interface TimelineItem {
+  /** Stays the same while the item is on screen, also when its upload finishes. */
+  key: string;
+  takenAt: string;
+  uploadState: UploadState;
+  asset: Asset | null;
+  local: UploadJob | null;
+}
+
+export interface TimelineDay {
+  day: string;
+  count: number;
+  /** The position of its first item in the whole timeline. */
+  start: number;
+}
+
+export interface LibraryState {
+  /** `unavailable`: there is no saved timeline, and the device did not answer. */
+  phase: 'loading' | 'ready' | 'unavailable';
+  days: TimelineDay[];
+  count: number;
+  /** Grows whenever `itemAt` may answer differently. */
+  revision: number;
+}
+
+export interface LibraryOptions {
+  media: MediaStore;
+  backup: Pick<BackupEngine, 'jobs' | 'onJobsChanged'>;
+  /** Belongs to one account. The library's keys start with `library/`. */
+  storage: KeyValueStore;
+}
+
+/** Phone and device photos as one list, newest first, loaded only where someone looks. */
+export interface Library {
+  state: Observable<LibraryState>;
+  /** Undefined until that part of the timeline is loaded. */
+  itemAt(index: number): TimelineItem | undefined;
+  /** Where a loaded item now stands; -1 once it has gone. */
+  indexOf(key: string): number;
+  /** Loads the items from `first` to `last`: from the saved copy, else from the device. */
+  load(first: number, last: number): Promise<void>;
+  /** Catches up with the device. It never rejects; calls that overlap share the work. */
+  refresh(): Promise<void>;
+  close(): Promise<void>;
+}

@@ -1,0 +1,65 @@
+import type { Account, DeviceTask, ErrorCode, LibraryMark } from '@hearthroll/contracts';
+import type { MediaStore } from '../media-store/types';
+import type { DeviceAddress, HttpReply } from '../ports';
+import type { Observable } from '../observable';
+
+export interface FoundDevice {
+  id: string;
+  name: string;
+  address: DeviceAddress;
+}
+
+/** What the device last said over the event socket. */
+export interface LiveState {
+  connection: 'connecting' | 'online' | 'offline';
+  mark: LibraryMark | null;
+  tasks: DeviceTask[];
+}
+
+/** One signed-in account on one device. The object stays the same until it signs out. */
+export interface Session {
+  account: Account;
+  device: FoundDevice;
+  media: MediaStore;
+  live: Observable<LiveState>;
+  /** Keeps `live` current, reconnecting by itself, until the returned function is called. */
+  listen(): () => void;
+  /** Checks the link now, without waiting out a delay: for a change of network, or a wake. */
+  reconnect(): void;
+  /** Any authorised call, with the device's answer as it came. `path` starts at `/api`. */
+  send(method: string, path: string, json?: string): Promise<HttpReply>;
+}
+
+export type SignInState =
+  | { step: 'restoring' }
+  /** `reason` says why, where the person did not sign out themselves. */
+  | { step: 'signedOut'; reason?: ErrorCode }
+  /** A first sign-in: the account has no key until its person picks a password. */
+  | { step: 'choosePassword'; device: FoundDevice; username: string }
+  | { step: 'saveRecoveryCode'; session: Session; recoveryCode: string }
+  | { step: 'signedIn'; session: Session };
+
+export type SignInProgress = 'checkingPassword' | 'unlocking';
+
+export interface SignInOptions {
+  onProgress?(progress: SignInProgress): void;
+}
+
+/** Each step that needs the network gives up after `SIGN_IN_TIMEOUT_MS`, and can be tried again. */
+export interface Client {
+  state: Observable<SignInState>;
+  /** Picks up the saved session. It needs no network. */
+  restore(): Promise<void>;
+  /** Takes an address as people type or paste it. */
+  findDevice(address: string): Promise<FoundDevice>;
+  signIn(
+    device: FoundDevice,
+    username: string,
+    password: string,
+    options?: SignInOptions,
+  ): Promise<void>;
+  choosePassword(password: string): Promise<void>;
+  confirmRecoveryCode(): Promise<void>;
+  /** Forgets the session here at once, and tells the device if it can be reached. */
+  signOut(): Promise<void>;
+}

@@ -1,0 +1,94 @@
+import { z } from 'zod';
+
+/** Every refusal that the device gives, with its HTTP status. */
+export const DEVICE_ERROR_STATUS = {
+  BAD_REQUEST: 400,
+  CHUNK_TOO_SMALL: 400,
+  EMPTY_FILE: 400,
+  SIZE_EXCEEDED: 400,
+  TOKEN_MISSING: 401,
+  TOKEN_INVALID: 401,
+  TOKEN_EXPIRED: 401,
+  PHONE_KEY_MISSING: 401,
+  PHONE_KEY_INVALID: 401,
+  ACCOUNT_UNKNOWN: 403,
+  WRONG_PASSWORD: 403,
+  WRONG_RECOVERY_CODE: 403,
+  NOT_FOUND: 404,
+  NO_PICTURE: 404,
+  KEY_ALREADY_MADE: 409,
+  KEY_NOT_MADE: 409,
+  OFFSET_MISMATCH: 409,
+  RECOVERY_CODE_ALREADY_SAVED: 409,
+  DELETED_ON_DEVICE: 410,
+  TUS_VERSION_UNSUPPORTED: 412,
+  BODY_TOO_LARGE: 413,
+  FILE_TOO_LARGE: 413,
+  UNSUPPORTED_MEDIA_TYPE: 415,
+  RANGE_NOT_SATISFIABLE: 416,
+  HASH_MISMATCH: 422,
+  WEAK_PASSWORD: 422,
+  TOO_MANY_GUESSES: 429,
+  TOO_MANY_UPLOADS: 429,
+  INTERNAL: 500,
+  FILE_DAMAGED: 500,
+  NO_SOUND_DISK: 503,
+  TOKEN_CHECK_UNAVAILABLE: 503,
+  DEVICE_FULL: 507,
+} as const;
+
+export type DeviceErrorCode = keyof typeof DEVICE_ERROR_STATUS;
+
+/** Faults that a phone or computer finds on its own side. */
+export type ClientErrorCode =
+  | 'ADDRESS_INVALID'
+  | 'CANCELLED'
+  | 'DEVICE_MISMATCH'
+  | 'DEVICE_UNREACHABLE'
+  | 'FILE_IN_CLOUD'
+  | 'FILE_MISSING'
+  | 'FILE_READ_TIMEOUT'
+  | 'FILE_UNREADABLE'
+  | 'LOCATION_ACCESS_MISSING'
+  | 'NOT_A_DEVICE'
+  | 'PHONE_FULL'
+  | 'PHOTO_ACCESS_DENIED'
+  | 'SIGN_IN_REFUSED'
+  | 'SIGN_IN_TIMEOUT'
+  | 'SIGN_IN_UNREACHABLE'
+  | 'SIGNED_OUT'
+  | 'UNEXPECTED_REPLY';
+
+export type ErrorCode = DeviceErrorCode | ClientErrorCode;
+
+const errorParamsSchema = z.record(z.string(), z.union([z.string(), z.number()]));
+export type ErrorParams = z.infer<typeof errorParamsSchema>;
+
+export const deviceErrorCodeSchema = z.enum(Object.keys(DEVICE_ERROR_STATUS) as DeviceErrorCode[]);
+
+export const errorBodySchema = z.object({
+  code: deviceErrorCodeSchema,
+  message: z.string(),
+  params: errorParamsSchema,
+});
+export type ErrorBody = z.infer<typeof errorBodySchema>;
+
+/**
+ * The one error type of the product. The app translates `code` and `params`; `message` is
+ * plain English for the command line and for people who call the API.
+ */
+export class HearthrollError extends Error {
+  override readonly name = 'HearthrollError';
+  readonly code: ErrorCode;
+  readonly params: ErrorParams;
+
+  constructor(code: ErrorCode, message: string, params: ErrorParams = {}) {
+    super(message);
+    this.code = code;
+    this.params = params;
+  }
+}
+
+export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): error is HearthrollError {
+  return error instanceof HearthrollError && codes.includes(error.code);
+}

@@ -1,0 +1,42 @@
+const KIB = 1024;
+const MIB = 1024 * KIB;
+const GIB = 1024 * MIB;
+
+export const API_PREFIX = '/api/v1';
+export const PROTOCOL_VERSION = 1;
+export const DEFAULT_DEVICE_PORT = 8443;
+
+/** The device acknowledges whole blocks of this size (age's chunk), or the end of the file. */
+export const UPLOAD_BLOCK_BYTES = 64 * KIB;
+/** What a client sends in one request, unless something on the way refuses that much. */
+export const UPLOAD_CHUNK_BYTES = 8 * MIB;
+export const MAX_FILE_BYTES = 256 * GIB;
+export const MAX_FILE_NAME_CHARS = 255;
+export const MAX_UNFINISHED_UPLOADS = 1000;
+/** Uploads pause rather than leave a disk with less than this. */
+export const MIN_FREE_BYTES = 500 * MIB;
+export const ABANDONED_UPLOAD_DAYS = 14;
+export const MAX_PICTURE_PIXELS = 300_000_000;
+
+export const THUMBNAIL_SHORT_EDGE_PX = 250;
+export const PREVIEW_SHORT_EDGE_PX = 1440;
+
+export const MAX_JSON_BODY_BYTES = 256 * KIB;
+export const DEFAULT_PAGE_SIZE = 200;
+export const MAX_PAGE_SIZE = 1000;
+/** The most ids or hashes that one request may name. */
+export const MAX_BATCH_SIZE = 1000;
+
+export const MIN_PASSWORD_CHARS = 10;
+export const MAX_PASSWORD_CHARS = 200;
+export const MAX_SECRET_GUESSES = 5;
+export const SECRET_GUESS_WINDOW_MS = 5 * 60_000;
+export const SIGN_IN_TIMEOUT_MS = 15_000;
+export const HOME_PROBE_TIMEOUT_MS = 2000;
+export const EVENT_HEARTBEAT_MS = 20_000;
+
+export const MAX_UPLOAD_ATTEMPTS = 5;
+/** The wait after the first, second and every later failed attempt. */
+export const RETRY_DELAYS_MS = [60_000, 5 * 60_000, 30 * 60_000] as const;
+
+export const RECENTLY_DELETED_DAYS = 30;

@@ -1,0 +1,62 @@
+import type { AssetKind, DateHints, Exif, PictureProblem } from '@hearthroll/contracts';
+
+/** A stored file's plaintext, which must never reach a disk, a log or a command line. */
+export interface MediaSource {
+  size: number;
+  /** The bytes from `start` up to, and not including, `end`. */
+  read(start: number, end: number): AsyncIterable<Buffer>;
+}
+
+export interface MediaType {
+  kind: AssetKind;
+  mimeType: string;
+}
+
+export interface TakenAt {
+  epochMs: number;
+  /** Minutes east of UTC where it was taken. */
+  offsetMinutes: number;
+}
+
+export interface Pictures {
+  /** WebP. */
+  thumbnail: Uint8Array;
+  /** JPEG. */
+  preview: Uint8Array;
+  /** Base 64. */
+  thumbHash: string;
+}
+
+/** Two files with the same `key`, one of them the `original`, are one asset. */
+export interface PairingClue {
+  key: string;
+  role: 'original' | 'motion' | 'alternate';
+}
+
+export interface MediaReport extends MediaType {
+  takenAt: TakenAt;
+  /** As displayed, after orientation. */
+  width: number | null;
+  height: number | null;
+  durationMs: number | null;
+  exif: Exif;
+  lat: number | null;
+  lon: number | null;
+  /** Where a motion photo keeps its MP4. */
+  embeddedClip: { offset: number; length: number } | null;
+  pairing: PairingClue[];
+  /** Exactly one of these two is null. */
+  pictures: Pictures | null;
+  problem: PictureProblem | null;
+}
+
+export interface MediaProcessor {
+  /**
+   * Whatever is wrong with the file goes into the report. It rejects only when `source` does,
+   * or when the processor is closed, so that the work can be tried again.
+   */
+  analyse(source: MediaSource, hints: DateHints): Promise<MediaReport>;
+  /** An upright JPEG at full resolution, with no metadata; null if none can be made. */
+  renderFull(source: MediaSource): Promise<Uint8Array | null>;
+  close(): Promise<void>;
+}
