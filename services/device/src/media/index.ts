@@ -1,0 +1,3 @@
+export { guessType } from './format';
+export { guessTakenAt } from './taken-at';
+export type * from './types';

@@ -1,0 +1,92 @@
+import type { DateHints } from '@hearthroll/contracts';
+import { clamp } from 'es-toolkit';
+import { DateTime, FixedOffsetZone, IANAZone, type Zone } from 'luxon';
+import { timeInName } from './name-time';
+import { parseOffset, type Timestamp } from './timestamp';
+import type { TakenAt } from './types';
+
+const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+
+/** The years 1826 to 2200, in every zone. */
+const EARLIEST_MS = Date.UTC(1826, 0, 2);
+const LATEST_MS = Date.UTC(2200, 11, 30);
+
+/** Generous, because a board with no battery runs behind until it reaches a time server. */
+const MAX_AHEAD_MS = 365 * DAY_MS;
+
+/** What QuickTime, Unix and FAT show for a time that was never set. */
+const ZERO_TIMES_MS = [Date.UTC(1904, 0), 0, Date.UTC(1980, 0)];
+
+/** What a file says of when it was taken. */
+export interface FileDates {
+  /** Best first. */
+  times: Timestamp[];
+  /** The IANA zone of its coordinates. */
+  placeZone: string | null;
+}
+
+function isPlausible({ clockMs, clock }: Timestamp, nowMs: number): boolean {
+  // A zero that went through a zone is hours off. A local 1 January may be the date of a scan.
+  const isZero =
+    clock === 'utc'
+      ? ZERO_TIMES_MS.some((zeroMs) => Math.abs(clockMs - zeroMs) < DAY_MS)
+      : ZERO_TIMES_MS.includes(clockMs);
+  return !isZero && clockMs >= EARLIEST_MS && clockMs <= Math.min(nowMs + MAX_AHEAD_MS, LATEST_MS);
+}
+
+/** Holds only real zones, by lower-case name, so that senders cannot make it grow. */
+const namedZones = new Map<string, Zone>();
+
+function parseZone(text: string | null | undefined): Zone | undefined {
+  if (!text) return undefined;
+  const offset = parseOffset(text);
+  if (offset !== null) return FixedOffsetZone.instance(offset);
+  const name = text.trim().toLowerCase();
+  if (!namedZones.has(name) && IANAZone.isValidZone(name)) {
+    namedZones.set(name, IANAZone.create(name));
+  }
+  return namedZones.get(name);
+}
+
+function place({ clockMs, clock }: Timestamp, zone: Zone): TakenAt {
+  // Before standard time, zones were not whole minutes from UTC.
+  const whole = (minutes: number) => Math.round(minutes) || 0;
+  if (clock === 'utc') return { epochMs: clockMs, offsetMinutes: whole(zone.offset(clockMs)) };
+  const shown = DateTime.fromMillis(clockMs, { zone: 'utc', locale: 'en' });
+  const offsetMinutes =
+    clock === 'local' ? whole(shown.setZone(zone, { keepLocalTime: true }).offset) : clock;
+  return { epochMs: clockMs - offsetMinutes * MINUTE_MS, offsetMinutes };
+}
+
+const instant = (epochMs = NaN): Timestamp => ({ clockMs: Math.round(epochMs), clock: 'utc' });
+
+const dayOf = ({ epochMs, offsetMinutes }: TakenAt) =>
+  Math.floor((epochMs + offsetMinutes * MINUTE_MS) / DAY_MS);
+
+/**
+ * The date is the first of: the file's, the phone's library's, the name's, the file time, now.
+ * The zone is the first of: the file's, that of its coordinates, the sender's, UTC.
+ */
+export function resolveTakenAt(file: FileDates, hints: DateHints, nowMs: number): TakenAt {
+  const zone =
+    parseZone(file.placeZone) ?? parseZone(hints.timeZone) ?? FixedOffsetZone.utcInstance;
+  const firstOf = (...times: (Timestamp | null)[]) => {
+    const time = times.find((candidate) => candidate && isPlausible(candidate, nowMs));
+    return time ? place(time, zone) : null;
+  };
+
+  const stated = firstOf(...file.times, instant(hints.libraryTimeMs));
+  if (stated) return stated;
+
+  const nameTime = timeInName(hints.filename);
+  const named = firstOf(nameTime);
+  const modified = firstOf(instant(hints.fileTimeMs));
+  if (nameTime?.dayOnly && named && modified && dayOf(named) === dayOf(modified)) return modified;
+  return named ?? modified ?? place(instant(clamp(nowMs, EARLIEST_MS, LATEST_MS)), zone);
+}
+
+/** The date to show until the file has been read. */
+export function guessTakenAt(hints: DateHints, nowMs: number): TakenAt {
+  return resolveTakenAt({ times: [], placeZone: null }, hints, nowMs);
+}
