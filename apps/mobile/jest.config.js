@@ -1,0 +1,29 @@
+/** Packages that publish only ES modules or JSX, which Jest must compile. */
+const UNCOMPILED = [
+  '@?react-native',
+  '@react-navigation',
+  '@notifee',
+  '@shopify/flash-list',
+  '@?firebase',
+  '@noble',
+  '@scure',
+  'lucide-react-native',
+  'p-limit',
+  'pretty-bytes',
+  'thumbhash',
+  'uuid',
+  'yocto-queue',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  resolver: 'react-native-reanimated/jest/resolver.js',
+  testMatch: ['<rootDir>/{src,scripts}/**/*.test.{js,ts,tsx}'],
+  transform: {
+    '\\.(mjs|js|ts|tsx)$': ['babel-jest', { configFile: require.resolve('./babel.config.js') }],
+  },
+  transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')}))`],
+  setupFiles: ['react-native-gesture-handler/jestSetup', './jest.setup.js'],
+  // The first test of a file also pays for compiling what React Native loads lazily.
+  testTimeout: 120_000,
+};

@@ -1,0 +1,34 @@
+import { onPhoto } from '@hearthroll/design-tokens';
+import { StyleSheet, Switch, View } from 'react-native';
+import { useTheme } from '../theme';
+import { Row, type RowContent } from './Row';
+
+interface SwitchRowProps extends RowContent {
+  value: boolean;
+  onValueChange: (value: boolean) => void;
+}
+
+/** The whole row is the switch, for thumbs and for screen readers. */
+export function SwitchRow({ value, onValueChange, ...content }: SwitchRowProps) {
+  const { colors } = useTheme();
+  return (
+    <Row
+      {...content}
+      role="switch"
+      checked={value}
+      onPress={() => onValueChange(!value)}
+      trailing={
+        <View aria-hidden style={styles.untouchable}>
+          <Switch
+            value={value}
+            thumbColor={onPhoto.text}
+            trackColor={{ false: colors.inputOutline, true: colors.button }}
+            ios_backgroundColor={colors.inputOutline}
+          />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });

@@ -1,0 +1,29 @@
+import { typeScale, type TypeRole } from '@hearthroll/design-tokens';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useTheme, type Tone } from '../theme';
+
+/** Text that is large already grows less, so that its words still fit on a line. */
+const MAX_SCALE: Partial<Record<TypeRole, number>> = { title: 1.5, section: 1.7, tab: 1.3 };
+
+interface TextProps extends NativeTextProps {
+  variant?: TypeRole;
+  /** `neutral` is the secondary text colour. */
+  tone?: Tone;
+  centered?: boolean;
+}
+
+export function Text({ variant = 'body', tone, centered, style, ...rest }: TextProps) {
+  const { colors, tones } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_SCALE[variant]}
+      style={[
+        typeScale[variant],
+        { color: tone ? tones[tone].ink : colors.text },
+        centered && { textAlign: 'center' },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}

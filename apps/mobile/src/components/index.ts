@@ -1,0 +1,26 @@
+export { Badge } from './Badge';
+export { Button, type Action } from './Button';
+export { Card } from './Card';
+export { ChoiceRow } from './ChoiceRow';
+export { Dialog } from './Dialog';
+export { EmptyState } from './EmptyState';
+export { IconButton } from './IconButton';
+export { IconTile } from './IconTile';
+export { Loading } from './Loading';
+export { Logo } from './Logo';
+export { Notice } from './Notice';
+export { ProgressBar } from './ProgressBar';
+export { Row } from './Row';
+export { Screen } from './Screen';
+export { Section } from './Section';
+export { Sheet } from './Sheet';
+export { SwitchRow } from './SwitchRow';
+export { Text } from './Text';
+export { TextField, type TextFieldProps } from './TextField';
+export { showError, showToast, Toasts } from './Toasts';
+export {
+  TAB_BAR_HEIGHT,
+  TAB_BAR_PADDING,
+  useTabBarInset,
+  useTabBarOffset,
+} from './use-tab-bar-inset';

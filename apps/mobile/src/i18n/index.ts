@@ -1,0 +1,3 @@
+export { describeError } from './describe-error';
+export { i18n } from './instance';
+export * from './language';

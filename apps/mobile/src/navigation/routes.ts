@@ -1,0 +1,35 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+
+export type TabRoutes = {
+  Library: undefined;
+  Settings: undefined;
+};
+
+export type RootRoutes = {
+  Welcome: undefined;
+  Connect: undefined;
+  ChoosePassword: undefined;
+  RecoveryCode: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Viewer: { itemKey: string };
+  Backup: undefined;
+  InProgress: undefined;
+  RecentlyDeleted: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootRoutes> = StackScreenProps<RootRoutes, Name>;
+
+export type TabScreenProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  RootScreenProps<'Tabs'>
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- How `useNavigation` learns the routes.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Merged into the library's.
+    interface RootParamList extends RootRoutes {}
+  }
+}

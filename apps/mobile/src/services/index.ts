@@ -1,0 +1,2 @@
+export type { AccountServices } from './account-services';
+export { useAccountServices, useClient, usePlatform } from './context';
