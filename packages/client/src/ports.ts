@@ -138,6 +138,11 @@ export interface FileAccess {
 export interface ClientPorts {
   /** Firebase Authentication, with its persistence already chosen. */
   auth: Auth;
+  /**
+   * Trades a refresh token for an ID token. Only for Node, where Firebase has no persistence:
+   * the client then keeps the refresh token in `secrets`.
+   */
+  renewToken?(refreshToken: string): Promise<string>;
   transport: Transport;
   files: FileAccess;
   secrets: SecretStore;

@@ -1,6 +1,6 @@
 import type { Account, DeviceTask, ErrorCode, LibraryMark } from '@hearthroll/contracts';
 import type { MediaStore } from '../media-store/types';
-import type { DeviceAddress, HttpReply } from '../ports';
+import type { DeviceAddress, HttpReply, Resource } from '../ports';
 import type { Observable } from '../observable';
 
 export interface FoundDevice {
@@ -28,6 +28,11 @@ export interface Session {
   reconnect(): void;
   /** Any authorised call, with the device's answer as it came. `path` starts at `/api`. */
   send(method: string, path: string, json?: string): Promise<HttpReply>;
+  /**
+   * As `send`, for bodies that are not text: `deliver` makes the request and sets its own time
+   * limit. It is called again if the device refuses the token and another is to be had.
+   */
+  exchange(path: string, deliver: (to: Resource) => Promise<HttpReply>): Promise<HttpReply>;
 }
 
 export type SignInState =
@@ -48,7 +53,10 @@ export interface SignInOptions {
 /** Each step that needs the network gives up after `SIGN_IN_TIMEOUT_MS`, and can be tried again. */
 export interface Client {
   state: Observable<SignInState>;
-  /** Picks up the saved session. It needs no network. */
+  /**
+   * Picks up the saved session. It needs no network. If the recovery code was never saved,
+   * `saveRecoveryCode` follows once the session listens and the device answers.
+   */
   restore(): Promise<void>;
   /** Takes an address as people type or paste it. */
   findDevice(address: string): Promise<FoundDevice>;

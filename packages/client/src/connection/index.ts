@@ -1,0 +1,3 @@
+export { formatAddress } from './address';
+export { cancelled } from './deadline';
+export { errorOfReply, expectSuccess, isSuccess } from './replies';

@@ -1,0 +1,72 @@
+import {
+  assetPageSchema,
+  assetSchema,
+  deltaSchema,
+  homeDeviceSchema,
+  lookupReplySchema,
+  MAX_BATCH_SIZE,
+  motionPath,
+  partPath,
+  renditionPath,
+  timelineSchema,
+  type KnownFile,
+} from '@hearthroll/contracts';
+import { chunk, uniq } from 'es-toolkit';
+import type { z } from 'zod';
+import type { DeviceLink } from '../connection/link';
+import { readReply } from '../connection/replies';
+import type { FileAccess } from '../ports';
+import type { MediaStore } from './types';
+import { createUploads } from './uploads';
+
+type Query = Record<string, string | number | undefined>;
+
+function withQuery(route: string, query: Query): string {
+  const pairs = Object.entries(query).flatMap(([name, value]) =>
+    value === undefined ? [] : `${name}=${encodeURIComponent(value)}`,
+  );
+  return pairs.length > 0 ? `${route}?${pairs.join('&')}` : route;
+}
+
+/** The real store: the home device. */
+export function createDeviceMediaStore(link: DeviceLink, files: FileAccess): MediaStore {
+  async function read<Value>(schema: z.ZodType<Value>, route: string, query: Query = {}) {
+    return readReply(schema, await link.call('GET', withQuery(route, query)));
+  }
+
+  async function change(action: string, allIds: string[], fields?: object): Promise<void> {
+    for (const assetIds of chunk(uniq(allIds), MAX_BATCH_SIZE)) {
+      await link.call('POST', `/assets/${action}`, { assetIds, ...fields });
+    }
+  }
+
+  return {
+    ...createUploads(link, files),
+    describe: () => read(homeDeviceSchema, '/device'),
+
+    async lookUp(allHashes) {
+      const known: KnownFile[] = [];
+      for (const contentHashes of chunk(uniq(allHashes), MAX_BATCH_SIZE)) {
+        const reply = await link.call('POST', '/files/lookup', { contentHashes });
+        known.push(...readReply(lookupReplySchema, reply).files);
+      }
+      return known;
+    },
+
+    get: (assetId, versionId, rendition = 'file') =>
+      link.locate(renditionPath(assetId, versionId, rendition)),
+    getPart: (assetId, partId) => link.locate(partPath(assetId, partId)),
+    getMotion: (assetId) => link.locate(motionPath(assetId)),
+
+    getAsset: (assetId) => read(assetSchema, `/assets/${encodeURIComponent(assetId)}`),
+    listAssets: (query) => read(assetPageSchema, '/assets', query),
+    listDeleted: (query) => read(assetPageSchema, '/assets/deleted', query),
+    timeline: () => read(timelineSchema, '/timeline'),
+    changes: (since) => read(deltaSchema, '/changes', { since }),
+
+    setFavourite: (assetIds, favourite) => change('favourite', assetIds, { favourite }),
+    delete: (assetIds) => change('delete', assetIds),
+    restore: (assetIds) => change('restore', assetIds),
+    purge: (assetIds) => change('purge', assetIds),
+  };
+}

@@ -1,0 +1,83 @@
+import {
+  API_PREFIX,
+  ASSET_ID_HEADER,
+  TUS_CONTENT_TYPE,
+  TUS_VERSION,
+  uploadStatusSchema,
+  type UploadMetadata,
+  type UploadStatus,
+} from '@hearthroll/contracts';
+import { base64 } from '@scure/base';
+import { stopIfAborted, withDeadline } from '../connection/deadline';
+import type { DeviceLink } from '../connection/link';
+import { expectSuccess, readReply, unexpectedReply } from '../connection/replies';
+import type { FileAccess, HttpReply } from '../ports';
+import type { MediaStore } from './types';
+
+const UPLOADS_PATH = `${API_PREFIX}/uploads`;
+const TUS_HEADERS = { 'tus-resumable': TUS_VERSION };
+
+/** Covers the device's hash check and flush after the last byte, too. */
+const STALL_TIMEOUT_MS = 60_000;
+/** Bytes that count as sent may still sit in socket buffers, and drain with no sign of progress. */
+const SOCKET_BUFFER_BYTES = 4 * 1024 * 1024;
+const SLOW_LINK_BYTES_PER_MS = 32;
+
+function encodeMetadata(metadata: UploadMetadata): string {
+  return Object.entries(metadata)
+    .filter(([, value]) => value !== undefined)
+    .map(([key, value]) => `${key} ${base64.encode(new TextEncoder().encode(String(value)))}`)
+    .join(',');
+}
+
+function readStatus(uploadId: string, reply: HttpReply): UploadStatus {
+  const offset = expectSuccess(reply).headers['upload-offset'] ?? '';
+  if (!/^\d+$/.test(offset)) throw unexpectedReply(reply);
+  return { uploadId, offset: Number(offset), assetId: reply.headers[ASSET_ID_HEADER] ?? null };
+}
+
+const pathOf = (uploadId: string) => `${UPLOADS_PATH}/${encodeURIComponent(uploadId)}`;
+
+/** The client's side of tus 1.0. */
+export function createUploads(
+  link: DeviceLink,
+  files: FileAccess,
+): Pick<MediaStore, 'initUpload' | 'putChunk' | 'status'> {
+  return {
+    async initUpload(sha256, size, details) {
+      const headers = {
+        ...TUS_HEADERS,
+        'upload-length': String(size),
+        'upload-metadata': encodeMetadata({ ...details, sha256 }),
+      };
+      return readReply(uploadStatusSchema, await link.send('POST', UPLOADS_PATH, { headers }));
+    },
+
+    async putChunk(id, offset, bytes, options) {
+      const headers = {
+        ...TUS_HEADERS,
+        'content-type': TUS_CONTENT_TYPE,
+        'upload-offset': String(offset),
+      };
+      const deadline = { timeoutMs: STALL_TIMEOUT_MS, signal: options.signal };
+      const reply = await withDeadline(deadline, (signal, allow) => {
+        const onProgress = (sentBytes: number) => {
+          if (signal.aborted) return;
+          const bufferedBytes = Math.min(sentBytes, SOCKET_BUFFER_BYTES);
+          allow(STALL_TIMEOUT_MS + bufferedBytes / SLOW_LINK_BYTES_PER_MS);
+          options.onProgress?.(sentBytes);
+        };
+        return link.exchange(pathOf(id), (upload) => {
+          stopIfAborted(signal);
+          const to = { url: upload.url, headers: { ...upload.headers, ...headers } };
+          return files.sendRange(bytes, to, { signal, onProgress });
+        });
+      });
+      return readStatus(id, reply);
+    },
+
+    async status(id) {
+      return readStatus(id, await link.send('HEAD', pathOf(id), { headers: TUS_HEADERS }));
+    },
+  };
+}

@@ -1,0 +1,82 @@
+import { hasErrorCode, recoveryCodeReplySchema, type ErrorCode } from '@hearthroll/contracts';
+import { createDeviceLink } from '../connection/link';
+import { createLiveEvents } from '../connection/live';
+import { readReply } from '../connection/replies';
+import { createTokenKeeper } from '../connection/tokens';
+import { createDeviceMediaStore } from '../media-store/device-media-store';
+import type { ClientPorts } from '../ports';
+import type { SavedSession } from './saved-session';
+import type { Session } from './types';
+
+interface SessionOptions extends Pick<ClientPorts, 'transport' | 'files'> {
+  saved: SavedSession;
+  save: (saved: SavedSession) => Promise<void>;
+  fetchToken: () => Promise<string>;
+  onRevoked: (reason: ErrorCode) => Promise<void>;
+}
+
+export type OpenSession = ReturnType<typeof openSession>;
+
+/** Brings a session to life from its keys, with no call to the network. */
+export function openSession({ transport, files, saved, ...options }: SessionOptions) {
+  const { device, phoneKey } = saved;
+  let isClosed = false;
+
+  async function update(change: Partial<SavedSession>): Promise<void> {
+    saved = { ...saved, ...change };
+    if (!isClosed) await options.save(saved);
+  }
+
+  const tokens = createTokenKeeper({
+    tokens: saved.tokens,
+    fetchToken: options.fetchToken,
+    save: (renewed) => update({ tokens: renewed }),
+  });
+  const { onRevoked } = options;
+  const link = createDeviceLink({ transport, device, phoneKey, tokens, onRevoked });
+  const events = createLiveEvents(transport, link);
+
+  const session: Session = {
+    get account() {
+      return saved.account;
+    },
+    device,
+    media: createDeviceMediaStore(link, files),
+    live: events.state,
+    listen: events.listen,
+    reconnect: events.reconnect,
+    send: (method, path, json) => link.send(method, path, { json }),
+    exchange: link.exchange,
+  };
+
+  const noteCodeSaved = () => update({ account: { ...saved.account, recoveryCodeSaved: true } });
+
+  return {
+    session,
+
+    /** Voids any earlier code. Gives nothing if one has been saved on another phone. */
+    async fetchRecoveryCode(): Promise<string | undefined> {
+      try {
+        const reply = await link.call('POST', '/account/recovery-code');
+        return readReply(recoveryCodeReplySchema, reply).recoveryCode;
+      } catch (error) {
+        if (!hasErrorCode(error, 'RECOVERY_CODE_ALREADY_SAVED')) throw error;
+        await noteCodeSaved();
+        return undefined;
+      }
+    },
+
+    async confirmRecoveryCode(): Promise<void> {
+      await link.call('PATCH', '/account', { recoveryCodeSaved: true });
+      await noteCodeSaved();
+    },
+
+    close(): void {
+      isClosed = true;
+      link.close();
+      events.close();
+    },
+
+    revokePhoneKey: () => link.revokePhoneKey(),
+  };
+}

@@ -1,0 +1,11 @@
+import { passwordSchema, SIGN_IN_HASH_ROUNDS } from '@hearthroll/contracts';
+import type { ClientPorts } from '../ports';
+
+/** What Firebase is given in place of the password, which also opens the account's key. */
+export function signInSecret(
+  pbkdf2: ClientPorts['pbkdf2'],
+  email: string,
+  password: string,
+): Promise<string> {
+  return pbkdf2(passwordSchema.parse(password), email, SIGN_IN_HASH_ROUNDS);
+}
