@@ -1,0 +1,69 @@
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { act, render } from '@testing-library/react-native';
+import type { ComponentType } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Toasts } from '../../components';
+import { createPictureCache } from '../../features/pictures/picture-cache';
+import { AccountContext, ClientContext, PlatformContext } from '../../services/context';
+import { fakePlatform } from './fake-platform';
+import { fakeBackup, fakeClient, fakeLibrary, fakeSession } from './fake-services';
+
+const Stack = createStackNavigator();
+const OTHER_ROUTES = ['Tabs', 'Connect', 'Viewer', 'Backup', 'InProgress', 'RecentlyDeleted'];
+const Blank = () => null;
+
+/**
+ * Shows a screen on top of `Tabs`, with the app's providers and toasts. Whatever is not handed in
+ * is a fake. `currentRoute()` tells where the screen has navigated to.
+ */
+export async function renderScreen(
+  Screen: ComponentType,
+  {
+    params = undefined,
+    platform = fakePlatform(),
+    client = fakeClient(),
+    session = fakeSession(),
+    backup = fakeBackup(),
+    library = fakeLibrary(),
+    pictures = createPictureCache({
+      cache: platform.cache,
+      media: session.media,
+      accountId: session.account.id,
+    }),
+  } = {},
+) {
+  const services = { session, backup, library, pictures };
+  const navigation = createNavigationContainerRef();
+  // With no expiry there is no timer to outlive the test.
+  const forever = { gcTime: Infinity, retry: false };
+  const queries = new QueryClient({ defaultOptions: { queries: forever, mutations: forever } });
+
+  render(
+    <GestureHandlerRootView>
+      <PlatformContext value={platform}>
+        <ClientContext value={client}>
+          <AccountContext value={services}>
+            <QueryClientProvider client={queries}>
+              <NavigationContainer
+                ref={navigation}
+                initialState={{ routes: [{ name: 'Tabs' }, { name: 'Tested', params }] }}
+              >
+                <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
+                  <Stack.Screen name="Tested" component={Screen} />
+                  {OTHER_ROUTES.map((name) => (
+                    <Stack.Screen key={name} name={name} component={Blank} />
+                  ))}
+                </Stack.Navigator>
+              </NavigationContainer>
+              <Toasts />
+            </QueryClientProvider>
+          </AccountContext>
+        </ClientContext>
+      </PlatformContext>
+    </GestureHandlerRootView>,
+  );
+  await act(async () => {});
+  return { ...services, platform, client, currentRoute: () => navigation.getCurrentRoute() };
+}
