@@ -1,1 +1,2 @@
+export { createBackupEngine } from './engine';
 export type * from './types';

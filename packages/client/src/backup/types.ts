@@ -13,6 +13,13 @@ export interface BackupSettings {
 
 export type NetworkKind = 'wifi' | 'cellular' | 'none';
 
+/** How much of the phone's library the system lets the app read. */
+export interface SourceAccess {
+  level: 'unasked' | 'full' | 'limited' | 'denied';
+  /** False where the system would blank a file's coordinates, so that it is not the original. */
+  keepsLocation: boolean;
+}
+
 export interface JobFault {
   code: ErrorCode;
   message: string;
@@ -30,6 +37,7 @@ export interface UploadJob extends LocalItem {
   attempts: number;
   /** How a finished job ended. */
   outcome: 'sent' | 'duplicate' | 'deleted' | null;
+  doneAtMs: number | null;
   /** Why the last attempt failed, while the job waits for another or has run out of them. */
   fault: JobFault | null;
   retryAtMs: number | null;
@@ -59,6 +67,9 @@ export interface BackupStatus {
   /** `starting` lasts until the first scan has ended, so nothing claims to be complete before. */
   activity: 'starting' | 'scanning' | 'sending' | 'paused' | 'idle';
   pauseReason: PauseReason | null;
+  access: SourceAccess;
+  /** Why the last scan broke off. While it is set, the counts may be too low. */
+  scanFault: JobFault | null;
   doneCount: number;
   /** Everything that is not done, `faulted` included. */
   remainingCount: number;
@@ -71,6 +82,8 @@ export interface BackupStatus {
   active: ActiveUpload[];
   /** Jobs with a fault: those that wait to be retried, and those that have failed. */
   faulted: UploadJob[];
+  /** Jobs that wait for iCloud to hand over their original. They are not among `faulted`. */
+  inCloudCount: number;
   lastDoneAtMs: number | null;
   /** Since when the longest-waiting item has been queued. */
   waitingSinceMs: number | null;
@@ -94,7 +107,8 @@ export interface BackupEngine {
 
   /**
    * Looks for new items and sends what is due. Resolves when nothing more can be done for now,
-   * or once `signal` ends the run (out of background time). Calls that overlap share one run.
+   * or once `signal` ends the run (out of background time). Calls that overlap share one run,
+   * which goes on for as long as one of them, or `start`, still wants it. It never rejects.
    */
   run(signal?: AbortSignal): Promise<void>;
   /** Runs now, and again whenever a retry falls due or a pause lifts, until `stop`. */
@@ -102,7 +116,10 @@ export interface BackupEngine {
   /** Halts what is in flight and saves the queue. */
   stop(): Promise<void>;
 
+  /** A backup sends nothing until it has been told the network. An import need not be told. */
   setNetwork(network: NetworkKind): void;
+  /** Access is taken to be full until this says otherwise. */
+  setAccess(access: SourceAccess): void;
   /** A change of the device's epoch makes the engine check again what it had marked done. */
   setEpoch(epoch: string): void;
   updateSettings(change: Partial<BackupSettings>): Promise<void>;
