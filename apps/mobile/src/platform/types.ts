@@ -52,7 +52,12 @@ export interface CachedFile {
 /** The app's cache folder, which the system may empty. Paths are relative, with `/` between. */
 export interface FileCache {
   /** Writes the whole file or nothing, and gives its size. Any status but 200 rejects. */
-  download(from: Resource, path: string, signal?: AbortSignal): Promise<number>;
+  download(
+    from: Resource,
+    path: string,
+    signal?: AbortSignal,
+    onProgress?: (bytes: number) => void,
+  ): Promise<number>;
   /** A URI to show, save or share the file by; null if it is not there. */
   locate(path: string): Promise<string | null>;
   /** The files directly in a folder; none if it is not there. */
