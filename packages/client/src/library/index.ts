@@ -1,1 +1,3 @@
+export { createLibrary } from './library';
+export { dayAt } from './timeline-days';
 export type * from './types';

@@ -28,6 +28,8 @@ export interface LibraryState {
   count: number;
   /** Grows whenever `itemAt` may answer differently. */
   revision: number;
+  /** The last call to the device failed, so what is not loaded will not come for now. */
+  outOfReach: boolean;
 }
 
 export interface LibraryOptions {
@@ -44,7 +46,10 @@ export interface Library {
   itemAt(index: number): TimelineItem | undefined;
   /** Where a loaded item now stands; -1 once it has gone. */
   indexOf(key: string): number;
-  /** Loads the items from `first` to `last`: from the saved copy, else from the device. */
+  /**
+   * Loads the items from `first` to `last`: from the saved copy, else from the device. It never
+   * rejects. The last few ranges asked for stay loaded; earlier ones may be given up.
+   */
   load(first: number, last: number): Promise<void>;
   /** Catches up with the device. It never rejects; calls that overlap share the work. */
   refresh(): Promise<void>;
