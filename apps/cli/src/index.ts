@@ -1,3 +1,3 @@
 export { createNodeFiles } from './platform/files';
 export { createNodePorts, nodePbkdf2, type NodePorts } from './platform/ports';
-export { createNodeTransport, type NodeTransport } from './platform/transport';
+export { connectPinned, createNodeTransport, type NodeTransport } from './platform/transport';

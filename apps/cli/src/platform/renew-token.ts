@@ -11,7 +11,7 @@ function tokenServiceOf({ config, emulatorConfig: emulator }: Auth): string {
 
 /** On Node, Firebase's SDK forgets its user at exit. Its REST API renews a token without one. */
 export async function renewToken(auth: Auth, refreshToken: string): Promise<string> {
-  const query = new URLSearchParams({ key: auth.config.apiKey });
+  const query = new URLSearchParams({ key: auth.config.apiKey }).toString();
   const response = await fetch(`${tokenServiceOf(auth)}/v1/token?${query}`, {
     method: 'POST',
     body: new URLSearchParams({ grant_type: 'refresh_token', refresh_token: refreshToken }),

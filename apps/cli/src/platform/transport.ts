@@ -17,7 +17,7 @@ import { Agent, request, type Dispatcher } from 'undici';
 import { WebSocket } from 'ws';
 
 const CONNECT_TIMEOUT_MS = 10_000;
-const BODY_SILENCE_TIMEOUT_MS = 60_000;
+const SILENCE_TIMEOUT_MS = 60_000;
 
 interface StreamRequest extends Resource {
   method: string;
@@ -62,6 +62,17 @@ async function handshake({ host, port }: DeviceAddress, signal?: AbortSignal): P
   }
 }
 
+/** A TLS socket, with nothing yet written to it, whose certificate has that SHA-256. */
+export async function connectPinned(address: DeviceAddress, pin: string, signal?: AbortSignal) {
+  const socket = await handshake(address, signal);
+  if (pinOf(socket) === pin) return socket;
+  socket.destroy();
+  throw new HearthrollError(
+    'DEVICE_MISMATCH',
+    `Something other than your device answers at ${formatAddress(address)}.`,
+  );
+}
+
 async function* withNetworkFaults(body: AsyncIterable<Buffer>, signal?: AbortSignal) {
   try {
     yield* body;
@@ -77,17 +88,11 @@ export function createNodeTransport(): NodeTransport {
   async function dial(hostname: string, signal?: AbortSignal): Promise<TLSSocket> {
     const route = routes.get(hostname);
     if (!route) throw new HearthrollError('ADDRESS_INVALID', `${hostname} is not a pinned device.`);
-    const socket = await handshake(route.address, signal);
-    if (pinOf(socket) === route.pin) return socket;
-    socket.destroy();
-    throw new HearthrollError(
-      'DEVICE_MISMATCH',
-      `Something other than your device answers at ${formatAddress(route.address)}.`,
-    );
+    return connectPinned(route.address, route.pin, signal);
   }
 
   const dispatcher = new Agent({
-    bodyTimeout: BODY_SILENCE_TIMEOUT_MS,
+    bodyTimeout: SILENCE_TIMEOUT_MS,
     connect({ hostname }, done) {
       dial(hostname).then(
         (socket) => done(null, socket),
@@ -121,7 +126,10 @@ export function createNodeTransport(): NodeTransport {
 
     async request({ url, method, headers, body, signal, receive }: StreamRequest) {
       const fail = (error: unknown) => Promise.reject(networkFault(error, signal));
-      const answer = await request(url, { dispatcher, method, headers, body, signal }).catch(fail);
+      // The client times its own requests; a download comes with no such limit.
+      const headersTimeout = receive ? SILENCE_TIMEOUT_MS : 0;
+      const options = { dispatcher, method, headers, body, signal, headersTimeout };
+      const answer = await request(url, options).catch(fail);
       const reply = { status: answer.statusCode, headers: mapValues(answer.headers, String) };
       if (!receive || !isSuccess(reply)) {
         return { ...reply, body: await answer.body.text().catch(fail) };

@@ -38,14 +38,18 @@ export function createClient(ports: ClientPorts): Client {
     return { timeoutMs, timeoutError, signal: step.signal, endsAtMs: Date.now() + timeoutMs };
   }
 
-  async function forget(reason?: ErrorCode): Promise<void> {
-    step.abort();
+  async function dropSession(reason?: ErrorCode): Promise<void> {
     current?.close();
     current = enrolment = undefined;
-    firebase.signOut();
     const cleared = storage.clear();
     show(reason ? { step: 'signedOut', reason } : { step: 'signedOut' });
     await cleared;
+  }
+
+  function forget(reason?: ErrorCode): Promise<void> {
+    step.abort();
+    firebase.signOut();
+    return dropSession(reason);
   }
 
   function open(saved: SavedSession) {
@@ -94,14 +98,8 @@ export function createClient(ports: ClientPorts): Client {
     if (state.getState().step !== 'saveRecoveryCode') show({ step: 'signedIn', session });
   }
 
-  async function signOut(): Promise<void> {
-    const leaving = current;
-    await Promise.all([forget(), leaving?.revokePhoneKey()]);
-  }
-
   return {
     state,
-    signOut,
     findDevice: (address) => findDevice(ports.transport, address),
 
     async restore() {
@@ -114,7 +112,7 @@ export function createClient(ports: ClientPorts): Client {
     },
 
     async signIn(device, username, password, options) {
-      if (current || enrolment) await signOut();
+      if (enrolment) await forget();
       const deadline = beginStep();
       try {
         const { begun, enrolled } = await withDeadline(deadline, async (signal) => {
@@ -125,11 +123,14 @@ export function createClient(ports: ClientPorts): Client {
           options?.onProgress?.('unlocking');
           return { begun, enrolled: await begun.unlock(signal) };
         });
+        // A session in hand is given up only now, so a mistyped password does not cost it.
+        if (current) await Promise.all([current.revokePhoneKey(), dropSession()]);
+        stopIfAborted(deadline.signal);
         if (enrolled) return await enter(enrolled, deadline);
         enrolment = begun;
         show({ step: 'choosePassword', device, username: begun.username });
       } catch (error) {
-        if (!deadline.signal.aborted) firebase.signOut();
+        if (!deadline.signal.aborted && !current) firebase.signOut();
         throw error;
       }
     },
@@ -153,6 +154,10 @@ export function createClient(ports: ClientPorts): Client {
       if (state.getState().step !== 'saveRecoveryCode') return;
       await withDeadline(beginStep(), () => opened.confirmRecoveryCode());
       if (current === opened) show({ step: 'signedIn', session: opened.session });
+    },
+
+    async signOut() {
+      await Promise.all([current?.revokePhoneKey(), forget()]);
     },
   };
 }
