@@ -1,0 +1,77 @@
+import { mapKeys } from 'es-toolkit';
+import type { Job } from '../job';
+import type { Pixels } from './pixels';
+import { ProblemError } from './problem';
+import type { Size } from './sizes';
+import { runTool } from './tool';
+
+/** None of these follows a name in the file, as playlists and scripts do. */
+const CONTAINERS = 'mov,avi,mpegts,mpeg,mpegvideo,m4v,matroska,asf,dv,flv,mxf';
+const STILLS = 'bmp_pipe,j2k_pipe,jpegxl_pipe,psd_pipe';
+
+/** How far past its starting point ffmpeg may look for a frame that decodes. */
+const SEARCH_SECONDS = 10;
+
+export interface Stream {
+  index: number;
+  codec_type?: string;
+  codec_name?: string;
+  width?: number;
+  height?: number;
+  sample_aspect_ratio?: string;
+  color_space?: string;
+  color_primaries?: string;
+  color_transfer?: string;
+  disposition?: { attached_pic?: number; default?: number };
+  side_data_list?: { rotation?: number }[];
+}
+
+interface ProbeOutput {
+  streams?: Stream[];
+  format?: { format_name: string; duration?: string; tags?: Record<string, string> };
+}
+
+function inputOptions({ format, url }: Job): string[] {
+  return [
+    ...['-v', 'quiet', '-threads', '1', '-protocol_whitelist', 'http,tcp'],
+    ...['-format_whitelist', format.decoder === 'frame' ? STILLS : CONTAINERS, '-i', url],
+  ];
+}
+
+export async function probe(job: Job) {
+  const args = [...inputOptions(job), '-show_format', '-show_streams', '-of', 'json'];
+  const output = await runTool('ffprobe', args);
+  const { format, streams = [] } = JSON.parse(output.toString()) as ProbeOutput;
+  if (!format) throw new ProblemError('DAMAGED');
+  return {
+    streams,
+    isMovie: format.format_name.startsWith('mov'),
+    seconds: Number(format.duration),
+    tags: mapKeys(format.tags ?? {}, (_, key) => key.toLowerCase()),
+  };
+}
+
+/** One upright frame in the stream's own colours, or null if none decodes there. */
+export async function grabFrame(
+  job: Job,
+  stream: Stream,
+  { width, height }: Size,
+  atSeconds: number,
+): Promise<Pixels | null> {
+  // Players take HD without a tag as BT.709; ffmpeg alone would take it as BT.601.
+  const isUntaggedHd =
+    !stream.color_space && Math.min(stream.width ?? 0, stream.height ?? 0) >= 720;
+  const filters = [
+    'yadif=deint=interlaced',
+    `scale=${width}:${height}:flags=bicubic+accurate_rnd+full_chroma_int` +
+      `:in_color_matrix=${isUntaggedHd ? 'bt709' : 'auto'}`,
+  ];
+  const data = await runTool('ffmpeg', [
+    ...['-nostdin', '-filter_threads', '1', '-t', String(SEARCH_SECONDS)],
+    ...(atSeconds ? ['-ss', atSeconds.toFixed(3)] : []),
+    ...inputOptions(job),
+    ...['-map', `0:${stream.index}`, '-frames:v', '1', '-vf', filters.join(',')],
+    ...['-threads', '1', '-pix_fmt', 'rgb24', '-f', 'rawvideo', 'pipe:1'],
+  ]);
+  return data.length === width * height * 3 ? { data, width, height } : null;
+}

@@ -1,0 +1,33 @@
+import type { Sharp } from 'sharp';
+import { identify } from '../format';
+import { MAX_PICTURE_BYTES, type Facts, type Job } from '../job';
+import { openPicture } from './picture';
+import { ProblemError } from './problem';
+import { openRaw } from './raw';
+import { readRange } from './read-range';
+import type { Target } from './sizes';
+import { openVideo } from './video';
+
+/** How much of a picture too large to decode is searched for its metadata. */
+const METADATA_BYTES = 4 * 1024 * 1024;
+
+export interface OpenFile {
+  facts: Facts;
+  /** Upright, in sRGB, at the target's size. */
+  decode: (target: Target) => Promise<Sharp>;
+}
+
+export async function open(job: Job): Promise<OpenFile> {
+  if (job.format.decoder === 'video' || job.format.decoder === 'frame') return openVideo(job);
+
+  const fits = job.size <= MAX_PICTURE_BYTES;
+  const bytes = await readRange(job, 0, fits ? job.size : METADATA_BYTES);
+  // The directory that tells a RAW file from a plain TIFF can be at the file's end.
+  const whole = await identify(bytes, '');
+  const type = whole.kind === 'raw' ? whole : job.format;
+  const { facts, decode } = await (type.kind === 'raw' ? openRaw(bytes) : openPicture(bytes));
+  return {
+    facts: { ...facts, type },
+    decode: fits ? decode : () => Promise.reject(new ProblemError('TOO_LARGE')),
+  };
+}

@@ -1,0 +1,76 @@
+import { MAX_PICTURE_PIXELS } from '@hearthroll/contracts';
+import sharp, { type Metadata, type Sharp } from 'sharp';
+import { findEmbeddedClip } from '../metadata/motion-clip';
+import { readPictureTags } from '../metadata/picture-tags';
+import { positive } from '../metadata/values';
+import { ADOBE_RGB, applyProfile, toSrgb } from './colour';
+import { decodeHeic, heifColourSpace } from './heif';
+import type { OpenFile } from './open';
+import { opaque } from './pixels';
+import { ProblemError } from './problem';
+import { sizeFor, type Target } from './sizes';
+
+// Files are decoded side by side in processes, and none is seen twice.
+sharp.concurrency(1);
+sharp.cache(false);
+// SVG above all, which can name other files.
+sharp.block({ operation: ['VipsForeignLoad'] });
+sharp.unblock({
+  operation: ['Jpeg', 'Png', 'Webp', 'Nsgif', 'Tiff', 'Heif'].map(
+    (format) => `VipsForeignLoad${format}Buffer`,
+  ),
+});
+
+/** Size, orientation and profile, without decoding. */
+export function readHeader(bytes: Buffer): Promise<Metadata | null> {
+  return sharp(bytes, { failOn: 'none', limitInputPixels: false })
+    .metadata()
+    .catch(() => null);
+}
+
+export interface Picture {
+  bytes: Buffer;
+  header: Metadata;
+  isAdobeRgb: boolean;
+}
+
+export async function decodePicture(
+  { bytes, header, isAdobeRgb }: Picture,
+  target: Target,
+): Promise<Sharp> {
+  if (header.width * header.height > MAX_PICTURE_PIXELS) throw new ProblemError('TOO_LARGE');
+  const isHeic = header.compression === 'hevc';
+  // sharp converts colours before it shrinks, which for a preview is several times the work.
+  const convertsLast = isHeic || (target === 'preview' && header.space === 'srgb');
+  const whole = isHeic
+    ? await decodeHeic(bytes, header)
+    : sharp(bytes, {
+        autoOrient: true,
+        ignoreIcc: convertsLast,
+        limitInputPixels: MAX_PICTURE_PIXELS,
+        // Many cameras' JPEGs have harmless flaws, and the start of a cut one is worth seeing.
+        failOn: header.format === 'jpeg' ? 'none' : 'error',
+      });
+  const image = opaque(whole).resize(sizeFor(target, header.autoOrient));
+
+  if (header.icc) return convertsLast ? applyProfile(image, header.icc) : image;
+  if (header.format === 'heif') return toSrgb(image, heifColourSpace(bytes));
+  return isAdobeRgb ? toSrgb(image, ADOBE_RGB) : image;
+}
+
+export async function openPicture(bytes: Buffer): Promise<OpenFile> {
+  const { facts, isAdobeRgb } = readPictureTags(bytes);
+  const header = await readHeader(bytes);
+  return {
+    facts: {
+      ...facts,
+      width: positive(header?.autoOrient.width),
+      height: positive(header?.autoOrient.height),
+      embeddedClip: findEmbeddedClip(bytes),
+    },
+    async decode(target) {
+      if (!header) throw new ProblemError('DAMAGED');
+      return decodePicture({ bytes, header, isAdobeRgb }, target);
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import { MAX_PICTURE_PIXELS } from '@hearthroll/contracts';
+import { maxBy } from 'es-toolkit';
+import type { Job } from '../job';
+import { positive } from '../metadata/values';
+import { readVideoTags } from '../metadata/video-tags';
+import { colourSpaceOf, toSrgb } from './colour';
+import { grabFrame, probe, type Stream } from './ffmpeg';
+import type { OpenFile } from './open';
+import { fromPixels, type Pixels } from './pixels';
+import { ProblemError } from './problem';
+import { sizeFor, turned, type Size } from './sizes';
+
+/** Where to look for a poster when a video starts in black. */
+const AFTER_FADE_SECONDS = 2;
+const BLACK_LEVEL = 24;
+
+const pixelsIn = ({ width = 0, height = 0 }: Stream) => width * height;
+const isBlack = ({ data }: Pixels) => data.every((level) => level < BLACK_LEVEL);
+
+/** Camcorders store pixels that are not square, and phones store upright video on its side. */
+function displayedSize(stream: Stream): Size | null {
+  const [across = NaN, down = NaN] = (stream.sample_aspect_ratio ?? '').split(':').map(Number);
+  const stretch = across / down >= 1 / 4 && across / down <= 4 ? across / down : 1;
+  const [width, height] = [positive((stream.width ?? 0) * stretch), positive(stream.height)];
+  if (!width || !height) return null;
+  const rotation = stream.side_data_list?.find((data) => data.rotation)?.rotation ?? 0;
+  return Math.abs(rotation) % 180 === 90 ? turned({ width, height }) : { width, height };
+}
+
+/** Also opens the still formats that only ffmpeg reads. */
+export async function openVideo(job: Job): Promise<OpenFile> {
+  const { streams, seconds, tags, isMovie } = await probe(job);
+  const footage = streams.filter(
+    ({ codec_type, disposition }) => codec_type === 'video' && !disposition?.attached_pic,
+  );
+  const stream = maxBy(footage, (candidate) => (candidate.codec_name ? pixelsIn(candidate) : -1));
+  const size = stream && displayedSize(stream);
+  const durationMs = job.format.kind === 'video' ? positive(seconds * 1000) : null;
+
+  return {
+    facts: { ...(await readVideoTags(job, tags, isMovie)), ...size, durationMs },
+    async decode(target) {
+      if (!stream) throw new ProblemError(streams.length ? 'UNKNOWN_FORMAT' : 'DAMAGED');
+      if (!stream.codec_name) throw new ProblemError('DECODER_MISSING');
+      if (!size) throw new ProblemError('DAMAGED');
+      if (pixelsIn(stream) > MAX_PICTURE_PIXELS) throw new ProblemError('TOO_LARGE');
+
+      const frameAt = (at: number) => grabFrame(job, stream, sizeFor(target, size), at);
+      let frame = await frameAt(0);
+      if (!frame) throw new ProblemError('DAMAGED');
+      if (durationMs && isBlack(frame)) {
+        frame = (await frameAt(Math.min(AFTER_FADE_SECONDS, seconds / 2))) ?? frame;
+      }
+      const space = colourSpaceOf(stream.color_primaries, stream.color_transfer);
+      return toSrgb(fromPixels(frame), space);
+    },
+  };
+}

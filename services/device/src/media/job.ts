@@ -1,0 +1,63 @@
+import { EMPTY_EXIF, type PictureProblem } from '@hearthroll/contracts';
+import type { Format } from './format';
+import type { FileDates } from './taken-at';
+import type { MediaReport, MediaType, Pictures } from './types';
+
+const MIB = 1024 * 1024;
+
+/** For one file, all decoders together. */
+export const TIME_LIMIT_MS = 120_000;
+/** For each decoding process. */
+export const MEMORY_LIMIT_BYTES = 1280 * MIB;
+/** A worker that still holds this much after a file is replaced. */
+export const RESTING_MEMORY_BYTES = 600 * MIB;
+/** Photos and RAW files are decoded from memory. Videos never are. */
+export const MAX_PICTURE_BYTES = 256 * MIB;
+
+/** What the serving process hands to a worker. It holds no name. */
+export interface Job {
+  url: string;
+  size: number;
+  format: Format;
+}
+
+/** What a file says of itself. */
+export interface Facts
+  extends
+    FileDates,
+    Pick<MediaReport, 'width' | 'height' | 'durationMs' | 'exif' | 'lat' | 'lon' | 'embeddedClip'> {
+  /** Set where the whole file tells more than its start did. */
+  type?: MediaType;
+  /** Shared by the still and the clip of a Live Photo. */
+  contentId: string | null;
+}
+
+export const NO_FACTS: Facts = {
+  times: [],
+  placeZone: null,
+  width: null,
+  height: null,
+  durationMs: null,
+  exif: EMPTY_EXIF,
+  lat: null,
+  lon: null,
+  embeddedClip: null,
+  contentId: null,
+};
+
+/** What each of the worker's functions makes. */
+export interface Products {
+  makePictures: Pictures;
+  makeFull: Uint8Array;
+}
+
+export type Outcome<Product> =
+  { product: Product; problem: null } | { product: null; problem: PictureProblem };
+
+export interface Reply<Product> {
+  outcome: Outcome<Product>;
+  memoryBytes: number;
+}
+
+/** Sent while the worker is at work, so that the facts outlive a decoder that hangs or crashes. */
+export type Notice = { facts: Facts } | { outOfMemory: true };

@@ -1,0 +1,64 @@
+import { compact } from 'es-toolkit';
+import { runTool } from '../decode/tool';
+import { NO_FACTS, type Facts } from '../job';
+import { parseTimestamp } from '../timestamp';
+import { cameraDetails, cleanText, placeAt } from './values';
+
+/** A `#` asks for the number and not its wording. */
+const FACT_TAGS = (
+  'Make Model LensModel LensID ExposureTime# FNumber# ISO FocalLength# GPSPosition# ' +
+  'SubSecDateTimeOriginal DateTimeOriginal EXIF:CreateDate CreationDate'
+).split(' ');
+
+const BINARY_PREFIX = 'base64:';
+
+export interface ExiftoolReading {
+  facts: Facts;
+  /** The value that ExifTool prefers, of those with this name. */
+  tag: (name: string) => unknown;
+  /** Every binary value that was asked for. */
+  binaries: Buffer[];
+}
+
+/** For what only ExifTool knows: RAW files and the videos of cameras. */
+export async function readWithExiftool(
+  bytes: Buffer,
+  moreTags: string[] = [],
+): Promise<ExiftoolReading> {
+  const { exiftoolPath } = await import('exiftool-vendored');
+  const asked = [...FACT_TAGS, ...moreTags].map((name) => `-${name}`);
+  const output = await runTool(
+    'perl',
+    [await exiftoolPath(), '-config', '', '-json', '-binary', '-duplicates', '-G4', ...asked, '-'],
+    bytes,
+  );
+  const [tags = {}] = JSON.parse(output.toString()) as Record<string, unknown>[];
+  const tag = (name: string) => tags[`:${name}`] ?? tags[name];
+
+  return {
+    tag,
+    binaries: Object.values(tags).flatMap((value) =>
+      typeof value === 'string' && value.startsWith(BINARY_PREFIX)
+        ? [Buffer.from(value.slice(BINARY_PREFIX.length), 'base64')]
+        : [],
+    ),
+    facts: {
+      ...NO_FACTS,
+      ...placeAt(...(String(tag('GPSPosition')).split(' ') as [string, string])),
+      times: compact(
+        ['SubSecDateTimeOriginal', 'DateTimeOriginal', 'CreateDate', 'CreationDate'].map((name) =>
+          parseTimestamp(cleanText(tag(name))),
+        ),
+      ),
+      exif: cameraDetails({
+        make: tag('Make'),
+        model: tag('Model'),
+        lens: cleanText(tag('LensModel')) ?? tag('LensID'),
+        exposure: tag('ExposureTime'),
+        fNumber: tag('FNumber'),
+        iso: tag('ISO'),
+        focalMm: tag('FocalLength'),
+      }),
+    },
+  };
+}

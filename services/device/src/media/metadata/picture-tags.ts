@@ -1,0 +1,98 @@
+import { compact } from 'es-toolkit';
+import ExifReader from 'exifreader';
+import { NO_FACTS, type Facts } from '../job';
+import { parseTimestamp, type Timestamp } from '../timestamp';
+import { contentIdInMakerNote } from './apple';
+import { cameraDetails, cleanText, placeAt } from './values';
+
+type Group = Partial<Record<string, { value: unknown; description?: unknown }>>;
+type Groups = Partial<Record<'exif' | 'xmp' | 'pngText' | 'makerNotes', Group>>;
+
+export interface PictureTags {
+  facts: Facts;
+  /** Cameras mark Adobe RGB by a tag, and embed no profile. */
+  isAdobeRgb: boolean;
+}
+
+const listOf = (value: unknown): unknown[] => (Array.isArray(value) ? value : [value]);
+
+/** EXIF's `[1, 250]` or XMP's `1/250`. */
+function ratio(value: unknown): number {
+  const [top, bottom = 1] = typeof value === 'string' ? value.split('/') : listOf(value);
+  return Number(top) / Number(bottom);
+}
+
+function degrees(parts: unknown[], side: string | null): number {
+  const size = parts.reduce<number>((sum, part, index) => sum + ratio(part) / 60 ** index, 0);
+  return /^[SW]/i.test(side ?? '') ? -size : size;
+}
+
+/** From `48,24.5N`. */
+function xmpDegrees(value: unknown): number {
+  const [, number = 'none', side = null] = /^(-?[\d.,]+)([NSEW])?$/.exec(String(value)) ?? [];
+  return degrees(number.split(','), side);
+}
+
+/** PNG's own date is often in the form that mail uses. */
+function parseMailDate(text: string | null): Timestamp | null {
+  const clockMs = /\d:\d\d (GMT|UTC|[+-]\d{4})$/.test(text ?? '') ? Date.parse(text ?? '') : NaN;
+  return Number.isNaN(clockMs) ? null : { clockMs, clock: 'utc' };
+}
+
+function load(bytes: Buffer): Groups {
+  try {
+    return ExifReader.load(bytes, {
+      expanded: true,
+      excludeTags: { icc: true, mpf: true, photoshop: true, thumbnail: true, composite: true },
+    }) as Groups;
+  } catch {
+    return {};
+  }
+}
+
+/** EXIF and XMP of the common formats, read without starting Perl. */
+export function readPictureTags(bytes: Buffer): PictureTags {
+  const { exif = {}, xmp = {}, pngText = {}, makerNotes = {} } = load(bytes);
+  const value = (name: string) => (exif[name] ?? xmp[name])?.value;
+  const textIn = (group: Group, name: string) => cleanText(listOf(group[name]?.value)[0]);
+  const text = (name: string) => textIn(exif, name) ?? textIn(xmp, name);
+  const exifTime = (which: string) =>
+    parseTimestamp(textIn(exif, `DateTime${which}`), {
+      offset: text(`OffsetTime${which}`) ?? uneditedOffset(which),
+      fraction: text(`SubSecTime${which}`),
+    });
+  // `OffsetTime` belongs to the last change, which an editor may have made in another zone.
+  const uneditedOffset = (which: string) =>
+    [null, text(`DateTime${which}`)].includes(text('DateTime')) ? text('OffsetTime') : null;
+  const xmpTime = (name: string) => parseTimestamp(textIn(xmp, name));
+  const exifDegrees = (name: string) => degrees(listOf(exif[name]?.value), text(`${name}Ref`));
+  const pngTime = textIn(pngText, 'Creation Time');
+  const makerNote = exif.MakerNote?.value;
+
+  return {
+    isAdobeRgb: text('InteroperabilityIndex') === 'R03',
+    facts: {
+      ...NO_FACTS,
+      ...(placeAt(exifDegrees('GPSLatitude'), exifDegrees('GPSLongitude')) ??
+        placeAt(xmpDegrees(xmp.GPSLatitude?.value), xmpDegrees(xmp.GPSLongitude?.value))),
+      times: compact([
+        exifTime('Original'),
+        xmpTime('DateTimeOriginal'),
+        xmpTime('DateCreated'),
+        exifTime('Digitized'),
+        xmpTime('CreateDate'),
+        parseTimestamp(pngTime) ?? parseMailDate(pngTime),
+      ]),
+      exif: cameraDetails({
+        make: text('Make'),
+        model: text('Model'),
+        lens: text('LensModel') ?? textIn(makerNotes, 'LensModel') ?? textIn(xmp, 'Lens'),
+        exposure: ratio(value('ExposureTime')),
+        fNumber: ratio(value('FNumber')),
+        iso: listOf(exif.ISOSpeedRatings?.value)[0] ?? xmp.ISOSpeedRatings?.description,
+        focalMm: ratio(value('FocalLength')),
+      }),
+      contentId: Array.isArray(makerNote) ? contentIdInMakerNote(Buffer.from(makerNote)) : null,
+    },
+  };
+}

@@ -1,0 +1,52 @@
+import { buffer } from 'node:stream/consumers';
+import { pick } from 'es-toolkit';
+import { HEAD_BYTES, identify } from './format';
+import { TIME_LIMIT_MS } from './job';
+import { pairingClues } from './pairing';
+import { resolveTakenAt } from './taken-at';
+import type { MediaProcessor, MediaSource } from './types';
+import { createWorkerPool } from './worker-pool';
+
+interface MediaProcessorOptions {
+  /** How many files are analysed at once, each in a process of its own. */
+  concurrency: number;
+  now: () => number;
+  timeLimitMs?: number;
+}
+
+async function formatOf(source: MediaSource, fileName: string) {
+  const length = Math.min(source.size, HEAD_BYTES);
+  return identify(length ? await buffer(source.read(0, length)) : Buffer.alloc(0), fileName);
+}
+
+export function createMediaProcessor({
+  concurrency,
+  now,
+  timeLimitMs = TIME_LIMIT_MS,
+}: MediaProcessorOptions): MediaProcessor {
+  const analysers = createWorkerPool('makePictures', { concurrency, timeLimitMs });
+  // Someone is waiting for a full picture, so it never queues behind a backup.
+  const renderers = createWorkerPool('makeFull', { concurrency: 1, timeLimitMs });
+
+  return {
+    async analyse(source, hints) {
+      const format = await formatOf(source, hints.filename);
+      const { facts, product, problem } = await analysers.run(source, format);
+      const type = pick(facts.type ?? format, ['kind', 'mimeType']);
+      return {
+        ...type,
+        ...pick(facts, ['width', 'height', 'durationMs', 'exif', 'lat', 'lon', 'embeddedClip']),
+        takenAt: resolveTakenAt(facts, hints, now()),
+        pairing: pairingClues(type, facts, hints.filename),
+        pictures: product,
+        problem,
+      };
+    },
+    async renderFull(source) {
+      return (await renderers.run(source, await formatOf(source, ''))).product;
+    },
+    async close() {
+      await Promise.all([analysers.close(), renderers.close()]);
+    },
+  };
+}

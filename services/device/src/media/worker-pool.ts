@@ -1,0 +1,103 @@
+import { createRequire } from 'node:module';
+import type { PictureProblem } from '@hearthroll/contracts';
+import { noop, pick } from 'es-toolkit';
+import pLimit from 'p-limit';
+import { Tinypool } from 'tinypool';
+import type { Format } from './format';
+import { NO_FACTS, RESTING_MEMORY_BYTES } from './job';
+import type { Facts, Job, Notice, Outcome, Products, Reply } from './job';
+import { withRangeUrl } from './range-server';
+import type { MediaSource } from './types';
+
+const IDLE_MS = 15_000;
+
+export type Result<Product> = Outcome<Product> & { facts: Facts };
+
+export interface WorkerPool<Product> {
+  run(source: MediaSource, format: Format): Promise<Result<Product>>;
+  close(): Promise<void>;
+}
+
+/** Child processes for one of the worker's functions, started on demand and let go when idle. */
+export function createWorkerPool<Name extends keyof Products>(
+  name: Name,
+  { concurrency, timeLimitMs }: { concurrency: number; timeLimitMs: number },
+): WorkerPool<Products[Name]> {
+  type Product = Products[Name];
+
+  const filename = createRequire(import.meta.url).resolve('#workers/media');
+  const pool = new Tinypool({
+    runtime: 'child_process',
+    serialization: 'advanced',
+    minThreads: 0,
+    maxThreads: concurrency,
+    idleTimeout: IDLE_MS,
+    env: {
+      ...(pick(process.env, ['PATH', 'TMPDIR']) as Record<string, string>),
+      // libvips would otherwise unpack a large picture into a temporary file.
+      VIPS_DISC_THRESHOLD: '1000g',
+      MALLOC_ARENA_MAX: '2',
+    },
+  });
+  // A worker that dies while idle is replaced when one is next needed.
+  pool.on('error', noop);
+  // Files wait here and not in the pool, so that waiting does not count against their time.
+  const limit = pLimit(concurrency);
+  const closing = new AbortController();
+
+  async function attempt(
+    source: MediaSource,
+    format: Format,
+    isLast: boolean,
+  ): Promise<Result<Product>> {
+    let facts = NO_FACTS;
+    let stopped: { problem: PictureProblem } | { error: unknown } | undefined;
+    const kill = new AbortController();
+    const stop = (reason: typeof stopped) => {
+      stopped ??= reason;
+      kill.abort();
+    };
+    const channel = {
+      postMessage(notice: Notice) {
+        if ('facts' in notice) facts = notice.facts;
+        if ('outOfMemory' in notice) stop({ problem: 'TOO_LARGE' });
+      },
+    };
+
+    const reply = await withRangeUrl(
+      source,
+      (error) => stop({ error }),
+      async (url) => {
+        closing.signal.throwIfAborted();
+        const job: Job = { url, size: source.size, format };
+        const timer = setTimeout(() => stop({ problem: 'TOO_SLOW' }), timeLimitMs);
+        const running = pool.run(job, { filename, name, channel, signal: kill.signal });
+        return (running as Promise<Reply<Product>>)
+          .catch(() => null)
+          .finally(() => clearTimeout(timer));
+      },
+    );
+
+    closing.signal.throwIfAborted();
+    if (stopped && 'error' in stopped) throw stopped.error;
+    if (stopped) return { facts, product: null, problem: stopped.problem };
+    if (reply) {
+      if (reply.memoryBytes > RESTING_MEMORY_BYTES) await pool.recycleWorkers();
+      return { facts, ...reply.outcome };
+    }
+    // The worker died. A shutdown's signal or another program's memory can do that to any file.
+    return isLast ? { facts, product: null, problem: 'DAMAGED' } : attempt(source, format, true);
+  }
+
+  return {
+    async run(source, format) {
+      closing.signal.throwIfAborted();
+      if (!format.decoder) return { facts: NO_FACTS, product: null, problem: 'UNKNOWN_FORMAT' };
+      return limit(attempt, source, format, false);
+    },
+    async close() {
+      closing.abort(new Error('The media processor is closed'));
+      await pool.destroy();
+    },
+  };
+}
