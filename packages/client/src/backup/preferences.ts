@@ -15,7 +15,11 @@ export type Scope = z.infer<typeof scopeSchema>;
 
 const valuesSchema = z.object({
   settings: scopeSchema
-    .extend({ enabled: z.boolean().default(true), wifiOnly: z.boolean().default(true) })
+    .extend({
+      enabled: z.boolean().default(true),
+      wifiOnly: z.boolean().default(true),
+      keepAwake: z.boolean().nullable().default(null),
+    })
     .prefault({}),
   /** From a change of scope until a whole scan, the queue may hold what is no longer wanted. */
   scopeChanged: z.boolean().default(false),

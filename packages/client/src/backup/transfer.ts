@@ -1,11 +1,12 @@
 import { hasErrorCode, HearthrollError, type ErrorCode } from '@hearthroll/contracts';
 import { sumBy } from 'es-toolkit';
+import { cancelled, stopIfAborted } from '../connection/deadline';
 import type { UploadDetails } from '../media-store/types';
 import type { LocalPart } from '../ports';
 import type { FileSender } from './file-sender';
 import { discardCopy, type Job, type StagedPart } from './job';
 import type { ActiveUpload, BackupOptions } from './types';
-import { cancelled, whileAdvancing } from './watch';
+import { whileAdvancing } from './watch';
 
 /** While sending, these mean that what was prepared or stored earlier no longer holds. */
 const STALE_CODES: ErrorCode[] = [
@@ -66,7 +67,7 @@ export class Transfer implements ActiveUpload {
   }
 
   private record(change: Partial<Job>) {
-    if (this.signal.aborted) throw cancelled();
+    stopIfAborted(this.signal);
     this.job = { ...this.job, ...change };
     this.context.put(this.job);
   }

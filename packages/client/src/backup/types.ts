@@ -9,6 +9,8 @@ export interface BackupSettings {
   includeVideos: boolean;
   /** The phone albums to back up; null for everything. */
   albumIds: string[] | null;
+  /** Whether the app keeps the screen on while it sends; null until the person has said. */
+  keepAwake: boolean | null;
 }
 
 export type NetworkKind = 'wifi' | 'cellular' | 'none';

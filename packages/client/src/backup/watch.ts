@@ -1,9 +1,8 @@
-import { HearthrollError } from '@hearthroll/contracts';
+import type { HearthrollError } from '@hearthroll/contracts';
+import { cancelled } from '../connection/deadline';
 
 const TICK_MS = 5000;
 const MAX_SILENT_TICKS = 12;
-
-export const cancelled = () => new HearthrollError('CANCELLED', 'The upload was stopped.');
 
 /** Settles as `work` does, or rejects as soon as `signal` aborts, whether or not `work` heeds it. */
 export function untilAborted<Result>(signal: AbortSignal, work: () => Promise<Result>) {
