@@ -1,0 +1,110 @@
+import { rmSync } from 'node:fs';
+import { mkdir, mkdtemp } from 'node:fs/promises';
+import { join } from 'node:path';
+import { hasErrorCode, partPath, renditionPath, type Asset } from '@hearthroll/contracts';
+import { pick, sumBy } from 'es-toolkit';
+import pLimit from 'p-limit';
+import { allAssets } from '../all-assets';
+import type { CommandContext, ExitCode } from '../context';
+import { download, type RemoteFile } from '../export/download';
+import { createNamer, type Placement } from '../export/names';
+import { printLine, summarise } from '../output';
+import { DeviceGoneError, ridingOutDrops } from '../patience';
+import { reasonOf } from '../platform/files';
+import { withProgress, type ShowProgress } from '../progress';
+
+const DOWNLOADS_AT_ONCE = 4;
+
+function filesOf(asset: Asset): RemoteFile[] {
+  const original = { ...asset, path: renditionPath(asset.id, asset.originalVersionId, 'file') };
+  const parts = asset.parts.map((part) => ({ ...part, path: partPath(asset.id, part.id) }));
+  return [original, ...parts].map((file) => ({
+    ...pick(file, ['fileName', 'contentHash', 'byteSize', 'path']),
+    takenAt: asset.takenAt,
+  }));
+}
+
+const stopsEveryFile = (error: unknown) =>
+  error instanceof DeviceGoneError ||
+  hasErrorCode(error, 'SIGNED_OUT', 'DEVICE_MISMATCH') ||
+  ['ENOSPC', 'EDQUOT', 'EROFS'].includes((error as NodeJS.ErrnoException).code ?? '');
+
+async function plan({ session }: CommandContext, folder: string, show: ShowProgress) {
+  const assets: RemoteFile[][] = [];
+  for await (const asset of allAssets(session.media)) assets.push(filesOf(asset));
+
+  const nameFiles = await createNamer(folder);
+  const placements: Placement<RemoteFile>[] = [];
+  // Oldest first, so that the first photo to bear a name keeps it.
+  for (const [index, files] of assets.reverse().entries()) {
+    placements.push(...(await nameFiles(files)));
+    show(index / assets.length, '');
+  }
+  return placements;
+}
+
+async function downloadAll(
+  context: CommandContext,
+  wanted: Placement<RemoteFile>[],
+  { folder, stagingDir }: { folder: string; stagingDir: string },
+  show: ShowProgress,
+) {
+  const totalBytes = sumBy(wanted, ({ file }) => file.byteSize);
+  const failures: string[] = [];
+  let writtenCount = 0;
+  let writtenBytes = 0;
+  let hasGivenUp = false;
+
+  await pLimit(DOWNLOADS_AT_ONCE).map(wanted, async ({ file, name }) => {
+    if (hasGivenUp) return;
+    try {
+      const paths = { stagingDir, target: join(folder, name) };
+      await ridingOutDrops(context.session.media, () => download(context, file, paths));
+      writtenCount += 1;
+      writtenBytes += file.byteSize;
+      show(writtenBytes / totalBytes, `${writtenCount} of ${wanted.length} files`);
+    } catch (error) {
+      failures.push(`Not exported: ${name}: ${reasonOf(error)}`);
+      hasGivenUp ||= stopsEveryFile(error);
+    }
+  });
+  if (hasGivenUp) failures.push('The export stopped early. Run it again to fetch the rest.');
+  return { writtenCount, failures };
+}
+
+async function makeStagingDir(folder: string): Promise<string> {
+  try {
+    await mkdir(folder, { recursive: true });
+    return await mkdtemp(join(folder, '.hearthroll-partial-'));
+  } catch (error) {
+    throw new Error(`Cannot export to the folder ${folder}: ${reasonOf(error)}`);
+  }
+}
+
+export async function exportLibrary(context: CommandContext, folder: string): Promise<ExitCode> {
+  const { terminal } = context;
+  const stagingDir = await makeStagingDir(folder);
+  const tidyUp = () => rmSync(stagingDir, { recursive: true, force: true, maxRetries: 3 });
+  process.once('exit', tidyUp);
+  try {
+    const placements = await withProgress(terminal, 'Comparing', (show) =>
+      plan(context, folder, show),
+    );
+    const wanted = placements.filter(({ isPresent }) => !isPresent);
+    const { writtenCount, failures } = await withProgress(terminal, 'Exporting', (show) =>
+      downloadAll(context, wanted, { folder, stagingDir }, show),
+    );
+
+    for (const failure of failures) await printLine(terminal.stderr, failure);
+    const summary = summarise({
+      exported: writtenCount,
+      'already there': placements.length - wanted.length,
+      'not exported': wanted.length - writtenCount,
+    });
+    await printLine(terminal.stdout, summary);
+    return failures.length > 0 ? 1 : 0;
+  } finally {
+    process.off('exit', tidyUp);
+    tidyUp();
+  }
+}

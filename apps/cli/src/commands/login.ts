@@ -1,0 +1,85 @@
+import { text } from 'node:stream/consumers';
+import type { Client } from '@hearthroll/client';
+import { hasErrorCode } from '@hearthroll/contracts';
+import { confirm, input, password } from '@inquirer/prompts';
+import type { Terminal } from '../context';
+import { printLine } from '../output';
+
+export interface LoginOptions {
+  address?: string;
+  username?: string;
+  passwordStdin?: boolean;
+  recoveryCodeSaved?: boolean;
+}
+
+/** Where the answers come from: a person at a terminal, or a script. */
+interface Answers {
+  missing(option: string, question: string): Promise<string>;
+  password(): Promise<string>;
+  choosePassword(client: Client): Promise<void>;
+  hasSavedCode(): Promise<boolean>;
+}
+
+function askPerson({ stdin, stderr }: Terminal): Answers {
+  if (!stdin.isTTY) {
+    throw new Error('With no terminal to ask in, give --address, --username and --password-stdin.');
+  }
+  // Each prompt ends the stream that it is given, which Node ignores for stderr.
+  const streams = { input: stdin, output: stderr };
+  const askSecret = (message: string) => password({ message, mask: true }, streams);
+  return {
+    missing: (_option, message) => input({ message, required: true }, streams),
+    password: () => askSecret('Password'),
+    async choosePassword(client) {
+      await printLine(stderr, 'This is your first sign-in. Choose a password that only you know.');
+      for (;;) {
+        const chosen = await askSecret('New password');
+        if (chosen !== (await askSecret('New password again'))) {
+          await printLine(stderr, 'The two passwords differ.');
+          continue;
+        }
+        try {
+          return await client.choosePassword(chosen);
+        } catch (error) {
+          if (!hasErrorCode(error, 'WEAK_PASSWORD')) throw error;
+          await printLine(stderr, error.message);
+        }
+      }
+    },
+    hasSavedCode: () => confirm({ message: 'Have you written it down?', default: false }, streams),
+  };
+}
+
+async function readScript({ stdin }: Terminal): Promise<Answers> {
+  const [current = '', chosen] = (await text(stdin)).split(/\r?\n/);
+  return {
+    missing: (option) => Promise.reject(new Error(`--password-stdin needs ${option}.`)),
+    password: async () => current,
+    async choosePassword(client) {
+      if (!chosen) throw new Error('A first sign-in needs your new password on a second line.');
+      await client.choosePassword(chosen);
+    },
+    hasSavedCode: async () => false,
+  };
+}
+
+export async function login(client: Client, terminal: Terminal, options: LoginOptions) {
+  const { stdout, stderr } = terminal;
+  const answers = options.passwordStdin ? await readScript(terminal) : askPerson(terminal);
+  const address = options.address ?? (await answers.missing('--address', "The device's address"));
+  const device = await client.findDevice(address);
+  const username = options.username ?? (await answers.missing('--username', 'Username'));
+  await client.signIn(device, username, await answers.password());
+  if (client.state.getState().step === 'choosePassword') await answers.choosePassword(client);
+  await printLine(stderr, `Signed in to ${device.name}.`);
+
+  const state = client.state.getState();
+  if (state.step !== 'saveRecoveryCode') return;
+  await printLine(stderr, 'If you forget your password, this recovery code opens your library:');
+  await printLine(stdout, state.recoveryCode);
+  if (options.recoveryCodeSaved || (await answers.hasSavedCode())) {
+    await client.confirmRecoveryCode();
+  } else {
+    await printLine(stderr, 'It is not marked as saved, so your next sign-in will replace it.');
+  }
+}

@@ -1,0 +1,22 @@
+#!/usr/bin/env node
+import { createClient } from '@hearthroll/client';
+import envPaths from 'env-paths';
+import { initializeApp } from 'firebase/app';
+import { initializeAuth } from 'firebase/auth';
+import { createNodePorts } from './platform/ports';
+import { runProcess } from './run-process';
+
+await runProcess(async () => {
+  const { HEARTHROLL_FIREBASE_API_KEY, HEARTHROLL_CONFIG_DIR } = process.env;
+  const apiKey = HEARTHROLL_FIREBASE_API_KEY?.trim();
+  if (!apiKey) {
+    throw new Error("Set HEARTHROLL_FIREBASE_API_KEY to your Firebase project's web API key.");
+  }
+  const ports = createNodePorts({
+    auth: initializeAuth(initializeApp({ apiKey })),
+    configDir: HEARTHROLL_CONFIG_DIR || envPaths('hearthroll', { suffix: '' }).config,
+  });
+  const client = createClient(ports);
+  await client.restore();
+  return { client, ports };
+});

@@ -1,0 +1,111 @@
+import { hasErrorCode } from '@hearthroll/contracts';
+import { Command, CommanderError } from 'commander';
+import manifest from '../package.json' with { type: 'json' };
+import type { LoginOptions } from './commands/login';
+import type { CommandContext, Connection, Terminal } from './context';
+import { printLine } from './output';
+
+const LOGIN_HINT = 'Run `hearthroll login`.';
+const INTERRUPTED_EXIT_CODE = 130;
+
+async function reportFailure({ stderr }: Terminal, error: Error): Promise<number> {
+  if (error instanceof CommanderError) return error.exitCode;
+  if (error.name === 'ExitPromptError') return INTERRUPTED_EXIT_CODE;
+  // The reader has had enough, as in `hearthroll list | head`.
+  if ((error as NodeJS.ErrnoException).code === 'EPIPE') return 1;
+  const { message } = error;
+  const needsLogin = hasErrorCode(error, 'PHONE_KEY_INVALID', 'TOKEN_EXPIRED', 'TOKEN_INVALID');
+  await printLine(stderr, `error: ${message}${needsLogin ? ` ${LOGIN_HINT}` : ''}`);
+  return 1;
+}
+
+/** Runs one command and gives its exit code. Each command's libraries load only when it runs. */
+export async function runCli(
+  args: string[],
+  terminal: Terminal,
+  connect: () => Promise<Connection>,
+): Promise<number> {
+  let exitCode = 0;
+
+  async function signedIn(): Promise<CommandContext> {
+    const { client, ports } = await connect();
+    const state = client.state.getState();
+    if (!('session' in state)) throw new Error(`You are not signed in. ${LOGIN_HINT}`);
+    return { terminal, ports, session: state.session };
+  }
+
+  const program = new Command('hearthroll')
+    .description('Import, list and export the photos and videos on your Hearthroll device.')
+    .version(manifest.version)
+    .exitOverride()
+    .configureOutput({
+      writeOut: (text) => terminal.stdout.write(text),
+      writeErr: (text) => terminal.stderr.write(text),
+    });
+
+  program
+    .command('login')
+    .description('sign this computer in')
+    .option('--address <address>', "the device's address, such as 192.168.1.20")
+    .option('--username <name>', 'your username')
+    .option('--password-stdin', 'read the password from standard input, and ask nothing')
+    .option('--recovery-code-saved', 'if a recovery code is printed, mark it as saved')
+    .action(async (options: LoginOptions) => {
+      const { login } = await import('./commands/login');
+      await login((await connect()).client, terminal, options);
+    });
+
+  program
+    .command('logout')
+    .description('sign this computer out')
+    .action(async () => {
+      await (await connect()).client.signOut();
+      await printLine(terminal.stderr, 'Signed out.');
+    });
+
+  program
+    .command('import')
+    .description('send photos and videos to the device, unchanged')
+    .argument('<path...>', 'files and folders')
+    .option('--wait', 'return only when the device has read them and made their previews')
+    .action(async (paths: string[], options: { wait?: boolean }) => {
+      const { importPaths } = await import('./commands/import');
+      exitCode = await importPaths(await signedIn(), paths, options);
+    });
+
+  program
+    .command('list')
+    .description('list the library, newest first')
+    .option('--json', 'print one JSON array of assets')
+    .action(async (options: { json?: boolean }) => {
+      const { list } = await import('./commands/list');
+      await list(await signedIn(), options);
+    });
+
+  program
+    .command('export')
+    .description('save every original and part, overwriting nothing')
+    .argument('<dir>', 'the folder to save them in')
+    .action(async (folder: string) => {
+      const { exportLibrary } = await import('./commands/export');
+      exitCode = await exportLibrary(await signedIn(), folder);
+    });
+
+  program
+    .command('api')
+    .description("call the device's API and print the body of its answer")
+    .argument('<method>', 'such as GET or POST')
+    .argument('<path>', 'such as /timeline or /api/v1/timeline')
+    .option('--data <json>', 'the body to send')
+    .action(async (method: string, path: string, { data }: { data?: string }) => {
+      const { api } = await import('./commands/api');
+      await api(await signedIn(), { method, path, data });
+    });
+
+  try {
+    await program.parseAsync(args, { from: 'user' });
+    return exitCode;
+  } catch (error) {
+    return reportFailure(terminal, error as Error);
+  }
+}
