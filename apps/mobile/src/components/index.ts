@@ -24,3 +24,4 @@ export {
   useTabBarInset,
   useTabBarOffset,
 } from './use-tab-bar-inset';
+export { useAnnouncement } from './use-announcement';

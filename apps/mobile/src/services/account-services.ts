@@ -5,11 +5,13 @@ import {
   type Library,
   type Session,
 } from '@hearthroll/client';
+import { accountFolder } from '../features/pictures/cache-folders';
 import { createPictureCache, type PictureCache } from '../features/pictures/picture-cache';
 import type { Platform } from '../platform/types';
 import { scopedStorage } from './scoped-storage';
 
-const ACCOUNTS_PREFIX = 'accounts/';
+/** Names an account from its sign-out until nothing of it is left, in case the app is killed. */
+const LEAVING_KEY = 'app/leaving-account';
 
 export interface AccountServices {
   session: Session;
@@ -18,10 +20,13 @@ export interface AccountServices {
   pictures: PictureCache;
 }
 
-export async function openAccount(platform: Platform, session: Session): Promise<AccountServices> {
+const storageOf = (platform: Platform, accountId: string) =>
+  scopedStorage(platform.storage, `accounts/${accountId}/`);
+
+export function openAccount(platform: Platform, session: Session): AccountServices {
   const { media, account } = session;
-  const storage = scopedStorage(platform.storage, `${ACCOUNTS_PREFIX}${account.id}/`);
-  const backup = await createBackupEngine({
+  const storage = storageOf(platform, account.id);
+  const backup = createBackupEngine({
     media,
     files: platform.files,
     source: platform.photos,
@@ -32,20 +37,43 @@ export async function openAccount(platform: Platform, session: Session): Promise
   return {
     session,
     backup,
-    library: await createLibrary({ media, backup, storage }),
+    library: createLibrary({ media, backup, storage }),
     pictures: createPictureCache({ cache: platform.cache, media, accountId: account.id }),
   };
 }
 
-/** Stops all the account's work, and then removes what it kept on this phone. */
-export async function closeAccount(platform: Platform, account: AccountServices): Promise<void> {
-  await Promise.allSettled([account.backup.stop(), account.library.close()]);
-  const storage = scopedStorage(platform.storage, ACCOUNTS_PREFIX);
-  await Promise.allSettled([
+/** One step that fails holds up no other, and is tried again at the next launch. */
+async function erase(platform: Platform, accountId: string): Promise<void> {
+  const storage = storageOf(platform, accountId);
+  const results = await Promise.allSettled([
     storage.getAllKeys().then((keys) => storage.removeMany(keys)),
-    account.pictures.clear(),
+    platform.cache.remove(accountFolder(accountId)),
+  ]);
+  await Promise.allSettled([
     platform.background.unschedule(),
     platform.notifier.hideProgress(),
     platform.notifier.cancelReminder(),
   ]);
+  if (results.every(({ status }) => status === 'fulfilled')) {
+    await platform.storage.removeMany([LEAVING_KEY]);
+  }
+}
+
+/** Stops all the account's work, and then removes what it kept on this phone. */
+export async function closeAccount(
+  platform: Platform,
+  { session, backup, library, pictures }: AccountServices,
+): Promise<void> {
+  await Promise.allSettled([
+    platform.storage.setMany({ [LEAVING_KEY]: session.account.id }),
+    backup.stop(),
+    library.close(),
+    pictures.clear(),
+  ]);
+  await erase(platform, session.account.id);
+}
+
+export async function finishInterruptedSignOut(platform: Platform): Promise<void> {
+  const accountId = (await platform.storage.getMany([LEAVING_KEY]))[LEAVING_KEY];
+  if (accountId) await erase(platform, accountId);
 }

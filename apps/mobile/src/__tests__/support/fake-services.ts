@@ -48,7 +48,16 @@ export function fakeSession(overrides = {}) {
 export function fakeBackup(status: Partial<BackupStatus> = {}) {
   return {
     status: createStore<BackupStatus>(() => ({
-      settings: { enabled: true, wifiOnly: true, includeVideos: true, albumIds: null },
+      settings: {
+        enabled: true,
+        wifiOnly: true,
+        includeVideos: true,
+        albumIds: null,
+        keepAwake: null,
+      },
+      access: { level: 'full', keepsLocation: true },
+      scanFault: null,
+      inCloudCount: 0,
       activity: 'idle',
       pauseReason: null,
       doneCount: 0,
@@ -68,6 +77,7 @@ export function fakeBackup(status: Partial<BackupStatus> = {}) {
     start: jest.fn(),
     setNetwork: jest.fn(),
     setEpoch: jest.fn(),
+    setAccess: jest.fn(),
     retry: jest.fn(),
     ...asyncMocks('run', 'stop', 'updateSettings'),
   };

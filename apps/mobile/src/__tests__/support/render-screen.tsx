@@ -1,7 +1,7 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { act, render } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Toasts } from '../../components';
@@ -67,3 +67,7 @@ export async function renderScreen(
   await act(async () => {});
   return { ...services, platform, client, currentRoute: () => navigation.getCurrentRoute() };
 }
+
+/** Presses a control, and waits for the promises that this settles. */
+export const press = (name: string | RegExp, role = 'button') =>
+  act(async () => fireEvent.press(screen.getByRole(role, { name })));

@@ -1,0 +1,118 @@
+import { radii, spacing } from '@hearthroll/design-tokens';
+import Check from 'lucide-react-native/icons/check';
+import Copy from 'lucide-react-native/icons/copy';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { useState, useTransition } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, View } from 'react-native';
+import {
+  Button,
+  Card,
+  ChoiceRow,
+  Notice,
+  Screen,
+  Section,
+  showError,
+  Text,
+  useAnnouncement,
+} from '../../components';
+import { useClient, usePlatform } from '../../services';
+import { makeStyles } from '../../theme';
+import { Intro } from './Intro';
+
+export function RecoveryCodeScreen({ recoveryCode }: { recoveryCode: string }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const client = useClient();
+  const { sharing } = usePlatform();
+  const [isSaved, setSaved] = useState(false);
+  const [isCopied, setCopied] = useState(false);
+  const [isConfirming, startConfirming] = useTransition();
+  useAnnouncement(isCopied ? t('onboarding.recovery.copied') : undefined);
+
+  const copy = () => {
+    sharing.copyText(recoveryCode);
+    setCopied(true);
+  };
+
+  return (
+    <Screen
+      footer={
+        <>
+          <Section>
+            <ChoiceRow
+              role="checkbox"
+              title={t('onboarding.recovery.saved')}
+              checked={isSaved}
+              onPress={() => setSaved(!isSaved)}
+            />
+          </Section>
+          <Button
+            label={t('onboarding.recovery.submit')}
+            disabled={!isSaved}
+            busy={isConfirming}
+            onPress={() => startConfirming(() => client.confirmRecoveryCode().catch(showError))}
+          />
+        </>
+      }
+    >
+      <Intro
+        icon={KeyRound}
+        title={t('onboarding.recovery.title')}
+        message={t('onboarding.recovery.message')}
+      />
+      <Card>
+        <View style={styles.groups}>
+          {recoveryCode.split('-').map((group, index) => (
+            <View
+              key={index}
+              accessible
+              role="group"
+              aria-label={t('onboarding.recovery.group', {
+                number: index + 1,
+                spelled: [...group].join(' '),
+              })}
+              style={styles.group}
+            >
+              <Text variant="label" tone="neutral">
+                {index + 1}
+              </Text>
+              <Text variant="section" style={styles.characters}>
+                {group}
+              </Text>
+            </View>
+          ))}
+        </View>
+        <Button
+          variant="plain"
+          compact
+          icon={isCopied ? Check : Copy}
+          label={t(`onboarding.recovery.${isCopied ? 'copied' : 'copy'}`)}
+          onPress={copy}
+        />
+      </Card>
+      <Notice tone="warning" message={t('onboarding.recovery.warning')} />
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  groups: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.snug },
+  group: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexGrow: 1,
+    minWidth: '45%',
+    gap: spacing.snug,
+    paddingHorizontal: spacing.gap,
+    paddingVertical: 6,
+    borderRadius: radii.tile,
+    backgroundColor: colors.inset,
+  },
+  characters: {
+    flexGrow: 1,
+    textAlign: 'center',
+    fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+    letterSpacing: 3,
+  },
+}));

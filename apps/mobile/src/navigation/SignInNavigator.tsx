@@ -1,0 +1,30 @@
+import type { SignInState } from '@hearthroll/client';
+import { ChoosePasswordScreen } from '../features/onboarding/ChoosePasswordScreen';
+import { ConnectScreen } from '../features/onboarding/ConnectScreen';
+import { RecoveryCodeScreen } from '../features/onboarding/RecoveryCodeScreen';
+import { WelcomeScreen } from '../features/onboarding/WelcomeScreen';
+import { RootStack, Stack } from './RootStack';
+
+/** Only the current step's routes exist, so Back never returns to a step that is over. */
+export function SignInNavigator({ state }: { state: SignInState }) {
+  return (
+    <RootStack>
+      {state.step === 'signedOut' && (
+        <>
+          <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          <Stack.Screen name="Connect" component={ConnectScreen} />
+        </>
+      )}
+      {state.step === 'choosePassword' && (
+        <Stack.Screen name="ChoosePassword">
+          {() => <ChoosePasswordScreen device={state.device} username={state.username} />}
+        </Stack.Screen>
+      )}
+      {state.step === 'saveRecoveryCode' && (
+        <Stack.Screen name="RecoveryCode">
+          {() => <RecoveryCodeScreen recoveryCode={state.recoveryCode} />}
+        </Stack.Screen>
+      )}
+    </RootStack>
+  );
+}

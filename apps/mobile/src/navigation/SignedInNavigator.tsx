@@ -1,0 +1,37 @@
+import type { StackNavigationOptions } from '@react-navigation/stack';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useState } from 'react';
+import { TransferOverlay } from '../features/actions/TransferOverlay';
+import { BackupScreen } from '../features/backup/BackupScreen';
+import { RecentlyDeletedScreen } from '../features/deleted/RecentlyDeletedScreen';
+import { InProgressScreen } from '../features/progress/InProgressScreen';
+import { ViewerScreen } from '../features/viewer/ViewerScreen';
+import { createQueryClient } from '../services/query-client';
+import { RootStack, Stack } from './RootStack';
+import { Tabs } from './Tabs';
+
+/** The grid stays visible behind the viewer, which fades its own backdrop on a swipe down. */
+const OVER_THE_GRID: StackNavigationOptions = {
+  presentation: 'transparentModal',
+  animation: 'fade',
+  gestureEnabled: false,
+  cardOverlayEnabled: false,
+};
+
+export function SignedInNavigator() {
+  // Made here, so that nothing that one account has loaded outlives its sign-in.
+  const [queries] = useState(createQueryClient);
+
+  return (
+    <QueryClientProvider client={queries}>
+      <RootStack>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Viewer" component={ViewerScreen} options={OVER_THE_GRID} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="InProgress" component={InProgressScreen} />
+        <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+      </RootStack>
+      <TransferOverlay />
+    </QueryClientProvider>
+  );
+}
