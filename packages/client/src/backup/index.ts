@@ -1,2 +1,3 @@
+export { canList } from './conditions';
 export { createBackupEngine } from './engine';
 export type * from './types';

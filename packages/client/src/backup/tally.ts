@@ -5,6 +5,7 @@ export function createTally() {
   let doneCount = 0;
   let remainingCount = 0;
   let remainingBytes = 0;
+  let unsizedCount = 0;
   let lastDoneAtMs: number | null = null;
   /** What will be sent without anyone's help: the remaining jobs that have no fault. */
   const ahead = { count: 0, bytes: 0, unsizedCount: 0 };
@@ -30,6 +31,8 @@ export function createTally() {
       return;
     }
     const bytes = sign * (job.total - job.bytesSent);
+    const unsized = job.byteSize === null && job.total === 0 ? sign : 0;
+    unsizedCount += unsized;
     remainingCount += sign;
     remainingBytes += bytes;
     countQueueTime(job.queuedAtMs, sign);
@@ -41,7 +44,7 @@ export function createTally() {
     } else {
       ahead.count += sign;
       ahead.bytes += bytes;
-      if (job.total === 0) ahead.unsizedCount += sign;
+      ahead.unsizedCount += unsized;
     }
   }
 
@@ -74,6 +77,7 @@ export function createTally() {
       doneCount,
       remainingCount,
       remainingBytes,
+      unsizedCount,
       roundDoneCount: round.count,
       faulted: (faultedList ??= [...faulted]),
       inCloudCount: inCloud.size,

@@ -77,6 +77,8 @@ export interface BackupStatus {
   remainingCount: number;
   /** Of the items whose size is known. */
   remainingBytes: number;
+  /** The remaining items whose size is not known yet. */
+  unsizedCount: number;
   /** Items finished since the queue was last empty, for a bar that starts at nothing. */
   roundDoneCount: number;
   bytesPerSecond: number | null;
@@ -118,7 +120,10 @@ export interface BackupEngine {
   /** Halts what is in flight and saves the queue. */
   stop(): Promise<void>;
 
-  /** A backup sends nothing until it has been told the network. An import need not be told. */
+  /**
+   * A backup sends nothing until it has been told the network; an import need not be told.
+   * Each call also makes a paused run try again at once.
+   */
   setNetwork(network: NetworkKind): void;
   /** Access is taken to be full until this says otherwise. */
   setAccess(access: SourceAccess): void;

@@ -1,0 +1,67 @@
+import type { BackupStatus } from '@hearthroll/client';
+import { noop, once, throttle } from 'es-toolkit';
+import { AppState } from 'react-native';
+import type { Unsubscribe } from '../../platform/types';
+import { attend, type BackupServices } from './attendant';
+import { runInBackground } from './background-run';
+import { stateOf } from './backup-state';
+
+/** A burst of shots, or an import, announces itself many times a second. */
+const RESCAN_EVERY_MS = 2000;
+
+/** Backs up for as long as the app is alive, and has the system wake it for more. */
+export function startAutomaticBackup(services: BackupServices): Unsubscribe {
+  const { backup } = services;
+  const { background, notifier, photos } = services.platform;
+  const attendant = attend(services);
+  let isStopped = false;
+  let isScheduled: boolean | undefined;
+  let isAwake = false;
+
+  function lookForPhotos() {
+    attendant.refresh().then(() => isStopped || backup.start(), noop);
+  }
+
+  function setScheduled(wanted: boolean) {
+    if (wanted === isScheduled) return;
+    isScheduled = wanted;
+    // The system refuses where background refresh is off. Backup then runs while the app is open.
+    (wanted
+      ? background.schedule((signal) => runInBackground(services, signal))
+      : background.unschedule()
+    ).catch(noop);
+  }
+
+  function setAwake(wanted: boolean) {
+    if (wanted !== isAwake) background.keepScreenAwake(wanted);
+    isAwake = wanted;
+  }
+
+  // Asked when there is first something to notify of, so that the question makes sense.
+  const askToNotify = once(() => void notifier.requestPermission().catch(noop));
+
+  function follow(status: BackupStatus) {
+    const { enabled, keepAwake } = status.settings;
+    setScheduled(enabled);
+    setAwake(keepAwake === true && stateOf(status) === 'sending');
+    if (enabled && status.remainingCount > 0 && AppState.currentState === 'active') askToNotify();
+  }
+
+  const lookSoon = throttle(lookForPhotos, RESCAN_EVERY_MS);
+  const appState = AppState.addEventListener('change', (state) => {
+    if (state === 'active') lookForPhotos();
+  });
+  const stops = [photos.onChange(lookSoon), backup.status.subscribe(follow)];
+  follow(backup.status.getState());
+  lookForPhotos();
+
+  return once(() => {
+    isStopped = true;
+    for (const stop of stops) stop();
+    appState.remove();
+    lookSoon.cancel();
+    setAwake(false);
+    void attendant.leave();
+    void backup.stop();
+  });
+}
