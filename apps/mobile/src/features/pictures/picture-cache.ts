@@ -12,6 +12,7 @@ export const CACHE_LIMIT_BYTES: Record<Rendition, number> = {
   thumbnail: 256 * MIB,
   preview: 256 * MIB,
   full: 64 * MIB,
+  large: 64 * MIB,
   file: 64 * MIB,
 };
 export const MAX_DOWNLOADS = 6;

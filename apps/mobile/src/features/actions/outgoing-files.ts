@@ -1,0 +1,61 @@
+import type { MediaStore, Resource } from '@hearthroll/client';
+import type { Asset, AssetPart } from '@hearthroll/contracts';
+import sanitize from 'sanitize-filename';
+
+const FALLBACK_STEM = 'Hearthroll';
+const EXTENSION = /\.[a-z0-9]{1,8}$/i;
+
+/** A stored file on its way to the share sheet or the phone's library. */
+export interface OutgoingFile {
+  name: string;
+  mimeType: string;
+  byteSize: number;
+  locate(media: MediaStore): Promise<Resource>;
+}
+
+const extensionOf = (fileName: string) => EXTENSION.exec(fileName.trimEnd())?.[0] ?? '';
+
+/** A name that is one visible file on any system, and keeps its extension however long it is. */
+export function safeFileName(fileName: string, extension = extensionOf(fileName)): string {
+  const stem = fileName
+    .trimEnd()
+    .replace(EXTENSION, '')
+    .replace(/^[.\s]+/, '');
+  // The library shortens from the end, so the extension goes in front while the stem is measured.
+  const fitted = sanitize(`${extension}-${sanitize(stem, { replacement: '_' })}`);
+  return (fitted.slice(extension.length + 1) || FALLBACK_STEM) + extension;
+}
+
+function originalOf(asset: Asset): OutgoingFile {
+  return {
+    name: safeFileName(asset.fileName),
+    mimeType: asset.mimeType,
+    byteSize: asset.byteSize,
+    locate: (media) => media.get(asset.id, asset.originalVersionId),
+  };
+}
+
+/** Named after its asset, since iOS calls every edit FullSizeRender. */
+function partOf(asset: Asset, role: AssetPart['role']): OutgoingFile | undefined {
+  const part = asset.parts.filter((candidate) => candidate.role === role).at(-1);
+  return (
+    part && {
+      name: safeFileName(asset.fileName, extensionOf(part.fileName)),
+      mimeType: part.mimeType,
+      byteSize: part.byteSize,
+      locate: (media) => media.getPart(asset.id, part.id),
+    }
+  );
+}
+
+/** The original; but of an edited photo the edit, so that what was cropped away stays private. */
+export function fileToShare(asset: Asset): OutgoingFile {
+  const edited = asset.currentVersionId !== asset.originalVersionId;
+  return (edited ? partOf(asset, 'edit') : undefined) ?? originalOf(asset);
+}
+
+/** The original and its Live clip. A motion photo carries its clip inside the original. */
+export function filesToSave(asset: Asset) {
+  const kind = asset.kind === 'video' ? 'video' : 'photo';
+  return { kind, original: originalOf(asset), clip: partOf(asset, 'motion') } as const;
+}

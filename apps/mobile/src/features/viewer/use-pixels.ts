@@ -1,0 +1,24 @@
+import type { TimelineItem } from '@hearthroll/client';
+import { skipToken, useQuery } from '@tanstack/react-query';
+import { Image } from 'react-native';
+import { usePlatform } from '../../services';
+import type { Size } from './geometry';
+import { pixelsOf } from './showing';
+
+const measure = (uri: string) =>
+  new Promise<Size>((resolve, reject) =>
+    Image.getSize(uri, (width, height) => resolve({ width, height }), reject),
+  );
+
+/** An item's size: as the device says, or as measured on the phone until the device knows. */
+export function usePixels(item: TimelineItem | undefined): Size | null {
+  const { photos } = usePlatform();
+  const known = pixelsOf(item?.asset);
+  const local = !known && item?.local?.kind === 'photo' ? item.local : null;
+  const { data } = useQuery({
+    queryKey: ['phone-picture-size', local?.localId, local?.modifiedMs],
+    queryFn: local ? () => measure(photos.pictureUri(local.localId)) : skipToken,
+    staleTime: Infinity,
+  });
+  return known ?? data ?? null;
+}
