@@ -1,0 +1,48 @@
+import { noop } from 'es-toolkit';
+import type { FirebaseOptions } from 'firebase/app';
+import { Platform as System } from 'react-native';
+import { NativeHearthroll } from '../../specs/NativeHearthroll';
+import { createAuth } from './auth';
+import { background } from './background';
+import { callNative } from './faults';
+import { files } from './file-access';
+import { cache } from './file-cache';
+import { locale } from './locale';
+import { network } from './network';
+import { notifier } from './notifier';
+import { photos } from './photo-library';
+import { secrets } from './secrets';
+import { sharing } from './sharing';
+import { storage } from './storage';
+import { sweepLeftovers } from './sweep';
+import { transport } from './transport';
+import type { Platform } from './types';
+import { VideoPlayer } from './VideoPlayer';
+
+function phoneName(): string {
+  if (System.OS === 'android') return System.constants.Model;
+  return System.OS === 'ios' && System.isPad ? 'iPad' : 'iPhone';
+}
+
+export function createPhonePlatform(firebase: FirebaseOptions): Platform {
+  // What cannot be removed now goes at the next launch.
+  sweepLeftovers().catch(noop);
+  return {
+    auth: createAuth(firebase),
+    pbkdf2: (password, salt, rounds) =>
+      callNative('INTERNAL', () => NativeHearthroll.pbkdf2(password, salt, rounds)),
+    phoneName: phoneName(),
+    background,
+    cache,
+    files,
+    locale,
+    network,
+    notifier,
+    photos,
+    secrets,
+    sharing,
+    storage,
+    transport,
+    VideoPlayer,
+  };
+}

@@ -1,0 +1,51 @@
+import { CameraRoll } from '@react-native-camera-roll/camera-roll';
+import { throttle } from 'es-toolkit';
+import { Linking, Platform } from 'react-native';
+import { NativeHearthroll } from '../../specs/NativeHearthroll';
+import { callNative } from './faults';
+import { askForAccess, readAccess, requireAccess, requireAdding } from './photo-access';
+import { listAlbums, listPage } from './photo-listing';
+import type { PhotoLibrary } from './types';
+
+/** One new photo comes as a burst of changes. */
+const CHANGE_INTERVAL_MS = 1000;
+
+async function readLibrary<Result>(read: () => Promise<Result>): Promise<Result> {
+  await requireAccess();
+  // Only what has been read can be out of date, and by now watching raises no prompt.
+  NativeHearthroll.watchLibrary();
+  return callNative('FILE_UNREADABLE', read);
+}
+
+export const photos: PhotoLibrary = {
+  access: readAccess,
+  requestAccess: () => askForAccess().then(readAccess),
+  openSystemSettings: () => callNative('INTERNAL', () => Linking.openSettings()),
+
+  list: (query) => readLibrary(() => listPage(query)),
+  albums: () => readLibrary(listAlbums),
+
+  // `<Image>` and the player both open ph:// and content:// URIs, and show a video's first frame.
+  pictureUri: (localId) => localId,
+  videoUri: (localId) => localId,
+
+  onChange(listener) {
+    const tell = throttle(listener, CHANGE_INTERVAL_MS, { edges: ['trailing'] });
+    const subscription = NativeHearthroll.onLibraryChange(() => tell());
+    return () => {
+      subscription.remove();
+      tell.cancel();
+    };
+  },
+
+  save: ({ uri, kind, motionUri }) =>
+    callNative('FILE_UNREADABLE', async () => {
+      await requireAdding();
+      if (Platform.OS === 'ios' && NativeHearthroll.saveToLibrary) {
+        return NativeHearthroll.saveToLibrary(uri, kind === 'video', motionUri ?? null);
+      }
+      await CameraRoll.saveAsset(uri, { type: kind });
+      // Android has no Live Photos, so the clip goes beside the still.
+      if (motionUri) await CameraRoll.saveAsset(motionUri, { type: 'video' });
+    }),
+};

@@ -1,0 +1,17 @@
+import { STAGING_FOLDER } from './file-access';
+import { cache, INCOMING_FOLDER } from './file-cache';
+
+/** A paused upload resumes from its copy. One that has waited longer is copied again. */
+const KEEP_STAGED_MS = 7 * 24 * 60 * 60_000;
+
+/** Removes the half-written and forgotten files of runs that were killed. */
+export async function sweepLeftovers(): Promise<void> {
+  // Some file systems keep times in whole seconds, and this run's own files must stay.
+  const launchMs = Date.now() - 1000;
+  for (const folder of [INCOMING_FOLDER, STAGING_FOLDER]) {
+    for (const { name, modifiedMs } of await cache.list(folder)) {
+      const keepMs = name.endsWith('.partial') ? 0 : KEEP_STAGED_MS;
+      if (modifiedMs + keepMs < launchMs) await cache.remove(`${folder}/${name}`);
+    }
+  }
+}
