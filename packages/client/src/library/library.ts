@@ -20,7 +20,8 @@ export function createLibrary({ media, backup, storage }: LibraryOptions): Libra
   }));
   const changedDays = new Set<string>();
   const held = new HeldDays((day) => changedDays.add(day));
-  const phone = new PhonePhotos(held, (day) => changedDays.add(day));
+  const jobOf = (localId: string) => backup.jobs().get(localId);
+  const phone = new PhonePhotos(jobOf, held, (day) => changedDays.add(day));
   const items = new DayItems(held, phone);
   const device = new DeviceDays({ media, saved: new SavedCopy(storage), held, phone, commit });
 
@@ -69,14 +70,13 @@ export function createLibrary({ media, backup, storage }: LibraryOptions): Libra
   /** A whole queue arrives at once when the engine has loaded, so it is taken in slices. */
   function takeJobs(localIds: Iterable<string>): void {
     for (const localId of localIds) changedJobs.add(localId);
-    const jobs = backup.jobs();
     const countedUntilMs = device.outline?.askedAtMs ?? 0;
     let isBehind = false;
     let left = JOBS_PER_SLICE;
     for (const localId of changedJobs) {
       if (left-- === 0) break;
       changedJobs.delete(localId);
-      if (phone.update(localId, jobs.get(localId), countedUntilMs)) isBehind = true;
+      if (phone.update(localId, countedUntilMs)) isBehind = true;
     }
 
     clearTimeout(sliceTimer);

@@ -32,6 +32,7 @@ export class PhonePhotos {
   private tilesMade = 0;
 
   constructor(
+    private readonly jobOf: (localId: string) => UploadJob | undefined,
     private readonly held: HeldDays,
     private readonly onChange: (day: string) => void,
   ) {}
@@ -70,7 +71,8 @@ export class PhonePhotos {
   }
 
   /** Takes a job's latest form, and says whether the device has yet to count its upload. */
-  update(localId: string, job: UploadJob | undefined, countedUntilMs: number): boolean {
+  update(localId: string, countedUntilMs: number): boolean {
+    const job = this.jobOf(localId);
     const earlier = this.photos.get(localId);
     if (earlier?.job === job) return false;
     if (!job) {
@@ -125,7 +127,8 @@ export class PhonePhotos {
       ...this.tilesByName.get(nameKey(file.fileName)),
     ]);
     return [...new Set(candidates)].flatMap(({ job, tile }) => {
-      const file = tile && matchingFile(job, asset);
+      // Jobs are announced in batches, so an asset can arrive before the news of its hash.
+      const file = tile && matchingFile(this.jobOf(job.localId) ?? job, asset);
       return file ? [{ tile, deviceHash: file.contentHash }] : [];
     });
   }

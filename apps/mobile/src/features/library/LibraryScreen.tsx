@@ -1,24 +1,17 @@
 import type { TimelineItem } from '@hearthroll/client';
 import { spacing } from '@hearthroll/design-tokens';
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused, useNavigation } from '@react-navigation/native';
 import Images from 'lucide-react-native/icons/images';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
 import { useCallback, useEffect, useLayoutEffect, useMemo, useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BackHandler,
-  Dimensions,
-  Platform,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Dimensions, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { EmptyState, IconButton, Loading, Screen, useTabBarInset } from '../../components';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useAccountServices } from '../../services';
+import { useAndroidBack } from '../actions/use-android-back';
 import { BackupNotices } from '../backup/BackupNotices';
 import { BackupStatusLine } from '../backup/BackupStatusLine';
 import { GridControls } from './GridControls';
@@ -54,16 +47,7 @@ export function LibraryScreen() {
     return isSelecting ? selection.follow() : undefined;
   }, [navigation, selection, isSelecting]);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting || Platform.OS !== 'android') return;
-      const back = BackHandler.addEventListener('hardwareBackPress', () => {
-        selection.end();
-        return true;
-      });
-      return () => back.remove();
-    }, [selection, isSelecting]),
-  );
+  useAndroidBack(useIsFocused() && isSelecting ? selection.end : undefined);
 
   const open = useCallback(
     ({ key }: TimelineItem) => navigation.navigate('Viewer', { itemKey: key }),

@@ -5,6 +5,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import HeartOff from 'lucide-react-native/icons/heart-off';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
+import { useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -20,13 +21,14 @@ export function SelectionBar({ selection }: { selection: Selection }) {
   const styles = useStyles();
   const bottom = useTabBarOffset();
   const actions = useAssetActions();
+  const [isBusy, startAction] = useTransition();
   const { isActive, chosen } = useStore(selection.state);
   if (!isActive) return null;
 
   const assets = compact([...chosen.values()].map(({ asset }) => asset));
   const leftOut = chosen.size - assets.length;
-  const disabled = assets.length === 0;
-  const areFavourites = !disabled && assets.every(({ favourite }) => favourite);
+  const disabled = assets.length === 0 || isBusy;
+  const areFavourites = assets.length > 0 && assets.every(({ favourite }) => favourite);
   const buttons = [
     { name: 'share', icon: Share, tone: 'info', run: () => actions.share(assets) },
     {
@@ -38,6 +40,12 @@ export function SelectionBar({ selection }: { selection: Selection }) {
     { name: 'save', icon: Download, tone: 'info', run: () => actions.saveToPhone(assets) },
     { name: 'delete', icon: Trash, tone: 'danger', run: () => actions.remove(assets) },
   ] as const;
+
+  // The selection outlasts a refusal, so that it need not be made again.
+  const perform = (run: () => Promise<boolean>) =>
+    startAction(async () => {
+      if (await run()) selection.end();
+    });
 
   return (
     <View style={[styles.dock, { paddingBottom: bottom }]}>
@@ -52,12 +60,9 @@ export function SelectionBar({ selection }: { selection: Selection }) {
             <Pressable
               key={name}
               role="button"
-              aria-label={t(`library.actions.${name}`)}
+              aria-label={t(`actions.${name}`)}
               disabled={disabled}
-              onPress={() => {
-                void run();
-                selection.end();
-              }}
+              onPress={() => perform(run)}
               style={({ pressed }) => [
                 styles.button,
                 disabled ? touchStyles.disabled : pressed && touchStyles.pressed,
@@ -65,7 +70,7 @@ export function SelectionBar({ selection }: { selection: Selection }) {
             >
               <Icon size={22} color={tones[tone].ink} />
               <Text variant="label" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
-                {t(`library.actions.${name}`)}
+                {t(`actions.${name}`)}
               </Text>
             </Pressable>
           ))}

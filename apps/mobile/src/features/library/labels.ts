@@ -3,6 +3,7 @@ import { kindOfName } from '@hearthroll/contracts';
 import { compact } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import { formatDate, formatDayTitle, formatDuration, formatTime } from '../../utils/format';
+import { isVideo as isVideoItem } from '../pictures/item-facts';
 
 /** The room, at the usual text size, that each form of a day's heading needs. */
 const FULL_DAY_WIDTH = 92;
@@ -16,8 +17,9 @@ export interface TileFacts {
   isFavourite: boolean;
 }
 
-export function factsOf({ asset, local }: TimelineItem): TileFacts {
-  const isVideo = (asset ?? local)?.kind === 'video';
+export function factsOf(item: TimelineItem): TileFacts {
+  const { asset, local } = item;
+  const isVideo = isVideoItem(item);
   const namedFiles = asset ? asset.parts : compact([local]);
   return {
     isVideo,
