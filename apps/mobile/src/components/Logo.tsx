@@ -2,6 +2,7 @@ import { brand, onPhoto } from '@hearthroll/design-tokens';
 import { useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import { MARK } from '../config/mark';
 
 export function Logo({ size }: { size: number }) {
   const id = useId();
@@ -14,19 +15,16 @@ export function Logo({ size }: { size: number }) {
             <Stop offset={1} stopColor={brand.blue} />
           </LinearGradient>
         </Defs>
-        <Rect width={100} height={100} rx={24} fill={`url(#${id})`} />
+        <Rect width={100} height={100} rx={MARK.cornerRadius} fill={`url(#${id})`} />
         <Path
-          d="M50 22 76 44V75H24V44Z"
+          d={MARK.house}
           fill={onPhoto.text}
           stroke={onPhoto.text}
-          strokeWidth={8}
+          strokeWidth={MARK.houseStrokeWidth}
           strokeLinejoin="round"
         />
-        <Path
-          d="M50 38c2 8 13 12 13 22a13 13 0 0 1-26 0c0-4 2-7 5-10 0 3 1 4 3 5 0-6 1-12 5-17Z"
-          fill={brand.ember}
-        />
-        <Path d="M50 57c2 4 6 6 6 10a6 6 0 0 1-12 0c0-4 4-6 6-10Z" fill={brand.glow} />
+        <Path d={MARK.flame} fill={brand.ember} />
+        <Path d={MARK.glow} fill={brand.glow} />
       </Svg>
     </View>
   );

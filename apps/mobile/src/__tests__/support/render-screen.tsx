@@ -1,8 +1,13 @@
-import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
+import {
+  createNavigationContainerRef,
+  createNavigatorFactory,
+  NavigationContainer,
+  StackRouter,
+  useNavigationBuilder,
+} from '@react-navigation/native';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import type { ComponentType } from 'react';
+import { Fragment, type ComponentType } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { Toasts } from '../../components';
 import { createPictureCache } from '../../features/pictures/picture-cache';
@@ -10,7 +15,18 @@ import { AccountContext, ClientContext, PlatformContext } from '../../services/c
 import { fakePlatform } from './fake-platform';
 import { fakeBackup, fakeClient, fakeLibrary, fakeSession } from './fake-services';
 
-const Stack = createStackNavigator();
+/** A stack with no transitions, whose timers would outlive a test. */
+const Stack = createNavigatorFactory(function StillStack(props) {
+  const { state, descriptors, NavigationContent } = useNavigationBuilder(StackRouter, props);
+  return (
+    <NavigationContent>
+      {state.routes.map(({ key }) => (
+        <Fragment key={key}>{descriptors[key].render()}</Fragment>
+      ))}
+    </NavigationContent>
+  );
+})();
+
 const OTHER_ROUTES = ['Tabs', 'Connect', 'Viewer', 'Backup', 'InProgress', 'RecentlyDeleted'];
 const Blank = () => null;
 
@@ -50,7 +66,7 @@ export async function renderScreen(
                 ref={navigation}
                 initialState={{ routes: [{ name: 'Tabs' }, { name: 'Tested', params }] }}
               >
-                <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
+                <Stack.Navigator>
                   <Stack.Screen name="Tested" component={Screen} />
                   {OTHER_ROUTES.map((name) => (
                     <Stack.Screen key={name} name={name} component={Blank} />

@@ -1,21 +1,18 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { Dialog, Notice, Row, showError } from '../../components';
 import { useAccountServices, useClient } from '../../services';
+import { useBackupSummary } from '../backup/use-backup-summary';
 
-/** Stays silent only when a finished scan has found nothing left. */
+/** Stays silent only when everything on the phone is known to be backed up. */
 function UnfinishedBackup() {
   const { t } = useTranslation();
-  const { remainingCount, activity, settings } = useStore(useAccountServices().backup.status);
-  if (remainingCount > 0) {
-    return (
-      <Notice tone="warning" message={t('settings.signOut.left', { count: remainingCount })} />
-    );
-  }
-  if (activity === 'idle' && settings.enabled) return null;
-  return <Notice tone="warning" message={t('settings.signOut.unchecked')} />;
+  const { state, status, line } = useBackupSummary();
+  const count = status.remainingCount;
+  if (count > 0) return <Notice tone="warning" message={t('settings.signOut.left', { count })} />;
+  if (state === 'complete' || state === 'empty') return null;
+  return <Notice tone="warning" title={t('settings.signOut.unsure')} message={line} />;
 }
 
 export function SignOutRow() {

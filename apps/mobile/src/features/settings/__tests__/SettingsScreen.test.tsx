@@ -91,10 +91,12 @@ test('signing out asks first, and says what is not backed up', async () => {
   expect(client.signOut).toHaveBeenCalledTimes(1);
 });
 
-test('signing out warns until a scan has found nothing left', async () => {
+test('signing out warns unless a scan of the whole phone has found nothing left', async () => {
   const { backup } = await show({ status: { activity: 'starting' } });
   await press('Sign out');
   expect(screen.getByText(/may not be backed up/)).toBeOnTheScreen();
   act(() => backup.status.setState({ activity: 'idle', doneCount: 3 }));
   expect(screen.queryByText(/not be backed up/)).toBeNull();
+  act(() => backup.status.setState({ access: { level: 'limited', keepsLocation: true } }));
+  expect(screen.getByText(/may not be backed up/)).toBeOnTheScreen();
 });
