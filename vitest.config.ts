@@ -1,4 +1,4 @@
-import { defineConfig } from 'vitest/config';
+import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
 
 export const shared = {
   // The device's worker threads and processes are TypeScript too, and inherit this.
@@ -6,31 +6,28 @@ export const shared = {
   env: { METADATA_SERVER_DETECTION: 'none', TZ: 'UTC' },
   testTimeout: 120_000,
   hookTimeout: 240_000,
+  expect: { poll: { timeout: 60_000, interval: 200 } },
 };
 
-const exclude = ['**/node_modules/**', '**/*.system.test.ts', 'apps/mobile/**'];
+const EMULATORS = 'dev/firebase/global-setup.ts';
+const PREVIEW_BUILD = 'e2e/support/global-setup.ts';
+
+/** Sorts the tests whose names end in `suffix` by what has to be started for them. */
+export function projects(suffix: string, leftOut: string[]): TestProjectInlineConfiguration[] {
+  const exclude = ['**/node_modules/**', 'apps/mobile/**', ...leftOut];
+  const withFirebase = `**/__tests__/**/*.firebase${suffix}`;
+  return [
+    { name: 'unit', include: [`**/__tests__/**/*${suffix}`], exclude: [...exclude, withFirebase] },
+    { name: 'firebase', include: [withFirebase], exclude, globalSetup: [EMULATORS] },
+    {
+      name: 'e2e',
+      include: [`e2e/**/*${suffix}`],
+      exclude,
+      globalSetup: [EMULATORS, PREVIEW_BUILD],
+    },
+  ].map((test) => ({ extends: true, test }));
+}
 
 export default defineConfig({
-  test: {
-    ...shared,
-    maxWorkers: 3,
-    projects: [
-      {
-        extends: true,
-        test: {
-          name: 'unit',
-          include: ['**/__tests__/**/*.test.ts'],
-          exclude: [...exclude, '**/*.firebase.test.ts'],
-        },
-      },
-      {
-        extends: true,
-        test: {
-          name: 'firebase',
-          include: ['**/__tests__/**/*.firebase.test.ts', 'e2e/**/*.test.ts'],
-          exclude,
-        },
-      },
-    ],
-  },
+  test: { ...shared, maxWorkers: 3, projects: projects('.test.ts', ['**/*.system.test.ts']) },
 });

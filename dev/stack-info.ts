@@ -1,0 +1,32 @@
+import { existsSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import type { DeviceAddress } from '@hearthroll/client';
+
+export const REPO_ROOT = path.resolve(import.meta.dirname, '..');
+
+// Read on import, since `.env` may set DEV_DIR. What the environment already has wins.
+const envFile = path.join(REPO_ROOT, '.env');
+if (existsSync(envFile)) process.loadEnvFile(envFile);
+
+export const DEV_DIR = path.resolve(REPO_ROOT, process.env.DEV_DIR || '.dev');
+
+/** Exists from when `npm run dev` is ready until it stops. */
+export const STACK_INFO_FILE = path.join(DEV_DIR, 'stack.json');
+
+export interface StackInfo {
+  deviceId: string;
+  deviceAddress: DeviceAddress;
+  /** The device's own process, for measuring its memory. */
+  devicePid: number;
+  databaseName: string;
+  authEmulatorUrl: string;
+  previewUrl: string;
+}
+
+/** Where the running `npm run dev` listens. */
+export function readStackInfo(): StackInfo {
+  if (!existsSync(STACK_INFO_FILE)) {
+    throw new Error(`Nothing is running in ${DEV_DIR}. Start it with \`npm run dev\`.`);
+  }
+  return JSON.parse(readFileSync(STACK_INFO_FILE, 'utf8')) as StackInfo;
+}

@@ -1,0 +1,38 @@
+import path from 'node:path';
+import { execaNode } from 'execa';
+import { REPO_ROOT } from '../stack-info';
+
+const CLOSE_TIMEOUT_MS = 15_000;
+
+export interface DeviceSettings {
+  databaseUrl: string;
+  stateDir: string;
+  diskDirs: [string, string];
+  port: number;
+}
+
+/** Starts the device in a process of its own, so that its memory can be measured. */
+export async function startDeviceProcess(settings: DeviceSettings) {
+  const child = execaNode(path.join(import.meta.dirname, 'device-entry.ts'), {
+    cwd: REPO_ROOT,
+    nodeOptions: ['--import', 'tsx'],
+    ipcInput: settings,
+    stdio: ['ignore', 'inherit', 'inherit'],
+    // Out of Ctrl-C's reach, so that it and its workers are stopped in order.
+    detached: true,
+    forceKillAfterDelay: CLOSE_TIMEOUT_MS,
+    reject: false,
+  });
+  const id = await child.getOneMessage().catch(() => {
+    throw new Error('The device did not start.');
+  });
+  return {
+    id: id as string,
+    pid: child.pid as number,
+    ended: child.then(() => undefined),
+    async stop() {
+      child.kill();
+      await child;
+    },
+  };
+}

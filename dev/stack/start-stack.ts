@@ -1,0 +1,81 @@
+import { rm } from 'node:fs/promises';
+import writeFileAtomic from 'write-file-atomic';
+import type { Cleanup } from '../cleanup';
+import { startEmulators } from '../firebase/emulators';
+import { LOOPBACK } from '../loopback';
+import { startPreview } from '../preview/server';
+import { addSamples } from '../samples';
+import { STACK_INFO_FILE, type StackInfo } from '../stack-info';
+import { ensureKeys, ensureLogins } from './accounts';
+import { claimDevDir, inDevDir } from './dev-dir';
+import { startDeviceProcess } from './device-process';
+import { vitePages } from './vite-pages';
+
+/** Resolves once every part answers. `failure` tells of the first that ends by itself. */
+export async function startStack(cleanup: Cleanup, signal: AbortSignal) {
+  const { ports, installId, diskDirs, databaseName, databaseUrl } = await claimDevDir(cleanup);
+  const removeInfo = () => rm(STACK_INFO_FILE, { force: true });
+  await removeInfo();
+  const deviceAddress = { host: LOOPBACK, port: ports.device };
+  const authEmulatorUrl = `http://${LOOPBACK}:${ports.auth}`;
+
+  async function bringUpEmulators() {
+    const emulators = await startEmulators(inDevDir('firebase'), ports);
+    cleanup.add(() => emulators.stop());
+    return emulators;
+  }
+
+  async function bringUpDevice() {
+    const stateDir = inDevDir('device');
+    const device = await startDeviceProcess({
+      databaseUrl,
+      stateDir,
+      diskDirs,
+      port: ports.device,
+    });
+    cleanup.add(() => device.stop());
+    await ensureKeys(device.id, deviceAddress);
+    return device;
+  }
+
+  async function bringUpPreview() {
+    const preview = await startPreview({
+      port: ports.preview,
+      rollDir: inDevDir('camera-roll'),
+      installId,
+      authEmulatorUrl,
+      deviceAddress,
+      pages: (server) => vitePages(server, cleanup),
+    });
+    cleanup.add(() => preview.close());
+    if (process.env.DEV_SAMPLES !== '0' && preview.roll.items().length === 0) {
+      await addSamples(preview.roll, inDevDir('camera-roll/samples'), signal);
+    }
+    const page = await fetch(`${preview.url}/phone.html`, { method: 'HEAD' });
+    if (!page.ok) throw new Error(`The preview answers ${page.status}.`);
+    return preview;
+  }
+
+  const parts = [bringUpEmulators(), bringUpDevice(), bringUpPreview()] as const;
+  // If one fails, the others must still get as far as saying how they are stopped.
+  await Promise.allSettled(parts);
+  const [emulators, device, preview] = await Promise.all(parts);
+  await ensureLogins(device.id);
+
+  const info: StackInfo = {
+    deviceId: device.id,
+    deviceAddress,
+    devicePid: device.pid,
+    databaseName,
+    authEmulatorUrl,
+    previewUrl: preview.url,
+  };
+  await writeFileAtomic(STACK_INFO_FILE, JSON.stringify(info, null, 2));
+  cleanup.add(removeInfo);
+
+  const failure = Promise.race([
+    device.ended.then(() => 'The device has stopped.'),
+    emulators.ended.then((output) => `Firebase's emulators have stopped:\n${output}`),
+  ]);
+  return { info, failure };
+}

@@ -1,0 +1,34 @@
+import type { VideoPlayerProps } from '@hearthroll/mobile/src/platform/types';
+import { noop } from 'es-toolkit';
+import { useEffect, useRef } from 'react';
+import { View } from 'react-native';
+import { urlWithHeaders } from '../../preview/protocol';
+
+export function VideoPlayer(props: VideoPlayerProps) {
+  const { paused, controls, style } = props;
+  const video = useRef<HTMLVideoElement>(null);
+  const url = urlWithHeaders(props.source);
+
+  useEffect(() => {
+    // `play` rejects when a pause overtakes it; a file that cannot play goes to `onError`.
+    if (paused) video.current?.pause();
+    else video.current?.play().catch(noop);
+  }, [paused, url]);
+
+  return (
+    <View style={style}>
+      <video
+        ref={video}
+        src={url}
+        controls={controls}
+        playsInline
+        style={{ position: 'absolute', width: '100%', height: '100%' }}
+        onLoadedData={() => props.onReady?.()}
+        onEnded={() => props.onEnd?.()}
+        onError={() => props.onError?.()}
+        // A browser that lacks the picture's codec would play the sound alone.
+        onLoadedMetadata={({ currentTarget }) => currentTarget.videoWidth || props.onError?.()}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,94 @@
+import { HearthrollError } from '@hearthroll/contracts';
+import type { PhotoAccess, PhotoLibrary } from '@hearthroll/mobile/src/platform/types';
+import { isEqual } from 'es-toolkit';
+import { PHONE_API, SAVED_ALBUM } from '../../preview/protocol';
+import { cachedFileAt } from './file-cache';
+import { askPhone, phoneState, setConditions, tellPhone } from './phone-state';
+
+const ANSWERS = {
+  full: 'Allow full access',
+  limited: 'Limit access',
+  denied: 'Don’t allow',
+};
+
+/** Stands in for the system's prompt, and for the app's page in the system's settings. */
+async function askForAccess(question: string): Promise<void> {
+  const dialog = document.body.appendChild(document.createElement('dialog'));
+  dialog.className = 'system-prompt';
+  dialog.ariaLabel = question;
+  dialog.appendChild(document.createElement('p')).textContent = question;
+  for (const [level, label] of Object.entries(ANSWERS)) {
+    const button = dialog.appendChild(document.createElement('button'));
+    button.textContent = label;
+    button.onclick = () => dialog.close(level);
+  }
+  dialog.showModal();
+  await new Promise((resolve) => (dialog.onclose = resolve));
+  dialog.remove();
+
+  const level = dialog.returnValue as PhotoAccess['level'] | '';
+  if (level) await setConditions({ access: { level, keepsLocation: true } });
+}
+
+export function assertPhotoAccess(): void {
+  if (!['full', 'limited'].includes(phoneState.getState().access.level)) {
+    throw new HearthrollError('PHOTO_ACCESS_DENIED', 'The app may not read this phone’s photos.');
+  }
+}
+
+async function handOver(file: File) {
+  const receipt = await askPhone<number>('/files', 'FILE_UNREADABLE', {
+    method: 'POST',
+    body: file,
+  });
+  return { fileName: file.name, receipt };
+}
+
+export async function addToRoll(album: string, file: File, motion?: File): Promise<void> {
+  await tellPhone('POST', '/roll', {
+    album,
+    modifiedMs: file.lastModified,
+    original: await handOver(file),
+    motion: motion && (await handOver(motion)),
+  });
+}
+
+// Access is changed in the system's settings, so on a phone the app then comes to the front again.
+phoneState.subscribe((now, before) => {
+  if (!isEqual(now.access, before.access)) document.dispatchEvent(new Event('visibilitychange'));
+});
+
+export const photos: PhotoLibrary = {
+  access: async () => phoneState.getState().access,
+
+  async requestAccess() {
+    const { level, keepsLocation } = phoneState.getState().access;
+    if (level === 'unasked' || !keepsLocation) {
+      await askForAccess('“Hearthroll” would like to access your photos');
+    }
+    return phoneState.getState().access;
+  },
+
+  openSystemSettings: () => askForAccess('Settings › Hearthroll › Photos'),
+
+  async albums() {
+    assertPhotoAccess();
+    return askPhone('/albums', 'FILE_UNREADABLE');
+  },
+
+  async list({ albumId = '', cursor = '0' }) {
+    assertPhotoAccess();
+    return askPhone(`/roll?${new URLSearchParams({ albumId, cursor })}`, 'FILE_UNREADABLE');
+  },
+
+  pictureUri: (localId) => `${location.origin}${PHONE_API}/roll/${localId}/picture`,
+  videoUri: (localId) => `${location.origin}${PHONE_API}/roll/${localId}/parts/0`,
+
+  onChange: (listener) =>
+    phoneState.subscribe((now, before) => {
+      if (now.rollRevision !== before.rollRevision) listener();
+    }),
+
+  save: async ({ uri, motionUri }) =>
+    addToRoll(SAVED_ALBUM, cachedFileAt(uri), motionUri ? cachedFileAt(motionUri) : undefined),
+};

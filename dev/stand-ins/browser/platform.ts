@@ -1,0 +1,43 @@
+import type { Platform } from '@hearthroll/mobile/src/platform/types';
+import { initializeApp } from 'firebase/app';
+import { connectAuthEmulator, indexedDBLocalPersistence, initializeAuth } from 'firebase/auth';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { files } from './file-access';
+import { cache } from './file-cache';
+import { phoneState } from './phone-state';
+import { photos } from './photo-library';
+import { secrets, storage } from './storage';
+import { background, locale, network, notifier, sharing } from './system';
+import { transport } from './transport';
+import { VideoPlayer } from './VideoPlayer';
+
+async function pbkdf2(password: string, salt: string, iterations: number): Promise<string> {
+  const { subtle } = crypto;
+  const key = await subtle.importKey('raw', utf8ToBytes(password), 'PBKDF2', false, ['deriveBits']);
+  const recipe = { name: 'PBKDF2', hash: 'SHA-256', salt: utf8ToBytes(salt), iterations };
+  return bytesToHex(new Uint8Array(await subtle.deriveBits(recipe, key, 256)));
+}
+
+const { installId, projectId, authEmulatorUrl } = phoneState.getState();
+const auth = initializeAuth(initializeApp({ projectId, apiKey: 'emulator' }, installId), {
+  persistence: indexedDBLocalPersistence,
+});
+connectAuthEmulator(auth, authEmulatorUrl, { disableWarnings: true });
+
+export const browserPlatform: Platform = {
+  auth,
+  transport,
+  files,
+  secrets,
+  pbkdf2,
+  phoneName: 'Browser preview',
+  storage,
+  photos,
+  network,
+  cache,
+  background,
+  notifier,
+  sharing,
+  locale,
+  VideoPlayer,
+};
