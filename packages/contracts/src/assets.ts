@@ -105,8 +105,11 @@ export const assetIdsSchema = z.object({
 });
 export const favouriteRequestSchema = assetIdsSchema.extend({ favourite: z.boolean() });
 
-/** `file` is the version's own bytes; `full` is an upright JPEG of it at full resolution. */
-export const renditionSchema = z.enum(['file', 'full', 'preview', 'thumbnail']);
+/**
+ * `file` is the version's own bytes. `full` is an upright JPEG of it at full resolution, and
+ * `large` the same within `LARGE_PICTURE_PIXELS`.
+ */
+export const renditionSchema = z.enum(['file', 'full', 'large', 'preview', 'thumbnail']);
 export type Rendition = z.infer<typeof renditionSchema>;
 
 export function renditionPath(assetId: string, versionId: string, rendition: Rendition): string {

@@ -20,6 +20,8 @@ export const MAX_PICTURE_PIXELS = 300_000_000;
 
 export const THUMBNAIL_SHORT_EDGE_PX = 250;
 export const PREVIEW_SHORT_EDGE_PX = 1440;
+/** Android cannot draw a bitmap of more than 100 MB. */
+export const LARGE_PICTURE_PIXELS = 25_000_000;
 
 export const MAX_JSON_BODY_BYTES = 256 * KIB;
 export const DEFAULT_PAGE_SIZE = 200;

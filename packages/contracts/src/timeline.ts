@@ -4,6 +4,8 @@ import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE } from './limits';
 
 const limitSchema = z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE);
 
+export const daySchema = z.iso.date().regex(/^(?!0000)/, 'There is no year 0');
+
 /**
  * Where a library stands. `change` grows with every change. A new `epoch` means that the
  * device's index was rebuilt, so a client must check again whatever it had marked done.
@@ -26,8 +28,8 @@ export type PageQuery = z.infer<typeof pageQuerySchema>;
 
 export const assetQuerySchema = pageQuerySchema.extend({
   /** The oldest and newest day to include. */
-  from: z.iso.date().optional(),
-  to: z.iso.date().optional(),
+  from: daySchema.optional(),
+  to: daySchema.optional(),
 });
 export type AssetQuery = z.infer<typeof assetQuerySchema>;
 

@@ -1,0 +1,45 @@
+import type { LibraryMark } from '@hearthroll/contracts';
+import { memoize } from 'es-toolkit';
+import pLimit from 'p-limit';
+import type { Database } from '../database/tables';
+import type { Mirror } from '../disks/mirror';
+import { createJournal } from './journal';
+import { cataloguedAccounts, lastChange, takeChangeNumber } from './queries';
+import { writeSnapshot } from './snapshot';
+
+export type Catalog = ReturnType<typeof createCatalog>;
+
+/** The way to change an account's rows, so that the disks alone could rebuild the database. */
+export function createCatalog(db: Database, mirror: Mirror, epoch: string) {
+  const journalOf = memoize((accountId: string) => createJournal(db, mirror, accountId));
+  const oneSnapshotAtATime = pLimit(1);
+  const listeners: ((accountId: string) => void)[] = [];
+
+  return {
+    /** Runs `work` as one change, and resolves once that is in the journal on the disks. */
+    async commit<T>(accountId: string, work: (tx: Database) => Promise<T>): Promise<T> {
+      const [change, result] = await db
+        .transaction()
+        .execute(async (tx) => [await takeChangeNumber(tx, accountId), await work(tx)] as const);
+      try {
+        await journalOf(accountId).flush(change);
+      } finally {
+        for (const listener of listeners) listener(accountId);
+      }
+      return result;
+    },
+
+    /** Call between reading a row and vouching for it: its commit may not be journalled yet. */
+    settle: (accountId: string) => journalOf(accountId).flush(),
+
+    snapshot: (accountId: string) =>
+      oneSnapshotAtATime(() => writeSnapshot(db, mirror, accountId, journalOf(accountId))),
+
+    async markOf(accountId: string, asSeenBy = db): Promise<LibraryMark> {
+      return { epoch, change: await lastChange(asSeenBy, accountId) };
+    },
+
+    accountIds: () => cataloguedAccounts(db),
+    onChange: (listener: (accountId: string) => void) => void listeners.push(listener),
+  };
+}

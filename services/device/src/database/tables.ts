@@ -1,0 +1,81 @@
+import type {
+  AssetKind,
+  PartRole,
+  PictureProblem,
+  PictureState,
+  Role,
+} from '@hearthroll/contracts';
+import type { Generated, Kysely } from 'kysely';
+
+interface Owned {
+  id: string;
+  account_id: string;
+}
+
+export interface Tables {
+  device: { id: string; epoch: Generated<string> };
+  change_counters: { account_id: string; change: number };
+  catalog_outbox: {
+    id: Generated<number>;
+    account_id: string;
+    change: number;
+    entry: unknown;
+  };
+  accounts: {
+    id: string;
+    username: string;
+    role: Role;
+    key_id: string | null;
+    face_recognition: Generated<boolean>;
+    recovery_code_saved: Generated<boolean>;
+    created_at: Date;
+  };
+  phones: Owned & { sealed: Buffer; created_at: Date };
+  phone_tokens: { phone_id: string; token_hash: Buffer };
+  uploads: Owned & { hash_key: Buffer; byte_size: number; sealed: Buffer; touched_at: Date };
+  files: Owned & { hash_key: Buffer; byte_size: number; sealed: Buffer };
+  assets: Owned & {
+    kind: AssetKind;
+    taken_at: Date;
+    taken_offset_minutes: number;
+    day: Generated<string>;
+    original_version_id: string;
+    current_version_id: string;
+    favourite: Generated<boolean>;
+    deleted_at: Date | null;
+    sealed: Buffer;
+    change: Generated<number>;
+  };
+  asset_versions: Owned & {
+    asset_id: string;
+    file_id: string;
+    created_at: Date;
+    width: number | null;
+    height: number | null;
+    duration_ms: number | null;
+    picture_state: Generated<PictureState>;
+    picture_problem: PictureProblem | null;
+    sealed: Buffer | null;
+  };
+  asset_parts: Owned & {
+    asset_id: string;
+    file_id: string;
+    role: 'original' | PartRole;
+    sealed: Buffer;
+  };
+  pairing_clues: {
+    account_id: string;
+    clue_key: Buffer;
+    asset_id: string;
+    role: 'original' | 'motion' | 'alternate';
+  };
+  tombstones: Owned & {
+    kind: 'asset' | 'file' | 'phone';
+    hash_key: Buffer | null;
+    change: Generated<number>;
+  };
+  timeline_days: { account_id: string; day: string; count: number; change: number };
+}
+
+/** The connection pool, or a transaction on it. */
+export type Database = Kysely<Tables>;

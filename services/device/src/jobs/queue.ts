@@ -1,0 +1,44 @@
+import { sql } from 'kysely';
+import type { Database } from '../database/tables';
+
+/** Each kind of background job and what it carries: ids only. */
+export interface Jobs {
+  analyse: { accountId: string; versionId: string };
+  erase: { accountId: string; fileIds: string[] };
+  snapshot: { accountId: string };
+  tidy: object;
+}
+
+/** The lowest runs first. */
+const PRIORITY: Record<keyof Jobs, number> = { erase: 0, snapshot: 1, tidy: 1, analyse: 2 };
+
+interface JobOptions {
+  /** A job replaces a waiting one of the same kind and key. */
+  key?: string;
+  delayMs?: number;
+}
+
+/** Given a transaction, the job exists exactly if that commits. */
+export async function enqueue<Kind extends keyof Jobs>(
+  db: Database,
+  kind: Kind,
+  payload: Jobs[Kind],
+  { key, delayMs = 0 }: JobOptions = {},
+): Promise<void> {
+  await sql`
+    select from graphile_worker.add_job(
+      ${kind},
+      ${JSON.stringify(payload)}::json,
+      priority => ${PRIORITY[kind]},
+      job_key => ${key === undefined ? null : `${kind}/${key}`},
+      run_at => now() + ${delayMs} * interval '1 millisecond'
+    )`.execute(db);
+}
+
+export function enqueueAnalysis(db: Database, accountId: string, versionId: string) {
+  return enqueue(db, 'analyse', { accountId, versionId }, { key: versionId });
+}
+
+export function enqueueSnapshot(db: Database, accountId: string, delayMs = 0) {
+  return enqueue(db, 'snapshot', { accountId }, { key: accountId, delayMs });
+}

@@ -1,0 +1,78 @@
+import { UPLOAD_BLOCK_BYTES } from '@hearthroll/contracts';
+import type { PictureName } from '../disks/paths';
+import { decrypt, deriveKey, encrypt, NONCE_BYTES, seal, TAG_BYTES, unseal } from './cipher';
+
+export const CHUNK_BYTES = UPLOAD_BLOCK_BYTES;
+export const STORED_CHUNK_BYTES = CHUNK_BYTES + TAG_BYTES;
+export const PAYLOAD_SALT_BYTES = 16;
+const SECRET_BYTES = 16;
+
+/** age's STREAM nonce: an 11-byte counter, then a byte that marks the last chunk. */
+function chunkNonce(index: number, fileSize: number): Buffer {
+  const nonce = Buffer.alloc(NONCE_BYTES);
+  nonce.writeUIntBE(index, 5, 6);
+  nonce[11] = Number((index + 1) * CHUNK_BYTES >= fileSize);
+  return nonce;
+}
+
+/**
+ * The key of one age file (https://age-encryption.org/v1). Chunks go through `node:crypto`
+ * rather than the age library, which cannot append or seek.
+ */
+export class FileKey {
+  /** The length of the header and the payload's salt: where chunk 0 begins. */
+  readonly payloadStart: number;
+  readonly #secret: Buffer;
+  readonly #salt: Buffer<ArrayBuffer>;
+  #derivedPayloadKey: Buffer | undefined;
+
+  constructor(secret: Uint8Array, salt: Uint8Array, payloadStart: number) {
+    this.#secret = Buffer.from(secret);
+    this.#salt = Buffer.from(salt);
+    this.payloadStart = payloadStart;
+  }
+
+  static unwrap(key: Buffer, context: string, wrapped: Buffer): FileKey {
+    const bytes = unseal(key, context, wrapped);
+    return new FileKey(
+      bytes.subarray(0, SECRET_BYTES),
+      bytes.subarray(SECRET_BYTES, -2),
+      bytes.readUInt16BE(bytes.length - 2),
+    );
+  }
+
+  wrap(key: Buffer, context: string): Buffer {
+    const start = Buffer.alloc(2);
+    start.writeUInt16BE(this.payloadStart);
+    return seal(key, context, Buffer.concat([this.#secret, this.#salt, start]));
+  }
+
+  positionOfChunk(index: number): number {
+    return this.payloadStart + index * STORED_CHUNK_BYTES;
+  }
+
+  /** An index must never be encrypted twice under one key. */
+  encryptChunk(index: number, fileSize: number, pieces: Buffer[]): Buffer[] {
+    return encrypt(this.#payloadKey, chunkNonce(index, fileSize), pieces);
+  }
+
+  decryptChunk(index: number, fileSize: number, stored: Buffer): Buffer {
+    return decrypt(this.#payloadKey, chunkNonce(index, fileSize), stored);
+  }
+
+  sealPicture(name: PictureName, picture: Uint8Array): Buffer {
+    return seal(this.#pictureKey(name), name, picture);
+  }
+
+  openPicture(name: PictureName, sealed: Buffer): Buffer {
+    return unseal(this.#pictureKey(name), name, sealed);
+  }
+
+  get #payloadKey(): Buffer {
+    return (this.#derivedPayloadKey ??= deriveKey(this.#secret, 'payload', this.#salt));
+  }
+
+  #pictureKey(name: PictureName): Buffer {
+    return deriveKey(this.#secret, `hearthroll/${name}`);
+  }
+}

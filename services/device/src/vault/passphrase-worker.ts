@@ -1,0 +1,23 @@
+import { createRequire } from 'node:module';
+import { Tinypool } from 'tinypool';
+import type * as worker from '../workers/passphrase';
+
+const IDLE_MS = 10_000;
+
+type Tasks = typeof worker;
+
+/** One process, started on demand, so there is never more than one scrypt at a time. */
+export function createPassphraseWorker() {
+  const pool = new Tinypool({
+    filename: createRequire(import.meta.url).resolve('#workers/passphrase'),
+    runtime: 'child_process',
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout: IDLE_MS,
+  });
+  return {
+    run: <Name extends keyof Tasks>(name: Name, task: Parameters<Tasks[Name]>[0]) =>
+      pool.run(task, { name }) as ReturnType<Tasks[Name]>,
+    close: () => pool.destroy(),
+  };
+}

@@ -1,0 +1,17 @@
+import type { AssetPart, DateHints, Exif, UploadMetadata } from '@hearthroll/contracts';
+
+/** What the `sealed` column of each table holds, as JSON. That of `files` holds the file key. */
+export interface SealedRows {
+  phones: { name: string };
+  uploads: UploadMetadata;
+  assets: {
+    /** What the sender knew of the date, for when the file itself does not say. */
+    hints: DateHints;
+    exif: Exif;
+    lat: number | null;
+    lon: number | null;
+    embeddedClip: { offset: number; length: number } | null;
+  };
+  asset_versions: { thumbHash: string };
+  asset_parts: Omit<AssetPart, 'id' | 'role'>;
+}
