@@ -1,0 +1,42 @@
+import type { Account } from '@hearthroll/contracts';
+import type { Insertable, Selectable, Updateable } from 'kysely';
+import type { Database, Tables } from '../database/tables';
+
+type Accounts = Tables['accounts'];
+
+function toAccount(row: Selectable<Accounts>): Account {
+  return {
+    id: row.id,
+    username: row.username,
+    role: row.role,
+    keyId: row.key_id,
+    faceRecognition: row.face_recognition,
+    recoveryCodeSaved: row.recovery_code_saved,
+    createdAt: row.created_at.toISOString(),
+  };
+}
+
+const byId = (db: Database, id: string) =>
+  db.selectFrom('accounts').selectAll().where('id', '=', id);
+
+export async function findAccount(db: Database, id: string): Promise<Account | undefined> {
+  const row = await byId(db, id).executeTakeFirst();
+  return row && toAccount(row);
+}
+
+export async function getAccount(db: Database, id: string): Promise<Account> {
+  return toAccount(await byId(db, id).executeTakeFirstOrThrow());
+}
+
+export async function insertAccount(tx: Database, account: Insertable<Accounts>): Promise<void> {
+  await tx
+    .insertInto('accounts')
+    .values(account)
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .execute();
+}
+
+export async function updateAccount(tx: Database, id: string, change: Updateable<Accounts>) {
+  const update = tx.updateTable('accounts').set(change).where('id', '=', id).returningAll();
+  return toAccount(await update.executeTakeFirstOrThrow());
+}

@@ -1,0 +1,117 @@
+/** How a stored file enters the library. Each function runs inside `catalog.commit`. */
+import { randomUUID } from 'node:crypto';
+import { type AssetKind, type DateHints, EMPTY_EXIF, type PartRole } from '@hearthroll/contracts';
+import { pick } from 'es-toolkit';
+import type { KeyHolder } from '../context';
+import type { Database } from '../database/tables';
+import { findFileByHash } from '../files/queries';
+import { enqueueAnalysis } from '../jobs/queue';
+import { guessTakenAt, type TakenAt } from '../media';
+import { notFound } from '../not-found';
+import type { SealedRows } from '../vault/sealed-rows';
+import { findLoneHolders } from './queries';
+import { insertAsset, insertPart, insertVersion, removeAssets, updateAsset } from './writes';
+
+type FileDetails = SealedRows['asset_parts'];
+
+interface Placement {
+  assetId: string;
+  fileId: string;
+  now: Date;
+}
+
+export function takenAtColumns({ epochMs, offsetMinutes }: TakenAt) {
+  return { taken_at: new Date(epochMs), taken_offset_minutes: offsetMinutes };
+}
+
+/** The asset that holds the original with this hash. */
+export async function hostOf(db: Database, { accountId, key }: KeyHolder, contentHash: string) {
+  const file = await findFileByHash(db, accountId, key.keyedHash('content', contentHash));
+  return file?.asset_id ?? notFound('original for this part');
+}
+
+async function newVersion(tx: Database, accountId: string, id: string, place: Placement) {
+  await insertVersion(tx, {
+    id,
+    account_id: accountId,
+    asset_id: place.assetId,
+    file_id: place.fileId,
+    created_at: place.now,
+  });
+  await enqueueAnalysis(tx, accountId, id);
+  return id;
+}
+
+function newPart(
+  tx: Database,
+  { accountId, key }: KeyHolder,
+  { assetId, fileId, role }: Placement & { role: 'original' | PartRole },
+  details: FileDetails,
+): Promise<boolean> {
+  const id = randomUUID();
+  const sealed = key.seal('asset_parts', id, details);
+  return insertPart(tx, {
+    id,
+    account_id: accountId,
+    asset_id: assetId,
+    file_id: fileId,
+    role,
+    sealed,
+  });
+}
+
+/** Its date is the sender's best guess until the file has been read. */
+export async function addAsset(
+  tx: Database,
+  holder: KeyHolder,
+  arrival: Omit<Placement, 'assetId'> & { kind: AssetKind; hints: DateHints },
+  details: FileDetails,
+): Promise<string> {
+  const assetId = randomUUID();
+  const versionId = randomUUID();
+  const hints = pick(arrival.hints, ['filename', 'timeZone', 'libraryTimeMs', 'fileTimeMs']);
+  const unread = { hints, exif: EMPTY_EXIF, lat: null, lon: null, embeddedClip: null };
+  await insertAsset(tx, {
+    id: assetId,
+    account_id: holder.accountId,
+    kind: arrival.kind,
+    ...takenAtColumns(guessTakenAt(hints, arrival.now.getTime())),
+    original_version_id: versionId,
+    current_version_id: versionId,
+    sealed: holder.key.seal('assets', assetId, unread),
+  });
+  await newPart(tx, holder, { ...arrival, assetId, role: 'original' }, details);
+  await newVersion(tx, holder.accountId, versionId, { ...arrival, assetId });
+  return assetId;
+}
+
+/**
+ * Gives an asset a further file. An edit becomes the version that shows. A clip or RAW that had
+ * a tile of its own loses it, and passes its favourite mark on.
+ */
+export async function addPart(
+  tx: Database,
+  holder: KeyHolder,
+  place: Placement & { role: PartRole },
+  details: FileDetails,
+): Promise<void> {
+  const { accountId } = holder;
+  const { assetId, fileId } = place;
+  if (!(await newPart(tx, holder, place, details))) return;
+
+  if (place.role === 'edit') {
+    const versionId = await newVersion(tx, accountId, randomUUID(), place);
+    return updateAsset(tx, assetId, { current_version_id: versionId });
+  }
+  const absorbed = await findLoneHolders(tx, fileId, assetId);
+  await removeAssets(
+    tx,
+    accountId,
+    absorbed.map((asset) => asset.id),
+  );
+  await updateAsset(
+    tx,
+    assetId,
+    absorbed.some((asset) => asset.favourite) ? { favourite: true } : {},
+  );
+}

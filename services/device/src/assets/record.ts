@@ -1,0 +1,53 @@
+import type { Asset, AssetPart } from '@hearthroll/contracts';
+import { DateTime, FixedOffsetZone } from 'luxon';
+import type { AccountKey } from '../vault/account-key';
+import type { AssetRow } from './queries';
+
+function takenAtOf(row: AssetRow): string {
+  const zone = FixedOffsetZone.instance(row.taken_offset_minutes);
+  const local = DateTime.fromJSDate(row.taken_at, { zone }) as DateTime<true>;
+  // `Z` would say that the place's offset is not known.
+  return local.toISO({ suppressMilliseconds: true }).replace('Z', '+00:00');
+}
+
+/** Opens a row's sealed columns and gives the record that the API speaks of. */
+export function toAsset(key: AccountKey, row: AssetRow): Asset {
+  let original;
+  const parts: AssetPart[] = [];
+  for (const { id, role, sealed } of row.parts) {
+    const details = key.open('asset_parts', { id, sealed: Buffer.from(sealed, 'base64') });
+    if (role === 'original') original = details;
+    else parts.push({ id, role, ...details });
+  }
+  if (!original) throw new Error('An asset has no original');
+
+  const { exif, lat, lon, embeddedClip } = key.open('assets', row);
+  const shown =
+    row.version_sealed &&
+    key.open('asset_versions', { id: row.current_version_id, sealed: row.version_sealed });
+  return {
+    id: row.id,
+    accountId: row.account_id,
+    kind: row.kind,
+    ...original,
+    takenAt: takenAtOf(row),
+    width: row.width,
+    height: row.height,
+    durationMs: row.duration_ms,
+    exif,
+    lat,
+    lon,
+    placeName: null,
+    folderId: null,
+    originalVersionId: row.original_version_id,
+    currentVersionId: row.current_version_id,
+    uploadState: 'done',
+    deletedAt: row.deleted_at?.toISOString() ?? null,
+    favourite: row.favourite,
+    parts,
+    hasMotion: embeddedClip !== null || parts.some((part) => part.role === 'motion'),
+    pictureState: row.picture_state,
+    pictureProblem: row.picture_problem,
+    thumbHash: shown?.thumbHash ?? null,
+  };
+}

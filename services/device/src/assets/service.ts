@@ -1,0 +1,92 @@
+import type {
+  Asset,
+  AssetPage,
+  AssetQuery,
+  Delta,
+  DeltaQuery,
+  Timeline,
+} from '@hearthroll/contracts';
+import type { Caller, Context } from '../context';
+import type { Database } from '../database/tables';
+import { notFound } from '../not-found';
+import { decodeCursor, encodeCursor } from './cursor';
+import * as queries from './queries';
+import { toAsset } from './record';
+import { setFavourite } from './writes';
+
+export type AssetService = ReturnType<typeof createAssetService>;
+
+/**
+ * Commits a change to a selection. Another phone may have removed some of it, so it is refused
+ * only when none of the assets is the caller's.
+ */
+export function changeAssets(
+  { catalog }: Context,
+  { accountId }: Caller,
+  assetIds: string[],
+  change: (tx: Database) => Promise<unknown>,
+): Promise<unknown> {
+  return catalog.commit(accountId, async (tx) => {
+    if ((await queries.countOwnAssets(tx, accountId, assetIds)) === 0) notFound('asset');
+    await change(tx);
+  });
+}
+
+export function createAssetService(context: Context) {
+  const { db, catalog } = context;
+
+  const pageOf =
+    (select: typeof queries.timelinePage) =>
+    async (
+      { accountId, key }: Caller,
+      { cursor, limit, ...days }: AssetQuery,
+    ): Promise<AssetPage> => {
+      const after = cursor ? decodeCursor(cursor) : undefined;
+      const rows = await select(db, accountId, { ...days, after, limit: limit + 1 });
+      const last = rows.length > limit ? rows[limit - 1] : undefined;
+      return {
+        assets: rows.slice(0, limit).map((row) => toAsset(key, row)),
+        nextCursor: last ? encodeCursor({ ...last, at: last.deleted_at ?? last.taken_at }) : null,
+      };
+    };
+
+  return {
+    list: pageOf(queries.timelinePage),
+    listDeleted: pageOf(queries.deletedPage),
+
+    async get({ accountId, key }: Caller, assetId: string): Promise<Asset> {
+      return toAsset(key, (await queries.findAsset(db, accountId, assetId)) ?? notFound('asset'));
+    },
+
+    /** The mark and the days are of one moment, so that a client can build on them with deltas. */
+    timeline: ({ accountId }: Caller): Promise<Timeline> =>
+      db
+        .transaction()
+        .setIsolationLevel('repeatable read')
+        .execute(async (tx) => ({
+          ...(await catalog.markOf(accountId, tx)),
+          days: await queries.timelineDays(tx, accountId),
+        })),
+
+    async changes({ accountId, key }: Caller, { since, limit }: DeltaQuery): Promise<Delta> {
+      const { epoch, change: latest } = await catalog.markOf(accountId);
+      const change = Math.min(
+        latest,
+        (await queries.nthChange(db, accountId, since, limit)) ?? latest,
+      );
+      const rows = await queries.changedAssets(db, accountId, since, change);
+      return {
+        epoch,
+        change,
+        assets: rows.map((row) => toAsset(key, row)),
+        removedIds: await queries.removedAssetIds(db, accountId, since, change),
+        hasMore: change < latest,
+      };
+    },
+
+    setFavourite: (caller: Caller, assetIds: string[], favourite: boolean) =>
+      changeAssets(context, caller, assetIds, (tx) =>
+        setFavourite(tx, caller.accountId, assetIds, favourite),
+      ),
+  };
+}

@@ -1,0 +1,146 @@
+import { availableParallelism } from 'node:os';
+import { clamp, once } from 'es-toolkit';
+import type { Logger } from 'pino';
+import { accountRoutes } from './accounts/routes';
+import { createAccountService, type NewAccount } from './accounts/service';
+import { assetRoutes } from './assets/routes';
+import { createAssetService } from './assets/service';
+import { requireSignIn } from './auth/hooks';
+import { createAuthService } from './auth/service';
+import type { TokenVerifier } from './auth/token-verifier';
+import { createCatalog } from './catalog/catalog';
+import { checkDatabase } from './catalog/check';
+import type { Context } from './context';
+import { connect, migrate } from './database/connect';
+import { deletionRoutes } from './deletion/routes';
+import { createDeletionService } from './deletion/service';
+import { Folder } from './disks/folder';
+import { inspectDisks, labelNewDisks } from './disks/labels';
+import { Mirror } from './disks/mirror';
+import { downloadRoutes } from './downloads/routes';
+import { createDownloadService } from './downloads/service';
+import { eventRoutes } from './events/routes';
+import { createEventService } from './events/service';
+import { listen } from './http/listener';
+import { enqueueSnapshot } from './jobs/queue';
+import { startJobs } from './jobs/runner';
+import { createLog } from './log';
+import { createMediaProcessor } from './media';
+import { createProcessingService } from './processing/service';
+import { statusRoutes } from './status/routes';
+import { uploadRoutes } from './uploads/routes';
+import { createUploadService } from './uploads/service';
+import { loadDeviceKey } from './vault/device-key';
+import { createVault } from './vault/vault';
+
+/** One core is left for uploads and browsing. */
+const BACKGROUND_JOBS = clamp(availableParallelism() - 1, 1, 3);
+
+export interface DeviceOptions {
+  databaseUrl: string;
+  /** On the boot medium. It holds the device key. */
+  stateDir: string;
+  diskDirs: readonly [string, string];
+  name: string;
+  host: string;
+  /** 0 takes any free port. */
+  port: number;
+  verifyToken: TokenVerifier;
+  now: () => number;
+  logger: Logger;
+}
+
+export interface RunningDevice {
+  id: string;
+  port: number;
+  addAccount(account: NewAccount): Promise<void>;
+  close(): Promise<void>;
+}
+
+type OnClose = (step: () => Promise<unknown>) => void;
+
+async function openStorage(options: DeviceOptions, onClose: OnClose) {
+  const log = createLog(options.logger);
+  const { db, pool } = connect(options.databaseUrl, log);
+  onClose(() => db.destroy());
+  const migrated = await migrate(db);
+
+  const folders = options.diskDirs.map((root) => new Folder(root));
+  const deviceKey = await loadDeviceKey(new Folder(options.stateDir), (id) =>
+    labelNewDisks(folders, id),
+  );
+  const device = { id: deviceKey.deviceId, name: options.name };
+  const mirror = new Mirror(await inspectDisks(folders, device.id), log);
+
+  const catalog = createCatalog(db, mirror, await checkDatabase(db, mirror, device.id));
+  for (const accountId of await catalog.accountIds()) {
+    // With no sound disk the device still starts, to say so and to serve what it can read.
+    await catalog.settle(accountId).catch((error) => log.fault('The journal is behind', error));
+  }
+
+  const vault = createVault(mirror, deviceKey);
+  onClose(vault.close);
+  const context: Context = { device, db, mirror, vault, catalog, log, now: options.now };
+  return { context, pool, migrated, tls: deviceKey.tls };
+}
+
+async function assemble(options: DeviceOptions, onClose: OnClose) {
+  const { context, pool, migrated, tls } = await openStorage(options, onClose);
+  const { db, catalog, log } = context;
+
+  const media = createMediaProcessor({ concurrency: BACKGROUND_JOBS, now: options.now });
+  const auth = createAuthService(context, options.verifyToken);
+  const accounts = createAccountService(context, auth);
+  const uploads = createUploadService(context);
+  const deletion = createDeletionService(context);
+  const processing = createProcessingService(context, media);
+
+  const jobs = await startJobs(pool, log, BACKGROUND_JOBS, {
+    analyse: processing.analyse,
+    erase: deletion.erase,
+    snapshot: ({ accountId }) => catalog.snapshot(accountId),
+    async tidy() {
+      await uploads.clearAbandoned();
+      for (const accountId of await catalog.accountIds()) {
+        await deletion.purgeExpired(accountId);
+        await enqueueSnapshot(db, accountId);
+      }
+    },
+  });
+  // Closing the decoders cuts short the jobs that the queue waits for.
+  onClose(() => Promise.all([jobs.stop(), media.close()]));
+  for (const accountId of migrated ? await catalog.accountIds() : []) {
+    await enqueueSnapshot(db, accountId);
+  }
+
+  const home = await listen({ tls, host: options.host, port: options.port, log }, (api) => {
+    requireSignIn(api, auth);
+    statusRoutes(api, context, processing);
+    accountRoutes(api, accounts, auth);
+    uploadRoutes(api, uploads);
+    assetRoutes(api, createAssetService(context));
+    deletionRoutes(api, deletion);
+    downloadRoutes(api, createDownloadService(context, media, processing));
+    eventRoutes(api, createEventService(context, auth, processing));
+  });
+  onClose(() => home.close());
+
+  return {
+    id: context.device.id,
+    port: home.port,
+    addAccount: (account: NewAccount) => accounts.add(account),
+  };
+}
+
+export async function startDevice(options: DeviceOptions): Promise<RunningDevice> {
+  const closingSteps: Parameters<OnClose>[0][] = [];
+  const close = once(async () => {
+    for (const step of closingSteps) await step();
+  });
+  try {
+    return { ...(await assemble(options, (step) => closingSteps.unshift(step))), close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

@@ -1,0 +1,92 @@
+import {
+  HearthrollError,
+  LARGE_PICTURE_PIXELS,
+  type PictureProblem,
+  type Rendition,
+} from '@hearthroll/contracts';
+import { findAsset } from '../assets/queries';
+import type { Caller, Context } from '../context';
+import { findPartFiles, findVersionFile } from '../files/queries';
+import { openStoredFile } from '../files/stored-file';
+import type { MediaProcessor, MediaSource } from '../media';
+import { notFound } from '../not-found';
+import type { ProcessingService } from '../processing/service';
+
+export type Download =
+  | { mimeType: string; bytes: Uint8Array }
+  | { mimeType: string; fileName: string; source: MediaSource };
+
+export type DownloadService = ReturnType<typeof createDownloadService>;
+
+type PartFile = Awaited<ReturnType<typeof findPartFiles>>[number];
+
+function noPicture(problem: PictureProblem | null): never {
+  throw problem
+    ? new HearthrollError('NO_PICTURE', 'No picture can be made of this file.', { problem })
+    : new HearthrollError('NO_PICTURE', 'The picture is not ready yet.');
+}
+
+export function createDownloadService(
+  context: Context,
+  media: MediaProcessor,
+  processing: ProcessingService,
+) {
+  const { db } = context;
+
+  async function findPart(caller: Caller, assetId: string, matches: (file: PartFile) => boolean) {
+    const file = (await findPartFiles(db, caller, assetId)).find(matches);
+    return file && { ...file.details, source: openStoredFile(context, caller, file) };
+  }
+
+  return {
+    async rendition(
+      caller: Caller,
+      assetId: string,
+      versionId: string,
+      name: Rendition,
+    ): Promise<Download> {
+      const row = await findVersionFile(db, caller.accountId, versionId);
+      if (row?.asset_id !== assetId) notFound('version');
+      if (name === 'file') {
+        return (await findPart(caller, assetId, ({ id }) => id === row.id)) ?? notFound('version');
+      }
+      if (row.picture_state !== 'ready') noPicture(row.picture_problem);
+
+      const file = openStoredFile(context, caller, row);
+      const bytes =
+        name === 'full' || name === 'large'
+          ? await media.renderFull(file, name === 'large' ? LARGE_PICTURE_PIXELS : undefined)
+          : ((await file.readPicture(name)) ??
+            (await processing.makePictures(caller, versionId))?.report.pictures?.[name]);
+      return {
+        mimeType: name === 'thumbnail' ? 'image/webp' : 'image/jpeg',
+        bytes: bytes ?? noPicture('UNKNOWN_FORMAT'),
+      };
+    },
+
+    async part(caller: Caller, assetId: string, partId: string): Promise<Download> {
+      return (
+        (await findPart(caller, assetId, (file) => file.part_id === partId)) ?? notFound('part')
+      );
+    },
+
+    /** A Live Photo's clip, or the one inside a motion photo. */
+    async motion(caller: Caller, assetId: string): Promise<Download> {
+      const clip = await findPart(caller, assetId, (file) => file.role === 'motion');
+      if (clip) return clip;
+
+      const asset = await findAsset(db, caller.accountId, assetId);
+      const inside = asset && caller.key.open('assets', asset).embeddedClip;
+      const photo = await findPart(caller, assetId, (file) => file.role === 'original');
+      if (!inside || !photo) notFound('clip');
+      return {
+        mimeType: 'video/mp4',
+        fileName: `${photo.fileName}.mp4`,
+        source: {
+          size: inside.length,
+          read: (start, end) => photo.source.read(inside.offset + start, inside.offset + end),
+        },
+      };
+    },
+  };
+}

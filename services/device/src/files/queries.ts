@@ -1,0 +1,101 @@
+import { type Insertable, sql } from 'kysely';
+import type { KeyHolder } from '../context';
+import type { Database, Tables } from '../database/tables';
+
+export async function insertFile(tx: Database, file: Insertable<Tables['files']>): Promise<void> {
+  await tx.insertInto('files').values(file).execute();
+}
+
+/** Each stored file with an asset that holds it: one in the library, before one that is deleted. */
+function heldFiles(db: Database, accountId: string) {
+  return db
+    .selectFrom('files')
+    .innerJoin('asset_parts', 'asset_parts.file_id', 'files.id')
+    .innerJoin('assets', 'assets.id', 'asset_parts.asset_id')
+    .where('files.account_id', '=', accountId)
+    .distinctOn('files.id')
+    .orderBy('files.id')
+    .orderBy('assets.deleted_at', (order) => order.desc().nullsFirst())
+    .select([
+      'files.id',
+      'files.hash_key',
+      'files.byte_size',
+      'asset_parts.asset_id',
+      'assets.deleted_at',
+    ]);
+}
+
+export type HeldFile = NonNullable<Awaited<ReturnType<typeof findFileByHash>>>;
+
+export function findFileByHash(db: Database, accountId: string, hashKey: Buffer) {
+  return heldFiles(db, accountId).where('files.hash_key', '=', hashKey).executeTakeFirst();
+}
+
+export function findFileById(db: Database, accountId: string, fileId: string) {
+  return heldFiles(db, accountId).where('files.id', '=', fileId).executeTakeFirst();
+}
+
+export function findFilesWithProgress(db: Database, accountId: string, hashKeys: Buffer[]) {
+  return heldFiles(db, accountId)
+    .where('files.hash_key', '=', sql<Buffer>`any(${hashKeys})`)
+    .innerJoin('asset_versions as shown', 'shown.id', 'assets.current_version_id')
+    .select([
+      'shown.picture_problem',
+      sql<boolean>`(
+        select bool_or(picture_state = 'pending') from asset_versions where asset_id = assets.id
+      )`.as('pending'),
+    ])
+    .execute();
+}
+
+/** Those of the hashes that belonged to a file which was deleted for good. */
+export async function findPurgedHashes(db: Database, accountId: string, hashKeys: Buffer[]) {
+  const tombstones = await db
+    .selectFrom('tombstones')
+    .select('hash_key')
+    .where('account_id', '=', accountId)
+    .where('hash_key', '=', sql<Buffer>`any(${hashKeys})`)
+    .$narrowType<{ hash_key: Buffer }>()
+    .execute();
+  return tombstones.map((tombstone) => tombstone.hash_key);
+}
+
+/** The file that holds a version's bytes, with the state of its pictures. */
+export async function findVersionFile(db: Database, accountId: string, versionId: string) {
+  return db
+    .selectFrom('asset_versions as version')
+    .innerJoin('files', 'files.id', 'version.file_id')
+    .select([
+      'files.id',
+      'files.byte_size',
+      'files.sealed',
+      'version.asset_id',
+      'version.picture_state',
+      'version.picture_problem',
+    ])
+    .where('version.id', '=', versionId)
+    .where('version.account_id', '=', accountId)
+    .executeTakeFirst();
+}
+
+/** An asset's files, each with the part that names it. */
+export async function findPartFiles(db: Database, { accountId, key }: KeyHolder, assetId: string) {
+  const rows = await db
+    .selectFrom('asset_parts as part')
+    .innerJoin('files', 'files.id', 'part.file_id')
+    .select([
+      'files.id',
+      'files.byte_size',
+      'files.sealed',
+      'part.role',
+      'part.id as part_id',
+      'part.sealed as part_sealed',
+    ])
+    .where('part.asset_id', '=', assetId)
+    .where('part.account_id', '=', accountId)
+    .execute();
+  return rows.map(({ part_sealed, ...file }) => ({
+    ...file,
+    details: key.open('asset_parts', { id: file.part_id, sealed: part_sealed }),
+  }));
+}

@@ -1,0 +1,77 @@
+import type { AddressInfo, Socket } from 'node:net';
+import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
+import { API_PREFIX, MAX_JSON_BODY_BYTES } from '@hearthroll/contracts';
+import { fastify } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+import type { Log } from '../log';
+import { notFound } from '../not-found';
+import type { DeviceKey } from '../vault/device-key';
+import type { Api } from './api';
+import { createErrorHandler } from './errors';
+import { OPENAPI_OPTIONS } from './openapi';
+
+/** A connection on which nothing moves for this long is taken for dead. */
+const SILENT_CONNECTION_MS = 5 * 60_000;
+/** Clients have nothing to say on the event socket. */
+const MAX_SOCKET_MESSAGE_BYTES = 256;
+
+const PRIVATE_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; sandbox",
+  'x-content-type-options': 'nosniff',
+};
+
+interface ListenerOptions {
+  tls: DeviceKey['tls'];
+  host: string;
+  port: number;
+  log: Log;
+}
+
+export async function listen(
+  { tls, host, port, log }: ListenerOptions,
+  routes: (api: Api) => void,
+) {
+  const handleError = createErrorHandler(log);
+  const app = fastify({
+    // Android 7 to 9 have no TLS 1.3.
+    https: { ...tls, minVersion: 'TLSv1.2' },
+    bodyLimit: MAX_JSON_BODY_BYTES,
+    connectionTimeout: SILENT_CONNECTION_MS,
+    exposeHeadRoutes: false,
+    frameworkErrors: handleError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  // Answers are checked against their schemas by the compiler, not again at run time.
+  app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(() => notFound('route'));
+  app.addHook('onRequest', async (_, reply) => void reply.headers(PRIVATE_HEADERS));
+
+  await app.register(swagger, OPENAPI_OPTIONS);
+  await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
+  await app.register(
+    async (api: Api) => {
+      routes(api);
+      api.get('/openapi.json', { schema: { summary: 'This document' } }, async () => app.swagger());
+    },
+    { prefix: API_PREFIX },
+  );
+
+  // Node does not count event sockets and half-made TLS connections among those it can close.
+  const sockets = new Set<Socket>();
+  app.server.on('connection', (socket: Socket) => {
+    sockets.add(socket.once('close', () => sockets.delete(socket)));
+  });
+  await app.listen({ host, port });
+
+  return {
+    port: (app.server.address() as AddressInfo).port,
+    async close(): Promise<void> {
+      app.server.on('connection', (socket: Socket) => socket.destroy());
+      for (const socket of sockets) socket.destroy();
+      await app.close();
+    },
+  };
+}

@@ -1,0 +1,32 @@
+/** The production entry. No setting makes it accept a token that Google did not sign. */
+import { pino } from 'pino';
+import { createFirebaseVerifier } from './auth/token-verifier';
+import { startDevice } from './device';
+import { readSettings } from './settings';
+
+function explain(error: unknown): string {
+  if (error instanceof AggregateError) return explain(error.errors[0]);
+  if (!(error instanceof Error)) return String(error);
+  return error.cause ? `${error.message}: ${explain(error.cause)}` : error.message;
+}
+
+try {
+  const settings = readSettings(process.env);
+  const logger = pino();
+  const device = await startDevice({
+    databaseUrl: settings.DATABASE_URL,
+    stateDir: settings.STATE_DIR,
+    diskDirs: [settings.DISK_A, settings.DISK_B],
+    name: settings.DEVICE_NAME,
+    host: settings.HOST,
+    port: settings.PORT,
+    verifyToken: createFirebaseVerifier(settings.FIREBASE_PROJECT_ID),
+    now: Date.now,
+    logger,
+  });
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void device.close());
+  logger.info({ deviceId: device.id, port: device.port }, 'The home device is listening');
+} catch (error) {
+  console.error(explain(error));
+  process.exitCode = 1;
+}

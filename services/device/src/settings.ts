@@ -1,0 +1,29 @@
+import { DEFAULT_DEVICE_PORT } from '@hearthroll/contracts';
+import { z } from 'zod';
+
+const required = (meaning: string) => z.string(meaning).trim().min(1, meaning);
+
+const settingsSchema = z.object({
+  DATABASE_URL: required("PostgreSQL's address, as postgres://user:password@host/database"),
+  FIREBASE_PROJECT_ID: required('the Firebase project that the app signs in to'),
+  STATE_DIR: required('a folder on the boot medium, for the device key'),
+  DISK_A: required('the folder where the first disk is mounted'),
+  DISK_B: required('the folder where the second disk is mounted'),
+  DEVICE_NAME: required('the name that the app shows').default('Hearthroll'),
+  HOST: required('the address to listen on').default('0.0.0.0'),
+  PORT: z.coerce
+    .number('a port number')
+    .int('a port number')
+    .min(0, 'a port number')
+    .max(65_535, 'a port number')
+    .default(DEFAULT_DEVICE_PORT),
+});
+
+/** Throws with one line for each setting that is missing or wrong. */
+export function readSettings(environment: NodeJS.ProcessEnv) {
+  const given = Object.entries(environment).filter(([, value]) => value !== '');
+  const { data, error } = settingsSchema.safeParse(Object.fromEntries(given));
+  if (data) return data;
+  const lines = error.issues.map((issue) => `Set ${issue.path.join()} to ${issue.message}.`);
+  throw new Error(lines.join('\n'));
+}

@@ -1,0 +1,52 @@
+import { isIPv6, type Socket } from 'node:net';
+import {
+  deviceGreetingSchema,
+  type HomeDevice,
+  homeDeviceSchema,
+  PROTOCOL_VERSION,
+  taskListSchema,
+} from '@hearthroll/contracts';
+import type { Context } from '../context';
+import type { Api } from '../http/api';
+import type { ProcessingService } from '../processing/service';
+import { SERVER_VERSION } from '../version';
+
+/** The address at which this connection reached the home listener. */
+function localAddressOf({ localAddress, localPort }: Socket): string | null {
+  const host = localAddress?.replace(/^::ffff:/, '');
+  if (!host) return null;
+  return `${isIPv6(host) ? `[${host}]` : host}:${localPort}`;
+}
+
+export function statusRoutes(api: Api, { device, mirror }: Context, processing: ProcessingService) {
+  api.get(
+    '/hello',
+    {
+      config: { admits: 'anyone' },
+      schema: { summary: "The device's id and name", response: { 200: deviceGreetingSchema } },
+    },
+    async () => ({ ...device, protocolVersion: PROTOCOL_VERSION }),
+  );
+
+  api.get(
+    '/device',
+    { schema: { summary: 'The device and its disks', response: { 200: homeDeviceSchema } } },
+    async (request): Promise<HomeDevice> => ({
+      ...device,
+      localAddress: localAddressOf(request.socket),
+      route: 'home',
+      routeUrl: null,
+      serverVersion: SERVER_VERSION,
+      editingSupported: false,
+      diskStates: await mirror.states(),
+    }),
+  );
+
+  api.get(
+    '/tasks',
+    {
+      schema: { summary: "The device's work for this account", response: { 200: taskListSchema } },
+    },
+    async ({ caller }) => ({ tasks: await processing.tasksOf(caller) }),
+  );
+}

@@ -1,0 +1,54 @@
+import type { UploadMetadata } from '@hearthroll/contracts';
+import { addAsset, addPart } from '../assets/intake';
+import type { Context, KeyHolder } from '../context';
+import { paths } from '../disks/paths';
+import { findFileByHash, insertFile } from '../files/queries';
+import { enqueue } from '../jobs/queue';
+import { guessType } from '../media';
+import type { IncomingFile } from './incoming-file';
+import { reuseFile } from './known-files';
+import { deleteUpload } from './queries';
+
+/**
+ * Makes a whole, flushed and hash-checked file part of the library: rename, flush the folder,
+ * commit, journal. Resolves to its asset's id.
+ */
+export async function finishUpload(
+  { mirror, catalog, now }: Context,
+  holder: KeyHolder,
+  fileId: string,
+  file: IncomingFile,
+  metadata: UploadMetadata,
+): Promise<string> {
+  const { accountId, key } = holder;
+  const { sha256: contentHash, filename: fileName, partOf, role } = metadata;
+  const { kind, mimeType } = await guessType(file.head, fileName);
+  const details = { contentHash, fileName, mimeType, byteSize: file.size };
+  const hashKey = key.keyedHash('content', contentHash);
+  const arrival = { fileId, now: new Date(now()) };
+
+  await mirror.move(paths.incoming(accountId, fileId), paths.original(accountId, fileId));
+  return catalog.commit(accountId, async (tx) => {
+    await deleteUpload(tx, fileId);
+    // This upload can have begun in the very moment that another of the same bytes ended.
+    const twin = await findFileByHash(tx, accountId, hashKey);
+    if (twin) {
+      await enqueue(tx, 'erase', { accountId, fileIds: [fileId] });
+      return reuseFile(tx, holder, twin, metadata, arrival.now);
+    }
+
+    const sealed = key.sealFileKey(fileId, file.fileKey);
+    await insertFile(tx, {
+      id: fileId,
+      account_id: accountId,
+      hash_key: hashKey,
+      byte_size: file.size,
+      sealed,
+    });
+    // A part whose original was purged meanwhile is kept as an asset of its own.
+    const host = partOf && (await findFileByHash(tx, accountId, key.keyedHash('content', partOf)));
+    if (!host || !role) return addAsset(tx, holder, { ...arrival, kind, hints: metadata }, details);
+    await addPart(tx, holder, { ...arrival, assetId: host.asset_id, role }, details);
+    return host.asset_id;
+  });
+}

@@ -1,0 +1,183 @@
+import { randomUUID } from 'node:crypto';
+import type { Readable } from 'node:stream';
+import {
+  ABANDONED_UPLOAD_DAYS,
+  HearthrollError,
+  MAX_FILE_BYTES,
+  MAX_UNFINISHED_UPLOADS,
+  UPLOAD_BLOCK_BYTES,
+  type UploadMetadata,
+  type UploadStatus,
+} from '@hearthroll/contracts';
+import type { Caller, Context } from '../context';
+import { daysBefore } from '../days';
+import { paths } from '../disks/paths';
+import { findFileById } from '../files/queries';
+import { notFound } from '../not-found';
+import { finishUpload } from './finish';
+import { IncomingFile } from './incoming-file';
+import { lookUpFiles, type Progress, skipIfKnown, statusOfStored } from './known-files';
+import * as queries from './queries';
+import { reopenUpload } from './reopen';
+import { RequestBody } from './request-body';
+import { createSlots, type Slot } from './slots';
+
+export type UploadService = ReturnType<typeof createUploadService>;
+
+interface Chunk {
+  offset: number;
+  /** Undefined where the request does not say. */
+  length: number | undefined;
+  stream: Readable;
+}
+
+const sizeExceeded = (size: number) =>
+  new HearthrollError('SIZE_EXCEEDED', `That is more than the ${size} bytes that were declared.`, {
+    size,
+  });
+
+function checkSize(size: number): void {
+  if (size === 0) throw new HearthrollError('EMPTY_FILE', 'The file is empty.');
+  if (size <= MAX_FILE_BYTES) return;
+  throw new HearthrollError(
+    'FILE_TOO_LARGE',
+    `A file can have at most ${MAX_FILE_BYTES / 2 ** 30} GiB.`,
+    {
+      maxBytes: MAX_FILE_BYTES,
+    },
+  );
+}
+
+export function createUploadService(context: Context) {
+  const { db, mirror, catalog, now } = context;
+  const withSlot = createSlots();
+
+  async function discard(accountId: string, uploadId: string, slot: Slot): Promise<void> {
+    slot.file = undefined;
+    await mirror.remove([paths.incoming(accountId, uploadId), paths.rekeyed(accountId, uploadId)]);
+    await queries.deleteUpload(db, uploadId);
+  }
+
+  async function receive(upload: queries.UploadRow, slot: Slot, file: IncomingFile, chunk: Chunk) {
+    const { offset, size } = file;
+    if (chunk.offset !== offset) throw offsetMismatch(offset);
+    if (offset + (chunk.length ?? 0) > size) throw sizeExceeded(size);
+    await mirror.assertRoomFor(chunk.length ?? size - offset);
+    if (upload.touched_at < daysBefore(now(), 1)) {
+      await queries.touchUpload(db, upload.id, new Date(now()));
+    }
+
+    const body = new RequestBody(chunk.stream, size - offset, () => slot.isWanted());
+    slot.file = undefined;
+    await file.append(mirror, paths.incoming(upload.account_id, upload.id), body);
+    slot.file = file;
+
+    if (body.ending === 'tooLong') {
+      await discard(upload.account_id, upload.id, slot);
+      throw sizeExceeded(size);
+    }
+    if (body.ending === 'whole' && body.byteCount > 0 && file.offset === offset) {
+      throw new HearthrollError(
+        'CHUNK_TOO_SMALL',
+        `Send at least ${UPLOAD_BLOCK_BYTES} bytes, or all ${size - offset} that are left of the declared size.`,
+      );
+    }
+  }
+
+  async function complete(
+    caller: Caller,
+    upload: queries.UploadRow,
+    slot: Slot,
+    file: IncomingFile,
+  ) {
+    const id = upload.hash_key.toString('hex');
+    const metadata = caller.key.open('uploads', { id, sealed: upload.sealed });
+    if (file.sha256 !== metadata.sha256) {
+      await discard(caller.accountId, upload.id, slot);
+      throw new HearthrollError(
+        'HASH_MISMATCH',
+        'The bytes that arrived do not have the declared SHA-256. Nothing was kept.',
+      );
+    }
+    slot.file = undefined;
+    return finishUpload(context, caller, upload.id, file, metadata);
+  }
+
+  /** Takes a chunk, if there is one, and finishes the upload if it is then whole. */
+  function advance(caller: Caller, uploadId: string, chunk?: Chunk): Promise<Progress> {
+    const { accountId } = caller;
+    return withSlot(accountId, uploadId, async (slot) => {
+      const upload = await queries.findUpload(db, accountId, uploadId);
+      if (!upload) {
+        // A stored file keeps its upload's id, so a sender who missed the last answer can ask.
+        const stored = (await findFileById(db, accountId, uploadId)) ?? notFound('upload');
+        if (chunk && chunk.offset !== stored.byte_size) throw offsetMismatch(stored.byte_size);
+        await catalog.settle(accountId);
+        return statusOfStored(stored);
+      }
+      const file = (slot.file ??= await reopenUpload(mirror, caller, uploadId, upload.byte_size));
+      if (chunk) await receive(upload, slot, file, chunk);
+      const assetId = file.offset === file.size ? await complete(caller, upload, slot, file) : null;
+      return { uploadId, size: file.size, offset: file.offset, assetId };
+    });
+  }
+
+  return {
+    async begin(caller: Caller, size: number, metadata: UploadMetadata): Promise<UploadStatus> {
+      checkSize(size);
+      const known = await skipIfKnown(context, caller, size, metadata);
+      if (known) return known;
+
+      const { accountId, key } = caller;
+      const hashKey = key.keyedHash('content', metadata.sha256);
+      if ((await queries.countOtherUploads(db, accountId, hashKey)) >= MAX_UNFINISHED_UPLOADS) {
+        throw new HearthrollError(
+          'TOO_MANY_UPLOADS',
+          `Finish or cancel some of the ${MAX_UNFINISHED_UPLOADS} uploads that are under way.`,
+        );
+      }
+      const newId = randomUUID();
+      const { id: uploadId } = await queries.upsertUpload(db, {
+        id: newId,
+        account_id: accountId,
+        hash_key: hashKey,
+        byte_size: size,
+        // Bound to the hash, as the row's id is not known before the upsert.
+        sealed: key.seal('uploads', hashKey.toString('hex'), metadata),
+        touched_at: new Date(now()),
+      });
+      if (uploadId !== newId) return advance(caller, uploadId);
+
+      return withSlot(accountId, uploadId, async (slot) => {
+        await mirror.assertRoomFor(size).catch(async (error: unknown) => {
+          if (!slot.file) await queries.deleteUpload(db, uploadId);
+          throw error;
+        });
+        slot.file ??= await IncomingFile.begin(key, size);
+        return { uploadId, offset: slot.file.offset, assetId: null };
+      });
+    },
+
+    advance,
+
+    cancel: ({ accountId }: Caller, uploadId: string) =>
+      withSlot(accountId, uploadId, async (slot) => {
+        if (!(await queries.findUpload(db, accountId, uploadId))) notFound('unfinished upload');
+        await discard(accountId, uploadId, slot);
+      }),
+
+    lookUp: (caller: Caller, contentHashes: string[]) =>
+      lookUpFiles(context, caller, contentHashes),
+
+    async clearAbandoned(): Promise<void> {
+      const since = daysBefore(now(), ABANDONED_UPLOAD_DAYS);
+      for (const { id, account_id } of await queries.findUploadsUntouchedSince(db, since)) {
+        await withSlot(account_id, id, (slot) => discard(account_id, id, slot));
+      }
+    },
+  };
+}
+
+function offsetMismatch(offset: number): HearthrollError {
+  return new HearthrollError('OFFSET_MISMATCH', `The upload stands at byte ${offset}.`, { offset });
+}
