@@ -15,6 +15,8 @@ import {
 type Position = Pick<Asset, 'id' | 'takenAt' | 'deletedAt'>;
 type Order = (a: Position, b: Position) => number;
 
+const noSuchAsset = () => new HearthrollError('NOT_FOUND', 'There is no such asset.');
+
 const latestDeletionFirst: Order = (a, b) =>
   Date.parse(b.deletedAt ?? '') - Date.parse(a.deletedAt ?? '') || compareTimeline(a, b);
 
@@ -99,8 +101,15 @@ export function createMemoryCatalog() {
 
     get(assetId: string): Asset {
       const [asset] = find([assetId]);
-      if (!asset) throw new HearthrollError('NOT_FOUND', 'There is no such asset.');
+      if (!asset) throw noSuchAsset();
       return asset;
+    },
+
+    /** A selection is refused only when none of it is left. */
+    getAll(assetIds: string[]): Asset[] {
+      const assets = find(assetIds);
+      if (assets.length === 0 && assetIds.length > 0) throw noSuchAsset();
+      return assets;
     },
 
     /** The asset that holds a file, `purged` for its tombstone, or nothing if it is new. */

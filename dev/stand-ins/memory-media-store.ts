@@ -116,7 +116,7 @@ export function createMemoryMediaStore(files: {
   }
 
   function update(assetIds: string[], change: Partial<Asset>, applies: (asset: Asset) => unknown) {
-    const assets = catalog.find(assetIds).filter(applies);
+    const assets = catalog.getAll(assetIds).filter(applies);
     catalog.record(assets.map((asset) => ({ ...asset, ...change })));
   }
 
@@ -216,7 +216,7 @@ export function createMemoryMediaStore(files: {
     ),
     restore: call('restore', restore),
     purge: call('purge', (ids) => {
-      const assets = catalog.find(ids).filter((asset) => asset.deletedAt);
+      const assets = catalog.getAll(ids).filter((asset) => asset.deletedAt);
       catalog.record(assets, 'purged');
       for (const file of assets.flatMap((asset) => [asset, ...asset.parts])) {
         bytesByHash.delete(file.contentHash);

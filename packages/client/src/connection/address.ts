@@ -15,7 +15,7 @@ function tidy(typed: string): string {
     .replace(/^[\s"'“”‘’<]+|[\s"'“”‘’>.]+$/g, '')
     .replace(/\s*([.:/])\s*/g, '$1')
     .replace(/^https?:\/\//i, '')
-    .replace(/[/?#].*$/, '');
+    .replace(/(\/(?!\/\w)|[?#]).*$/, '');
 }
 
 function readIpv6(text: string): string | undefined {

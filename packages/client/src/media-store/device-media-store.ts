@@ -2,6 +2,7 @@ import {
   assetPageSchema,
   assetSchema,
   deltaSchema,
+  hasErrorCode,
   homeDeviceSchema,
   lookupReplySchema,
   MAX_BATCH_SIZE,
@@ -14,7 +15,7 @@ import {
 import { chunk, uniq } from 'es-toolkit';
 import type { z } from 'zod';
 import type { DeviceLink } from '../connection/link';
-import { readReply } from '../connection/replies';
+import { readReply, unexpectedReply } from '../connection/replies';
 import type { FileAccess } from '../ports';
 import type { MediaStore } from './types';
 import { createUploads } from './uploads';
@@ -34,9 +35,18 @@ export function createDeviceMediaStore(link: DeviceLink, files: FileAccess): Med
     return readReply(schema, await link.call('GET', withQuery(route, query)));
   }
 
+  /** Like the device, refuses a selection only when none of it is left. */
   async function change(action: string, allIds: string[], fields?: object): Promise<void> {
-    for (const assetIds of chunk(uniq(allIds), MAX_BATCH_SIZE)) {
-      await link.call('POST', `/assets/${action}`, { assetIds, ...fields });
+    const batches = chunk(uniq(allIds), MAX_BATCH_SIZE);
+    let goneCount = 0;
+    for (const assetIds of batches) {
+      try {
+        const reply = await link.call('POST', `/assets/${action}`, { assetIds, ...fields });
+        // A proxy's own page, sent with a 200, must not pass for a change that was made.
+        if (reply.status !== 204) throw unexpectedReply(reply);
+      } catch (error) {
+        if (!hasErrorCode(error, 'NOT_FOUND') || ++goneCount === batches.length) throw error;
+      }
     }
   }
 

@@ -100,8 +100,8 @@ export async function beginEnrolment(
   let token = '';
   /** What Firebase may hold, the likeliest first. */
   let knownSecrets = [loginSecret];
-  /** A password that the device was asked to make the key with, and never answered about. */
-  let unanswered: string | undefined;
+  /** The passwords that the device was asked to make the key with, the latest first. */
+  let offered: string[] = [];
 
   async function call(signal: AbortSignal, method: string, route: string, body?: object) {
     token = await user.getIdToken();
@@ -141,6 +141,20 @@ export async function beginEnrolment(
     user = await firebase.changeSecret(user, secret, earlierSecrets, signal);
   }
 
+  /** A request that was given up made the key after all. Firebase must hold its password. */
+  async function joinEarlierKey(password: string, signal: AbortSignal): Promise<Enrolled> {
+    for (const candidate of uniq([password, ...offered])) {
+      const enrolled = await addPhone(candidate, signal).catch((error: unknown) => {
+        if (!hasErrorCode(error, 'WRONG_PASSWORD')) throw error;
+      });
+      if (!enrolled) continue;
+      if (candidate !== offered[0]) await giveToFirebase(candidate, signal);
+      if (candidate === password) return enrolled;
+      break;
+    }
+    throw earlierChoiceHolds();
+  }
+
   return {
     username,
 
@@ -156,18 +170,14 @@ export async function beginEnrolment(
       if (!(await hasKey(signal))) {
         await call(signal, 'POST', '/password-check', { password });
         await giveToFirebase(password, signal);
-        const earlier = (unanswered ??= password);
+        offered = uniq([password, ...offered]);
         try {
           return await makeKey(password, signal);
         } catch (error) {
           if (!hasErrorCode(error, 'KEY_ALREADY_MADE')) throw error;
-          // The earlier request was still at work, and won.
-          if (earlier !== password) await giveToFirebase(earlier, signal);
         }
       }
-      return addPhone(password, signal).catch((error: unknown) => {
-        throw hasErrorCode(error, 'WRONG_PASSWORD') ? earlierChoiceHolds() : error;
-      });
+      return joinEarlierKey(password, signal);
     },
   };
 }

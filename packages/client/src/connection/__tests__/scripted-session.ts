@@ -1,0 +1,44 @@
+import { DEVICE_ERROR_STATUS, deviceIdOfPin } from '@hearthroll/contracts';
+import { onTestFinished, vi } from 'vitest';
+import { openSession } from '../../session/open-session';
+
+export const never = () => new Promise<never>(() => {});
+export const reply = (status, body = '', headers = {}) => ({ status, body, headers });
+export const refusal = (code) =>
+  reply(DEVICE_ERROR_STATUS[code], JSON.stringify({ code, message: code, params: {} }));
+export const EMPTY_TIMELINE = reply(200, JSON.stringify({ epoch: 'e', change: 0, days: [] }));
+
+/** A session on a stopped clock, whose network gives the answers that no real one gives on cue. */
+export function scriptedSession() {
+  vi.useFakeTimers();
+  onTestFinished(() => void vi.useRealTimers());
+  const sockets = [];
+  const parts = {
+    request: vi.fn().mockResolvedValue(EMPTY_TIMELINE),
+    sendRange: vi.fn(),
+    fetchToken: vi.fn().mockResolvedValue('second'),
+    save: vi.fn().mockResolvedValue(undefined),
+    onRevoked: vi.fn(),
+  };
+  const opened = openSession({
+    ...parts,
+    files: parts,
+    transport: {
+      connect: async () => 'https://device.invalid',
+      request: parts.request,
+      openSocket(_resource, handlers) {
+        const socket = { ...handlers, close: vi.fn() };
+        sockets.push(socket);
+        return socket.close;
+      },
+    },
+    saved: {
+      device: { id: deviceIdOfPin('0'.repeat(64)) },
+      phoneKey: 'key',
+      tokens: { newest: 'first', accepted: 'first', receivedAtMs: Date.now() },
+    },
+  });
+  const tokensSent = () =>
+    parts.request.mock.calls.map(([{ headers }]) => headers.authorization.replace('Bearer ', ''));
+  return { ...opened, ...parts, media: opened.session.media, sockets, tokensSent };
+}
