@@ -1,8 +1,9 @@
-import { ensurePreviewBuild } from './preview-build';
+import { createCleanup } from '@hearthroll/dev/cleanup';
+import { ensurePreviewBuild } from '@hearthroll/dev/preview/build';
 
 /** Builds the preview once for all the test files of a run. */
 export default async function setup() {
-  const build = await ensurePreviewBuild();
-  process.env.PREVIEW_BUILD_DIR = build.dir;
-  return build.remove;
+  const cleanup = createCleanup();
+  process.env.PREVIEW_BUILD_DIR = await ensurePreviewBuild(cleanup);
+  return cleanup.run;
 }

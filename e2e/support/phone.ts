@@ -5,11 +5,11 @@ import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import type { DeviceAddress, NetworkKind } from '@hearthroll/client';
 import { authEmulatorUrl } from '@hearthroll/dev/firebase/emulators';
+import { builtPages } from '@hearthroll/dev/preview/build';
 import { SAVED_ALBUM, type Conditions, type DevPhone } from '@hearthroll/dev/preview/protocol';
 import type { ForwardedRequest } from '@hearthroll/dev/preview/server/forwarder';
 import { startPreview } from '@hearthroll/dev/preview/server/index';
 import type { PhotoAccess } from '@hearthroll/mobile/src/platform/types';
-import express from 'express';
 import type { Browser } from 'playwright-core';
 import type { TestAccount } from './accounts';
 import { watchForProblems } from './page-problems';
@@ -51,7 +51,7 @@ export async function openPhone(around: Surroundings, options: PhoneOptions) {
     installId: randomUUID(),
     authEmulatorUrl: authEmulatorUrl(),
     deviceAddress: around.deviceAddress,
-    pages: async () => express.static(around.buildDir),
+    pages: builtPages(around.buildDir),
     onRequest: (request) => requests.push(request),
     onHash: (fileName) => hashed.push(fileName),
   });

@@ -1,11 +1,11 @@
 import { createNodeTransport } from '@hearthroll/cli';
 import { createCleanup } from '@hearthroll/dev/cleanup';
 import { ensureEmulators } from '@hearthroll/dev/firebase/emulators';
+import { ensurePreviewBuild } from '@hearthroll/dev/preview/build';
+import { launchChromium } from '@hearthroll/dev/preview/chromium';
 import { startTestDevice } from '@hearthroll/dev/testing/device';
 import { inviteMember, signUp } from './accounts';
-import { launchChromium } from './chromium';
 import { openPhone, type PhoneOptions } from './phone';
-import { ensurePreviewBuild } from './preview-build';
 
 export type Rig = Awaited<ReturnType<typeof startRig>>;
 
@@ -15,8 +15,7 @@ export async function startRig() {
   try {
     const emulators = await ensureEmulators();
     cleanup.add(() => emulators.stop());
-    const build = await ensurePreviewBuild();
-    cleanup.add(build.remove);
+    const buildDir = await ensurePreviewBuild(cleanup);
     const device = await startTestDevice();
     cleanup.add(() => device.stop());
     const browser = await launchChromium();
@@ -32,7 +31,7 @@ export async function startRig() {
       inviteMember: () => inviteMember(device),
       async newPhone(options: PhoneOptions = {}) {
         const account = options.account ?? (await newAccount());
-        const around = { browser, buildDir: build.dir, deviceAddress: device.address, account };
+        const around = { browser, buildDir, deviceAddress: device.address, account };
         const phone = await openPhone(around, options);
         cleanup.add(() => phone.close());
         return phone;

@@ -1,4 +1,4 @@
-import { LOOPBACK } from '@hearthroll/dev/loopback';
+import { LOOPBACK } from '../loopback';
 import { chromium, type Browser } from 'playwright-core';
 import which from 'which';
 
