@@ -19,6 +19,8 @@ export interface Job {
   url: string;
   size: number;
   format: Format;
+  /** For a full picture. */
+  maxPixels?: number;
 }
 
 /** What a file says of itself. */
@@ -60,4 +62,4 @@ export interface Reply<Product> {
 }
 
 /** Sent while the worker is at work, so that the facts outlive a decoder that hangs or crashes. */
-export type Notice = { facts: Facts } | { outOfMemory: true };
+export type Notice = { started: true } | { facts: Facts } | { outOfMemory: true };

@@ -1,7 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import { pick } from 'es-toolkit';
 import { HEAD_BYTES, identify } from './format';
-import { TIME_LIMIT_MS } from './job';
 import { pairingClues } from './pairing';
 import { resolveTakenAt } from './taken-at';
 import type { MediaProcessor, MediaSource } from './types';
@@ -11,7 +10,6 @@ interface MediaProcessorOptions {
   /** How many files are analysed at once, each in a process of its own. */
   concurrency: number;
   now: () => number;
-  timeLimitMs?: number;
 }
 
 async function formatOf(source: MediaSource, fileName: string) {
@@ -19,19 +17,15 @@ async function formatOf(source: MediaSource, fileName: string) {
   return identify(length ? await buffer(source.read(0, length)) : Buffer.alloc(0), fileName);
 }
 
-export function createMediaProcessor({
-  concurrency,
-  now,
-  timeLimitMs = TIME_LIMIT_MS,
-}: MediaProcessorOptions): MediaProcessor {
-  const analysers = createWorkerPool('makePictures', { concurrency, timeLimitMs });
+export function createMediaProcessor({ concurrency, now }: MediaProcessorOptions): MediaProcessor {
+  const analysers = createWorkerPool('makePictures', concurrency);
   // Someone is waiting for a full picture, so it never queues behind a backup.
-  const renderers = createWorkerPool('makeFull', { concurrency: 1, timeLimitMs });
+  const renderers = createWorkerPool('makeFull', 1);
 
   return {
     async analyse(source, hints) {
       const format = await formatOf(source, hints.filename);
-      const { facts, product, problem } = await analysers.run(source, format);
+      const { facts, product, problem } = await analysers.run(source, { format });
       const type = pick(facts.type ?? format, ['kind', 'mimeType']);
       return {
         ...type,
@@ -42,8 +36,9 @@ export function createMediaProcessor({
         problem,
       };
     },
-    async renderFull(source) {
-      return (await renderers.run(source, await formatOf(source, ''))).product;
+    async renderFull(source, maxPixels) {
+      const format = await formatOf(source, '');
+      return (await renderers.run(source, { format, maxPixels })).product;
     },
     async close() {
       await Promise.all([analysers.close(), renderers.close()]);

@@ -53,10 +53,13 @@ export interface MediaReport extends MediaType {
 export interface MediaProcessor {
   /**
    * Whatever is wrong with the file goes into the report. It rejects only when `source` does,
-   * or when the processor is closed, so that the work can be tried again.
+   * when no worker starts, or when the processor is closed, so that the work can be tried again.
    */
   analyse(source: MediaSource, hints: DateHints): Promise<MediaReport>;
-  /** An upright JPEG at full resolution, with no metadata; null if none can be made. */
-  renderFull(source: MediaSource): Promise<Uint8Array | null>;
+  /**
+   * An upright JPEG with no metadata, at full resolution or scaled down to `maxPixels`; null if
+   * none can be made.
+   */
+  renderFull(source: MediaSource, maxPixels?: number): Promise<Uint8Array | null>;
   close(): Promise<void>;
 }

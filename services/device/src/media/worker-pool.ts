@@ -3,25 +3,25 @@ import type { PictureProblem } from '@hearthroll/contracts';
 import { noop, pick } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { Tinypool } from 'tinypool';
-import type { Format } from './format';
-import { NO_FACTS, RESTING_MEMORY_BYTES } from './job';
+import { NO_FACTS, RESTING_MEMORY_BYTES, TIME_LIMIT_MS } from './job';
 import type { Facts, Job, Notice, Outcome, Products, Reply } from './job';
 import { withRangeUrl } from './range-server';
 import type { MediaSource } from './types';
 
 const IDLE_MS = 15_000;
 
-export type Result<Product> = Outcome<Product> & { facts: Facts };
+type Task = Omit<Job, 'url' | 'size'>;
+type Result<Product> = Outcome<Product> & { facts: Facts };
 
-export interface WorkerPool<Product> {
-  run(source: MediaSource, format: Format): Promise<Result<Product>>;
+interface WorkerPool<Product> {
+  run(source: MediaSource, task: Task): Promise<Result<Product>>;
   close(): Promise<void>;
 }
 
 /** Child processes for one of the worker's functions, started on demand and let go when idle. */
 export function createWorkerPool<Name extends keyof Products>(
   name: Name,
-  { concurrency, timeLimitMs }: { concurrency: number; timeLimitMs: number },
+  concurrency: number,
 ): WorkerPool<Products[Name]> {
   type Product = Products[Name];
 
@@ -47,9 +47,10 @@ export function createWorkerPool<Name extends keyof Products>(
 
   async function attempt(
     source: MediaSource,
-    format: Format,
+    task: Task,
     isLast: boolean,
   ): Promise<Result<Product>> {
+    let hasStarted = false;
     let facts = NO_FACTS;
     let stopped: { problem: PictureProblem } | { error: unknown } | undefined;
     const kill = new AbortController();
@@ -59,6 +60,7 @@ export function createWorkerPool<Name extends keyof Products>(
     };
     const channel = {
       postMessage(notice: Notice) {
+        if ('started' in notice) hasStarted = true;
         if ('facts' in notice) facts = notice.facts;
         if ('outOfMemory' in notice) stop({ problem: 'TOO_LARGE' });
       },
@@ -69,31 +71,33 @@ export function createWorkerPool<Name extends keyof Products>(
       (error) => stop({ error }),
       async (url) => {
         closing.signal.throwIfAborted();
-        const job: Job = { url, size: source.size, format };
-        const timer = setTimeout(() => stop({ problem: 'TOO_SLOW' }), timeLimitMs);
+        const job: Job = { ...task, url, size: source.size };
+        const timer = setTimeout(() => stop({ problem: 'TOO_SLOW' }), TIME_LIMIT_MS);
         const running = pool.run(job, { filename, name, channel, signal: kill.signal });
         return (running as Promise<Reply<Product>>)
-          .catch(() => null)
+          .catch((failure: unknown) => ({ failure }))
           .finally(() => clearTimeout(timer));
       },
     );
 
     closing.signal.throwIfAborted();
     if (stopped && 'error' in stopped) throw stopped.error;
+    if (!hasStarted) throw new Error('The media worker did not start', { cause: reply });
     if (stopped) return { facts, product: null, problem: stopped.problem };
-    if (reply) {
+    if ('outcome' in reply) {
       if (reply.memoryBytes > RESTING_MEMORY_BYTES) await pool.recycleWorkers();
       return { facts, ...reply.outcome };
     }
     // The worker died. A shutdown's signal or another program's memory can do that to any file.
-    return isLast ? { facts, product: null, problem: 'DAMAGED' } : attempt(source, format, true);
+    return isLast ? { facts, product: null, problem: 'DAMAGED' } : attempt(source, task, true);
   }
 
   return {
-    async run(source, format) {
+    async run(source, task) {
       closing.signal.throwIfAborted();
-      if (!format.decoder) return { facts: NO_FACTS, product: null, problem: 'UNKNOWN_FORMAT' };
-      return limit(attempt, source, format, false);
+      if (!task.format.decoder)
+        return { facts: NO_FACTS, product: null, problem: 'UNKNOWN_FORMAT' };
+      return limit(attempt, source, task, false);
     },
     async close() {
       closing.abort(new Error('The media processor is closed'));

@@ -2,7 +2,7 @@ import type { Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import type { Pictures } from '../types';
 import { fromPixels, opaque, toPixels } from './pixels';
-import { sizeFor } from './sizes';
+import { sizeFor, THUMB_HASH, THUMBNAIL } from './sizes';
 
 const QUALITY = 80;
 const FULL_QUALITY = 90;
@@ -10,8 +10,8 @@ const FULL_QUALITY = 90;
 /** Each picture is made from the pixels of the one before, so none carries metadata. */
 export async function encodePictures(image: Sharp): Promise<Pictures> {
   const large = await toPixels(image);
-  const small = await toPixels(fromPixels(large).resize(sizeFor('thumbnail', large)));
-  const tiny = sizeFor('thumbHash', small);
+  const small = await toPixels(fromPixels(large).resize(sizeFor(THUMBNAIL, large)));
+  const tiny = sizeFor(THUMB_HASH, small);
   const rgba = await fromPixels(small).resize(tiny).ensureAlpha().raw().toBuffer();
   return {
     preview: await fromPixels(large).jpeg({ quality: QUALITY }).toBuffer(),

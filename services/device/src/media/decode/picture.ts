@@ -8,7 +8,7 @@ import { decodeHeic, heifColourSpace } from './heif';
 import type { OpenFile } from './open';
 import { opaque } from './pixels';
 import { ProblemError } from './problem';
-import { sizeFor, type Target } from './sizes';
+import { PREVIEW, sizeFor, type Target } from './sizes';
 
 // Files are decoded side by side in processes, and none is seen twice.
 sharp.concurrency(1);
@@ -41,7 +41,7 @@ export async function decodePicture(
   if (header.width * header.height > MAX_PICTURE_PIXELS) throw new ProblemError('TOO_LARGE');
   const isHeic = header.compression === 'hevc';
   // sharp converts colours before it shrinks, which for a preview is several times the work.
-  const convertsLast = isHeic || (target === 'preview' && header.space === 'srgb');
+  const convertsLast = isHeic || (target === PREVIEW && header.space === 'srgb');
   const whole = isHeic
     ? await decodeHeic(bytes, header)
     : sharp(bytes, {
@@ -59,7 +59,7 @@ export async function decodePicture(
 }
 
 export async function openPicture(bytes: Buffer): Promise<OpenFile> {
-  const { facts, isAdobeRgb } = readPictureTags(bytes);
+  const { facts, isAdobeRgb } = await readPictureTags(bytes);
   const header = await readHeader(bytes);
   return {
     facts: {

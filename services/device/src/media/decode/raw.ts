@@ -1,4 +1,4 @@
-import { MAX_PICTURE_PIXELS, PREVIEW_SHORT_EDGE_PX } from '@hearthroll/contracts';
+import { MAX_PICTURE_PIXELS } from '@hearthroll/contracts';
 import { compact } from 'es-toolkit';
 import type { Sharp } from 'sharp';
 import { readWithExiftool, type ExiftoolReading } from '../metadata/exiftool';
@@ -9,15 +9,17 @@ import type { OpenFile } from './open';
 import { decodePicture, readHeader, type Picture } from './picture';
 import { fromPixels, toPixels } from './pixels';
 import { ProblemError } from './problem';
-import { sizeFor, turned, type Size, type Target } from './sizes';
+import { PREVIEW, shortEdge, sizeFor, turned, type Size, type Target } from './sizes';
 
 const RAW_TAGS = (
   'JpgFromRaw JpgFromRaw2 PreviewImage OtherImage ThumbnailImage Orientation# CanonRaw:Rotation# ' +
   'ImageSize# DefaultCropSize# ColorSpace InteropIndex# EXIF:ModifyDate'
 ).split(' ');
 
-/** Below this, the camera's JPEG is a thumbnail and the sensor's data makes a better preview. */
-const USABLE_SHORT_EDGE_PX = 720;
+/** Below this share of a preview's edge, the sensor's data beats the camera's own JPEG. */
+const USABLE_SHARE = 0.5;
+/** A JPEG with this share of the sensor's edge is the whole picture, without the margins. */
+const WHOLE_SHARE = 0.96;
 
 /** For EXIF's orientations 1 to 8. sharp mirrors first, then turns. */
 const DEGREES = [0, 0, 180, 180, 270, 90, 90, 270];
@@ -35,7 +37,6 @@ interface Embedded extends Picture {
   shown: Size;
 }
 
-const shortEdge = ({ width, height }: Size) => Math.min(width, height);
 const isPortrait = ({ width, height }: Size) => height > width;
 const after = ({ degrees }: Turn, size: Size) => (degrees % 180 ? turned(size) : size);
 
@@ -75,14 +76,14 @@ async function decodeEmbedded(picture: Embedded, target: Target): Promise<Sharp>
 
 async function decodeSensor(bytes: Buffer, size: Size | null, target: Target): Promise<Sharp> {
   if (size && size.width * size.height > MAX_PICTURE_PIXELS) throw new ProblemError('TOO_LARGE');
-  const halfSize = target === 'preview' && !!size && shortEdge(size) >= 2 * PREVIEW_SHORT_EDGE_PX;
+  const halfSize = !!size && shortEdge(size) >= 2 * shortEdge(sizeFor(target, size));
   const image = await develop(bytes, halfSize);
   return image.resize(sizeFor(target, await image.metadata()));
 }
 
 function isEnough({ shown }: Embedded, size: Size | null, target: Target): boolean {
-  const whole = size ? shortEdge(size) : Infinity;
-  const needed = target === 'full' ? 0.9 * whole : Math.min(USABLE_SHORT_EDGE_PX, whole / 2);
+  const wanted = size ? shortEdge(sizeFor(target, size)) : Infinity;
+  const needed = wanted * (target === PREVIEW ? USABLE_SHARE : WHOLE_SHARE);
   return shortEdge(shown) >= needed;
 }
 
@@ -92,7 +93,7 @@ export async function openRaw(bytes: Buffer): Promise<OpenFile> {
   const [best] = await embeddedPictures(reading, sensor);
 
   let size = sensor && after(turnOf(reading), sensor);
-  if (best && (!size || shortEdge(size) < shortEdge(best.shown))) size = best.shown;
+  if (best && (!size || WHOLE_SHARE * shortEdge(size) <= shortEdge(best.shown))) size = best.shown;
   if (best && size && isPortrait(size) !== isPortrait(best.shown)) size = turned(size);
 
   // Nothing edits a RAW file, so its only date, as in some phones' DNGs, is the capture's.

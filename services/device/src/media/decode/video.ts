@@ -10,12 +10,16 @@ import { fromPixels, type Pixels } from './pixels';
 import { ProblemError } from './problem';
 import { sizeFor, turned, type Size } from './sizes';
 
-/** Where to look for a poster when a video starts in black. */
+/** Where to look for a poster when a video fades in. */
 const AFTER_FADE_SECONDS = 2;
-const BLACK_LEVEL = 24;
+const BLANK_SPREAD = 24;
 
 const pixelsIn = ({ width = 0, height = 0 }: Stream) => width * height;
-const isBlack = ({ data }: Pixels) => data.every((level) => level < BLACK_LEVEL);
+
+function isBlank({ data }: Pixels): boolean {
+  const first = data.readUInt8();
+  return data.every((level) => Math.abs(level - first) < BLANK_SPREAD);
+}
 
 /** Camcorders store pixels that are not square, and phones store upright video on its side. */
 function displayedSize(stream: Stream): Size | null {
@@ -48,7 +52,7 @@ export async function openVideo(job: Job): Promise<OpenFile> {
       const frameAt = (at: number) => grabFrame(job, stream, sizeFor(target, size), at);
       let frame = await frameAt(0);
       if (!frame) throw new ProblemError('DAMAGED');
-      if (durationMs && isBlack(frame)) {
+      if (durationMs && isBlank(frame)) {
         frame = (await frameAt(Math.min(AFTER_FADE_SECONDS, seconds / 2))) ?? frame;
       }
       const space = colourSpaceOf(stream.color_primaries, stream.color_transfer);

@@ -6,9 +6,19 @@ import { cameraDetails, cleanText, placeAt } from './values';
 
 /** A `#` asks for the number and not its wording. */
 const FACT_TAGS = (
-  'Make Model LensModel LensID ExposureTime# FNumber# ISO FocalLength# GPSPosition# ' +
-  'SubSecDateTimeOriginal DateTimeOriginal EXIF:CreateDate CreationDate'
+  'Make Model XML:DeviceManufacturer DeviceModelName LensModel LensID ExposureTime# FNumber# ISO ' +
+  'FocalLength# GPSPosition# SubSecDateTimeOriginal DateTimeOriginal EXIF:CreateDate ' +
+  'CreationDate CreationDateValue'
 ).split(' ');
+
+/** Best first. */
+const TIME_TAGS = [
+  'SubSecDateTimeOriginal',
+  'DateTimeOriginal',
+  'CreateDate',
+  'CreationDate',
+  'CreationDateValue',
+];
 
 const BINARY_PREFIX = 'base64:';
 
@@ -20,7 +30,7 @@ export interface ExiftoolReading {
   binaries: Buffer[];
 }
 
-/** For what only ExifTool knows: RAW files and the videos of cameras. */
+/** For what only ExifTool knows: RAW files, cameras' videos and makers' own notes. */
 export async function readWithExiftool(
   bytes: Buffer,
   moreTags: string[] = [],
@@ -45,14 +55,10 @@ export async function readWithExiftool(
     facts: {
       ...NO_FACTS,
       ...placeAt(...(String(tag('GPSPosition')).split(' ') as [string, string])),
-      times: compact(
-        ['SubSecDateTimeOriginal', 'DateTimeOriginal', 'CreateDate', 'CreationDate'].map((name) =>
-          parseTimestamp(cleanText(tag(name))),
-        ),
-      ),
+      times: compact(TIME_TAGS.map((name) => parseTimestamp(cleanText(tag(name))))),
       exif: cameraDetails({
-        make: tag('Make'),
-        model: tag('Model'),
+        make: tag('Make') ?? tag('DeviceManufacturer'),
+        model: tag('Model') ?? tag('DeviceModelName'),
         lens: cleanText(tag('LensModel')) ?? tag('LensID'),
         exposure: tag('ExposureTime'),
         fNumber: tag('FNumber'),

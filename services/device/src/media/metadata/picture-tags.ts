@@ -3,12 +3,19 @@ import ExifReader from 'exifreader';
 import { NO_FACTS, type Facts } from '../job';
 import { parseTimestamp, type Timestamp } from '../timestamp';
 import { contentIdInMakerNote } from './apple';
+import { readWithExiftool } from './exiftool';
 import { cameraDetails, cleanText, placeAt } from './values';
 
 type Group = Partial<Record<string, { value: unknown; description?: unknown }>>;
 type Groups = Partial<Record<'exif' | 'xmp' | 'pngText' | 'makerNotes', Group>>;
 
-export interface PictureTags {
+/** Cameras with changing lenses, of which the older name the lens only in their maker's notes. */
+const SYSTEM_CAMERA =
+  /\bEOS\b|NIKON (D|1)|OLYMPUS.* (E-|PEN)|PENTAX ([K*Q]|645)|DM?C-G|DSLR-|\bNX/i;
+/** A JPEG's EXIF is at its start. */
+const EXIF_REACH_BYTES = 256 * 1024;
+
+interface PictureTags {
   facts: Facts;
   /** Cameras mark Adobe RGB by a tag, and embed no profile. */
   isAdobeRgb: boolean;
@@ -50,8 +57,19 @@ function load(bytes: Buffer): Groups {
   }
 }
 
-/** EXIF and XMP of the common formats, read without starting Perl. */
-export function readPictureTags(bytes: Buffer): PictureTags {
+function gpsTime(exif: Group): Timestamp | null {
+  const [hour, minute, second] = listOf(exif.GPSTimeStamp?.value).map(ratio);
+  const day = cleanText(listOf(exif.GPSDateStamp?.value)[0]);
+  return parseTimestamp(`${day} ${hour}:${minute}:${second}Z`);
+}
+
+async function lensInMakerNotes(bytes: Buffer): Promise<string | null> {
+  const reading = await readWithExiftool(bytes.subarray(0, EXIF_REACH_BYTES)).catch(() => null);
+  return reading?.facts.exif.lens ?? null;
+}
+
+/** EXIF and XMP of the common formats. Starting Perl would cost as much as the decoding. */
+export async function readPictureTags(bytes: Buffer): Promise<PictureTags> {
   const { exif = {}, xmp = {}, pngText = {}, makerNotes = {} } = load(bytes);
   const value = (name: string) => (exif[name] ?? xmp[name])?.value;
   const textIn = (group: Group, name: string) => cleanText(listOf(group[name]?.value)[0]);
@@ -68,13 +86,19 @@ export function readPictureTags(bytes: Buffer): PictureTags {
   const exifDegrees = (name: string) => degrees(listOf(exif[name]?.value), text(`${name}Ref`));
   const pngTime = textIn(pngText, 'Creation Time');
   const makerNote = exif.MakerNote?.value;
+  let lens = text('LensModel') ?? textIn(makerNotes, 'LensModel') ?? textIn(xmp, 'Lens');
+  if (makerNote && SYSTEM_CAMERA.test(`${text('Make')} ${text('Model')}`)) {
+    lens ??= await lensInMakerNotes(bytes);
+  }
 
   return {
     isAdobeRgb: text('InteroperabilityIndex') === 'R03',
     facts: {
       ...NO_FACTS,
-      ...(placeAt(exifDegrees('GPSLatitude'), exifDegrees('GPSLongitude')) ??
-        placeAt(xmpDegrees(xmp.GPSLatitude?.value), xmpDegrees(xmp.GPSLongitude?.value))),
+      // As in ExifTool, EXIF's coordinates overrule XMP's even where they are blank.
+      ...(exif.GPSLatitude
+        ? placeAt(exifDegrees('GPSLatitude'), exifDegrees('GPSLongitude'))
+        : placeAt(xmpDegrees(xmp.GPSLatitude?.value), xmpDegrees(xmp.GPSLongitude?.value))),
       times: compact([
         exifTime('Original'),
         xmpTime('DateTimeOriginal'),
@@ -82,11 +106,14 @@ export function readPictureTags(bytes: Buffer): PictureTags {
         exifTime('Digitized'),
         xmpTime('CreateDate'),
         parseTimestamp(pngTime) ?? parseMailDate(pngTime),
+        gpsTime(exif),
+        // The time of the last change, which is all that some cameras and scanners write.
+        parseTimestamp(text('Make') && text('DateTime'), { offset: text('OffsetTime') }),
       ]),
       exif: cameraDetails({
         make: text('Make'),
         model: text('Model'),
-        lens: text('LensModel') ?? textIn(makerNotes, 'LensModel') ?? textIn(xmp, 'Lens'),
+        lens,
         exposure: ratio(value('ExposureTime')),
         fNumber: ratio(value('FNumber')),
         iso: listOf(exif.ISOSpeedRatings?.value)[0] ?? xmp.ISOSpeedRatings?.description,
