@@ -11,7 +11,7 @@ function toAccount(row: Selectable<Accounts>): Account {
     role: row.role,
     keyId: row.key_id,
     faceRecognition: row.face_recognition,
-    recoveryCodeSaved: row.recovery_code_saved,
+    recoveryCodeSaved: row.key_id !== null && row.sealed === null,
     createdAt: row.created_at.toISOString(),
   };
 }
@@ -26,6 +26,10 @@ export async function findAccount(db: Database, id: string): Promise<Account | u
 
 export async function getAccount(db: Database, id: string): Promise<Account> {
   return toAccount(await byId(db, id).executeTakeFirstOrThrow());
+}
+
+export async function findSealedRecoveryCode(db: Database, id: string): Promise<Buffer | null> {
+  return (await byId(db, id).executeTakeFirstOrThrow()).sealed;
 }
 
 export async function insertAccount(tx: Database, account: Insertable<Accounts>): Promise<void> {

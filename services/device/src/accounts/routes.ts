@@ -87,11 +87,11 @@ export function accountRoutes(api: Api, accounts: AccountService, auth: AuthServ
     '/account/recovery-code',
     {
       schema: {
-        summary: 'Replace a recovery code that was never saved',
+        summary: 'Get the recovery code again, until it is confirmed as saved',
         response: { 200: recoveryCodeReplySchema },
       },
     },
-    async ({ caller }) => ({ recoveryCode: await accounts.replaceUnsavedRecoveryCode(caller) }),
+    ({ caller }) => accounts.unsavedRecoveryCode(caller),
   );
 
   api.delete(

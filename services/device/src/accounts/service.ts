@@ -15,7 +15,13 @@ import pLimit from 'p-limit';
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 import type { AuthService } from '../auth/service';
 import type { Caller, Context, Visitor } from '../context';
-import { findAccount, getAccount, insertAccount, updateAccount } from './queries';
+import {
+  findAccount,
+  findSealedRecoveryCode,
+  getAccount,
+  insertAccount,
+  updateAccount,
+} from './queries';
 
 export type AccountService = ReturnType<typeof createAccountService>;
 export type NewAccount = Pick<Account, 'id' | 'username' | 'role'>;
@@ -57,7 +63,10 @@ export function createAccountService(context: Context, auth: AuthService) {
     const recoveryCode = await vault.makeRecoveryCode(accountId, key);
     if (visitor.role === 'owner') await vault.backUpDeviceKey(key, device.name);
     const account = await catalog.commit(accountId, (tx) =>
-      updateAccount(tx, accountId, { key_id: key.recipient }),
+      updateAccount(tx, accountId, {
+        key_id: key.recipient,
+        sealed: key.seal('accounts', accountId, { recoveryCode }),
+      }),
     );
     const phoneKey = await auth.addPhone({ accountId, key }, visitor.token, request.phoneName);
     return { account, phoneKey, recoveryCode };
@@ -80,19 +89,6 @@ export function createAccountService(context: Context, auth: AuthService) {
     return { account: await getAccount(db, accountId), phoneKey };
   }
 
-  async function replaceUnsavedRecoveryCode({ accountId, key }: Caller): Promise<string> {
-    if ((await getAccount(db, accountId)).recoveryCodeSaved) {
-      throw new HearthrollError('RECOVERY_CODE_ALREADY_SAVED', 'The recovery code was saved.');
-    }
-    return vault.makeRecoveryCode(accountId, key);
-  }
-
-  function confirmRecoveryCode({ accountId }: Caller): Promise<Account> {
-    return catalog.commit(accountId, (tx) =>
-      updateAccount(tx, accountId, { recovery_code_saved: true }),
-    );
-  }
-
   function inTurn<Who extends { accountId: string }, Rest extends unknown[], Result>(
     action: (who: Who, ...rest: Rest) => Promise<Result>,
   ) {
@@ -113,7 +109,14 @@ export function createAccountService(context: Context, auth: AuthService) {
     checkNewPassword,
     makeKey: inTurn(makeKey),
     addPhone: inTurn(addPhone),
-    replaceUnsavedRecoveryCode: inTurn(replaceUnsavedRecoveryCode),
-    confirmRecoveryCode: inTurn(confirmRecoveryCode),
+
+    async unsavedRecoveryCode({ accountId, key }: Caller): Promise<{ recoveryCode: string }> {
+      const sealed = await findSealedRecoveryCode(db, accountId);
+      if (sealed) return key.open('accounts', { id: accountId, sealed });
+      throw new HearthrollError('RECOVERY_CODE_ALREADY_SAVED', 'The recovery code was saved.');
+    },
+
+    confirmRecoveryCode: ({ accountId }: Caller): Promise<Account> =>
+      catalog.commit(accountId, (tx) => updateAccount(tx, accountId, { sealed: null })),
   };
 }

@@ -27,7 +27,7 @@ export interface Tables {
     role: Role;
     key_id: string | null;
     face_recognition: Generated<boolean>;
-    recovery_code_saved: Generated<boolean>;
+    sealed: Buffer | null;
     created_at: Date;
   };
   phones: Owned & { sealed: Buffer; created_at: Date };

@@ -2,6 +2,8 @@ import type { AssetPart, DateHints, Exif, UploadMetadata } from '@hearthroll/con
 
 /** What the `sealed` column of each table holds, as JSON. That of `files` holds the file key. */
 export interface SealedRows {
+  /** Kept only until its person has saved it, so that all their phones show the same one. */
+  accounts: { recoveryCode: string };
   phones: { name: string };
   uploads: UploadMetadata;
   assets: {

@@ -12,7 +12,7 @@ create table accounts (
   role text not null check (role in ('owner', 'member')),
   key_id text,
   face_recognition boolean not null default false,
-  recovery_code_saved boolean not null default false,
+  sealed bytea,
   created_at timestamptz not null
 );
 

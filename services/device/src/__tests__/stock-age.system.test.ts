@@ -1,0 +1,52 @@
+import { randomBytes, X509Certificate } from 'node:crypto';
+import { readFile, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { execa } from 'execa';
+import { expect, test } from 'vitest';
+import { BLOCK, sha256, useHome } from './support';
+
+const home = useHome();
+
+/** age reads a passphrase only from a terminal, which `script` gives it. */
+async function openWithAge(path, wrap, passphrase) {
+  const env = { WRAP: wrap, INPUT: path, OUTPUT: join(home.device.stateDir, 'opened') };
+  const age = execa('script', ['-qec', 'age -d -i "$WRAP" -o "$OUTPUT" "$INPUT"', '/dev/null'], {
+    env,
+  });
+  age.stdout.once('data', () => age.stdin.write(`${passphrase}\n`));
+  await age;
+  return readFile(env.OUTPUT).finally(() => rm(env.OUTPUT));
+}
+
+test.each([1, BLOCK, 2 * BLOCK + 1, 3_000_000])(
+  'age opens an original of %i bytes with the password',
+  async (size) => {
+    const bytes = randomBytes(size);
+    const { uploadId } = await home.api.upload(bytes);
+    const wrap = home.pathOn(0, 'keys', 'password.age');
+    expect(sha256(await openWithAge(home.originalOn(0, uploadId), wrap, home.api.password))).toBe(
+      sha256(bytes),
+    );
+  },
+);
+
+test('age opens a resumed upload on the second disk with the recovery code, and with nothing else', async () => {
+  const bytes = randomBytes(5 * BLOCK);
+  const { uploadId } = await home.api.begin(bytes);
+  await home.api.patch(uploadId, 0, bytes.subarray(0, 2 * BLOCK));
+  await home.device.restart();
+  await home.api.upload(bytes);
+
+  const open = (secret) =>
+    openWithAge(home.originalOn(1, uploadId), home.pathOn(1, 'keys', 'recovery.age'), secret);
+  expect(sha256(await open(home.api.recoveryCode))).toBe(sha256(bytes));
+  await expect(open('not the code')).rejects.toThrow(/incorrect passphrase/);
+});
+
+test("the owner's password opens the device's own key from a disk", async () => {
+  const path = join(home.device.diskDirs[1], 'device.age');
+  const { cert } = JSON.parse(
+    await openWithAge(path, home.pathOn(1, 'keys', 'password.age'), home.api.password),
+  );
+  expect(sha256(new X509Certificate(cert).raw)).toBe(home.device.pin);
+});
