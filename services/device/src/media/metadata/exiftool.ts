@@ -1,4 +1,5 @@
 import { compact } from 'es-toolkit';
+import { withMemoryFile } from '../decode/memory-file';
 import { runTool } from '../decode/tool';
 import { NO_FACTS, type Facts } from '../job';
 import { parseTimestamp } from '../timestamp';
@@ -37,11 +38,10 @@ export async function readWithExiftool(
 ): Promise<ExiftoolReading> {
   const { exiftoolPath } = await import('exiftool-vendored');
   const asked = [...FACT_TAGS, ...moreTags].map((name) => `-${name}`);
-  const output = await runTool(
-    'perl',
-    [await exiftoolPath(), '-config', '', '-json', '-binary', '-duplicates', '-G4', ...asked, '-'],
-    bytes,
-  );
+  const args = [await exiftoolPath(), '-config', '', '-json', '-binary', '-duplicates', '-G4'];
+  const read = (path: string, input?: Buffer) => runTool('perl', [...args, ...asked, path], input);
+  // A pipe is second best: there, one wrong offset in a maker's notes asks for gigabytes.
+  const output = await withMemoryFile(bytes, read).catch(() => read('-', bytes));
   const [tags = {}] = JSON.parse(output.toString()) as Record<string, unknown>[];
   const tag = (name: string) => tags[`:${name}`] ?? tags[name];
 
