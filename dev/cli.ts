@@ -19,17 +19,19 @@ function chosenLogin() {
   return TEST_LOGINS[name];
 }
 
-async function isSignedIn(client: Client, device: FoundDevice): Promise<boolean> {
+async function isSignedIn(client: Client, device: FoundDevice, uid: string) {
   await client.restore();
   const state = client.state.getState();
-  return 'session' in state && isEqual(state.session.device, device);
+  return (
+    'session' in state && state.session.account.id === uid && isEqual(state.session.device, device)
+  );
 }
 
 // npm runs scripts from the repository's root, but paths are meant from where it was called.
 if (process.env.npm_lifecycle_event === 'dev:cli') process.chdir(process.env.INIT_CWD ?? '.');
 
 await runProcess(async () => {
-  const { username, password } = chosenLogin();
+  const { uid, username, password } = chosenLogin();
   const stack = readStackInfo();
   const auth = initializeAuth(initializeApp({ apiKey: 'emulator' }));
   connectAuthEmulator(auth, stack.authEmulatorUrl, { disableWarnings: true });
@@ -41,7 +43,7 @@ await runProcess(async () => {
   if (device?.id !== stack.deviceId) {
     throw new Error(`The device of ${DEV_DIR} does not answer. Start it with \`npm run dev\`.`);
   }
-  if (await isSignedIn(client, device)) return { client, ports };
+  if (await isSignedIn(client, device, uid)) return { client, ports };
 
   // Of several runs at once, the first signs in and the others pick up its session.
   const { lock } = await import('proper-lockfile');
@@ -49,7 +51,7 @@ await runProcess(async () => {
   const release = await lock(configDir, LOCK_OPTIONS);
   try {
     client = createClient(ports);
-    if (!(await isSignedIn(client, device))) await client.signIn(device, username, password);
+    if (!(await isSignedIn(client, device, uid))) await client.signIn(device, username, password);
   } finally {
     await release();
   }

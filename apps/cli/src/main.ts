@@ -6,7 +6,7 @@ import { initializeAuth } from 'firebase/auth';
 import { createNodePorts } from './platform/ports';
 import { runProcess } from './run-process';
 
-await runProcess(async () => {
+void runProcess(async () => {
   const { HEARTHROLL_FIREBASE_API_KEY, HEARTHROLL_CONFIG_DIR } = process.env;
   const apiKey = HEARTHROLL_FIREBASE_API_KEY?.trim();
   if (!apiKey) {

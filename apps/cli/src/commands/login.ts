@@ -80,6 +80,6 @@ export async function login(client: Client, terminal: Terminal, options: LoginOp
   if (options.recoveryCodeSaved || (await answers.hasSavedCode())) {
     await client.confirmRecoveryCode();
   } else {
-    await printLine(stderr, 'It is not marked as saved, so your next sign-in will replace it.');
+    await printLine(stderr, 'It is not marked as saved, so your next sign-in will show it again.');
   }
 }

@@ -49,8 +49,6 @@ export async function send(context: CommandContext, items: LocalItem[], show: Sh
 
   let pauseReason: PauseReason | null = null;
   try {
-    engine.setNetwork('wifi');
-    await engine.updateSettings({ enabled: true, wifiOnly: false, includeVideos: true });
     let leastBytesLeft = totalBytes;
     for (let fruitlessRuns = 0; fruitlessRuns < MAX_TRIES;) {
       engine.retry();

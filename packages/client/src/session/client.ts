@@ -63,18 +63,16 @@ export function createClient(ports: ClientPorts): Client {
     });
     current = opened;
     const { session } = opened;
-    let asking: Promise<void> | undefined;
 
-    /** One request at a time, since each voids the code before it. */
+    /** After a failure, the next connection to the device asks again. */
     async function offerRecoveryCode(): Promise<void> {
-      if (session.account.recoveryCodeSaved || state.getState().step === 'saveRecoveryCode') return;
-      await (asking ??= opened
-        .fetchRecoveryCode()
-        .then((recoveryCode) => {
-          if (!recoveryCode || current !== opened) return;
-          show({ step: 'saveRecoveryCode', session, recoveryCode });
-        }, noop)
-        .finally(() => (asking = undefined)));
+      const isOwed = () =>
+        current === opened &&
+        !session.account.recoveryCodeSaved &&
+        state.getState().step !== 'saveRecoveryCode';
+      if (!isOwed()) return;
+      const recoveryCode = await opened.fetchRecoveryCode().catch(noop);
+      if (recoveryCode && isOwed()) show({ step: 'saveRecoveryCode', session, recoveryCode });
     }
 
     session.live.subscribe((live, before) => {

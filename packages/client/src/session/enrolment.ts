@@ -122,9 +122,9 @@ export async function beginEnrolment(
     return { saved: { device, account, phoneKey, tokens, refreshToken }, recoveryCode };
   }
 
-  async function addPhone(secret: string, signal: AbortSignal): Promise<Enrolled> {
+  async function addPhone(secret: string, signal: AbortSignal): Promise<PhoneGrant> {
     const reply = await call(signal, 'POST', '/phone', { proof: 'password', secret, phoneName });
-    return enrolledBy(readReply(phoneGrantSchema, reply));
+    return readReply(phoneGrantSchema, reply);
   }
 
   async function makeKey(password: string, signal: AbortSignal): Promise<Enrolled> {
@@ -144,12 +144,12 @@ export async function beginEnrolment(
   /** A request that was given up made the key after all. Firebase must hold its password. */
   async function joinEarlierKey(password: string, signal: AbortSignal): Promise<Enrolled> {
     for (const candidate of uniq([password, ...offered])) {
-      const enrolled = await addPhone(candidate, signal).catch((error: unknown) => {
+      const grant = await addPhone(candidate, signal).catch((error: unknown) => {
         if (!hasErrorCode(error, 'WRONG_PASSWORD')) throw error;
       });
-      if (!enrolled) continue;
-      if (candidate !== offered[0]) await giveToFirebase(candidate, signal);
-      if (candidate === password) return enrolled;
+      if (!grant) continue;
+      await giveToFirebase(candidate, signal);
+      if (candidate === password) return enrolledBy(grant);
       break;
     }
     throw earlierChoiceHolds();
@@ -159,7 +159,7 @@ export async function beginEnrolment(
     username,
 
     async unlock(signal) {
-      if (await hasKey(signal)) return addPhone(loginPassword, signal);
+      if (await hasKey(signal)) return enrolledBy(await addPhone(loginPassword, signal));
       const isOwnChoice = (await secrets.getItem(CHOSEN_SECRET_NAME)) === loginSecret;
       return isOwnChoice ? makeKey(loginPassword, signal) : undefined;
     },
@@ -168,10 +168,10 @@ export async function beginEnrolment(
     async choosePassword(typedPassword, signal) {
       const password = readNewPassword(typedPassword, loginPassword);
       if (!(await hasKey(signal))) {
-        await call(signal, 'POST', '/password-check', { password });
-        await giveToFirebase(password, signal);
-        offered = uniq([password, ...offered]);
         try {
+          await call(signal, 'POST', '/password-check', { password });
+          await giveToFirebase(password, signal);
+          offered = uniq([password, ...offered]);
           return await makeKey(password, signal);
         } catch (error) {
           if (!hasErrorCode(error, 'KEY_ALREADY_MADE')) throw error;

@@ -54,7 +54,7 @@ export function openSession({ transport, files, saved, ...options }: SessionOpti
   return {
     session,
 
-    /** Voids any earlier code. Gives nothing if one has been saved on another phone. */
+    /** Gives nothing if the code has been saved on another phone. */
     async fetchRecoveryCode(): Promise<string | undefined> {
       try {
         const reply = await link.call('POST', '/account/recovery-code');

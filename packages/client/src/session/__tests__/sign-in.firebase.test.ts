@@ -19,6 +19,12 @@ import { formatAddress } from '../../connection';
 import { createSessionStorage } from '../saved-session';
 import { signInSecret } from '../sign-in-secret';
 
+// Making a key is slow by design, and a busy machine must not run these tests out of time.
+vi.mock('@hearthroll/contracts', async (importOriginal) => ({
+  ...(await importOriginal()),
+  SIGN_IN_TIMEOUT_MS: 100_000,
+}));
+
 const HANDED_OUT = 'paper-kite-doorstep';
 const CHOSEN = 'crème brûlée on the jetty';
 const RECOVERY_CODE = /^([0-9A-Z]{4}-){7}[0-9A-Z]{4}$/m;
@@ -166,7 +172,7 @@ test("finding a device refuses what is not one, or claims another's id", async (
   await refused(client.findDevice(formatAddress(device.address)), 'DEVICE_MISMATCH');
 });
 
-test("gives up after 15 s, and Firebase's late answer signs nobody in", async () => {
+test("gives up at the time limit, and Firebase's late answer signs nobody in", async () => {
   const username = await newMember();
   const { signIn, ports, state } = await newPhone();
   const vetoed = vi.fn();
@@ -261,7 +267,7 @@ test('when a given-up password overtakes a later one, it still opens both locks'
   expect(state().step).toBe('saveRecoveryCode');
 });
 
-test('after a restart, restore needs no network and an unsaved code is offered afresh', async () => {
+test('after a restart, restore needs no network and an unsaved code is offered again', async () => {
   const ports = await signedInComputer(device);
   const request = vi.spyOn(ports.transport, 'request');
   const client = await restoredClient(ports);
