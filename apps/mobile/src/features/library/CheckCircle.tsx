@@ -25,6 +25,10 @@ const useStyles = makeStyles(({ colors }) => ({
     borderWidth: 1.5,
     borderColor: colors.inputOutline,
   },
-  overPhoto: { borderColor: onPhoto.text, boxShadow: `0px 0px 3px ${onPhoto.shade}` },
+  overPhoto: {
+    borderColor: onPhoto.text,
+    borderWidth: 2,
+    boxShadow: `0px 0px 2px ${onPhoto.shade}, inset 0px 0px 2px ${onPhoto.shade}`,
+  },
   checked: { borderColor: colors.page, backgroundColor: colors.button },
 }));

@@ -36,6 +36,7 @@ export function GridContent({ viewport, selection, scrollView, onPress }: GridCo
             variant="section"
             numberOfLines={1}
             maxFontSizeMultiplier={MAX_HEADING_SCALE}
+            style={styles.monthTitle}
           >
             {formatMonthTitle(month)}
           </Text>
@@ -79,10 +80,6 @@ export function GridContent({ viewport, selection, scrollView, onPress }: GridCo
 }
 
 const styles = StyleSheet.create({
-  month: {
-    position: 'absolute',
-    left: GRID_GUTTER,
-    right: GRID_GUTTER,
-    justifyContent: 'flex-end',
-  },
+  month: { position: 'absolute', left: 0, right: 0, justifyContent: 'flex-end' },
+  monthTitle: { paddingHorizontal: GRID_GUTTER },
 });

@@ -1,10 +1,11 @@
 import type { TimelineItem } from '@hearthroll/client';
 import { useScrollToTop } from '@react-navigation/native';
-import { useCallback, useMemo, useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useStore } from 'zustand';
+import { makeStyles } from '../../theme';
 import { GridContent } from './GridContent';
 import type { Point } from './layout';
 import { Scrubber } from './Scrubber';
@@ -23,6 +24,8 @@ interface PhotoGridProps {
 }
 
 export function PhotoGrid({ viewport, selection, header, onOpen, onZoom }: PhotoGridProps) {
+  const styles = useStyles();
+  const isScrolled = useStore(viewport.offset, (offset) => offset >= 1);
   const scrollView = useRef<ScrollView>(null);
   const sweeper = useMemo(() => createSweeper(viewport, selection), [viewport, selection]);
   const isSelecting = useStore(selection.state, ({ isActive }) => isActive);
@@ -32,6 +35,7 @@ export function PhotoGrid({ viewport, selection, header, onOpen, onZoom }: Photo
     isSelecting,
     onZoom,
   });
+  useEffect(() => sweeper.end, [sweeper]);
   // A leap, since gliding to the top would load every month on the way.
   useScrollToTop(
     useMemo(() => ({ current: { scrollToTop: () => viewport.scrollTo(0) } }), [viewport]),
@@ -81,13 +85,15 @@ export function PhotoGrid({ viewport, selection, header, onOpen, onZoom }: Photo
           </Animated.View>
         </View>
       </GestureDetector>
+      {isScrolled && <View style={styles.edge} />}
       <Scrubber viewport={viewport} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({ colors }) => ({
   clip: { flex: 1, overflow: 'hidden' },
   fill: { flex: 1 },
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
-});
+  edge: { position: 'absolute', width: '100%', height: 1, backgroundColor: colors.divider },
+}));

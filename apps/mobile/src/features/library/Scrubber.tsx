@@ -64,6 +64,12 @@ function Rail({ viewport }: { viewport: Viewport }) {
   }, [viewport, layout, stops, isDragging, fraction, awake]);
 
   const gesture = useMemo(() => {
+    const follow = ({ translationY }: { translationY: number }) => {
+      const reached = clamp(grabbedAt.get() + translationY / travel, 0, 1);
+      fraction.set(reached);
+      setDraggedTo(lastAbove(stops, reached));
+      viewport.scrollTo(heightAtRail(layout, stops, reached));
+    };
     const drag = Gesture.Pan()
       .runOnJS(true)
       .minDistance(spacing.tight)
@@ -71,13 +77,9 @@ function Rail({ viewport }: { viewport: Viewport }) {
         grabbedAt.set(fraction.get());
         viewport.setScrubbing(true);
       })
-      .onUpdate(({ translationY }) => {
-        const reached = clamp(grabbedAt.get() + translationY / travel, 0, 1);
-        fraction.set(reached);
-        setDraggedTo(lastAbove(stops, reached));
-        viewport.scrollTo(heightAtRail(layout, stops, reached));
-      })
-      .onEnd(() => {
+      .onUpdate(follow)
+      .onEnd((event) => {
+        follow(event);
         setDraggedTo(null);
         viewport.setScrubbing(false);
       });
@@ -106,10 +108,12 @@ function Rail({ viewport }: { viewport: Viewport }) {
             </Text>
           </View>
         ))}
-      <Animated.View style={[styles.carriage, placed]}>
-        <Animated.View aria-hidden style={[styles.float, styles.bubble, woken]}>
+      <Animated.View aria-hidden style={[styles.caption, placed, woken]}>
+        <View style={[styles.float, styles.bubble, isDragging && styles.clearOfFinger]}>
           <Text variant={isDragging ? 'heading' : 'row'}>{monthTitle}</Text>
-        </Animated.View>
+        </View>
+      </Animated.View>
+      <Animated.View style={[styles.carriage, placed]}>
         <GestureDetector gesture={gesture}>
           <View
             accessible
@@ -122,7 +126,7 @@ function Rail({ viewport }: { viewport: Viewport }) {
               { name: 'activate' },
             ]}
             onAccessibilityAction={act}
-            style={[styles.thumb, isDragging && styles.clearOfFinger]}
+            style={styles.thumb}
           >
             <View style={styles.notch} />
             <Animated.View style={[styles.float, styles.grip, woken]}>
@@ -146,11 +150,15 @@ function Rail({ viewport }: { viewport: Viewport }) {
 
 const useStyles = makeStyles(({ colors, shadows }) => ({
   rail: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
-  carriage: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    pointerEvents: 'box-none',
+  carriage: { position: 'absolute', right: 0 },
+  caption: {
+    position: 'absolute',
+    left: 0,
+    right: THUMB_SIZE,
+    minHeight: THUMB_SIZE,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    pointerEvents: 'none',
   },
   float: {
     alignItems: 'center',
@@ -169,14 +177,14 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     marginTop: (THUMB_SIZE - YEAR_MARK_HEIGHT) / 2,
     paddingHorizontal: spacing.snug,
   },
-  bubble: { flexShrink: 1, paddingHorizontal: spacing.card, paddingVertical: spacing.snug },
+  bubble: { paddingHorizontal: spacing.card, paddingVertical: spacing.snug },
   thumb: {
     width: THUMB_SIZE,
     height: THUMB_SIZE,
     alignItems: 'flex-end',
     justifyContent: 'center',
   },
-  clearOfFinger: { marginLeft: 56 },
+  clearOfFinger: { marginRight: 56 },
   notch: {
     width: 4,
     height: 32,

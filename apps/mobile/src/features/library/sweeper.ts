@@ -18,7 +18,8 @@ export type Sweeper = ReturnType<typeof createSweeper>;
 
 /** Turns a finger dragged over the grid into a selection, scrolling while it is near an edge. */
 export function createSweeper(viewport: Viewport, selection: Selection) {
-  let drag: { origin: Point; finger: Point; hasTravelled: boolean; index?: number } | null = null;
+  let drag: { finger: Point; hasTravelled: boolean; index?: number } | null = null;
+  let origin: Point = { x: 0, y: 0 };
   let frameRequest = 0;
   let holdsTouch = false;
 
@@ -49,10 +50,15 @@ export function createSweeper(viewport: Viewport, selection: Selection) {
     /** True until just after a drag ends, since lifting the finger may also count as a tap. */
     holdsTouch: () => holdsTouch,
 
+    /** A drag is recognised some way from where the finger came down. */
+    touch: (point: Point): void => {
+      if (!drag) origin = point;
+    },
+
     begin: (point: Point): void => {
-      const index = indexAt(viewport.state.getState().layout, inGrid(point));
+      const index = indexAt(viewport.state.getState().layout, inGrid(origin));
       if (drag || index === undefined || !selection.beginSweep(index)) return;
-      drag = { origin: point, finger: point, hasTravelled: false };
+      drag = { finger: point, hasTravelled: false };
       holdsTouch = true;
       cover();
       scrollFrom(Date.now());
@@ -61,7 +67,7 @@ export function createSweeper(viewport: Viewport, selection: Selection) {
     move: (point: Point): void => {
       if (!drag) return;
       drag.finger = point;
-      drag.hasTravelled ||= Math.abs(point.y - drag.origin.y) > EDGE_ZONE / 3;
+      drag.hasTravelled ||= Math.abs(point.y - origin.y) > EDGE_ZONE / 3;
       cover();
     },
 

@@ -30,9 +30,8 @@ export function useGridGestures({ viewport, sweeper, isSelecting, onZoom }: Grid
       Gesture.Pan()
         .runOnJS(true)
         .maxPointers(1)
-        .onStart(({ x, y, translationX, translationY }) =>
-          sweeper.begin({ x: x - translationX, y: y - translationY }),
-        )
+        .onBegin(sweeper.touch)
+        .onStart(sweeper.begin)
         .onUpdate(sweeper.move)
         .onEnd(sweeper.end);
 

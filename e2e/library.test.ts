@@ -1,0 +1,220 @@
+import { makeJpeg, makePng, makeVideo } from '@hearthroll/dev/testing/media-files';
+import { expect, test, type Phone } from './support';
+import { fingersOn, pictureWidth, tileOf } from './viewer-screen';
+
+const DAY_MS = 86_400_000;
+const NEWEST_MS = Date.parse('2024-06-15T18:00:00Z');
+
+const grid = ({ page }: Phone) => page.getByTestId('photo-grid');
+const tiles = (phone: Phone) => grid(phone).getByRole('button', { name: /\.(jpg|png|mp4), / });
+const labels = (phone: Phone) =>
+  tiles(phone).evaluateAll((all) => all.map((tile) => tile.ariaLabel));
+const synthetic = (phone: Phone, number: number) => tileOf(phone, `synthetic-${number}.jpg`);
+const says = ({ page }: Phone, words: string) => page.getByText(words, { exact: true }).waitFor();
+
+async function middleOf(locator) {
+  const { x, y, width, height } = await locator.boundingBox();
+  return [x + width / 2, y + height / 2];
+}
+
+/** Four photos a day that stay on the phone, as backup waits for Wi-Fi. */
+async function openWaitingPhotos(phone: Phone, count: number) {
+  await phone.roll.addSynthetic(count, { newestMs: NEWEST_MS, stepMs: DAY_MS / 4 });
+  await phone.setNetwork('cellular');
+  await phone.signIn();
+  await says(phone, `${count} left · Waiting for Wi-Fi`);
+}
+
+test('photos sit under the day where they were taken, on any phone, and arrive live', async ({
+  newPhone,
+}) => {
+  const american = await newPhone({ timeZone: 'America/Los_Angeles' });
+  const video = await makeVideo({ createdAt: '2023-12-10T04:47:00Z' });
+  const photo = await makeJpeg({ takenAt: '2023-12-09 20:45:00', offset: '-08:00' });
+  await american.roll.add([
+    { fileName: 'clip.mp4', content: video, libraryTimeMs: Date.parse('2023-12-10T04:47:00Z') },
+    { fileName: 'evening.jpg', content: photo },
+  ]);
+  await american.signIn();
+
+  const chinese = await newPhone({ account: american.account, timeZone: 'Asia/Shanghai' });
+  await chinese.roll.add([
+    { fileName: 'IMG-20200914-WA0003.jpg', content: await makeJpeg() },
+    {
+      fileName: 'screen.png',
+      content: await makePng(),
+      libraryTimeMs: Date.parse('2025-03-08T22:00:00+08:00'),
+    },
+  ]);
+  await chinese.signIn();
+
+  for (const phone of [american, chinese]) {
+    await expect
+      .poll(() => labels(phone))
+      .toEqual(
+        [
+          /^screen.png, Saturday, March 8, 2025, 10:00\sPM, Backed up$/,
+          /^clip.mp4, Video 0:01, Saturday, December 9, 2023, 8:47\sPM, Backed up$/,
+          /^evening.jpg, Saturday, December 9, 2023, 8:45\sPM, Backed up$/,
+          /^IMG-20200914-WA0003.jpg, Monday, September 14, 2020, .*, Backed up$/,
+        ].map((label) => expect.stringMatching(label)),
+      );
+    expect(await grid(phone).getByRole('heading').allTextContents()).toEqual([
+      ...['March 2025', 'Sat, Mar 8'],
+      ...['December 2023', 'Sat, Dec 9'],
+      ...['September 2020', 'Mon, Sep 14'],
+    ]);
+  }
+});
+
+test('after a reinstall each of 200 photos has one tile, and none is sent again', async ({
+  phone,
+}) => {
+  const { page } = phone;
+  await phone.roll.addSynthetic(200, { newestMs: NEWEST_MS, stepMs: 60_000 });
+  await phone.signIn();
+  await page.getByText('All backed up').waitFor({ timeout: 180_000 });
+  const sentBytes = phone.link.uploadedBytes();
+
+  await phone.wipeAppData();
+  await phone.roll.changeLocalIds();
+  await phone.setNetwork('cellular');
+  await phone.signIn();
+  for (let step = 0; step < 3; step++) await phone.press('Smaller tiles');
+  await page.setViewportSize({ width: 390, height: 1800 });
+
+  const states = async () => (await labels(phone)).map((label) => label.split(', ').at(-1));
+  await expect.poll(states).toEqual(Array(200).fill('Waiting to back up'));
+  await phone.setNetwork('wifi');
+  await expect.poll(states).toEqual(Array(200).fill('Backed up'));
+  expect(new Set(await labels(phone)).size).toBe(200);
+  expect(phone.link.uploadedBytes()).toBe(sentBytes);
+}, 300_000);
+
+test('the scrubber reaches a far month without loading those between', async ({ newPhone }) => {
+  const sender = await newPhone();
+  await sender.roll.addSynthetic(36, { newestMs: NEWEST_MS, stepMs: 61 * DAY_MS });
+  await sender.signIn();
+  await says(sender, 'All backed up');
+
+  const phone = await newPhone({ account: sender.account, height: 640 });
+  const { page } = phone;
+  await phone.signIn();
+  const scrubber = page.getByRole('slider', { name: 'Go to month' });
+  const [x, y] = await middleOf(scrubber);
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  for (const next of [y + 10, y + 12, 639]) await page.mouse.move(x, next);
+  await page.mouse.up();
+  await expect.poll(() => pictureWidth(synthetic(phone, 35))).toBeGreaterThan(0);
+
+  const { assets } = await phone.account.media.listAssets({ from: '2021-01-01', to: '2021-12-31' });
+  const fetched = () =>
+    assets.filter(({ id }) => phone.requests.some(({ path }) => path.includes(id)));
+  expect(fetched()).toEqual([]);
+
+  await scrubber.click();
+  await phone.press('June 2021');
+  await expect.poll(() => scrubber.getAttribute('aria-valuetext')).toBe('June 2021');
+  await expect.poll(fetched).not.toEqual([]);
+});
+
+test('selects by holding, dragging, tapping and by day, and scrolls at the edge', async ({
+  phone,
+}) => {
+  const { page } = phone;
+  await openWaitingPhotos(phone, 120);
+  const moveTo = async (number: number) =>
+    page.mouse.move(...(await middleOf(synthetic(phone, number))), { steps: 10 });
+
+  await moveTo(0);
+  await page.mouse.down();
+  await says(phone, '1 selected');
+  await page.mouse.up();
+  await synthetic(phone, 3).click();
+  await says(phone, '2 selected');
+
+  await moveTo(4);
+  await page.mouse.down();
+  await moveTo(6);
+  await says(phone, '5 selected');
+  await moveTo(5);
+  await page.mouse.up();
+  await says(phone, '4 selected');
+
+  await page.getByRole('checkbox', { name: 'All of Saturday, June 15, 2024' }).click();
+  await says(phone, '6 selected');
+
+  await moveTo(6);
+  await page.mouse.down();
+  await says(phone, '7 selected');
+  await page.mouse.move(300, 800, { steps: 5 });
+  await says(phone, '120 selected');
+  await page.mouse.up();
+
+  await phone.press('Stop selecting');
+  await page.getByRole('tab', { name: 'Library' }).click();
+  await synthetic(phone, 0).waitFor();
+});
+
+test('keeps its place through new photos, the viewer and a pinch', async ({ newPhone }) => {
+  const phone = await newPhone({ hasTouch: true });
+  await openWaitingPhotos(phone, 400);
+  await grid(phone).evaluate((view) => (view.scrollTop = 5500));
+  const watched = synthetic(phone, 81);
+  const [x, y] = await middleOf(watched);
+  const drift = async () => Math.abs((await middleOf(watched))[1] - y);
+
+  await phone.roll.addSynthetic(9, { newestMs: NEWEST_MS + 40 * DAY_MS, stepMs: DAY_MS });
+  await says(phone, '409 left · Waiting for Wi-Fi');
+  await watched.click();
+  await phone.press('Back');
+  await phone.page.getByRole('dialog', { name: 'Viewer' }).waitFor({ state: 'detached' });
+  await expect.poll(drift).toBeLessThan(2);
+
+  const fingers = await fingersOn(phone);
+  await fingers.drag(
+    [
+      [x - 150, y],
+      [x - 70, y],
+    ],
+    [
+      [x + 150, y],
+      [x + 70, y],
+    ],
+  );
+  await expect.poll(async () => (await watched.boundingBox()).width).toBeLessThan(90);
+  await expect.poll(drift).toBeLessThan(2);
+
+  await phone.launch();
+  await expect.poll(async () => (await tiles(phone).first().boundingBox()).width).toBeLessThan(90);
+});
+
+test('opens with the device out of reach, shows what it saved, and catches up by itself', async ({
+  phone,
+}) => {
+  const [kept] = await phone.roll.add([{ fileName: 'kept.jpg', content: await makeJpeg() }]);
+  await phone.signIn();
+  await says(phone, 'All backed up');
+  await phone.roll.remove([kept.localId]);
+  const showsThumbnail = () =>
+    expect.poll(() => pictureWidth(tileOf(phone, 'kept.jpg'))).toBe(Math.round((250 * 4) / 3));
+  await showsThumbnail();
+
+  for (const fault of ['badGateway', 'dropped'] as const) {
+    await phone.kill();
+    phone.link.setFault(fault);
+    await phone.roll.add([{ fileName: `${fault}.jpg`, content: await makeJpeg() }]);
+    await phone.launch();
+    await showsThumbnail();
+    const notice = phone.page.getByText('Showing what is saved on this phone');
+    const label = () => tileOf(phone, `${fault}.jpg`).getAttribute('aria-label');
+    await notice.waitFor();
+    await expect.poll(label).toMatch(/Waiting to back up$/);
+
+    phone.link.setFault(null);
+    await expect.poll(label).toMatch(/Backed up$/);
+    await notice.waitFor({ state: 'detached' });
+  }
+  expect(await tiles(phone).count()).toBe(3);
+});
