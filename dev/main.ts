@@ -6,7 +6,8 @@ import { databaseServerUrl } from './database';
 import { TEST_LOGINS } from './logins';
 import { DEV_DIR, type StackInfo } from './stack-info';
 import { missingPrerequisites } from './stack/prerequisites';
-import { startStack } from './stack/start-stack';
+
+const PARENT_CHECK_MS = 250;
 
 function announce({ previewUrl, deviceAddress }: StackInfo) {
   const rows = [
@@ -24,6 +25,9 @@ function announce({ previewUrl, deviceAddress }: StackInfo) {
 const stopping = new AbortController();
 const stopRequested = once(stopping.signal, 'abort');
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stopping.abort());
+// npm's shell may end at a signal without passing it on.
+const parentPid = process.ppid;
+setInterval(() => process.ppid === parentPid || stopping.abort(), PARENT_CHECK_MS).unref();
 void stopRequested.then(() => console.log('\nStopping…'));
 
 const cleanup = createCleanup();
@@ -32,6 +36,7 @@ try {
   if (missing.length) throw new Error(missing.join('\n'));
 
   console.log('Starting Firebase’s emulators, the device and the preview…');
+  const { startStack } = await import('./stack/start-stack');
   const { info, failure } = await startStack(cleanup, stopping.signal);
   stopping.signal.throwIfAborted();
   announce(info);

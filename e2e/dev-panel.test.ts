@@ -7,7 +7,9 @@ const noisyPng = (edge: number) =>
     .png()
     .toBuffer();
 
-test('a file added in the dev panel waits while away from home, then is backed up', async ({ newPhone }) => {
+test('a file added in the dev panel waits while away from home, then is backed up', async ({
+  newPhone,
+}) => {
   const phone = await newPhone({ width: 1400, height: 960 });
   const { page, account } = phone;
   await phone.signIn();
@@ -30,7 +32,10 @@ test('a file added in the dev panel waits while away from home, then is backed u
   await expect
     .poll(async () => (await account.media.listAssets()).assets)
     .toMatchObject([
-      { fileName: 'Café #1 <b>.png', contentHash: createHash('sha256').update(buffer).digest('hex') },
+      {
+        fileName: 'Café #1 <b>.png',
+        contentHash: createHash('sha256').update(buffer).digest('hex'),
+      },
     ]);
   expect(phone.link.uploadedBytes()).toBe(buffer.length);
 });

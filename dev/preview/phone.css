@@ -1,3 +1,5 @@
+@import './font.css';
+
 html,
 body,
 #root {
@@ -26,7 +28,7 @@ body,
   border: 0;
   border-radius: 14px;
   font:
-    16px/22px system-ui,
+    16px/22px Roboto,
     sans-serif;
   text-align: center;
 

@@ -7,9 +7,9 @@ import { dunes, mountains } from './paint/terrain';
 import { framingPines, ridges, woods } from './paint/trees';
 import { water } from './paint/water';
 
-/** Paints the sky down to a share of the picture's height, and gives that line. */
+/** Paints the sky down to a share of the picture's height, and gives that line, on an even row. */
 function openSky(stage: Stage, share: number, cloudCover: number): number {
-  const horizon = Math.round(stage.height * share);
+  const horizon = 2 * Math.round((stage.height * share) / 2);
   sky(stage, horizon);
   if (cloudCover && stage.isNight) milkyWay(stage, horizon);
   else if (cloudCover) clouds(stage, horizon, cloudCover);

@@ -136,7 +136,7 @@ const TRIPS: Record<string, Trip> = {
     shots: [
       ['lake', 'dawn', 'tall'],
       ['daisies', 'day', 'wide'],
-      ['springWoods', 'day', 'wide'],
+      ['lakeShore', 'day', 'wide'],
       ['forest', 'golden', 'wide'],
       ['lakeShore', 'sunset', 'wide'],
       ['aurora', 'night', 'wide'],
@@ -164,8 +164,8 @@ const TRIPS: Record<string, Trip> = {
     lon: -122.9418,
     camera: 'iphone',
     shots: [
-      ['forest', 'dawn', 'tall'],
       ['cosmos', 'dawn', 'tall'],
+      ['springWoods', 'day', 'tall'],
       ['lake', 'day', 'wide'],
     ],
   },

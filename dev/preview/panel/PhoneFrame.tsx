@@ -13,11 +13,12 @@ function onResize(listener: () => void) {
 
 interface Props {
   ref: Ref<HTMLIFrameElement>;
+  scheme: string;
   width: number;
   height: number;
 }
 
-export function PhoneFrame({ ref, width, height }: Props) {
+export function PhoneFrame({ ref, scheme, width, height }: Props) {
   const { wifi, mobileData } = useStore(phoneState);
   const scale = useSyncExternalStore(onResize, () =>
     Math.min(
@@ -30,7 +31,12 @@ export function PhoneFrame({ ref, width, height }: Props) {
   return (
     <main className="phone-place" style={{ width: width * scale, height: height * scale }}>
       <div className="phone" style={{ width, height, scale }}>
-        <iframe ref={ref} title="Phone" src="phone.html?notch" allow="autoplay; clipboard-write" />
+        <iframe
+          ref={ref}
+          title="Phone"
+          src={`phone.html?notch&scheme=${scheme}`}
+          allow="autoplay; clipboard-write"
+        />
         <div className="status-bar" aria-hidden>
           <span>9:41</span>
           <svg width="72" height="13" viewBox="0 0 72 13" fill="currentColor">

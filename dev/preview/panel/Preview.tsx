@@ -17,7 +17,7 @@ export function Preview() {
   const frame = useRef<HTMLIFrameElement>(null);
   const [phone, setPhone] = useState<DevPhone>();
   const [screen, setScreen] = useState<keyof typeof SCREENS>('regular');
-  const [scheme, setScheme] = useState('light dark');
+  const [scheme, setScheme] = useState('system');
 
   useEffect(() => {
     const onStarted = () => setPhone(frame.current?.contentWindow?.devPhone);
@@ -26,8 +26,8 @@ export function Preview() {
   }, []);
 
   return (
-    <div className="preview" style={{ colorScheme: scheme }}>
-      <PhoneFrame ref={frame} {...SCREENS[screen]} />
+    <div className="preview" style={{ colorScheme: scheme === 'system' ? 'light dark' : scheme }}>
+      <PhoneFrame ref={frame} scheme={scheme} {...SCREENS[screen]} />
       <aside className="panel" aria-label="Dev panel">
         <header>
           <h1>Hearthroll</h1>
@@ -52,7 +52,7 @@ export function Preview() {
             />
             <Choice<string>
               label="Theme"
-              options={{ 'light dark': 'System', light: 'Light', dark: 'Dark' }}
+              options={{ system: 'System', light: 'Light', dark: 'Dark' }}
               value={scheme}
               onChange={setScheme}
             />

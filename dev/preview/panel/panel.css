@@ -1,3 +1,5 @@
+@import '../font.css';
+
 * {
   box-sizing: border-box;
   margin: 0;
@@ -13,7 +15,7 @@
   background: linear-gradient(135deg, var(--page), var(--inset));
   color: var(--text);
   font:
-    14px/20px system-ui,
+    14px/20px Roboto,
     sans-serif;
 
   @media (width < 860px) {
@@ -100,7 +102,7 @@ button {
   background: var(--link-tint);
   color: var(--link);
   font:
-    600 13px system-ui,
+    600 13px Roboto,
     sans-serif;
   cursor: pointer;
 

@@ -10,7 +10,7 @@ interface Land {
   colourAt: (x: number, y: number, z: number, level: number) => Rgb;
 }
 
-const SLICES_PER_PX = 0.6;
+const SLICES_PER_PX = 0.45;
 const SUN_SLOPE = 0.42;
 
 /** Draws a height field slice by slice, near to far. Light from the side casts shadows along each. */
@@ -39,7 +39,7 @@ function drawLand(stage: Stage, horizon: number, land: Land) {
         const rise = (y - beside) / step || 0;
         const tilt = (y - (nearer[column] as number)) / (z - z / growth) - (rise * away * x) / z;
         const level = 1 / Math.sqrt(1 + rise * rise + tilt * tilt);
-        const direct = Math.max(0, (rise * 0.9 + 0.55) * level) * smooth(0.03, 0, shadowTop - y);
+        const direct = Math.max(0, (rise * 0.9 + 0.7) * level) * smooth(0.03, 0, shadowTop - y);
         const ambient = 0.55 + 0.45 * level;
         const ground = land.colourAt(x, y, z, level);
         const lit: Rgb = [
@@ -68,19 +68,19 @@ export function mountains(stage: Stage, horizon: number, snowLine: number, talln
     haze: 0.5,
     heightAt(x, z) {
       let sum = 0;
-      for (let octave = 0, scale = 0.23, weight = 1; octave < 8; octave++, scale *= 2.1) {
+      for (let octave = 0, scale = 0.17, weight = 1; octave < 8; octave++, scale *= 2.1) {
         const ridge = (1 - Math.abs(noise(x * scale + 9 * octave + 5, z * scale))) ** 2;
         sum += ridge * weight;
-        weight *= 0.3 + 0.26 * ridge;
+        weight *= 0.33 + 0.15 * ridge;
       }
       const walls = smooth(3, 4.6, z) * smooth(0, 3.4, Math.abs(x)) * 0.7;
-      return (sum + 0.4) * tallness * Math.max(walls, 1.3 * smooth(3.6, 8.5, z));
+      return (sum + 0.55) * tallness * Math.max(walls, 1.3 * smooth(3.6, 8.5, z));
     },
     colourAt(x, y, z, level) {
       const patch = noise(x * 5, z * 5) * 0.12 + noise(x * 60, z * 60) * 0.08;
       const green = mix(forest, meadow, smooth(0.1, 0.6, y + patch * 2));
       const bare = mix(green, rock, smooth(0.5, 1, y + patch + (0.7 - level)));
-      return mix(bare, snow, smooth(0, 0.12, y + patch * 2 - snowLine) * smooth(0.42, 0.6, level));
+      return mix(bare, snow, smooth(0, 0.12, y + patch * 2 - snowLine) * smooth(0.36, 0.52, level));
     },
   });
 }

@@ -1,6 +1,8 @@
 import { clamp } from 'es-toolkit';
 import { mix, pixelLayer, rgb, smooth, WHITE, type Motion, type Rgb, type Stage } from './stage';
 
+const CLIP_UNIT_PX = 1000;
+
 interface Water {
   /** From 0, a mirror, to 1, the open sea. */
   swell: number;
@@ -18,6 +20,9 @@ export function water(stage: Stage, horizon: number, { swell, beach }: Water): M
   const foam = mix(light.haze, WHITE, 0.3 + 0.7 * daylight);
   const sparkle = mix(light.sun, rgb(0xfff6d8), 0.7);
   const glitters = light.sunHeight > 0 && light.sunHeight < 0.5 && swell > 0.5;
+
+  // A clip paints its water for every frame, so it does with fewer pixels.
+  const step = unit < CLIP_UNIT_PX ? 2 : 1;
 
   function reflection(x: number, y: number): Rgb {
     const at =
@@ -42,13 +47,14 @@ export function water(stage: Stage, horizon: number, { swell, beach }: Water): M
   }
 
   return (seconds) => {
-    const { put, show } = pixelLayer(stage);
-    for (let y = horizon; y < height; y++) {
+    const { put, show } = pixelLayer(stage, step);
+    for (let y = horizon; y < height; y += step) {
       const down = (y - horizon) / unit;
       const distance = 1 / (down + 0.035);
       const depthShare = 0.14 + swell * 0.28 + down * 0.75;
+      const sheen = 0.3 * smooth(0.025, 0, down);
       const sway = unit * swell * (0.04 + down * 0.4);
-      for (let x = 0; x < width; x++) {
+      for (let x = 0; x < width; x += step) {
         const across = ((x - width / 2) / unit) * distance;
         const wave =
           rough(across * 2.2, distance * 4.5 + seconds * 0.5, 2) +
@@ -72,7 +78,7 @@ export function water(stage: Stage, horizon: number, { swell, beach }: Water): M
             path * (0.15 + 0.85 * smooth(0.05, 0.6, -wave)) * smooth(0.5, 0, down),
           );
         }
-        put(x, y, colour);
+        put(x, y, sheen ? mix(colour, light.haze, sheen) : colour);
       }
     }
     show();

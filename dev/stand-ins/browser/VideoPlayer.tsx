@@ -10,6 +10,11 @@ export function VideoPlayer(props: VideoPlayerProps) {
   const url = urlWithHeaders(props.source);
 
   useEffect(() => {
+    // In a browser the app's gestures capture the pointer, which takes it from the seek bar.
+    if (video.current) video.current.setPointerCapture = noop;
+  }, []);
+
+  useEffect(() => {
     // `play` rejects when a pause overtakes it; a file that cannot play goes to `onError`.
     if (paused) video.current?.pause();
     else video.current?.play().catch(noop);
