@@ -46,7 +46,7 @@ export function createAccountService(context: Context, auth: AuthService) {
   });
 
   async function checkNewPassword(visitor: Visitor, password: string): Promise<void> {
-    if (visitor.hasKey) throw keyAlreadyMade();
+    if ((await getAccount(db, visitor.accountId)).keyId) throw keyAlreadyMade();
     if (await vault.isStrong(password, [visitor.username, device.name, 'hearthroll'])) return;
     throw new HearthrollError(
       'WEAK_PASSWORD',
@@ -56,7 +56,6 @@ export function createAccountService(context: Context, auth: AuthService) {
 
   async function makeKey(visitor: Visitor, request: MakeKeyRequest): Promise<NewKeyReply> {
     const { accountId } = visitor;
-    if ((await getAccount(db, accountId)).keyId) throw keyAlreadyMade();
     await checkNewPassword(visitor, request.password);
     // Nothing is encrypted to a key until it is committed, so a crash here loses nothing.
     const key = await vault.makeKey(accountId, request.password);
@@ -106,7 +105,7 @@ export function createAccountService(context: Context, auth: AuthService) {
       );
     },
     get: (caller: Caller) => getAccount(db, caller.accountId),
-    checkNewPassword,
+    checkNewPassword: inTurn(checkNewPassword),
     makeKey: inTurn(makeKey),
     addPhone: inTurn(addPhone),
 
