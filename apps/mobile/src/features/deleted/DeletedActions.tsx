@@ -14,7 +14,7 @@ interface DeletedActionsProps {
   /** With none chosen, the buttons act on everything. */
   chosen: Asset[];
   loadAll: () => Promise<Asset[]>;
-  onDone: () => Promise<void>;
+  onDone: (assets: Asset[]) => Promise<void>;
 }
 
 export function DeletedActions({ chosen, loadAll, onDone }: DeletedActionsProps) {
@@ -31,7 +31,10 @@ export function DeletedActions({ chosen, loadAll, onDone }: DeletedActionsProps)
   const count = question.assets.length;
 
   const restoring = useMutation({
-    mutationFn: async () => (await restore(await gather())) && onDone(),
+    async mutationFn() {
+      const assets = await gather();
+      if (await restore(assets)) await onDone(assets);
+    },
     onError: showError,
   });
   const asking = useMutation({
@@ -40,7 +43,7 @@ export function DeletedActions({ chosen, loadAll, onDone }: DeletedActionsProps)
     onError: showError,
   });
   const purging = useMutation({
-    mutationFn: async (assets: Asset[]) => (await purge(assets)) && onDone(),
+    mutationFn: async (assets: Asset[]) => (await purge(assets)) && onDone(assets),
   });
   const isDeleting = asking.isPending || purging.isPending;
 

@@ -1,6 +1,7 @@
 import { hasErrorCode, RECENTLY_DELETED_DAYS, type Asset } from '@hearthroll/contracts';
 import { spacing } from '@hearthroll/design-tokens';
 import { FlashList } from '@shopify/flash-list';
+import { difference } from 'es-toolkit';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Trash from 'lucide-react-native/icons/trash';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -122,9 +123,10 @@ export function RecentlyDeletedScreen({ navigation }: RootScreenProps<'RecentlyD
           <DeletedActions
             chosen={chosen}
             loadAll={loadAll}
-            onDone={async () => {
+            onDone={async (gone) => {
               await query.refetch();
-              chooseNone();
+              const goneIds = gone.map(({ id }) => id);
+              setChosenIds((ids) => new Set(difference([...ids], goneIds)));
             }}
           />
         </>

@@ -17,17 +17,32 @@ interface PictureStackProps {
 interface Drawn {
   id: string;
   loaded?: Layer;
+  /** Where `loaded` stood among the layers, which may no longer offer it. */
+  rank: number;
   brokenUri?: string;
 }
 
-/** Fills its parent. What is on screen stays until something better has loaded over it. */
+/** Fills its parent. What is on screen stays until something as good has loaded over it. */
 export function PictureStack({ id, blurUri, layers, resizeMode, fallback }: PictureStackProps) {
-  const [lastDrawn, setDrawn] = useState<Drawn>({ id });
-  const drawn = lastDrawn.id === id ? lastDrawn : { id };
+  const [lastDrawn, setDrawn] = useState<Drawn>();
+  const drawn = lastDrawn?.id === id ? lastDrawn : { id, rank: 0 };
+  const { loaded, rank, brokenUri } = drawn;
 
-  const offered = compact(layers).filter(({ uri }) => uri !== drawn.brokenUri);
-  const better = offered.slice(offered.findIndex(({ uri }) => uri === drawn.loaded?.uri) + 1);
-  const stack = compact([drawn.loaded ?? (blurUri ? { uri: blurUri } : null), ...better]);
+  const better = compact(layers.slice(rank)).filter(
+    ({ uri }) => uri !== loaded?.uri && uri !== brokenUri,
+  );
+  const stack = compact([loaded ?? (blurUri ? { uri: blurUri } : null), ...better]);
+
+  function handleLoad(layer: Layer) {
+    if (better.includes(layer)) setDrawn({ ...drawn, loaded: layer, rank: layers.indexOf(layer) });
+  }
+
+  function handleError(layer: Layer) {
+    const rest = layer === loaded ? { id, rank: 0, brokenUri } : drawn;
+    // A layer that hears of its own failure comes back mended, under the same URI.
+    setDrawn(layer.onError ? rest : { ...rest, brokenUri: layer.uri });
+    layer.onError?.();
+  }
 
   if (stack.length === 0) return fallback;
   return stack.map((layer: Layer) => (
@@ -40,8 +55,8 @@ export function PictureStack({ id, blurUri, layers, resizeMode, fallback }: Pict
       fadeDuration={0}
       accessibilityIgnoresInvertColors
       style={StyleSheet.absoluteFill}
-      onLoad={layer.uri === blurUri ? undefined : () => setDrawn({ ...drawn, loaded: layer })}
-      onError={layer.onError ?? (() => setDrawn({ ...drawn, brokenUri: layer.uri }))}
+      onLoad={() => handleLoad(layer)}
+      onError={() => handleError(layer)}
     />
   ));
 }

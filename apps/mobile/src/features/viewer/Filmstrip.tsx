@@ -29,7 +29,7 @@ export function Filmstrip({ stage, slot: openSlot, nearby, onPick }: FilmstripPr
           ({ slot, item }) =>
             item && (
               <View key={item.key} style={[styles.picture, { left: slot * CELL_POINTS }]}>
-                <Thumbnail item={item} size={CELL_POINTS - 2 * INSET_POINTS} />
+                <Thumbnail item={item} size={CELL_POINTS - 2 * INSET_POINTS} onDark />
               </View>
             ),
         )}

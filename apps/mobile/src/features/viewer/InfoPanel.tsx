@@ -33,7 +33,7 @@ export function InfoPanel({ stage, item, height, isOpen, onOpenChange }: InfoPan
   const faulted = item?.local?.fault ? item.local : null;
 
   const rise = useAnimatedStyle(() => ({
-    opacity: info.get() > 0 ? 1 : 0,
+    display: info.get() > 0 ? 'flex' : 'none',
     transform: [{ translateY: (1 - info.get()) * height }],
   }));
   const drag = Gesture.Pan()

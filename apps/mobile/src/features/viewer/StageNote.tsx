@@ -11,17 +11,19 @@ interface StageNoteProps {
   title: string;
   message: string;
   action?: Action;
+  /** At the foot of the stage, so that a poster stays in view. */
+  low?: boolean;
 }
 
-/** Words in the middle of the stage, in place of a picture or over a poster. */
-export function StageNote({ icon: Icon, title, message, action }: StageNoteProps) {
+/** Words on the stage, in place of a picture or over a poster. */
+export function StageNote({ icon: Icon, title, message, action, low }: StageNoteProps) {
   return (
-    <View style={[StyleSheet.absoluteFill, styles.middle]}>
+    <View style={[StyleSheet.absoluteFill, styles.middle, low && styles.low]}>
       <View style={styles.card}>
-        <Icon size={32} strokeWidth={1.6} color={onPhoto.textSecondary} />
+        {!low && <Icon size={32} strokeWidth={1.6} color={onPhoto.textSecondary} />}
         <View accessible style={styles.words}>
           <Text
-            variant="dialog"
+            variant="heading"
             centered
             maxFontSizeMultiplier={MAX_TEXT_SCALE}
             style={styles.title}
@@ -32,19 +34,20 @@ export function StageNote({ icon: Icon, title, message, action }: StageNoteProps
             {message}
           </Text>
         </View>
-        {action && <Button {...action} compact />}
+        {action && <Button {...action} variant="secondary" compact />}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  middle: { alignItems: 'center', justifyContent: 'center', padding: spacing.section },
+  middle: { alignItems: 'center', justifyContent: 'center', padding: spacing.gap },
+  low: { justifyContent: 'flex-end' },
   card: {
     alignItems: 'center',
     gap: spacing.gap,
-    maxWidth: 320,
-    padding: spacing.gutter,
+    maxWidth: 340,
+    padding: spacing.card,
     borderRadius: radii.dialog,
     backgroundColor: onPhoto.shade,
   },

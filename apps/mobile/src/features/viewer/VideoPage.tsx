@@ -73,7 +73,7 @@ export function VideoPage({ item, isOpen, between }: VideoPageProps) {
           </View>
         )}
       </View>
-      {!locate && <StageNote {...explain()} />}
+      {!locate && <StageNote {...explain()} low={asset?.pictureState === 'ready'} />}
     </View>
   );
 }

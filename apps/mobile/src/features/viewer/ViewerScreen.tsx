@@ -164,7 +164,7 @@ function Viewer({ itemKey, onClose }: { itemKey: string; onClose: () => void }) 
       <StatusBar barStyle="light-content" hidden={isBare && Platform.OS === 'ios'} animated />
       <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, dim]} />
       <GestureDetector gesture={gestures}>
-        <View collapsable={false} style={StyleSheet.absoluteFill}>
+        <View collapsable={false} style={styles.screen}>
           {pages}
         </View>
       </GestureDetector>

@@ -1,0 +1,332 @@
+import { randomBytes } from 'node:crypto';
+import {
+  convertWithFfmpeg,
+  makeJpeg,
+  makePng,
+  makeVideo,
+} from '@hearthroll/dev/testing/media-files';
+import { expect, test, type Phone } from './support';
+import { fingersOn, pictureWidth, tileOf, viewerOf } from './viewer-screen';
+
+/** Every build of Chromium plays this. */
+const VP9 = ['-c:v', 'libvpx-vp9', '-deadline', 'realtime', '-pix_fmt', 'yuv420p', '-r', '5'];
+const MIDDLE = [195, 420];
+const LEFTWARD = [
+  [340, 420],
+  [40, 420],
+];
+const RIGHTWARD = LEFTWARD.toReversed();
+const DOWNWARD = [
+  [195, 250],
+  [195, 600],
+];
+const UPWARD = DOWNWARD.toReversed();
+
+/** Taken that many minutes after ten, so the highest number is the first tile. */
+const photo = async (minute: number, options = {}) => ({
+  fileName: `IMG_${minute}.jpg`,
+  content: await makeJpeg({ takenAt: `2024-05-04 10:0${minute}:00`, offset: '+00:00', ...options }),
+});
+
+const onDevice = async ({ account }: Phone) => (await account.media.listAssets()).assets;
+const namesOnDevice = async (phone: Phone) => (await onDevice(phone)).map((a) => a.fileName);
+
+/** Signs in a phone with these files, and waits until the device has made their pictures. */
+async function backUp(newPhone, files): Promise<Phone> {
+  const phone = await newPhone({ hasTouch: true });
+  await phone.roll.add(await Promise.all(files));
+  await phone.signIn();
+  await expect
+    .poll(async () => (await onDevice(phone)).filter((asset) => asset.pictureState !== 'pending'))
+    .toHaveLength(files.length);
+  return phone;
+}
+
+async function open(phone: Phone, fileName: string) {
+  const viewer = viewerOf(phone);
+  await tileOf(phone, fileName).click();
+  await viewer.figure.waitFor();
+  return viewer;
+}
+
+test('swipes, zooms to full resolution, hides its bars and closes, all by touch', async ({
+  newPhone,
+}) => {
+  const phone = await backUp(newPhone, [
+    photo(3),
+    photo(2, { width: 3200, height: 2400 }),
+    photo(1),
+  ]);
+  const fingers = await fingersOn(phone);
+  const { screen, figure, title, button, info } = await open(phone, 'IMG_3.jpg');
+  const box = async () => {
+    const { x, width } = await figure.boundingBox();
+    return { x: Math.round(x) + 0, width: Math.round(width) };
+  };
+  const restsOn = async (time: string) => {
+    await title.getByText(time).waitFor();
+    await expect.poll(box).toEqual({ x: 0, width: 390 });
+  };
+
+  await fingers.drag(RIGHTWARD);
+  await restsOn('10:03');
+  await fingers.drag(LEFTWARD);
+  await restsOn('10:02');
+  await expect.poll(() => pictureWidth(figure)).toBe(1920);
+  expect(phone.requests.filter(({ path }) => path.endsWith('/full'))).toEqual([]);
+
+  await fingers.tap(MIDDLE, 2);
+  await expect.poll(() => pictureWidth(figure)).toBe(3200);
+  await expect.poll(box).toEqual({ x: -1405, width: 3200 });
+  await fingers.drag(LEFTWARD);
+  await expect.poll(async () => (await box()).x).toBeLessThan(-1600);
+  await fingers.tap(MIDDLE, 2);
+  await restsOn('10:02');
+
+  await fingers.drag(
+    [
+      [170, 420],
+      [40, 420],
+    ],
+    [
+      [220, 420],
+      [350, 420],
+    ],
+  );
+  await expect.poll(async () => (await box()).width).toBeGreaterThan(2 * 390);
+  await fingers.drag(
+    [
+      [10, 420],
+      [190, 420],
+    ],
+    [
+      [380, 420],
+      [200, 420],
+    ],
+  );
+  await restsOn('10:02');
+
+  await fingers.tap(MIDDLE);
+  await button('Share').waitFor({ state: 'hidden' });
+  await fingers.tap(MIDDLE);
+  await button('Next').click();
+  await restsOn('10:01');
+  expect(await button('Next').count()).toBe(0);
+  await button('Previous').click();
+  await restsOn('10:02');
+
+  await phone.roll.add([await photo(4), await photo(5)]);
+  await expect
+    .poll(() => phone.requests.filter(({ path }) => path.endsWith('/thumbnail')))
+    .toHaveLength(5);
+  await restsOn('10:02');
+
+  await fingers.drag(UPWARD);
+  await info.getByText('IMG_2.jpg').waitFor();
+  await button('Close').click();
+  await restsOn('10:02');
+  await fingers.drag(DOWNWARD);
+  await screen.waitFor({ state: 'detached' });
+});
+
+test('tells what the file says, and shares, saves and favourites the original', async ({
+  newPhone,
+}) => {
+  const file = await photo(1, {
+    takenAt: '2023-12-09 20:45:00',
+    offset: '-08:00',
+    make: 'Canon',
+    model: 'Canon EOS R6',
+    lens: 'RF35mm F1.8',
+    gps: { lat: 47.625, lon: -122.25 },
+  });
+  const phone = await backUp(newPhone, [file]);
+  const { info, button } = await open(phone, file.fileName);
+
+  await button('Info').click();
+  for (const fact of [
+    'Saturday, December 9, 2023',
+    '8:45 PM · UTC−08:00',
+    'IMG_1.jpg',
+    `400 × 300 · ${Number((file.content.length / 1000).toPrecision(3))} kB`,
+    'Canon EOS R6',
+    'RF35mm F1.8',
+    /^Exposure1\/250 sApertureƒ\/2.8ISO200Focal length35 mm$/,
+    '47.62500° N, 122.25000° W',
+    'on your home device and on this phone',
+  ]) {
+    await info.getByText(fact).waitFor();
+  }
+  await button('Close').click();
+
+  await button('Favourite').click();
+  await expect.poll(() => onDevice(phone)).toMatchObject([{ favourite: true }]);
+  await button('Unfavourite').click();
+  await expect.poll(() => onDevice(phone)).toMatchObject([{ favourite: false }]);
+
+  const original = [{ name: file.fileName, bytes: file.content }];
+  await button('Share').click();
+  await expect.poll(phone.sharedFiles).toMatchObject(original);
+  await button('Save to phone').click();
+  await phone.page.getByText('Saved to this phone').waitFor();
+  expect(await phone.savedFiles()).toEqual(original);
+});
+
+test('plays video, Live Photos and GIFs from the device, and explains what it cannot show', async ({
+  newPhone,
+}) => {
+  const clip = {
+    role: 'motion',
+    fileName: 'IMG_1.mp4',
+    content: await makeVideo({ seconds: 120, codec: VP9 }),
+  };
+  const live = { ...(await photo(1)), parts: [clip] };
+  const broken = {
+    fileName: 'broken.jpg',
+    content: Buffer.concat([live.content.subarray(0, 4), randomBytes(4000)]),
+  };
+  const gif = await convertWithFfmpeg(await makePng(), ['-vf', 'loop=9:1,hue=b=n-5'], 'gif');
+  const { account } = await backUp(newPhone, [
+    live,
+    broken,
+    {
+      fileName: 'party.mp4',
+      content: await makeVideo({ seconds: 600, codec: VP9, width: 96, height: 54 }),
+    },
+    {
+      fileName: 'camcorder.avi',
+      content: await makeVideo({ extension: 'avi', codec: ['-c:v', 'mjpeg'] }),
+    },
+    { fileName: 'wave.gif', content: gif },
+  ]);
+  const phone = await newPhone({ account, height: 1400 });
+  await phone.signIn();
+  const { figure, button, close } = await open(phone, 'party.mp4');
+  const video = figure.locator('video');
+  const position = () => video.evaluate(({ currentTime }) => currentTime);
+
+  await expect.poll(position).toBeGreaterThan(0);
+  const { x, y, width, height } = await video.boundingBox();
+  const seekBarY = y + height - 22;
+  await phone.page.mouse.move(x + width * 0.2, seekBarY, { steps: 3 });
+  await phone.page.mouse.down();
+  await phone.page.mouse.move(x + width * 0.75, seekBarY, { steps: 5 });
+  await phone.page.mouse.up();
+  await expect.poll(position).toBeGreaterThan(400);
+  await close();
+
+  await open(phone, 'camcorder.avi');
+  await figure.getByText('This video cannot be played here').waitFor();
+  await expect.poll(() => pictureWidth(figure)).toBe(400);
+  await close();
+
+  await open(phone, 'wave.gif');
+  const shownBytes = () =>
+    figure
+      .locator('img')
+      .last()
+      .evaluate(async ({ src }) => (await (await fetch(src)).blob()).size);
+  await expect.poll(shownBytes).toBe(gif.length);
+  await close();
+
+  await open(phone, 'broken.jpg');
+  await figure.getByText(/damaged or incomplete.*still save or share it/).waitFor();
+  await button('Share').click();
+  await expect
+    .poll(phone.sharedFiles)
+    .toMatchObject([{ name: 'broken.jpg', bytes: broken.content }]);
+  await close();
+
+  await open(phone, live.fileName);
+  await button('Play Live Photo').click();
+  await expect.poll(position).toBeGreaterThan(0);
+  await video.evaluate((element) => (element.currentTime = element.duration - 0.3));
+  await video.waitFor({ state: 'detached' });
+  await button('Save to phone').click();
+  await expect
+    .poll(async () => (await phone.savedFiles()).map(({ bytes }) => bytes))
+    .toEqual([live.content, clip.content]);
+});
+
+test('deletes with Undo, restores, and what is deleted for good is never backed up again', async ({
+  newPhone,
+}) => {
+  const phone = await backUp(newPhone, [photo(3), photo(2), photo(1)]);
+  const { page } = phone;
+  const { title, button, close } = await open(phone, 'IMG_3.jpg');
+
+  await button('Delete').click();
+  await title.getByText('10:02').waitFor();
+  await phone.press('Undo');
+  await title.getByText('10:03').waitFor();
+  expect(await onDevice(phone)).toHaveLength(3);
+
+  for (const next of ['10:02', '10:01']) {
+    await button('Delete').click();
+    await title.getByText(next).waitFor();
+  }
+  await close();
+  expect(await tileOf(phone, 'IMG_3.jpg').count()).toBe(0);
+
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Recently deleted' }).click();
+  const deleted = (name: string) =>
+    page.getByRole('checkbox', { name: new RegExp(`^${name}.*30 days left`) });
+  await deleted('IMG_2').click();
+  await phone.press('Restore');
+  await deleted('IMG_2').waitFor({ state: 'hidden' });
+  await deleted('IMG_3').click();
+  await phone.press('Delete now');
+  await phone.press('Cancel');
+  expect((await phone.account.media.listDeleted()).assets).toHaveLength(1);
+  await phone.press('Delete now');
+  await phone.press('Delete for good');
+  await page.getByText('Nothing recently deleted').waitFor();
+
+  await phone.wipeAppData();
+  await phone.roll.add([await photo(4)]);
+  await phone.signIn();
+  await phone.runInBackground();
+  await expect.poll(() => namesOnDevice(phone)).toEqual(['IMG_4.jpg', 'IMG_2.jpg', 'IMG_1.jpg']);
+  await tileOf(phone, 'IMG_2.jpg').waitFor();
+  await tileOf(phone, 'IMG_3.jpg').waitFor({ state: 'detached' });
+  expect(phone.roll.items()).toHaveLength(4);
+});
+
+test('offline, shows what it has kept and what is only on the phone, and refuses changes', async ({
+  newPhone,
+}) => {
+  const { account } = await backUp(newPhone, [photo(1)]);
+  const phone = await newPhone({ account });
+  await phone.signIn();
+  const { figure, title, button, screen, close } = await open(phone, 'IMG_1.jpg');
+  await expect.poll(() => pictureWidth(figure)).toBe(400);
+
+  await phone.setNetwork('none');
+  await phone.roll.add([await photo(2, { width: 640 })]);
+  await phone.launch();
+  await expect.poll(() => pictureWidth(tileOf(phone, 'IMG_1.jpg'))).toBeGreaterThan(0);
+  await open(phone, 'IMG_1.jpg');
+  await expect.poll(() => pictureWidth(figure)).toBe(400);
+  await title.getByText('Device unreachable').waitFor();
+
+  for (const name of ['Delete', 'Favourite']) {
+    await button(name).click();
+    await phone.page.getByRole('alert').getByText('Device unreachable').waitFor();
+  }
+  await button('Favourite').waitFor();
+  await close();
+
+  await open(phone, 'IMG_2.jpg');
+  await screen.getByText('Waiting to back up').first().waitFor();
+  await expect.poll(() => pictureWidth(figure)).toBeGreaterThan(0);
+  expect(await button('Delete').count()).toBe(0);
+
+  await phone.setNetwork('wifi');
+  await button('Delete').waitFor();
+  await title.getByText('10:02').waitFor();
+  expect(await onDevice(phone)).toMatchObject([
+    { fileName: 'IMG_2.jpg' },
+    { fileName: 'IMG_1.jpg', favourite: false },
+  ]);
+});
