@@ -108,7 +108,6 @@ export function createFileSender(media: MediaStore) {
       return result;
     },
 
-    /** Another network may not have the limit that this one had. */
     forgetLimit() {
       chunkBytes = UPLOAD_CHUNK_BYTES;
     },

@@ -47,6 +47,11 @@ export class Transfer implements ActiveUpload {
     this.fraction = job.bytesSent / (job.total || 1);
   }
 
+  get unacknowledgedBytes(): number {
+    const { total, bytesSent } = this.job;
+    return this.step === 'sending' ? Math.round(this.fraction * total) - bytesSent : 0;
+  }
+
   abort() {
     this.controller.abort();
   }

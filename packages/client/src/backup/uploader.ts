@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { afterFault, faultOf, interrupted, pauseReasonOf } from './faults';
 import { createFileSender } from './file-sender';
 import { Hold } from './hold';
@@ -56,7 +57,11 @@ export function createUploader(options: BackupOptions, queue: Queue, events: Upl
     const reason = pauseReasonOf(fault);
     const lacksRoom = reason === 'deviceFull' || reason === 'phoneFull';
     const hold = lacksRoom && laneOf(job) === 'largeVideos' ? holdOnVideos : holdOnAll;
-    if (reason) hold.begin(reason);
+    if (reason) {
+      hold.begin(reason);
+      // Whatever stops the run may also have cut connections, and been taken for a size limit.
+      sender.forgetLimit();
+    }
     queue.put(next);
   }
 
@@ -118,11 +123,16 @@ export function createUploader(options: BackupOptions, queue: Queue, events: Upl
     read() {
       const bytesPerSecond = speed.sample(transfers.size > 0);
       const bytesAhead = queue.tally.estimateBytesAhead();
+      const onTheWayBytes = sumBy([...transfers.values()], (each) => each.unacknowledgedBytes);
       return {
+        remainingBytes: queue.tally.read().remainingBytes - onTheWayBytes,
         heldFor: holdOnAll.reason ?? (countIn('photos') === 0 ? holdOnVideos.reason : null),
         active: [...transfers.values()].map(({ job, step, fraction }) => ({ job, step, fraction })),
         bytesPerSecond,
-        secondsLeft: bytesPerSecond && bytesAhead !== null ? bytesAhead / bytesPerSecond : null,
+        secondsLeft:
+          bytesPerSecond && bytesAhead !== null
+            ? (bytesAhead - onTheWayBytes) / bytesPerSecond
+            : null,
       };
     },
   };

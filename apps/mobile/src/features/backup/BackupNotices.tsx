@@ -2,7 +2,7 @@ import type { BackupStatus } from '@hearthroll/client';
 import { spacing } from '@hearthroll/design-tokens';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Notice } from '../../components';
 import { useAccountServices } from '../../services';
@@ -21,7 +21,7 @@ const isWorthStayingAwake = (status: BackupStatus) =>
   status.roundDoneCount + status.remainingCount >= LONG_BACKUP_COUNT;
 
 /** The Library's cards for what backup needs from the person. With none, it takes no space. */
-export function BackupNotices({ style }: { style?: StyleProp<ViewStyle> }) {
+export function BackupNotices() {
   const { t } = useTranslation();
   const { backup } = useAccountServices();
   const showsAccess = useStore(backup.status, lacksAccess);
@@ -32,7 +32,7 @@ export function BackupNotices({ style }: { style?: StyleProp<ViewStyle> }) {
   if (!showsAccess && !showsOffer && inCloudCount === 0) return null;
 
   return (
-    <View style={[styles.notices, style]}>
+    <View style={styles.notices}>
       <AccessNotices />
       {inCloudCount > 0 && (
         <Notice

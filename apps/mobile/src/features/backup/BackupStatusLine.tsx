@@ -12,7 +12,7 @@ import { useBackupSummary } from './use-backup-summary';
 export function BackupStatusLine() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { status, state, line, tone, icon: Icon } = useBackupSummary();
+  const { status, state, headline, reason, line, tone, icon: Icon } = useBackupSummary();
   const { ink, tint } = useTheme().tones[tone];
   const styles = useStyles();
 
@@ -29,12 +29,21 @@ export function BackupStatusLine() {
       ]}
     >
       <Icon size={18} color={ink} />
-      <Text variant="row" tone={tone} style={styles.words}>
-        {line}
-      </Text>
+      <View style={styles.words}>
+        <Text variant="row" tone={tone} style={styles.phrase}>
+          {headline}
+        </Text>
+        {reason !== null && (
+          <Text tone={tone} style={styles.phrase}>
+            {reason}
+          </Text>
+        )}
+      </View>
       <ChevronRight size={16} color={ink} />
       {state === 'sending' && (
-        <View style={[styles.bar, { width: `${fractionOf(status) * 100}%` }]} />
+        <View style={styles.track}>
+          <View style={[styles.bar, { width: `${fractionOf(status) * 100}%` }]} />
+        </View>
       )}
     </Pressable>
   );
@@ -49,8 +58,22 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: 14,
     paddingVertical: spacing.tight,
     borderRadius: radii.control,
-    overflow: 'hidden',
   },
-  words: { flex: 1, fontVariant: ['tabular-nums'] },
-  bar: { position: 'absolute', left: 0, bottom: 0, height: 3, backgroundColor: colors.button },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.snug,
+  },
+  phrase: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  track: {
+    position: 'absolute',
+    left: radii.control,
+    right: radii.control,
+    bottom: 0,
+    borderRadius: radii.pill,
+    backgroundColor: colors.divider,
+  },
+  bar: { height: 3, borderRadius: radii.pill, backgroundColor: colors.button },
 }));

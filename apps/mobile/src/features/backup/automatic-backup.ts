@@ -1,5 +1,6 @@
 import type { BackupStatus } from '@hearthroll/client';
 import { noop, once, throttle } from 'es-toolkit';
+import pLimit from 'p-limit';
 import { AppState } from 'react-native';
 import type { Unsubscribe } from '../../platform/types';
 import { attend, type BackupServices } from './attendant';
@@ -14,6 +15,7 @@ export function startAutomaticBackup(services: BackupServices): Unsubscribe {
   const { backup } = services;
   const { background, notifier, photos } = services.platform;
   const attendant = attend(services);
+  const inOrder = pLimit(1);
   let isStopped = false;
   let isScheduled: boolean | undefined;
   let isAwake = false;
@@ -25,11 +27,9 @@ export function startAutomaticBackup(services: BackupServices): Unsubscribe {
   function setScheduled(wanted: boolean) {
     if (wanted === isScheduled) return;
     isScheduled = wanted;
-    // The system refuses where background refresh is off. Backup then runs while the app is open.
-    (wanted
-      ? background.schedule((signal) => runInBackground(services, signal))
-      : background.unschedule()
-    ).catch(noop);
+    const wake = (signal: AbortSignal) => runInBackground(services, signal);
+    // If the system refuses, backup still runs while the app is open.
+    inOrder(() => (wanted ? background.schedule(wake) : background.unschedule())).catch(noop);
   }
 
   function setAwake(wanted: boolean) {

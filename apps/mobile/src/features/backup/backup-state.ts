@@ -29,10 +29,10 @@ export type BackupState =
 export function stateOf(status: BackupStatus): BackupState {
   const { settings, activity, remainingCount, faulted, inCloudCount } = status;
   if (status.pauseReason) return status.pauseReason;
+  if (status.scanFault && status.active.length === 0) return 'scanFailed';
   if (remainingCount > faulted.length + inCloudCount) return 'sending';
   if (faulted.length > 0) return 'faulted';
   if (inCloudCount > 0) return 'inCloud';
-  if (status.scanFault) return 'scanFailed';
   if (activity !== 'idle') return 'checking';
   if (settings.albumIds?.length === 0) return 'noAlbums';
   if (status.access.level === 'limited') return 'limitedAccess';

@@ -19,12 +19,12 @@ function wordsFor(state: BackupState, status: BackupStatus): [string, string | n
     case 'checking':
     case 'complete':
     case 'empty':
-    case 'scanFailed':
       return [t(`backup.line.${state}`), null];
     case 'sending':
       return [t('backup.line.sending'), left];
+    case 'scanFailed':
     case 'turnedOff':
-      return [t('backup.line.turnedOff'), count > 0 ? t('backup.line.unsafe', { count }) : null];
+      return [t(`backup.line.${state}`), count > 0 ? t('backup.line.unsafe', { count }) : null];
     case 'faulted':
       return [left, t('backup.reason.faulted', { count: status.faulted.length })];
     case 'noAlbums':

@@ -96,6 +96,18 @@ describe('a run', () => {
     expect(seen).toMatchObject([{ state: 'sending', contentHash }, { state: 'done' }]);
   });
 
+  it('counts down the bytes left within a chunk, and takes back those never acknowledged', async () => {
+    const phone = createPhone();
+    phone.add('a.jpg', { size: 100 * KIB });
+    phone.beforeChunk = (_, { onProgress }) => never(onProgress(30 * KIB));
+    const engine = phone.launch();
+    engine.start();
+    await pass(1000);
+    expect(engine.now().remainingBytes).toBe(70 * KIB);
+    engine.setNetwork('none');
+    expect(engine.now().remainingBytes).toBe(100 * KIB);
+  });
+
   it('reports its speed, and the time left also where sizes are not listed', async () => {
     const phone = createPhone();
     phone.addPhotos(100, () => ({ size: 100 * KIB, byteSize: null }));

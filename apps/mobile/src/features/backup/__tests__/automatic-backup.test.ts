@@ -186,8 +186,10 @@ test('stops being woken while backup is off', async () => {
   const isScheduled = () =>
     lastTurnOf(phone.background.schedule) > lastTurnOf(phone.background.unschedule);
   await backup.updateSettings({ enabled: false });
+  await pass(0);
   expect(isScheduled()).toBe(false);
   await backup.updateSettings({ enabled: true });
+  await pass(0);
   expect(isScheduled()).toBe(true);
 });
 

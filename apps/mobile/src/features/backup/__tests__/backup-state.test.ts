@@ -24,6 +24,7 @@ test.each([
   ['Checking for new photos…', { activity: 'starting' }],
   ['Checking for new photos…', { activity: 'scanning' }],
   ['Couldn’t check for new photos', { scanFault: { code: 'FILE_UNREADABLE' } }],
+  ['Couldn’t check for new photos · 2 not backed up', { scanFault: {}, remainingCount: 2 }],
   ['Backing up · 20,000 left', { activity: 'starting', remainingCount: 20_000 }],
   ['Backing up · 3 left', { activity: 'sending', remainingCount: 3, faulted: [{}] }],
   ['2 left · 2 need attention', { remainingCount: 2, faulted: [{}, {}] }],
