@@ -1,5 +1,5 @@
-import { StatusBar } from 'react-native';
 import { ErrorBoundary } from 'react-error-boundary';
+import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Toasts } from './components';
@@ -7,26 +7,23 @@ import { CrashScreen } from './navigation/CrashScreen';
 import { Root } from './navigation/Root';
 import type { Platform } from './platform/types';
 import { PlatformContext } from './services/context';
-import { makeStyles, useTheme } from './theme';
+import { ThemeContext, useSystemTheme } from './theme';
 
 export function App({ platform }: { platform: Platform }) {
-  const { scheme } = useTheme();
-  const styles = useStyles();
+  const theme = useSystemTheme();
   return (
-    <GestureHandlerRootView style={styles.app}>
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.page }}>
+      <StatusBar barStyle={theme.scheme === 'dark' ? 'light-content' : 'dark-content'} />
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
-        <PlatformContext value={platform}>
-          <ErrorBoundary FallbackComponent={CrashScreen}>
-            <Root />
-          </ErrorBoundary>
-        </PlatformContext>
-        <Toasts />
+        <ThemeContext value={theme}>
+          <PlatformContext value={platform}>
+            <ErrorBoundary FallbackComponent={CrashScreen}>
+              <Root />
+            </ErrorBoundary>
+          </PlatformContext>
+          <Toasts />
+        </ThemeContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
-
-const useStyles = makeStyles(({ colors }) => ({
-  app: { flex: 1, overflow: 'hidden', backgroundColor: colors.page },
-}));

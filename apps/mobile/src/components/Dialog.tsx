@@ -16,8 +16,8 @@ interface DialogProps {
   message: string;
   confirm: Action;
   destructive?: boolean;
-  busy?: boolean;
   onCancel: () => void;
+  /** A warning. It comes before the message, so that large text cannot push it out of view. */
   children?: ReactNode;
 }
 
@@ -29,7 +29,6 @@ export function Dialog({
   message,
   confirm,
   destructive,
-  busy,
   onCancel,
   children,
 }: DialogProps) {
@@ -43,8 +42,8 @@ export function Dialog({
           <Text role="heading" variant="dialog">
             {title}
           </Text>
-          <Text tone="neutral">{message}</Text>
           {children}
+          <Text tone="neutral">{message}</Text>
         </ScrollView>
         <View style={styles.buttons}>
           <Button
@@ -58,7 +57,6 @@ export function Dialog({
             {...confirm}
             variant={destructive ? 'danger' : 'primary'}
             compact
-            busy={busy}
             style={styles.button}
           />
         </View>

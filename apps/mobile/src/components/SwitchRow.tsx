@@ -3,6 +3,8 @@ import { StyleSheet, Switch, View } from 'react-native';
 import { useTheme } from '../theme';
 import { Row, type RowContent } from './Row';
 
+const WHITE_THUMB = { thumbColor: onPhoto.text, activeThumbColor: onPhoto.text };
+
 interface SwitchRowProps extends RowContent {
   value: boolean;
   onValueChange: (value: boolean) => void;
@@ -21,7 +23,7 @@ export function SwitchRow({ value, onValueChange, ...content }: SwitchRowProps) 
         <View aria-hidden style={styles.untouchable}>
           <Switch
             value={value}
-            thumbColor={onPhoto.text}
+            {...WHITE_THUMB}
             trackColor={{ false: colors.inputOutline, true: colors.button }}
             ios_backgroundColor={colors.inputOutline}
           />

@@ -68,10 +68,16 @@ const config: ToastConfig = {
 /** Where toasts appear: above the tab bar, within a thumb's reach. */
 export function Toasts() {
   const bottomOffset = useTabBarOffset() + TAB_BAR_HEIGHT + spacing.gap;
-  return <Toast config={config} position="bottom" bottomOffset={bottomOffset} />;
+  const styles = useStyles();
+  return (
+    <View style={styles.stage}>
+      <Toast config={config} position="bottom" bottomOffset={bottomOffset} />
+    </View>
+  );
 }
 
 const useStyles = makeStyles(({ colors, shadows }) => ({
+  stage: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
   card: {
     flexDirection: 'row',
     alignItems: 'center',

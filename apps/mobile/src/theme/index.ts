@@ -6,6 +6,7 @@ import {
   type Shadows,
 } from '@hearthroll/design-tokens';
 import { memoize } from 'es-toolkit';
+import { createContext, useContext } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
 export type Tone = 'neutral' | 'info' | 'success' | 'warning' | 'danger';
@@ -34,8 +35,15 @@ const themeOf = memoize((scheme: Scheme): Theme => {
   };
 });
 
-export function useTheme(): Theme {
+export const ThemeContext = createContext(themeOf('light'));
+
+/** For the app's root, so that the whole tree changes at once and no tile has a listener. */
+export function useSystemTheme(): Theme {
   return themeOf(useColorScheme() === 'dark' ? 'dark' : 'light');
+}
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
 }
 
 /** Makes a hook that gives a style sheet for the current theme, built once for each. */

@@ -58,6 +58,7 @@ export function fakeBackup(status: Partial<BackupStatus> = {}) {
       access: { level: 'full', keepsLocation: true },
       scanFault: null,
       inCloudCount: 0,
+      unsizedCount: 0,
       activity: 'idle',
       pauseReason: null,
       doneCount: 0,

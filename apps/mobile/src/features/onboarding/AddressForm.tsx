@@ -50,6 +50,7 @@ export function AddressForm({ address, onFound }: AddressFormProps) {
               ? t('onboarding.address.unreachable')
               : t('onboarding.address.hint')
           }
+          placeholder={t('onboarding.address.example')}
           inputMode="url"
           autoComplete="off"
           autoFocus

@@ -1,7 +1,6 @@
 import { radii, spacing } from '@hearthroll/design-tokens';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
-import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState, useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
@@ -56,11 +55,7 @@ export function RecoveryCodeScreen({ recoveryCode }: { recoveryCode: string }) {
         </>
       }
     >
-      <Intro
-        icon={KeyRound}
-        title={t('onboarding.recovery.title')}
-        message={t('onboarding.recovery.message')}
-      />
+      <Intro title={t('onboarding.recovery.title')} message={t('onboarding.recovery.message')} />
       <Card>
         <View style={styles.groups}>
           {recoveryCode.split('-').map((group, index) => (
@@ -91,7 +86,11 @@ export function RecoveryCodeScreen({ recoveryCode }: { recoveryCode: string }) {
           onPress={copy}
         />
       </Card>
-      <Notice tone="warning" message={t('onboarding.recovery.warning')} />
+      <Notice
+        tone="warning"
+        title={t('onboarding.recovery.warningTitle')}
+        message={t('onboarding.recovery.warning')}
+      />
     </Screen>
   );
 }

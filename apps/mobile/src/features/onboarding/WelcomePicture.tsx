@@ -57,7 +57,7 @@ function Disk({ x }: { x: number }) {
 
 /** A family's photos under its own roof, above the two-disk device that keeps them. */
 export function WelcomePicture() {
-  const { colors } = useTheme();
+  const { scheme, colors } = useTheme();
   const glow = useId();
   return (
     <View aria-hidden style={styles.space}>
@@ -71,7 +71,7 @@ export function WelcomePicture() {
         <Circle cx={170} cy={136} r={132} fill={colors.linkTint} opacity={0.7} />
         <Path
           d="M170 18 278 100V240a22 22 0 0 1-22 22H84a22 22 0 0 1-22-22V100Z"
-          fill={colors.card}
+          fill={scheme === 'dark' ? colors.inset : colors.card}
           stroke={colors.divider}
         />
         <Path
@@ -99,4 +99,4 @@ export function WelcomePicture() {
   );
 }
 
-const styles = StyleSheet.create({ space: { flexGrow: 1, minHeight: 130, maxHeight: 380 } });
+const styles = StyleSheet.create({ space: { flexGrow: 1, minHeight: 120, maxHeight: 520 } });

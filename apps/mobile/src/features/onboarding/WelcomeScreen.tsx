@@ -35,6 +35,10 @@ export function WelcomeScreen() {
       <WelcomePicture />
       <Text role="heading" variant="title">
         {t('onboarding.welcome.title')}
+        {'\n'}
+        <Text variant="title" tone="info">
+          {t('onboarding.welcome.titleEnd')}
+        </Text>
       </Text>
       <View style={styles.promises}>
         {PROMISES.map(({ name, icon, tone }) => (
@@ -52,7 +56,7 @@ export function WelcomeScreen() {
 }
 
 const styles = StyleSheet.create({
-  promises: { gap: spacing.card },
+  promises: { gap: spacing.card, paddingBottom: spacing.snug },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   words: { flex: 1 },
 });

@@ -27,6 +27,7 @@ export function SignOutRow() {
         icon={LogOut}
         tone="danger"
         title={t('settings.signOut.action')}
+        trailing={false}
         onPress={() => setAsking(true)}
       />
       <Dialog
