@@ -73,11 +73,20 @@ export function createPictureCache({ cache, media, accountId }: PictureCacheOpti
   );
   const wants = new Map<string, Want>();
   const queue = new Set<Want>();
+  const changed = new Set<Want>();
   const downloads = new Map<Want, Promise<void>>();
+
+  function tellWatchers() {
+    const watchers = [...changed].flatMap((want) => [...want.watchers]);
+    changed.clear();
+    for (const watcher of watchers) watcher.onChange();
+  }
 
   function advance(want: Want, step: PictureStep) {
     want.step = step;
-    for (const watcher of want.watchers) watcher.onChange();
+    // Told together, a screenful of tiles is one render rather than one for each.
+    if (changed.size === 0) setTimeout(tellWatchers);
+    changed.add(want);
   }
 
   function fail(want: Want) {

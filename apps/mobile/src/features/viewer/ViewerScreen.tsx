@@ -31,6 +31,7 @@ import { VideoPage } from './VideoPage';
 
 const INFO_SHARE_OF_HEIGHT = 0.62;
 const MAX_INFO_POINTS = 480;
+const SHORT_SCREEN_POINTS = 500;
 /** The strip at the foot of a video where the systems put their seek bars. */
 const SEEK_BAR_POINTS = 96;
 
@@ -53,7 +54,8 @@ function Viewer({ itemKey, onClose }: { itemKey: string; onClose: () => void }) 
   const openKey = item?.key;
   const pixels = usePixels(item);
   const hasPicture = Boolean(item?.local) || item?.asset?.pictureState === 'ready';
-  const photoPixels = item && hasPicture && !isVideo(item) ? pixels : null;
+  const showsVideo = item !== undefined && isVideo(item);
+  const photoPixels = hasPicture && !showsVideo ? pixels : null;
 
   const [barsHidden, setBarsHidden] = useState(false);
   const [topHeight, setTopHeight] = useState(0);
@@ -64,8 +66,10 @@ function Viewer({ itemKey, onClose }: { itemKey: string; onClose: () => void }) 
   if (clip.key !== openKey) setClip({ key: openKey, motion: 'still' });
   const setMotion = (motion: Motion) => setClip({ key: openKey, motion });
   const infoHeight = Math.min(frame.height * INFO_SHARE_OF_HEIGHT, MAX_INFO_POINTS);
-  // Only a tap on a photo brings the bars back, so they hide over nothing else.
-  const isBare = barsHidden && photoPixels !== null;
+  const isSideways = frame.height < Math.min(frame.width, SHORT_SCREEN_POINTS);
+  const videoInsets = isSideways ? { top: 0, bottom: 0 } : { top: topHeight, bottom: bottomHeight };
+  // A tap brings the bars back only on a photo. A video has the whole of a phone held sideways.
+  const isBare = showsVideo ? isSideways : barsHidden && photoPixels !== null;
 
   useEffect(() => {
     if (count === 0) onClose();
@@ -108,7 +112,7 @@ function Viewer({ itemKey, onClose }: { itemKey: string; onClose: () => void }) 
     lastSlot: slot - index + count - 1,
     infoOpen,
     infoHeight,
-    reservedHeight: item && isVideo(item) ? bottomHeight + SEEK_BAR_POINTS : 0,
+    reservedHeight: showsVideo ? videoInsets.bottom + SEEK_BAR_POINTS : 0,
     onTurn: cursor.turnTo,
     onTap: infoOpen ? hideInfo : () => setBarsHidden(!barsHidden),
     onHold: () => item?.asset?.hasMotion && clip.motion === 'still' && setMotion('loading'),
@@ -133,11 +137,7 @@ function Viewer({ itemKey, onClose }: { itemKey: string; onClose: () => void }) 
           {!page.item ? (
             <NotLoaded />
           ) : isVideo(page.item) ? (
-            <VideoPage
-              item={page.item}
-              isOpen={isOpen && isFocused}
-              between={{ top: topHeight, bottom: bottomHeight }}
-            />
+            <VideoPage item={page.item} isOpen={isOpen && isFocused} between={videoInsets} />
           ) : (
             <PhotoPage
               item={page.item}
@@ -177,9 +177,16 @@ function Viewer({ itemKey, onClose }: { itemKey: string; onClose: () => void }) 
         />
       </Bar>
       <Bar stage={stage} edge="bottom" visible={!isBare && !infoOpen} onHeight={setBottomHeight}>
-        <SafeAreaView edges={['bottom', 'left', 'right']} style={styles.shade}>
-          <Filmstrip stage={stage} slot={slot} nearby={nearby} onPick={pick} />
-          <Toolbar item={item} onInfo={() => showInfo(true)} />
+        <SafeAreaView
+          edges={['bottom', 'left', 'right']}
+          style={[styles.shade, isSideways && styles.row]}
+        >
+          <View style={isSideways && styles.half}>
+            <Filmstrip stage={stage} slot={slot} nearby={nearby} onPick={pick} />
+          </View>
+          <View style={isSideways && styles.half}>
+            <Toolbar item={item} onInfo={() => showInfo(true)} />
+          </View>
         </SafeAreaView>
       </Bar>
       <InfoPanel
@@ -196,5 +203,7 @@ function Viewer({ itemKey, onClose }: { itemKey: string; onClose: () => void }) 
 const styles = StyleSheet.create({
   screen: { flex: 1, overflow: 'hidden' },
   backdrop: { backgroundColor: onPhoto.stage },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  half: { flex: 1 },
   shade: { backgroundColor: onPhoto.shade },
 });

@@ -20,15 +20,24 @@ const layers = () =>
   );
 const loadTop = () => fireEvent(images().at(-1), 'load');
 
+async function settle(change = () => {}) {
+  await act(async () => change());
+  await act(() => jest.advanceTimersByTimeAsync(0));
+}
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 async function showCell(first) {
   const useCell = create(() => ({ item: first }));
   const Cell = () => <Thumbnail item={useCell().item} size={100} />;
   const cache = Object.assign(createMemoryFileCache(), { holding: true });
   const session = fakeSession({ media: { get: async (id) => ({ url: id }) } });
   await renderScreen(Cell, { platform: fakePlatform({ cache }), session });
+  await settle();
   return {
-    become: (item) => act(async () => useCell.setState({ item })),
-    finishDownload: () => act(async () => cache.releaseOne()),
+    become: (item) => settle(() => useCell.setState({ item })),
+    finishDownload: () => settle(cache.releaseOne),
   };
 }
 

@@ -37,14 +37,27 @@ afterEach(() => jest.useRealTimers());
 
 describe('downloading', () => {
   it('fetches a picture once for everyone who watches it, and tells them', async () => {
+    cache.holding = true;
     const seen = [];
     watch(thumbnail('a'));
     pictures.watch(thumbnail('a'), 'tile', () => seen.push(pictures.stepOf(thumbnail('a'))));
+    await settle();
+    cache.releaseOne();
     await settle();
 
     expect(seen).toEqual(['downloading', 'downloaded']);
     expect(cache.requested).toEqual(['thumbnail:a']);
     expect(pictures.uriOf(thumbnail('a'))).toBe('file:///accounts/ana/thumbnail/a.picture');
+  });
+
+  it('tells a screenful of tiles together', async () => {
+    const tiles = range(200).map(thumbnail);
+    const arrivedWhenTold = new Set();
+    for (const tile of tiles) {
+      pictures.watch(tile, 'tile', () => arrivedWhenTold.add(tiles.filter(pictures.uriOf).length));
+    }
+    await settle();
+    expect([...arrivedWhenTold]).toEqual([200]);
   });
 
   it('runs a few at a time, and takes the open photo before its neighbours and tiles', async () => {
