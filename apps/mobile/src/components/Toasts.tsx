@@ -1,7 +1,9 @@
 import { radii, sizes, spacing } from '@hearthroll/design-tokens';
 import { hasErrorCode } from '@hearthroll/contracts';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { create } from 'zustand';
 import { describeError } from '../i18n';
 import { makeStyles, useTheme, type Tone } from '../theme';
 import { Button, type Action } from './Button';
@@ -65,19 +67,32 @@ const config: ToastConfig = {
     isVisible && <ToastCard {...props} />,
 };
 
+const useClearance = create(() => 0);
+
+/** Keeps toasts clear of this much of the screen's lower end, while the caller is mounted. */
+export function useToastClearance(points: number): void {
+  useEffect(() => {
+    useClearance.setState(points);
+    return () => useClearance.setState(0);
+  }, [points]);
+}
+
 /** Where toasts appear: above the tab bar, within a thumb's reach. */
 export function Toasts() {
-  const bottomOffset = useTabBarOffset() + TAB_BAR_HEIGHT + spacing.gap;
+  const marginBottom = Math.max(useTabBarOffset() + TAB_BAR_HEIGHT, useClearance());
   const styles = useStyles();
   return (
     <View style={styles.stage}>
-      <Toast config={config} position="bottom" bottomOffset={bottomOffset} />
+      <View style={[styles.space, { marginBottom }]}>
+        <Toast config={config} position="bottom" bottomOffset={spacing.gap} />
+      </View>
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colors, shadows }) => ({
   stage: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
+  space: { flex: 1, pointerEvents: 'box-none' },
   card: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -17,7 +17,7 @@ export { Sheet } from './Sheet';
 export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { TextField, type TextFieldProps } from './TextField';
-export { showError, showToast, Toasts } from './Toasts';
+export { showError, showToast, Toasts, useToastClearance } from './Toasts';
 export {
   TAB_BAR_HEIGHT,
   TAB_BAR_PADDING,

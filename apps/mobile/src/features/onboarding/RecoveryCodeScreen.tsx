@@ -1,7 +1,7 @@
 import { radii, spacing } from '@hearthroll/design-tokens';
 import Check from 'lucide-react-native/icons/check';
 import Copy from 'lucide-react-native/icons/copy';
-import { useState, useTransition } from 'react';
+import { startTransition, useActionState, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import {
@@ -11,10 +11,10 @@ import {
   Notice,
   Screen,
   Section,
-  showError,
   Text,
   useAnnouncement,
 } from '../../components';
+import { describeError } from '../../i18n';
 import { useClient, usePlatform } from '../../services';
 import { makeStyles } from '../../theme';
 import { Intro } from './Intro';
@@ -26,7 +26,10 @@ export function RecoveryCodeScreen({ recoveryCode }: { recoveryCode: string }) {
   const { sharing } = usePlatform();
   const [isSaved, setSaved] = useState(false);
   const [isCopied, setCopied] = useState(false);
-  const [isConfirming, startConfirming] = useTransition();
+  const [failure, confirm, isConfirming] = useActionState(
+    () => client.confirmRecoveryCode().then(() => null, describeError),
+    null,
+  );
   useAnnouncement(isCopied ? t('onboarding.recovery.copied') : undefined);
 
   const copy = () => {
@@ -46,11 +49,12 @@ export function RecoveryCodeScreen({ recoveryCode }: { recoveryCode: string }) {
               onPress={() => setSaved(!isSaved)}
             />
           </Section>
+          {failure && !isConfirming && <Notice tone="danger" message={failure} />}
           <Button
             label={t('onboarding.recovery.submit')}
             disabled={!isSaved}
             busy={isConfirming}
-            onPress={() => startConfirming(() => client.confirmRecoveryCode().catch(showError))}
+            onPress={() => startTransition(confirm)}
           />
         </>
       }
