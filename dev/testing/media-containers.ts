@@ -40,6 +40,7 @@ const TIFF_TAGS = {
   OffsetTimeOriginal: 36881,
   FocalLength: 37386,
   MakerNote: 37500,
+  PhotoshopLayers: 37724,
   Interop: 40965,
   ImageUniqueID: 42016,
   LensModel: 42036,

@@ -7,7 +7,7 @@ import type { MediaType } from './types';
 export const HEAD_BYTES = 64 * 1024;
 
 /** `frame` is a still picture that only ffmpeg reads. */
-export type Decoder = 'picture' | 'raw' | 'video' | 'frame';
+type Decoder = 'picture' | 'raw' | 'video' | 'frame';
 
 export interface Format extends MediaType {
   decoder: Decoder | null;
@@ -88,7 +88,13 @@ const RAW_BY_MAKE: [RegExp, string][] = [
   [/^samsung/i, 'samsung-srw'],
 ];
 
-const TAG = { photometric: 262, make: 271, subDirectories: 330, dngVersion: 50706 };
+const TAG = {
+  subfileType: 254,
+  photometric: 262,
+  make: 271,
+  subDirectories: 330,
+  dngVersion: 50706,
+};
 const PHOTOMETRIC_SENSOR = 32803;
 
 /** Most RAW files are TIFFs, whose first directory is the sensor's data or points to it. */
@@ -100,9 +106,12 @@ function identifyTiff(head: Buffer, fileName: string): Format {
   if (entries.has(TAG.dngVersion)) return raw('adobe-dng');
 
   const makeAt = entries.get(TAG.make)?.value;
+  const photometric = entries.get(TAG.photometric)?.value;
+  // In a scan or an export it is the other way round: the picture first, smaller copies below it.
+  const isMainPicture = photometric !== undefined && entries.get(TAG.subfileType)?.value !== 1;
   const isRaw =
-    entries.get(TAG.photometric)?.value === PHOTOMETRIC_SENSOR ||
-    (makeAt !== undefined && entries.has(TAG.subDirectories)) ||
+    photometric === PHOTOMETRIC_SENSOR ||
+    (makeAt !== undefined && entries.has(TAG.subDirectories) && !isMainPicture) ||
     kindOfName(fileName) === 'raw';
   if (!isRaw) return picture('tiff');
   const make = makeAt === undefined ? '' : head.toString('latin1', makeAt, makeAt + 16);

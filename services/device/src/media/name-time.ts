@@ -11,7 +11,7 @@ const DAY_AND_TIME = new RegExp(String.raw`${DAY}(?:${GAP}${TIME})?(?!\d)`, 'giu
 /** Messengers name a file for its Unix time in milliseconds. */
 const UNIX_MS = /^(?:FB_IMG_|mmexport|wx_camera_|IMG_|VID_)?(1\d{12})(?!\d)/i;
 
-export interface NameTime extends Timestamp {
+interface NameTime extends Timestamp {
   /** The name gives a day alone, and `clockMs` is its noon. */
   dayOnly: boolean;
 }

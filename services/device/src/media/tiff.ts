@@ -1,6 +1,6 @@
 const ENTRY_BYTES = 12;
 
-export interface TiffEntry {
+interface TiffEntry {
   count: number;
   /** A single number itself, or the offset of anything longer than four bytes. */
   value: number;

@@ -3,9 +3,11 @@ import type { PictureProblem } from '@hearthroll/contracts';
 import { noop, pick } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { Tinypool } from 'tinypool';
+import { ProblemError } from './decode/problem';
 import { NO_FACTS, RESTING_MEMORY_BYTES, TIME_LIMIT_MS } from './job';
 import type { Facts, Job, Notice, Outcome, Products, Reply } from './job';
 import { withRangeUrl } from './range-server';
+import { withScanLimit } from './scan-limit';
 import type { MediaSource } from './types';
 
 const IDLE_MS = 15_000;
@@ -37,6 +39,8 @@ export function createWorkerPool<Name extends keyof Products>(
       // libvips would otherwise unpack a large picture into a temporary file.
       VIPS_DISC_THRESHOLD: '1000g',
       MALLOC_ARENA_MAX: '2',
+      // The worker watches its own memory, but cannot while JavaScript is busy.
+      NODE_OPTIONS: '--max-old-space-size=512',
     },
   });
   // A worker that dies while idle is replaced when one is next needed.
@@ -67,8 +71,8 @@ export function createWorkerPool<Name extends keyof Products>(
     };
 
     const reply = await withRangeUrl(
-      source,
-      (error) => stop({ error }),
+      withScanLimit(source, task.format),
+      (error) => stop(error instanceof ProblemError ? error : { error }),
       async (url) => {
         closing.signal.throwIfAborted();
         const job: Job = { ...task, url, size: source.size };

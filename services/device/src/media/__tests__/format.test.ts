@@ -18,7 +18,8 @@ describe('guessType', () => {
   it("tells a camera's RAW from a TIFF made of it", async () => {
     const raw = tiffOf({ Make: 'SONY', SubIFDs: { fields: {} } });
     expect((await guessType(raw, 'a')).mimeType).toBe('image/x-sony-arw');
-    expect((await guessType(tiffOf({ Make: 'SONY' }), 'a')).mimeType).toBe('image/tiff');
+    const tiff = tiffOf({ Make: 'SONY', Photometric: { shorts: [2] }, SubIFDs: { fields: {} } });
+    expect((await guessType(tiff, 'a')).mimeType).toBe('image/tiff');
   });
 
   it('asks the name about a TIFF whose directory is out of sight', async () => {

@@ -1,3 +1,4 @@
+import { crc32 } from 'node:zlib';
 import { box } from '@hearthroll/dev/testing/media-containers';
 import * as files from '@hearthroll/dev/testing/media-files';
 import sharp from 'sharp';
@@ -52,6 +53,15 @@ describe('capture time', () => {
   it('gives a scan from before standard time a whole-minute offset', async () => {
     const scan = files.makeJpeg({ takenAt: '1890-05-01 12:00:00' });
     expect(await dateOf(scan, { timeZone: 'Europe/Paris' })).toBe('1890-05-01T12:00:00+00:09');
+  });
+
+  it("reads a PNG's own date", async () => {
+    const png = await files.makePng();
+    const chunk = box('tEXt', 'Creation Time\0Sat, 08 Mar 2025 14:00:00 GMT', Buffer.alloc(4));
+    chunk.writeUInt32BE(chunk.length - 12);
+    chunk.writeUInt32BE(crc32(chunk.subarray(4, -4)), chunk.length - 4);
+    const dated = Buffer.concat([png.subarray(0, -12), chunk, png.subarray(-12)]);
+    expect(await dateOf(dated, { timeZone: '+08:00' })).toBe('2025-03-08T22:00:00+08:00');
   });
 
   it('dates a screenshot as the phone does', async () => {

@@ -1,3 +1,4 @@
+import { tiffOf } from '@hearthroll/dev/testing/media-containers';
 import * as files from '@hearthroll/dev/testing/media-files';
 import sharp from 'sharp';
 import { thumbHashToAverageRGBA } from 'thumbhash';
@@ -41,6 +42,21 @@ describe('formats', () => {
     const report = await analyse(await (await canvas()).toFormat(format).toBuffer());
     expect(report).toMatchObject({ mimeType: `image/${format}`, width: 400, height: 300 });
     await expectColour(report.pictures.preview, colour);
+  });
+
+  it('include a TIFF that is mostly layers', async () => {
+    const tiff = tiffOf({
+      ImageWidth: { longs: [1] },
+      ImageLength: { longs: [1] },
+      BitsPerSample: { shorts: [8, 8, 8] },
+      Photometric: { shorts: [2] },
+      SamplesPerPixel: { shorts: [3] },
+      StripOffsets: { pointsTo: Buffer.from(colour) },
+      StripByteCounts: { longs: [3] },
+      Make: 'Acme',
+      PhotoshopLayers: Buffer.alloc(80e6),
+    });
+    expect(await analyse(tiff)).toMatchObject({ problem: null, exif: { make: 'Acme' } });
   });
 
   it('include BMP', async () => {

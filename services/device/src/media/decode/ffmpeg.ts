@@ -11,6 +11,7 @@ const STILLS = 'bmp_pipe,j2k_pipe,jpegxl_pipe,psd_pipe';
 
 /** How far past its starting point ffmpeg may look for a frame that decodes. */
 const SEARCH_SECONDS = 10;
+const MAX_INTERLACED_LINES = 1088;
 
 export interface Stream {
   index: number;
@@ -22,7 +23,7 @@ export interface Stream {
   color_space?: string;
   color_primaries?: string;
   color_transfer?: string;
-  disposition?: { attached_pic?: number; default?: number };
+  disposition?: { attached_pic?: number };
   side_data_list?: { rotation?: number }[];
 }
 
@@ -61,8 +62,10 @@ export async function grabFrame(
   // Players take HD without a tag as BT.709; ffmpeg alone would take it as BT.601.
   const isUntaggedHd =
     !stream.color_space && Math.min(stream.width ?? 0, stream.height ?? 0) >= 720;
+  // The filter waits for a second frame, which is costly in sizes that are never interlaced.
+  const mayBeInterlaced = (stream.height ?? 0) <= MAX_INTERLACED_LINES;
   const filters = [
-    'yadif=deint=interlaced',
+    ...(mayBeInterlaced ? ['yadif=deint=interlaced'] : []),
     `scale=${width}:${height}:flags=bicubic+accurate_rnd+full_chroma_int` +
       `:in_color_matrix=${isUntaggedHd ? 'bt709' : 'auto'}`,
   ];

@@ -18,9 +18,11 @@ export interface OpenFile {
 }
 
 export async function open(job: Job): Promise<OpenFile> {
-  if (job.format.decoder === 'video' || job.format.decoder === 'frame') return openVideo(job);
-
+  const { decoder } = job.format;
   const fits = job.size <= MAX_PICTURE_BYTES;
+  if (decoder === 'frame' && !fits) throw new ProblemError('TOO_LARGE');
+  if (decoder === 'video' || decoder === 'frame') return openVideo(job);
+
   const bytes = await readRange(job, 0, fits ? job.size : METADATA_BYTES);
   // The directory that tells a RAW file from a plain TIFF can be at the file's end.
   const whole = await identify(bytes, '');

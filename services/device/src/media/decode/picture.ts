@@ -21,9 +21,12 @@ sharp.unblock({
   ),
 });
 
+/** libvips's own limits refuse large scans and layered TIFFs. The worker's apply instead. */
+const OWN_LIMITS = { unlimited: true, limitInputPixels: false };
+
 /** Size, orientation and profile, without decoding. */
 export function readHeader(bytes: Buffer): Promise<Metadata | null> {
-  return sharp(bytes, { failOn: 'none', limitInputPixels: false })
+  return sharp(bytes, { ...OWN_LIMITS, failOn: 'none' })
     .metadata()
     .catch(() => null);
 }
@@ -47,7 +50,7 @@ export async function decodePicture(
     : sharp(bytes, {
         autoOrient: true,
         ignoreIcc: convertsLast,
-        limitInputPixels: MAX_PICTURE_PIXELS,
+        ...OWN_LIMITS,
         // Many cameras' JPEGs have harmless flaws, and the start of a cut one is worth seeing.
         failOn: header.format === 'jpeg' ? 'none' : 'error',
       });

@@ -3,7 +3,7 @@ export const MAX_BOXES = 256;
 export const MAX_BOX_HEADER_BYTES = 16;
 
 /** The unit of MP4, QuickTime and HEIF files. */
-export interface Box {
+interface Box {
   type: string;
   /** With its header. */
   size: number;

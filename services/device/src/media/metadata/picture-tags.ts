@@ -7,7 +7,15 @@ import { readWithExiftool } from './exiftool';
 import { cameraDetails, cleanText, placeAt } from './values';
 
 type Group = Partial<Record<string, { value: unknown; description?: unknown }>>;
-type Groups = Partial<Record<'exif' | 'xmp' | 'pngText' | 'makerNotes', Group>>;
+type Groups = Partial<Record<'exif' | 'xmp' | 'pngText', Group>>;
+
+/** By name, because one tag of a Photoshop TIFF holds all its layers. */
+const EXIF_TAGS = (
+  'Make Model LensModel ExposureTime FNumber ISOSpeedRatings FocalLength MakerNote ' +
+  'DateTime DateTimeOriginal DateTimeDigitized OffsetTime OffsetTimeOriginal OffsetTimeDigitized ' +
+  'SubSecTimeOriginal SubSecTimeDigitized InteroperabilityIndex ' +
+  'GPSLatitude GPSLatitudeRef GPSLongitude GPSLongitudeRef GPSDateStamp GPSTimeStamp'
+).split(' ');
 
 /** Cameras with changing lenses, of which the older name the lens only in their maker's notes. */
 const SYSTEM_CAMERA =
@@ -50,7 +58,7 @@ function load(bytes: Buffer): Groups {
   try {
     return ExifReader.load(bytes, {
       expanded: true,
-      excludeTags: { icc: true, mpf: true, photoshop: true, thumbnail: true, composite: true },
+      includeTags: { exif: EXIF_TAGS, xmp: true, png: true },
     }) as Groups;
   } catch {
     return {};
@@ -70,7 +78,7 @@ async function lensInMakerNotes(bytes: Buffer): Promise<string | null> {
 
 /** EXIF and XMP of the common formats. Starting Perl would cost as much as the decoding. */
 export async function readPictureTags(bytes: Buffer): Promise<PictureTags> {
-  const { exif = {}, xmp = {}, pngText = {}, makerNotes = {} } = load(bytes);
+  const { exif = {}, xmp = {}, pngText = {} } = load(bytes);
   const value = (name: string) => (exif[name] ?? xmp[name])?.value;
   const textIn = (group: Group, name: string) => cleanText(listOf(group[name]?.value)[0]);
   const text = (name: string) => textIn(exif, name) ?? textIn(xmp, name);
@@ -86,7 +94,7 @@ export async function readPictureTags(bytes: Buffer): Promise<PictureTags> {
   const exifDegrees = (name: string) => degrees(listOf(exif[name]?.value), text(`${name}Ref`));
   const pngTime = textIn(pngText, 'Creation Time');
   const makerNote = exif.MakerNote?.value;
-  let lens = text('LensModel') ?? textIn(makerNotes, 'LensModel') ?? textIn(xmp, 'Lens');
+  let lens = text('LensModel') ?? textIn(xmp, 'Lens');
   if (makerNote && SYSTEM_CAMERA.test(`${text('Make')} ${text('Model')}`)) {
     lens ??= await lensInMakerNotes(bytes);
   }

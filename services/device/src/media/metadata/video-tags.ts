@@ -1,4 +1,3 @@
-import type { Exif } from '@hearthroll/contracts';
 import { compact, isNull, omitBy } from 'es-toolkit';
 import { readRange } from '../decode/read-range';
 import { NO_FACTS, type Facts, type Job } from '../job';
@@ -63,7 +62,7 @@ export async function readVideoTags(
   return {
     ...camera,
     ...placeAt(lat, lon),
-    exif: { ...camera.exif, ...(omitBy(phone, isNull) as Partial<Exif>) },
+    exif: { ...camera.exif, ...omitBy(phone, isNull) },
     times: compact([
       parseTimestamp(apple('creationdate')),
       ...camera.times,
