@@ -1,4 +1,5 @@
 import { errorOfReply } from '@hearthroll/client';
+import { HearthrollError } from '@hearthroll/contracts';
 import pLimit from 'p-limit';
 import {
   CachesDirectoryPath,
@@ -84,6 +85,9 @@ export const cache: FileCache = {
           }),
         ),
       );
+      // react-native-fs drops a refusal's headers and body, so its status must do.
+      if (statusCode === 404)
+        throw new HearthrollError('NOT_FOUND', 'The device has no such file.');
       if (statusCode !== 200) throw errorOfReply({ status: statusCode, headers: {}, body: '' });
       await callNative('FILE_UNREADABLE', () => inTurn(putInPlace, partial, path));
       return bytesWritten;

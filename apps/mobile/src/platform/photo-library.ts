@@ -1,14 +1,10 @@
 import { CameraRoll } from '@react-native-camera-roll/camera-roll';
-import { throttle } from 'es-toolkit';
 import { Linking, Platform } from 'react-native';
 import { NativeHearthroll } from '../../specs/NativeHearthroll';
 import { callNative } from './faults';
 import { askForAccess, readAccess, requireAccess, requireAdding } from './photo-access';
 import { listAlbums, listPage } from './photo-listing';
 import type { PhotoLibrary } from './types';
-
-/** One new photo comes as a burst of changes. */
-const CHANGE_INTERVAL_MS = 1000;
 
 async function readLibrary<Result>(read: () => Promise<Result>): Promise<Result> {
   await requireAccess();
@@ -30,12 +26,8 @@ export const photos: PhotoLibrary = {
   videoUri: (localId) => localId,
 
   onChange(listener) {
-    const tell = throttle(listener, CHANGE_INTERVAL_MS, { edges: ['trailing'] });
-    const subscription = NativeHearthroll.onLibraryChange(() => tell());
-    return () => {
-      subscription.remove();
-      tell.cancel();
-    };
+    const subscription = NativeHearthroll.onLibraryChange(() => listener());
+    return () => subscription.remove();
   },
 
   save: ({ uri, kind, motionUri }) =>
