@@ -8,6 +8,7 @@ import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-re
 import { SafeAreaView, useSafeAreaFrame } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useStore } from 'zustand';
+import { useToastClearance } from '../../components';
 import { useAnnouncement } from '../../components/use-announcement';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAccountServices } from '../../services';
@@ -75,6 +76,7 @@ function Viewer({ itemKey, onClose }: { itemKey: string; onClose: () => void }) 
     if (count === 0) onClose();
   }, [count, onClose]);
   useEffect(() => zoomOut(stage), [stage, openKey, frame.width]);
+  useToastClearance(bottomHeight);
   useAnnouncement(item && spokenName(item));
 
   const { scale, pullY } = stage;
