@@ -179,7 +179,7 @@ test('keeps its place through new photos, the viewer and a pinch', async ({ newP
   await says(phone, '409 left');
   await watched.click();
   await phone.press('Back');
-  await phone.page.getByRole('dialog', { name: 'Viewer' }).waitFor({ state: 'detached' });
+  await watched.click({ trial: true });
   await expect.poll(drift).toBeLessThan(2);
 
   const fingers = await fingersOn(phone);

@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import { DayItems } from './day-items';
 import { DeviceDays } from './device-days';
@@ -9,7 +10,10 @@ import { SavedCopy } from './saved-copy';
 import { dayAt, daysBetween, recount } from './timeline-days';
 import type { Library, LibraryOptions, LibraryState, TimelineDay } from './types';
 
-/** Opens the saved timeline, then catches up with the device and follows the backup's jobs. */
+/**
+ * Opens the saved timeline. It neither calls the device nor follows the backup's jobs before the
+ * first `refresh` or `load`, so it costs a background run next to nothing.
+ */
 export function createLibrary({ media, backup, storage }: LibraryOptions): Library {
   const state = createStore<LibraryState>(() => ({
     phase: 'loading',
@@ -85,12 +89,13 @@ export function createLibrary({ media, backup, storage }: LibraryOptions): Libra
     publish();
   }
 
-  const opened = device.open().then(() => {
+  const opened = device.open().then(publish);
+  const followJobs = once(async () => {
+    await opened;
     if (closed) return;
     stopListening = backup.onJobsChanged(takeJobs);
     takeJobs(backup.jobs().keys());
   });
-  void device.refresh();
 
   return {
     state,
@@ -104,10 +109,13 @@ export function createLibrary({ media, backup, storage }: LibraryOptions): Libra
       return day && position >= 0 ? day.start + position : -1;
     },
     async load(first, last) {
-      await opened;
+      await followJobs();
       await device.load(daysBetween(state.getState().days, first, last));
     },
-    refresh: () => device.refresh(),
+    async refresh() {
+      await followJobs();
+      await device.refresh();
+    },
     close() {
       closed = true;
       stopListening?.();

@@ -40,6 +40,7 @@ export function LibraryScreen() {
     () => viewport.reshape({ bottomInset, fontScale }),
     [viewport, bottomInset, fontScale],
   );
+  useEffect(() => void library.refresh(), [library]);
   useFocusEffect(useCallback(() => viewport.follow(), [viewport]));
 
   useEffect(() => {

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp, meanBy } from 'es-toolkit';
 import { useMemo } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -38,9 +38,13 @@ export function useGridGestures({ viewport, sweeper, isSelecting, onZoom }: Grid
     const pinch = Gesture.Pinch()
       .runOnJS(true)
       .simultaneousWithExternalGesture(scrolling)
-      .onStart(({ focalX, focalY }) => {
+      // Not the pinch's own focal point, which a browser gives from the page's corner.
+      .onTouchesDown(({ allTouches }) => {
         const { layout, height } = viewport.state.getState();
-        fromMiddle.set({ x: focalX - layout.width / 2, y: focalY - height / 2 });
+        fromMiddle.set({
+          x: meanBy(allTouches, ({ x }) => x) - layout.width / 2,
+          y: meanBy(allTouches, ({ y }) => y) - height / 2,
+        });
       })
       .onUpdate((event) => scale.set(clamp(event.scale, MIN_PINCH, MAX_PINCH)))
       .onEnd((event) => {

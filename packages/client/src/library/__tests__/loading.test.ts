@@ -68,6 +68,15 @@ describe('loading', () => {
 });
 
 describe('catching up', () => {
+  test('a library that nobody looks at, as in a background run, never calls the device', async () => {
+    const timeline = vi.spyOn(world.media, 'timeline');
+    world.start();
+    await vi.runAllTimersAsync();
+    world.setJob('a', { state: 'done', contentHash: 'hash-a', outcome: 'sent' });
+    await vi.runAllTimersAsync();
+    expect(timeline).not.toHaveBeenCalled();
+  });
+
   test('a burst of live events costs a few calls, and reads no day again', async () => {
     world.media.seed(spread(20, 10));
     const library = await world.open();

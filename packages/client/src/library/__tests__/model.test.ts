@@ -66,6 +66,7 @@ test('whatever happens in whatever order, no tile doubles, vanishes or changes i
           shown = keys;
           void library.load(0, count - 1);
         });
+        void library.refresh();
         return library;
       }
 
