@@ -1,4 +1,6 @@
 import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
+// Reads .env, which the tests' processes inherit.
+import './dev/stack-info.ts';
 
 export const shared = {
   // The device's worker threads and processes are TypeScript too, and inherit this.

@@ -25,9 +25,11 @@ function announce({ previewUrl, deviceAddress }: StackInfo) {
 const stopping = new AbortController();
 const stopRequested = once(stopping.signal, 'abort');
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => stopping.abort());
-// npm's shell may end at a signal without passing it on.
+// npm does not pass on every signal that ends it.
 const parentPid = process.ppid;
-setInterval(() => process.ppid === parentPid || stopping.abort(), PARENT_CHECK_MS).unref();
+const parentCheck = setInterval(() => {
+  if (process.ppid !== parentPid) stopping.abort();
+}, PARENT_CHECK_MS);
 void stopRequested.then(() => console.log('\nStopping…'));
 
 const cleanup = createCleanup();
@@ -47,5 +49,6 @@ try {
     process.exitCode = 1;
   }
 } finally {
+  clearInterval(parentCheck);
   await cleanup.run();
 }

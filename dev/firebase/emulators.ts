@@ -1,4 +1,6 @@
-import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { once } from 'node:events';
+import { createWriteStream } from 'node:fs';
+import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
@@ -22,7 +24,7 @@ const READY_LINE = 'emulators-ready';
  * `emulators:exec` keeps the emulators up while this runs, which is until its input closes. So
  * they save their data and end, Java included, even if the process that started them is killed.
  */
-const HOLD_OPEN = `node -e "console.log('${READY_LINE}'); process.stdin.resume()"`;
+const HOLD_OPEN = `node -e "console.error('${READY_LINE}'); process.stdin.resume()"`;
 
 async function writeSettings(dir: string, ports?: { auth: number; firestore: number }) {
   const freePort = () => getPort({ host: LOOPBACK });
@@ -55,6 +57,10 @@ export async function startEmulators(
   ports?: { auth: number; firestore: number },
 ): Promise<Emulators> {
   const { auth, firestore } = await writeSettings(dir, ports);
+  // A file, not a pipe: the CLI would crash, and leave Java, if the pipe's reader had gone.
+  const logFile = path.join(dir, 'output.log');
+  const log = createWriteStream(logFile);
+  await once(log, 'open');
   const cli = execa(
     'firebase',
     [
@@ -76,13 +82,16 @@ export async function startEmulators(
       },
       // Ctrl-C must not reach the CLI: a signal while it starts would leave Java running.
       detached: true,
-      all: true,
+      stdout: log,
       reject: false,
     },
   );
-  const ended = cli.then((result) => result.all || (result.message ?? ''));
+  const ended = cli.then(async ({ message = '' }) => {
+    log.close();
+    return (await readFile(logFile, 'utf8').catch(() => '')) + message;
+  });
   const ready = new Promise<null>((resolve) => {
-    createInterface(cli.stdout).on('line', (line) => line === READY_LINE && resolve(null));
+    createInterface(cli.stderr).on('line', (line) => line === READY_LINE && resolve(null));
   });
 
   const failure = await Promise.race([ready, ended]);

@@ -3,6 +3,7 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="color-scheme" content="light dark" />
     <title>Hearthroll</title>
     <link rel="icon" href="data:," />
     <link rel="stylesheet" href="./phone.css" />
@@ -10,6 +11,7 @@
       // Stands in for the phone's appearance setting. The app reads it while its modules load.
       const scheme = new URLSearchParams(location.search).get('scheme');
       if (scheme === 'light' || scheme === 'dark') {
+        document.documentElement.style.colorScheme = scheme;
         const match = matchMedia.bind(window);
         const answer = (query) => (query.includes(scheme) ? 'all' : 'not all');
         window.matchMedia = (query) =>

@@ -8,6 +8,7 @@ export const PHONE_API = '/phone-api';
 export const STATE_SOCKET = `${PHONE_API}/state`;
 export const FORWARD_PREFIX = '/forward';
 export const HEADERS_PARAM = 'forwarded-headers';
+export const SLOW_BYTES_PER_MS = 100;
 export const SAVED_ALBUM = 'Saved';
 /** The phone page raises this on the window around it, once `devPhone` is there. */
 export const PHONE_STARTED_EVENT = 'phone-started';

@@ -42,7 +42,6 @@ export function Preview() {
         </div>
         <div className="column">
           <NetworkCard />
-          {phone && <SystemCard phone={phone} />}
           <Card title="Phone">
             <Choice
               label="Screen"
@@ -63,6 +62,7 @@ export function Preview() {
               </button>
             </div>
           </Card>
+          {phone && <SystemCard phone={phone} />}
         </div>
       </aside>
     </div>

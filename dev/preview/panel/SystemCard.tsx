@@ -30,9 +30,9 @@ export function SystemCard({ phone }: { phone: DevPhone }) {
       )}
       {reminder && (
         <div className="notice">
+          <small>Not shown until {new Date(reminder.timeMs).toLocaleString()}</small>
           <strong>{reminder.title}</strong>
           {reminder.body}
-          <small>Due {new Date(reminder.timeMs).toLocaleString()}</small>
         </div>
       )}
       {activity.screenKeptAwake && <div className="notice">The screen is kept awake.</div>}

@@ -51,8 +51,7 @@
   inset: auto 33% 8px;
   height: 5px;
   border-radius: 3px;
-  background: white;
-  mix-blend-mode: difference;
+  background: var(--text);
 }
 
 @media (width < 860px) {

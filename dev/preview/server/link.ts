@@ -1,8 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { StoreApi } from 'zustand/vanilla';
-import { networkOf, type Conditions } from '../protocol';
-
-const SLOW_BYTES_PER_MS = 100;
+import { networkOf, SLOW_BYTES_PER_MS, type Conditions } from '../protocol';
 
 /** `dropped` closes every connection; `badGateway` answers everything with an HTML 502. */
 export type LinkFault = 'dropped' | 'badGateway';

@@ -87,7 +87,7 @@ export function mountains(stage: Stage, horizon: number, snowLine: number, talln
 
 export function dunes(stage: Stage, horizon: number) {
   const { noise } = stage;
-  const [sand, paleSand] = [rgb(0xf59a55), rgb(0xffbe78)];
+  const [sand, paleSand] = [rgb(0xdc8648), rgb(0xe8a464)];
   drawLand(stage, horizon, {
     eyeHeight: 0.95,
     near: 0.6,

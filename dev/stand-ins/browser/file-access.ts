@@ -1,12 +1,13 @@
 import type { FileAccess, PreparedFile } from '@hearthroll/client';
 import { HearthrollError } from '@hearthroll/contracts';
 import { delay } from 'es-toolkit';
-import { PHONE_API, type RollItemDetails } from '../../preview/protocol';
+import { PHONE_API, SLOW_BYTES_PER_MS, type RollItemDetails } from '../../preview/protocol';
 import { exchange, headersOf } from './exchange';
 import { askPhone, failingAs, phoneState } from './phone-state';
 import { assertPhotoAccess } from './photo-library';
 
 const FILE_GONE = 'The file is no longer there.';
+const SLOW_PROGRESS_MS = 250;
 const CLOUD_STEPS = 10;
 const CLOUD_STEP_MS = 100;
 const LONGEST_TIMER_MS = 2 ** 31 - 1;
@@ -14,6 +15,22 @@ const LONGEST_TIMER_MS = 2 ** 31 - 1;
 function detailsOf(localId: string, signal?: AbortSignal): Promise<RollItemDetails> {
   assertPhotoAccess();
   return askPhone(`/roll/${localId}`, 'FILE_MISSING', { signal });
+}
+
+/** Loopback's buffers take megabytes at once, so on a slow link progress keeps the link's pace. */
+function watchUpload(request: XMLHttpRequest, onProgress: (bytes: number) => void) {
+  let handedOver = 0;
+  let told = 0;
+  const tell = (bytes: number) => bytes > told && onProgress((told = bytes));
+  request.upload.onprogress = ({ loaded }) => {
+    handedOver = loaded;
+    if (!phoneState.getState().slowLink) tell(loaded);
+  };
+  const pace = setInterval(
+    () => tell(Math.min(handedOver, told + SLOW_BYTES_PER_MS * SLOW_PROGRESS_MS)),
+    SLOW_PROGRESS_MS,
+  );
+  request.addEventListener('loadend', () => clearInterval(pace));
 }
 
 /** A part's `ref` and `handle` are both its path under the roll: `<localId>/parts/<index>`. */
@@ -73,9 +90,7 @@ export const files: FileAccess = {
         method: 'PATCH',
         body,
         signal,
-        watch({ upload }) {
-          upload.onprogress = ({ loaded }) => options.onProgress?.(loaded);
-        },
+        watch: (request) => watchUpload(request, (bytes) => options.onProgress?.(bytes)),
       });
       return { status: reply.status, headers: headersOf(reply), body: reply.responseText };
     });
