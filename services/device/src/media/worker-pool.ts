@@ -1,6 +1,6 @@
 import { createRequire } from 'node:module';
 import type { PictureProblem } from '@hearthroll/contracts';
-import { noop, pick } from 'es-toolkit';
+import { invariant, noop, pick } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { Tinypool } from 'tinypool';
 import { ProblemError } from './decode/problem';
@@ -20,19 +20,13 @@ interface WorkerPool<Product> {
   close(): Promise<void>;
 }
 
-/** Child processes for one of the worker's functions, started on demand and let go when idle. */
-export function createWorkerPool<Name extends keyof Products>(
-  name: Name,
-  concurrency: number,
-): WorkerPool<Products[Name]> {
-  type Product = Products[Name];
-
-  const filename = createRequire(import.meta.url).resolve('#workers/media');
-  const pool = new Tinypool({
+/** A pool of one: recycling a larger one strands any file that waits for a starting worker. */
+function createSlot(): Tinypool {
+  const slot = new Tinypool({
     runtime: 'child_process',
     serialization: 'advanced',
     minThreads: 0,
-    maxThreads: concurrency,
+    maxThreads: 1,
     idleTimeout: IDLE_MS,
     env: {
       ...(pick(process.env, ['PATH', 'TMPDIR']) as Record<string, string>),
@@ -44,12 +38,26 @@ export function createWorkerPool<Name extends keyof Products>(
     },
   });
   // A worker that dies while idle is replaced when one is next needed.
-  pool.on('error', noop);
+  slot.on('error', noop);
+  return slot;
+}
+
+/** Child processes for one of the worker's functions, started on demand and let go when idle. */
+export function createWorkerPool<Name extends keyof Products>(
+  name: Name,
+  concurrency: number,
+): WorkerPool<Products[Name]> {
+  type Product = Products[Name];
+
+  const filename = createRequire(import.meta.url).resolve('#workers/media');
+  const slots = Array.from({ length: concurrency }, createSlot);
+  const busy = new Set<Tinypool>();
   // Files wait here and not in the pool, so that waiting does not count against their time.
   const limit = pLimit(concurrency);
   const closing = new AbortController();
 
   async function attempt(
+    slot: Tinypool,
     source: MediaSource,
     task: Task,
     isLast: boolean,
@@ -77,7 +85,7 @@ export function createWorkerPool<Name extends keyof Products>(
         closing.signal.throwIfAborted();
         const job: Job = { ...task, url, size: source.size };
         const timer = setTimeout(() => stop({ problem: 'TOO_SLOW' }), TIME_LIMIT_MS);
-        const running = pool.run(job, { filename, name, channel, signal: kill.signal });
+        const running = slot.run(job, { filename, name, channel, signal: kill.signal });
         return (running as Promise<Reply<Product>>)
           .catch((failure: unknown) => ({ failure }))
           .finally(() => clearTimeout(timer));
@@ -89,11 +97,13 @@ export function createWorkerPool<Name extends keyof Products>(
     if (!hasStarted) throw new Error('The media worker did not start', { cause: reply });
     if (stopped) return { facts, product: null, problem: stopped.problem };
     if ('outcome' in reply) {
-      if (reply.memoryBytes > RESTING_MEMORY_BYTES) await pool.recycleWorkers();
+      if (reply.memoryBytes > RESTING_MEMORY_BYTES) await slot.recycleWorkers();
       return { facts, ...reply.outcome };
     }
     // The worker died. A shutdown's signal or another program's memory can do that to any file.
-    return isLast ? { facts, product: null, problem: 'DAMAGED' } : attempt(source, task, true);
+    return isLast
+      ? { facts, product: null, problem: 'DAMAGED' }
+      : attempt(slot, source, task, true);
   }
 
   return {
@@ -101,11 +111,16 @@ export function createWorkerPool<Name extends keyof Products>(
       closing.signal.throwIfAborted();
       if (!task.format.decoder)
         return { facts: NO_FACTS, product: null, problem: 'UNKNOWN_FORMAT' };
-      return limit(attempt, source, task, false);
+      return limit(() => {
+        const slot = slots.find((candidate) => !busy.has(candidate));
+        invariant(slot, 'There is a slot for every file that the limit lets through');
+        busy.add(slot);
+        return attempt(slot, source, task, false).finally(() => busy.delete(slot));
+      });
     },
     async close() {
       closing.abort(new Error('The media processor is closed'));
-      await pool.destroy();
+      await Promise.all(slots.map((slot) => slot.destroy()));
     },
   };
 }
