@@ -1,3 +1,4 @@
+import { base64 } from '@scure/base';
 import { z } from 'zod';
 import { contentHashSchema, partRoleSchema, pictureProblemSchema } from './assets';
 import { MAX_BATCH_SIZE, MAX_FILE_NAME_CHARS } from './limits';
@@ -29,6 +30,13 @@ export const uploadMetadataSchema = z
     message: 'partOf and role go together',
   });
 export type UploadMetadata = z.infer<typeof uploadMetadataSchema>;
+
+export function formatUploadMetadata(metadata: UploadMetadata): string {
+  return Object.entries(metadata)
+    .filter(([, value]) => value !== undefined)
+    .map(([key, value]) => `${key} ${base64.encode(new TextEncoder().encode(String(value)))}`)
+    .join(',');
+}
 
 export type DateHints = Pick<
   UploadMetadata,

@@ -65,12 +65,11 @@ async function openStorage(options: DeviceOptions, onClose: OnClose) {
   onClose(() => db.destroy());
   const migrated = await migrate(db);
 
+  const bootMedium = new Folder(options.stateDir);
   const folders = options.diskDirs.map((root) => new Folder(root));
-  const deviceKey = await loadDeviceKey(new Folder(options.stateDir), (id) =>
-    labelNewDisks(folders, id),
-  );
+  const deviceKey = await loadDeviceKey(bootMedium, (id) => labelNewDisks(folders, id));
   const device = { id: deviceKey.deviceId, name: options.name };
-  const mirror = new Mirror(await inspectDisks(folders, device.id), log);
+  const mirror = new Mirror(await inspectDisks(bootMedium, folders, device.id), bootMedium, log);
 
   const catalog = createCatalog(db, mirror, await checkDatabase(db, mirror, device.id));
   for (const accountId of await catalog.accountIds()) {

@@ -1,13 +1,12 @@
 import {
   API_PREFIX,
   ASSET_ID_HEADER,
+  formatUploadMetadata,
   TUS_CONTENT_TYPE,
   TUS_VERSION,
   uploadStatusSchema,
-  type UploadMetadata,
   type UploadStatus,
 } from '@hearthroll/contracts';
-import { base64 } from '@scure/base';
 import { stopIfAborted, withDeadline } from '../connection/deadline';
 import type { DeviceLink } from '../connection/link';
 import { expectSuccess, readReply, unexpectedReply } from '../connection/replies';
@@ -22,13 +21,6 @@ const STALL_TIMEOUT_MS = 60_000;
 /** Bytes that count as sent may still sit in socket buffers, and drain with no sign of progress. */
 const SOCKET_BUFFER_BYTES = 4 * 1024 * 1024;
 const SLOW_LINK_BYTES_PER_MS = 32;
-
-function encodeMetadata(metadata: UploadMetadata): string {
-  return Object.entries(metadata)
-    .filter(([, value]) => value !== undefined)
-    .map(([key, value]) => `${key} ${base64.encode(new TextEncoder().encode(String(value)))}`)
-    .join(',');
-}
 
 function readStatus(uploadId: string, reply: HttpReply): UploadStatus {
   const offset = expectSuccess(reply).headers['upload-offset'] ?? '';
@@ -48,7 +40,7 @@ export function createUploads(
       const headers = {
         ...TUS_HEADERS,
         'upload-length': String(size),
-        'upload-metadata': encodeMetadata({ ...details, sha256 }),
+        'upload-metadata': formatUploadMetadata({ ...details, sha256 }),
       };
       return readReply(uploadStatusSchema, await link.send('POST', UPLOADS_PATH, { headers }));
     },

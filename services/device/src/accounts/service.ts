@@ -15,6 +15,7 @@ import pLimit from 'p-limit';
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 import type { AuthService } from '../auth/service';
 import type { Caller, Context, Visitor } from '../context';
+import { enqueueSnapshot } from '../jobs/queue';
 import {
   findAccount,
   findSealedRecoveryCode,
@@ -116,6 +117,10 @@ export function createAccountService(context: Context, auth: AuthService) {
     },
 
     confirmRecoveryCode: ({ accountId }: Caller): Promise<Account> =>
-      catalog.commit(accountId, (tx) => updateAccount(tx, accountId, { sealed: null })),
+      catalog.commit(accountId, async (tx) => {
+        // The journal holds the sealed code until a snapshot replaces it.
+        await enqueueSnapshot(tx, accountId);
+        return updateAccount(tx, accountId, { sealed: null });
+      }),
   };
 }

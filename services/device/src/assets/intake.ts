@@ -4,13 +4,20 @@ import { type AssetKind, type DateHints, EMPTY_EXIF, type PartRole } from '@hear
 import { pick } from 'es-toolkit';
 import type { KeyHolder } from '../context';
 import type { Database } from '../database/tables';
-import { findFileByHash } from '../files/queries';
+import { findFileByHash, findPartFiles } from '../files/queries';
 import { enqueueAnalysis } from '../jobs/queue';
 import { guessTakenAt, type TakenAt } from '../media';
 import { notFound } from '../not-found';
 import type { SealedRows } from '../vault/sealed-rows';
 import { findLoneHolders } from './queries';
-import { insertAsset, insertPart, insertVersion, removeAssets, updateAsset } from './writes';
+import {
+  insertAsset,
+  insertPart,
+  insertVersion,
+  removeAssets,
+  resealPart,
+  updateAsset,
+} from './writes';
 
 type FileDetails = SealedRows['asset_parts'];
 
@@ -113,5 +120,21 @@ export async function addPart(
     tx,
     assetId,
     absorbed.some((asset) => asset.favourite) ? { favourite: true } : {},
+  );
+}
+
+/** Some RAW files pass for TIFF until they have been read whole. */
+export async function correctType(
+  tx: Database,
+  holder: KeyHolder,
+  { assetId, fileId }: Omit<Placement, 'now'>,
+  mimeType: string,
+): Promise<void> {
+  const part = (await findPartFiles(tx, holder, assetId)).find(({ id }) => id === fileId);
+  if (!part || part.details.mimeType === mimeType) return;
+  await resealPart(
+    tx,
+    part.part_id,
+    holder.key.seal('asset_parts', part.part_id, { ...part.details, mimeType }),
   );
 }

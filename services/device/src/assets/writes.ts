@@ -44,6 +44,10 @@ export async function updateVersion(
   await tx.updateTable('asset_versions').set(values).where('id', '=', id).execute();
 }
 
+export async function resealPart(tx: Database, id: string, sealed: Buffer) {
+  await tx.updateTable('asset_parts').set({ sealed }).where('id', '=', id).execute();
+}
+
 const updateOwn = (tx: Database, accountId: string, ids: string[]) =>
   tx.updateTable('assets').where('account_id', '=', accountId).where('id', '=', anyOf(ids));
 

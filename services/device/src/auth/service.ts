@@ -72,10 +72,12 @@ export function createAuthService(context: Context, verifyToken: TokenVerifier) 
     },
 
     async signOut({ accountId, phoneId }: Caller): Promise<void> {
-      removed.add(phoneId);
-      admitted.delete(phoneId);
-      for (const listener of signOutListeners) listener(phoneId);
-      await catalog.commit(accountId, (tx) => deletePhone(tx, accountId, phoneId));
+      await catalog.commit(accountId, async (tx) => {
+        await deletePhone(tx, accountId, phoneId);
+        removed.add(phoneId);
+        admitted.delete(phoneId);
+        for (const listener of signOutListeners) listener(phoneId);
+      });
       await vault.removePhoneKey(accountId, phoneId);
     },
 

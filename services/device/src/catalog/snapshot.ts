@@ -1,6 +1,6 @@
 import { SCHEMA_VERSION } from '../database/migrations';
 import type { Database } from '../database/tables';
-import { appendToMirror } from '../disks/append';
+import { appendToMirror, whileRoomLasts } from '../disks/append';
 import type { Mirror } from '../disks/mirror';
 import { paths } from '../disks/paths';
 import { catalogName, encodeLine } from './format';
@@ -31,8 +31,13 @@ export async function writeSnapshot(
     .setIsolationLevel('repeatable read')
     .execute(async (tx) => {
       const change = await lastChange(tx, accountId);
-      await appendToMirror(mirror, pathOf('draft'), 0, snapshotLines(tx, accountId, change));
+      const lines = whileRoomLasts(mirror, snapshotLines(tx, accountId, change));
+      await appendToMirror(mirror, pathOf('draft'), 0, lines);
       return catalogName(change, 'snapshot');
+    })
+    .catch(async (error: unknown) => {
+      await mirror.remove([pathOf('draft')]);
+      throw error;
     });
   await mirror.move(pathOf('draft'), pathOf(name));
   await mirror.remove(replaced.filter((old) => old !== name).map(pathOf));

@@ -1,7 +1,9 @@
 import type { FileHandle } from 'node:fs/promises';
 import { sumBy } from 'es-toolkit';
 import type { Folder } from './folder';
-import type { Mirror } from './mirror';
+import { JOURNAL_RESERVE_BYTES, type Mirror } from './mirror';
+
+const PIECES_PER_ROOM_CHECK = 32;
 
 type Batches = AsyncIterable<Buffer[]> | Iterable<Buffer[]>;
 
@@ -53,5 +55,14 @@ export async function appendToMirror(
   } finally {
     await Promise.allSettled([writing]);
     await Promise.allSettled([...files.values()].map((file) => file.close()));
+  }
+}
+
+/** Stops a long write of the device's own before it takes the room that is kept for the journal. */
+export async function* whileRoomLasts<Piece>(mirror: Mirror, pieces: AsyncIterable<Piece>) {
+  let count = 0;
+  for await (const piece of pieces) {
+    if (count++ % PIECES_PER_ROOM_CHECK === 0) await mirror.assertRoomFor(0, JOURNAL_RESERVE_BYTES);
+    yield piece;
   }
 }

@@ -10,19 +10,17 @@ const labelSchema = z.object({
   diskId: z.string(),
   deviceId: z.string(),
   formatVersion: z.int(),
-  /** This disk took writes that the other one missed. */
-  aheadOfPeer: z.boolean(),
 });
 type Label = z.infer<typeof labelSchema>;
 
+/** Names the one disk that has every write. It is on the boot medium, so either disk can be away. */
+const SOLE_DISK_FILE = 'sole-complete-disk';
+
 export interface Disk {
   folder: Folder;
-  label: Label | undefined;
+  /** Undefined for a folder that is not this device's disk. */
+  diskId: string | undefined;
   state: DiskState;
-}
-
-function writeLabel(folder: Folder, label: Label): Promise<void> {
-  return folder.write(paths.label, `${JSON.stringify(label, null, 2)}\n`);
 }
 
 async function readLabel(folder: Folder): Promise<Label | undefined> {
@@ -46,18 +44,18 @@ export async function labelNewDisks(folders: Folder[], deviceId: string): Promis
     }
   }
   for (const folder of folders) {
-    const diskId = randomUUID();
-    await writeLabel(folder, {
-      diskId,
-      deviceId,
-      formatVersion: FORMAT_VERSION,
-      aheadOfPeer: false,
-    });
+    const label: Label = { diskId: randomUUID(), deviceId, formatVersion: FORMAT_VERSION };
+    await folder.write(paths.label, `${JSON.stringify(label, null, 2)}\n`);
   }
 }
 
 /** A folder without this device's label is a failed disk, never an empty one. */
-export async function inspectDisks(folders: Folder[], deviceId: string): Promise<Disk[]> {
+export async function inspectDisks(
+  bootMedium: Folder,
+  folders: Folder[],
+  deviceId: string,
+): Promise<Disk[]> {
+  const soleDiskId = (await bootMedium.read(SOLE_DISK_FILE))?.toString();
   const found = await Promise.all(folders.map(readLabel));
   const ours = found.filter((label) => label !== undefined).filter((l) => l.deviceId === deviceId);
   if (ours.some((label) => label.formatVersion > FORMAT_VERSION)) {
@@ -68,16 +66,13 @@ export async function inspectDisks(folders: Folder[], deviceId: string): Promise
   }
   return folders.map((folder, index) => {
     const label = found[index];
-    if (label?.deviceId !== deviceId) return { folder, label: undefined, state: 'failed' };
-    const behind = ours.some((peer) => peer !== label && peer.aheadOfPeer);
-    return { folder, label, state: behind ? 'degraded' : 'ok' };
+    if (label?.deviceId !== deviceId) return { folder, diskId: undefined, state: 'failed' };
+    const { diskId } = label;
+    return { folder, diskId, state: (soleDiskId ?? diskId) === diskId ? 'ok' : 'degraded' };
   });
 }
 
-/** Notes on a disk that it works alone, so that the other counts as degraded when it returns. */
-export async function markAhead(disk: Disk): Promise<void> {
-  if (!disk.label || disk.label.aheadOfPeer) return;
-  const label = { ...disk.label, aheadOfPeer: true };
-  await writeLabel(disk.folder, label);
-  disk.label = label;
+/** From now on, any other disk counts as degraded when it returns. */
+export function recordSoleDisk(bootMedium: Folder, diskId: string): Promise<void> {
+  return bootMedium.write(SOLE_DISK_FILE, diskId);
 }

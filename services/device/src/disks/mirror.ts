@@ -1,52 +1,58 @@
 import { type DiskState, HearthrollError, MIN_FREE_BYTES } from '@hearthroll/contracts';
-import { sortBy } from 'es-toolkit';
+import { asyncNoop, sortBy } from 'es-toolkit';
 import type { Log } from '../log';
 import { type Folder, systemCode } from './folder';
-import { type Disk, markAhead } from './labels';
+import { type Disk, recordSoleDisk } from './labels';
 import { paths } from './paths';
 
 const FULL_CODES = new Set(['ENOSPC', 'EDQUOT']);
-/** The process ran short; the disk is not to blame. */
-const PROCESS_CODES = new Set(['EMFILE', 'ENFILE', 'ENOMEM']);
+/** The process ran short, or one file is missing: the disk is not to blame. */
+const BLAMELESS_CODES = new Set(['EMFILE', 'ENFILE', 'ENOMEM', 'ENOENT']);
 const BEST_FIRST: DiskState[] = ['ok', 'degraded', 'failed'];
+
+/** What the device's own work leaves free, so that deletions can still be journalled. */
+export const JOURNAL_RESERVE_BYTES = 100 * 1024 * 1024;
 
 const deviceFull = () => new HearthrollError('DEVICE_FULL', 'The home device has no room left.');
 
 /** Two disks written as one. */
 export class Mirror {
   readonly #disks: Disk[];
+  readonly #bootMedium: Folder;
   readonly #log: Log;
+  #isSoleDiskRecorded = false;
 
-  constructor(disks: Disk[], log: Log) {
+  constructor(disks: Disk[], bootMedium: Folder, log: Log) {
     this.#disks = disks;
+    this.#bootMedium = bootMedium;
     this.#log = log;
   }
 
   async states(): Promise<DiskState[]> {
-    await this.#onWorking(({ folder }) => folder.assertHas(paths.label));
+    await this.#onWorking(asyncNoop);
     return this.#disks.map((disk) => disk.state);
   }
 
   /**
-   * Resolves once the step is done on every working disk, one of them sound. A disk on which
-   * the step fails is failed from then on.
+   * Resolves once the write is done on every working disk, one of them sound. A disk on which
+   * it fails is failed from then on.
    */
-  async each(step: (folder: Folder) => Promise<unknown>): Promise<void> {
-    await this.#onWorking(async ({ folder }) => {
-      // An unmounted disk leaves an empty folder on the boot medium, which must stay empty.
-      await folder.assertHas(paths.label);
-      await step(folder);
-    });
-    if (this.#disks.some((disk) => disk.state === 'failed')) await this.#onWorking(markAhead);
-    if (!this.#disks.some((disk) => disk.state === 'ok')) {
-      throw new HearthrollError('NO_SOUND_DISK', 'Neither disk of the home device is sound.');
+  async each(write: (folder: Folder) => Promise<unknown>): Promise<void> {
+    this.#soundDiskId();
+    await this.#onWorking(write);
+    const diskId = this.#soundDiskId();
+    if (!this.#isSoleDiskRecorded && this.#disks.some((disk) => disk.state === 'failed')) {
+      await recordSoleDisk(this.#bootMedium, diskId);
+      this.#isSoleDiskRecorded = true;
     }
   }
 
-  async assertRoomFor(bytes: number): Promise<void> {
+  /** Rejects unless each working disk would still have `reserveBytes` free. */
+  async assertRoomFor(bytes: number, reserveBytes = MIN_FREE_BYTES): Promise<void> {
     const free: number[] = [];
-    await this.each(async (folder) => free.push(await folder.freeBytes()));
-    if (Math.min(...free) - bytes < MIN_FREE_BYTES) throw deviceFull();
+    await this.#onWorking(async (folder) => free.push(await folder.freeBytes()));
+    this.#soundDiskId();
+    if (Math.min(...free) - bytes < reserveBytes) throw deviceFull();
   }
 
   write(...args: Parameters<Folder['write']>): Promise<void> {
@@ -86,24 +92,38 @@ export class Mirror {
   /** The names that either disk has in a folder, sorted. */
   async list(path: string): Promise<string[]> {
     const lists = this.#disks
-      .filter((disk) => disk.label)
+      .filter((disk) => disk.diskId)
       .map(async (disk) => (await disk.folder.list(path).catch(() => undefined)) ?? []);
     return [...new Set((await Promise.all(lists)).flat())].sort();
   }
 
-  async #onWorking(step: (disk: Disk) => Promise<void>): Promise<void> {
-    let refusal: Error | undefined;
+  #soundDiskId(): string {
+    const diskId = this.#disks.find((disk) => disk.state === 'ok')?.diskId;
+    if (diskId) return diskId;
+    throw new HearthrollError('NO_SOUND_DISK', 'Neither disk of the home device is sound.');
+  }
+
+  async #onWorking(step: (folder: Folder) => Promise<unknown>): Promise<void> {
     const working = this.#disks.filter((disk) => disk.state !== 'failed');
-    const attempts = working.map((disk) =>
-      step(disk).catch((error: Error) => {
-        const code = 'syscall' in error ? systemCode(error) : undefined;
-        if (code === undefined || PROCESS_CODES.has(code)) refusal = error;
-        else if (FULL_CODES.has(code)) refusal = deviceFull();
-        else this.#fail(disk, error);
-      }),
-    );
+    const attempts = working.map((disk) => this.#attempt(disk, step));
+    // Nothing may still be writing when the caller hears of a failure.
+    await Promise.allSettled(attempts);
     await Promise.all(attempts);
-    if (refusal) throw refusal;
+  }
+
+  async #attempt(disk: Disk, step: (folder: Folder) => Promise<unknown>): Promise<void> {
+    try {
+      // An unmounted disk leaves an empty folder on the boot medium, which must stay empty.
+      await disk.folder.assertHas(paths.label);
+    } catch (error) {
+      return this.#fail(disk, error);
+    }
+    await step(disk.folder).catch((error: Error) => {
+      const code = 'syscall' in error ? systemCode(error) : undefined;
+      if (code === undefined || BLAMELESS_CODES.has(code)) throw error;
+      if (FULL_CODES.has(code)) throw deviceFull();
+      this.#fail(disk, error);
+    });
   }
 
   #fail(disk: Disk, error: unknown): void {

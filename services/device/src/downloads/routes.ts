@@ -16,7 +16,14 @@ export function downloadRoutes(api: Api, downloads: DownloadService): void {
     },
     async handler(request, reply) {
       const { id, versionId, rendition } = request.params;
-      const download = await downloads.rendition(request.caller, id, versionId, rendition);
+      const isWaiting = () => !request.socket.destroyed;
+      const download = await downloads.rendition(
+        request.caller,
+        id,
+        versionId,
+        rendition,
+        isWaiting,
+      );
       return sendDownload(request, reply, download);
     },
   });

@@ -18,12 +18,12 @@ function streamOf(pieces: AsyncIterable<Buffer>): Readable {
 
 /** Undefined, for the whole file, unless exactly one range of bytes is asked for. */
 function rangeOf(header = '', size: number) {
+  if (!header.startsWith('bytes=')) return undefined;
   // HTTP allows asking for a longer tail than there is; the parser does not.
   const asked = header.replace(/(?<==-)\d+$/, (tail) => String(Math.min(Number(tail), size)));
   const ranges = parseRange(size, asked, { combine: true });
   if (ranges === UNSATISFIABLE) return UNSATISFIABLE;
-  const isSingle = Array.isArray(ranges) && ranges.type === 'bytes' && ranges.length === 1;
-  return isSingle ? ranges[0] : undefined;
+  return Array.isArray(ranges) && ranges.length === 1 ? ranges[0] : undefined;
 }
 
 export async function sendDownload(

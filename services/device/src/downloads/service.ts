@@ -4,6 +4,7 @@ import {
   type PictureProblem,
   type Rendition,
 } from '@hearthroll/contracts';
+import pLimit from 'p-limit';
 import { findAsset } from '../assets/queries';
 import type { Caller, Context } from '../context';
 import { findPartFiles, findVersionFile } from '../files/queries';
@@ -32,6 +33,7 @@ export function createDownloadService(
   processing: ProcessingService,
 ) {
   const { db } = context;
+  const oneRenderAtATime = pLimit(1);
 
   async function findPart(caller: Caller, assetId: string, matches: (file: PartFile) => boolean) {
     const file = (await findPartFiles(db, caller, assetId)).find(matches);
@@ -44,6 +46,7 @@ export function createDownloadService(
       assetId: string,
       versionId: string,
       name: Rendition,
+      isStillWanted: () => boolean,
     ): Promise<Download> {
       const row = await findVersionFile(db, caller.accountId, versionId);
       if (row?.asset_id !== assetId) notFound('version');
@@ -53,9 +56,12 @@ export function createDownloadService(
       if (row.picture_state !== 'ready') noPicture(row.picture_problem);
 
       const file = openStoredFile(context, caller, row);
+      const maxPixels = name === 'large' ? LARGE_PICTURE_PIXELS : undefined;
       const bytes =
         name === 'full' || name === 'large'
-          ? await media.renderFull(file, name === 'large' ? LARGE_PICTURE_PIXELS : undefined)
+          ? await oneRenderAtATime(() =>
+              isStillWanted() ? media.renderFull(file, maxPixels) : null,
+            )
           : ((await file.readPicture(name)) ??
             (await processing.makePictures(caller, versionId))?.report.pictures?.[name]);
       return {

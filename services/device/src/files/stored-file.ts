@@ -1,6 +1,7 @@
 import { HearthrollError } from '@hearthroll/contracts';
 import { attempt } from 'es-toolkit';
 import type { Context, KeyHolder } from '../context';
+import { JOURNAL_RESERVE_BYTES } from '../disks/mirror';
 import { paths, type PictureName } from '../disks/paths';
 import { decryptRange } from './chunks';
 
@@ -61,6 +62,7 @@ export function openStoredFile({ mirror, log }: Context, holder: KeyHolder, row:
 
     /** Not flushed: one that a power cut takes is made again when it is next asked for. */
     async writePictures(pictures: Record<PictureName, Uint8Array>): Promise<void> {
+      await mirror.assertRoomFor(pictures.preview.length, JOURNAL_RESERVE_BYTES);
       for (const name of PICTURE_NAMES) {
         await mirror.write(pathOf(name), key.sealPicture(name, pictures[name]), { flush: false });
       }

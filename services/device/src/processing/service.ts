@@ -1,5 +1,5 @@
 import { type DeviceTask, hasErrorCode } from '@hearthroll/contracts';
-import { takenAtColumns } from '../assets/intake';
+import { correctType, takenAtColumns } from '../assets/intake';
 import { findAsset } from '../assets/queries';
 import { updateAsset, updateVersion } from '../assets/writes';
 import type { Context, KeyHolder } from '../context';
@@ -41,6 +41,7 @@ export function createProcessingService(context: Context, media: MediaProcessor)
       sealed:
         pictures && holder.key.seal('asset_versions', versionId, { thumbHash: pictures.thumbHash }),
     });
+    await correctType(tx, holder, subject, report.mimeType);
     if (versionId !== asset.original_version_id) {
       await updateAsset(tx, assetId);
       return [];

@@ -24,7 +24,7 @@ const deletedOnDevice = () =>
     'This was deleted on the home device. Import it to bring it back.',
   );
 
-export type Progress = UploadStatus & { size: number };
+export type Progress = UploadStatus & { size: number; metadata?: UploadMetadata };
 
 export function statusOfStored(file: HeldFile): Progress {
   return {

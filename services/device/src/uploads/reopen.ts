@@ -1,4 +1,6 @@
+import { hasErrorCode } from '@hearthroll/contracts';
 import type { KeyHolder } from '../context';
+import { whileRoomLasts } from '../disks/append';
 import type { Mirror } from '../disks/mirror';
 import { paths } from '../disks/paths';
 import { decryptRange } from '../files/chunks';
@@ -43,13 +45,19 @@ export async function reopenUpload(
   size: number,
 ): Promise<IncomingFile> {
   const draft = paths.rekeyed(holder.accountId, uploadId);
+  const path = paths.incoming(holder.accountId, uploadId);
   const file = await IncomingFile.begin(holder.key, size);
   try {
-    await file.append(mirror, draft, soundPrefix(mirror, holder, uploadId, size));
+    await file.append(
+      mirror,
+      draft,
+      whileRoomLasts(mirror, soundPrefix(mirror, holder, uploadId, size)),
+    );
   } catch (error) {
-    await mirror.remove([draft]);
+    // A prefix that cannot be copied would block its upload for good, so that starts over.
+    await mirror.remove(hasErrorCode(error, 'DEVICE_FULL') ? [draft, path] : [draft]);
     throw error;
   }
-  if (file.offset > 0) await mirror.move(draft, paths.incoming(holder.accountId, uploadId));
+  if (file.offset > 0) await mirror.move(draft, path);
   return file;
 }

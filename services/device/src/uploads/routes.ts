@@ -2,6 +2,7 @@
 import {
   API_PREFIX,
   ASSET_ID_HEADER,
+  formatUploadMetadata,
   HearthrollError,
   idSchema,
   lookupReplySchema,
@@ -14,6 +15,7 @@ import {
 } from '@hearthroll/contracts';
 import { z } from 'zod';
 import { type Api, NO_CONTENT, noContent } from '../http/api';
+import { notFound } from '../not-found';
 import type { UploadService } from './service';
 import { parseUploadMetadata } from './tus-metadata';
 
@@ -70,24 +72,25 @@ function tusRoutes(tus: Api, uploads: UploadService): void {
     { schema: { summary: 'How many bytes are safely stored', params } },
     async ({ caller, params }, reply) => {
       const status = await uploads.advance(caller, params.id);
+      if (status.metadata) reply.header('upload-metadata', formatUploadMetadata(status.metadata));
       return reply.headers({ ...progressHeaders(status), 'upload-length': status.size }).send();
     },
   );
 
-  tus.patch(
-    '/uploads/:id',
-    {
-      schema: {
-        summary: 'Send bytes from the stored offset on',
-        params,
-        headers: z.looseObject({
-          'upload-offset': byteCount,
-          'content-length': byteCount.optional(),
-        }),
-        response: NO_CONTENT,
-      },
+  tus.route({
+    method: ['PATCH', 'POST'],
+    url: '/uploads/:id',
+    schema: {
+      summary: 'Send bytes from the stored offset on. POST needs X-HTTP-Method-Override: PATCH',
+      params,
+      headers: z.looseObject({
+        'upload-offset': byteCount,
+        'content-length': byteCount.optional(),
+      }),
+      response: NO_CONTENT,
     },
-    async ({ caller, params, headers, raw }, reply) => {
+    async handler({ caller, method, params, headers, raw }, reply) {
+      if ((headers['x-http-method-override'] ?? method) !== 'PATCH') notFound('route');
       const length = headers['content-length'];
       const status = await uploads.advance(caller, params.id, {
         offset: Number(headers['upload-offset']),
@@ -96,7 +99,7 @@ function tusRoutes(tus: Api, uploads: UploadService): void {
       });
       reply.code(204).headers(progressHeaders(status));
     },
-  );
+  });
 
   tus.delete(
     '/uploads/:id',

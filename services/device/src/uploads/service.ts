@@ -48,6 +48,9 @@ function checkSize(size: number): void {
   );
 }
 
+const metadataOf = ({ key }: Caller, upload: queries.UploadRow) =>
+  key.open('uploads', { id: upload.hash_key.toString('hex'), sealed: upload.sealed });
+
 export function createUploadService(context: Context) {
   const { db, mirror, catalog, now } = context;
   const withSlot = createSlots();
@@ -90,8 +93,7 @@ export function createUploadService(context: Context) {
     slot: Slot,
     file: IncomingFile,
   ) {
-    const id = upload.hash_key.toString('hex');
-    const metadata = caller.key.open('uploads', { id, sealed: upload.sealed });
+    const metadata = metadataOf(caller, upload);
     if (file.sha256 !== metadata.sha256) {
       await discard(caller.accountId, upload.id, slot);
       throw new HearthrollError(
@@ -118,7 +120,13 @@ export function createUploadService(context: Context) {
       const file = (slot.file ??= await reopenUpload(mirror, caller, uploadId, upload.byte_size));
       if (chunk) await receive(upload, slot, file, chunk);
       const assetId = file.offset === file.size ? await complete(caller, upload, slot, file) : null;
-      return { uploadId, size: file.size, offset: file.offset, assetId };
+      return {
+        uploadId,
+        size: file.size,
+        offset: file.offset,
+        assetId,
+        metadata: metadataOf(caller, upload),
+      };
     });
   }
 

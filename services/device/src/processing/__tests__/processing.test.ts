@@ -7,7 +7,6 @@ import {
   makeJpeg,
   makeLivePair,
   makeMotionJpeg,
-  makeVideo,
 } from '@hearthroll/dev/testing/media-files';
 import sharp from 'sharp';
 import { expect, test, vi } from 'vitest';

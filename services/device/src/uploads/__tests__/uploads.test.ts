@@ -226,7 +226,9 @@ test('the stock tus client completes an upload, resumes one, and takes a duplica
 
   const uploadUrl = await run({ stopEarly: true });
   patchedAt.length = 0;
-  await run({ uploadUrl });
+  const { headers } = await home.api.tus('HEAD', uploadUrl.slice(uploadUrl.lastIndexOf('/')));
+  expect(headers.get('upload-metadata')).toContain(`sha256 ${btoa(sha256(bytes))}`);
+  await run({ uploadUrl, overridePatchMethod: true });
   expect(Number(patchedAt.find(Boolean))).toBe(4 * BLOCK);
   await expectStored(bytes);
   expect(await run({})).toBe(uploadUrl);
