@@ -30,9 +30,7 @@ const stopsEveryFile = (error: unknown) =>
   ['ENOSPC', 'EDQUOT', 'EROFS'].includes((error as NodeJS.ErrnoException).code ?? '');
 
 async function plan({ session }: CommandContext, folder: string, show: ShowProgress) {
-  const assets: RemoteFile[][] = [];
-  for await (const asset of allAssets(session.media)) assets.push(filesOf(asset));
-
+  const assets = (await allAssets(session.media)).map(filesOf);
   const nameFiles = await createNamer(folder);
   const placements: Placement<RemoteFile>[] = [];
   // Oldest first, so that the first photo to bear a name keeps it.

@@ -16,7 +16,7 @@ function describe({ takenAt, kind, byteSize, fileName, parts }: Asset): string {
 export async function list({ session, terminal }: CommandContext, { json }: { json?: boolean }) {
   const { stdout, stderr } = terminal;
   let isEmpty = true;
-  for await (const asset of allAssets(session.media)) {
+  for (const asset of await allAssets(session.media)) {
     if (json) await write(stdout, `${isEmpty ? '[' : ','}\n${JSON.stringify(asset)}`);
     else await printLine(stdout, describe(asset));
     isEmpty = false;

@@ -45,7 +45,6 @@ export function openSession({ transport, files, saved, ...options }: SessionOpti
     live: events.state,
     listen: events.listen,
     reconnect: events.reconnect,
-    send: (method, path, json) => link.send(method, path, { json }),
     exchange: link.exchange,
   };
 

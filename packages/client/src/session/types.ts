@@ -26,11 +26,9 @@ export interface Session {
   listen(): () => void;
   /** Checks the link now, without waiting out a delay: for a change of network, or a wake. */
   reconnect(): void;
-  /** Any authorised call, with the device's answer as it came. `path` starts at `/api`. */
-  send(method: string, path: string, json?: string): Promise<HttpReply>;
   /**
-   * As `send`, for bodies that are not text: `deliver` makes the request and sets its own time
-   * limit. It is called again if the device refuses the token and another is to be had.
+   * Any authorised call; `path` starts at `/api`. `deliver` makes the request and sets its own
+   * time limit. It is called again if the device refuses the token and another is to be had.
    */
   exchange(path: string, deliver: (to: Resource) => Promise<HttpReply>): Promise<HttpReply>;
 }

@@ -41,9 +41,9 @@ describe('answers', () => {
   );
 
   test('no path leads the keys to another host', async () => {
-    const { session, request } = scriptedSession();
-    await session.send('GET', '@elsewhere.invalid/');
-    expect(new URL(request.mock.calls[0][0].url).host).toBe('device.invalid');
+    const deliver = vi.fn().mockResolvedValue(reply(200, ''));
+    await scriptedSession().session.exchange('@elsewhere.invalid/', deliver);
+    expect(new URL(deliver.mock.calls[0][0].url).host).toBe('device.invalid');
   });
 });
 
