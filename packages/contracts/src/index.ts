@@ -7,5 +7,6 @@ export * from './events';
 export * from './headers';
 export * from './limits';
 export * from './media-names';
+export * from './tickets';
 export * from './timeline';
 export * from './uploads';

@@ -1,14 +1,18 @@
 import type { Role } from '@hearthroll/contracts';
 import type { Catalog } from './catalog/catalog';
 import type { Database } from './database/tables';
+import type { Folder } from './disks/folder';
 import type { Mirror } from './disks/mirror';
 import type { Log } from './log';
+import type { Profile } from './profile';
 import type { AccountKey } from './vault/account-key';
 import type { Vault } from './vault/vault';
 
 /** What every service is built on. */
 export interface Context {
-  device: { id: string; name: string };
+  deviceId: string;
+  profile: Profile;
+  bootMedium: Folder;
   db: Database;
   mirror: Mirror;
   vault: Vault;

@@ -27,6 +27,7 @@ import { startJobs } from './jobs/runner';
 import { createLog } from './log';
 import { createMediaProcessor } from './media';
 import { createProcessingService } from './processing/service';
+import { loadProfile } from './profile';
 import { statusRoutes } from './status/routes';
 import { uploadRoutes } from './uploads/routes';
 import { createUploadService } from './uploads/service';
@@ -41,6 +42,7 @@ export interface DeviceOptions {
   /** On the boot medium. It holds the device key. */
   stateDir: string;
   diskDirs: readonly [string, string];
+  /** Until the owner gives it another. */
   name: string;
   host: string;
   /** 0 takes any free port. */
@@ -68,18 +70,29 @@ async function openStorage(options: DeviceOptions, onClose: OnClose) {
   const bootMedium = new Folder(options.stateDir);
   const folders = options.diskDirs.map((root) => new Folder(root));
   const deviceKey = await loadDeviceKey(bootMedium, (id) => labelNewDisks(folders, id));
-  const device = { id: deviceKey.deviceId, name: options.name };
-  const mirror = new Mirror(await inspectDisks(bootMedium, folders, device.id), bootMedium, log);
+  const { deviceId } = deviceKey;
+  const profile = await loadProfile(bootMedium, options.name);
+  const mirror = new Mirror(await inspectDisks(bootMedium, folders, deviceId), bootMedium, log);
 
-  const catalog = createCatalog(db, mirror, await checkDatabase(db, mirror, device.id));
+  const catalog = createCatalog(db, mirror, await checkDatabase(db, mirror, deviceId));
   for (const accountId of await catalog.accountIds()) {
     // With no sound disk the device still starts, to say so and to serve what it can read.
     await catalog.settle(accountId).catch((error) => log.fault('The journal is behind', error));
   }
 
-  const vault = createVault(mirror, deviceKey);
+  const vault = createVault(mirror, deviceKey, options.now);
   onClose(vault.close);
-  const context: Context = { device, db, mirror, vault, catalog, log, now: options.now };
+  const context: Context = {
+    deviceId,
+    profile,
+    bootMedium,
+    db,
+    mirror,
+    vault,
+    catalog,
+    log,
+    now: options.now,
+  };
   return { context, pool, migrated, tls: deviceKey.tls };
 }
 
@@ -125,7 +138,7 @@ async function assemble(options: DeviceOptions, onClose: OnClose) {
   onClose(() => home.close());
 
   return {
-    id: context.device.id,
+    id: context.deviceId,
     port: home.port,
     addAccount: (account: NewAccount) => accounts.add(account),
   };

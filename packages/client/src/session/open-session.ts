@@ -45,6 +45,7 @@ export function openSession({ transport, files, saved, ...options }: SessionOpti
     live: events.state,
     listen: events.listen,
     reconnect: events.reconnect,
+    call: link.call,
     exchange: link.exchange,
   };
 

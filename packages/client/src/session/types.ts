@@ -26,6 +26,8 @@ export interface Session {
   listen(): () => void;
   /** Checks the link now, without waiting out a delay: for a change of network, or a wake. */
   reconnect(): void;
+  /** A JSON call to a route after `/api/v1`. It rejects unless the device accepts it. */
+  call(method: string, route: string, body?: object): Promise<HttpReply>;
   /**
    * Any authorised call; `path` starts at `/api`. `deliver` makes the request and sets its own
    * time limit. It is called again if the device refuses the token and another is to be had.

@@ -38,7 +38,7 @@ function tooManyGuesses({ msBeforeNext }: RateLimiterRes): never {
 }
 
 export function createAccountService(context: Context, auth: AuthService) {
-  const { db, vault, catalog, device, now } = context;
+  const { db, vault, catalog, profile, now } = context;
   /** Whatever reads or writes an account's wraps takes its turn. */
   const turnsOf = memoize<(accountId: string) => ReturnType<typeof pLimit>>(() => pLimit(1));
   const guesses = new RateLimiterMemory({
@@ -48,7 +48,8 @@ export function createAccountService(context: Context, auth: AuthService) {
 
   async function checkNewPassword(visitor: Visitor, password: string): Promise<void> {
     if ((await getAccount(db, visitor.accountId)).keyId) throw keyAlreadyMade();
-    if (await vault.isStrong(password, [visitor.username, device.name, 'hearthroll'])) return;
+    if (await vault.isStrong(password, [visitor.username, profile.get().name, 'hearthroll']))
+      return;
     throw new HearthrollError(
       'WEAK_PASSWORD',
       'That password is easy to guess. A few unrelated words make a strong one.',
@@ -61,7 +62,7 @@ export function createAccountService(context: Context, auth: AuthService) {
     // Nothing is encrypted to a key until it is committed, so a crash here loses nothing.
     const key = await vault.makeKey(accountId, request.password);
     const recoveryCode = await vault.makeRecoveryCode(accountId, key);
-    if (visitor.role === 'owner') await vault.backUpDeviceKey(key, device.name);
+    if (visitor.role === 'owner') await vault.backUpDeviceKey(key, profile.get().name);
     const account = await catalog.commit(accountId, (tx) =>
       updateAccount(tx, accountId, {
         key_id: key.recipient,

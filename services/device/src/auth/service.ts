@@ -15,7 +15,7 @@ const signedOut = () =>
 
 /** Decides who is calling, and which phones are signed in. */
 export function createAuthService(context: Context, verifyToken: TokenVerifier) {
-  const { db, vault, catalog, device, now } = context;
+  const { db, vault, catalog, now } = context;
   /** By phone id, so that a repeated call costs one hash and no query. */
   const admitted = new Map<string, { token: string; caller: Caller }>();
   /** Guards against a call that was being checked while its phone signed out. */
@@ -24,8 +24,29 @@ export function createAuthService(context: Context, verifyToken: TokenVerifier) 
 
   async function accountIdOf(token: string): Promise<string> {
     const { uid, deviceId } = await verifyToken(token);
-    if (deviceId !== device.id) throw invalidToken();
+    if (deviceId !== context.deviceId) throw invalidToken();
     return uid;
+  }
+
+  /**
+   * For the home listener alone: the last token verified for a phone stays good past its
+   * expiry, so that an internet outage stops nothing at home.
+   */
+  async function admitAtHome(token: string, phoneKey: string): Promise<Caller> {
+    const phoneId = phoneIdOf(phoneKey);
+    const known = admitted.get(phoneId);
+    if (known?.token === token) return known.caller;
+
+    const phone = await findPhone(db, phoneId);
+    const isLastToken = phone?.token_hash?.equals(hashOf(token));
+    const accountId = phone && isLastToken ? phone.account_id : await accountIdOf(token);
+    if (phone?.account_id !== accountId) throw signedOut();
+
+    const caller = { accountId, phoneId, key: await vault.openByPhoneKey(accountId, phoneKey) };
+    if (!isLastToken) await saveLastToken(db, phoneId, hashOf(token));
+    if (removed.has(phoneId)) throw signedOut();
+    admitted.set(phoneId, { token, caller });
+    return caller;
   }
 
   return {
@@ -38,25 +59,12 @@ export function createAuthService(context: Context, verifyToken: TokenVerifier) 
       return { accountId, username, role, hasKey: keyId !== null, token };
     },
 
-    /**
-     * For the home listener alone: the last token verified for a phone stays good past its
-     * expiry, so that an internet outage stops nothing at home.
-     */
-    async admitAtHome(token: string, phoneKey: string): Promise<Caller> {
-      const phoneId = phoneIdOf(phoneKey);
-      const known = admitted.get(phoneId);
-      if (known?.token === token) return known.caller;
+    admitAtHome,
 
-      const phone = await findPhone(db, phoneId);
-      const isLastToken = phone?.token_hash?.equals(hashOf(token));
-      const accountId = phone && isLastToken ? phone.account_id : await accountIdOf(token);
-      if (phone?.account_id !== accountId) throw signedOut();
-
-      const caller = { accountId, phoneId, key: await vault.openByPhoneKey(accountId, phoneKey) };
-      if (!isLastToken) await saveLastToken(db, phoneId, hashOf(token));
-      if (removed.has(phoneId)) throw signedOut();
-      admitted.set(phoneId, { token, caller });
-      return caller;
+    /** For every other listener, where a token counts only until it expires. */
+    async admitFromAway(token: string, phoneKey: string): Promise<Caller> {
+      await accountIdOf(token);
+      return admitAtHome(token, phoneKey);
     },
 
     /** Signs a phone in, and resolves to its key. */

@@ -18,24 +18,27 @@ function localAddressOf({ localAddress, localPort }: Socket): string | null {
   return `${isIPv6(host) ? `[${host}]` : host}:${localPort}`;
 }
 
-export function statusRoutes(api: Api, { device, mirror }: Context, processing: ProcessingService) {
+export function statusRoutes(
+  api: Api,
+  { deviceId: id, profile, mirror }: Context,
+  processing: ProcessingService,
+) {
   api.get(
     '/hello',
     {
       config: { admits: 'anyone' },
       schema: { summary: "The device's id and name", response: { 200: deviceGreetingSchema } },
     },
-    async () => ({ ...device, protocolVersion: PROTOCOL_VERSION }),
+    async () => ({ id, name: profile.get().name, protocolVersion: PROTOCOL_VERSION }),
   );
 
   api.get(
     '/device',
     { schema: { summary: 'The device and its disks', response: { 200: homeDeviceSchema } } },
     async (request): Promise<HomeDevice> => ({
-      ...device,
+      id,
+      ...profile.get(),
       localAddress: localAddressOf(request.socket),
-      route: 'home',
-      routeUrl: null,
       serverVersion: SERVER_VERSION,
       editingSupported: false,
       diskStates: await mirror.states(),

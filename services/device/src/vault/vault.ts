@@ -1,5 +1,5 @@
 import { createHash, randomBytes } from 'node:crypto';
-import { HearthrollError, recoveryCodeSchema } from '@hearthroll/contracts';
+import { HearthrollError, recoveryCodeSchema, type TicketClaims } from '@hearthroll/contracts';
 import { base32crockford } from '@scure/base';
 import { Encrypter } from 'age-encryption';
 import { attempt } from 'es-toolkit';
@@ -9,6 +9,7 @@ import { AccountKey, IDENTITY } from './account-key';
 import { deriveKey, seal, unseal } from './cipher';
 import type { DeviceKey } from './device-key';
 import { createPassphraseWorker } from './passphrase-worker';
+import { signTicket } from './tickets';
 
 const PHONE_KEY_BYTES = 32;
 const RECOVERY_CODE_BYTES = 20;
@@ -22,7 +23,7 @@ export function phoneIdOf(phoneKey: string): string {
 const wrappingKeyOf = (phoneKey: string) => deriveKey(phoneKey, 'hearthroll/phone-wrap');
 
 /** Keeps account keys: wrapped three ways on the disks, and open in memory once unlocked. */
-export function createVault(mirror: Mirror, deviceKey: DeviceKey) {
+export function createVault(mirror: Mirror, deviceKey: DeviceKey, now: () => number) {
   const worker = createPassphraseWorker();
   const unlocked = new Map<string, AccountKey>();
   const unlockListeners: ((accountId: string) => void)[] = [];
@@ -96,6 +97,8 @@ export function createVault(mirror: Mirror, deviceKey: DeviceKey) {
       const backup = await encrypter.encrypt(JSON.stringify({ ...deviceKey.tls, name }));
       await mirror.write(paths.deviceKey, backup);
     },
+
+    signTicket: (claims: TicketClaims) => signTicket(deviceKey, claims, now()),
 
     /** Undefined from a restart until one of the account's phones calls. */
     keyOf: (accountId: string) => unlocked.get(accountId),
