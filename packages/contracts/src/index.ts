@@ -1,4 +1,5 @@
 export * from './accounts';
+export * from './address';
 export * from './assets';
 export * from './device';
 export * from './device-id';
@@ -7,6 +8,8 @@ export * from './events';
 export * from './headers';
 export * from './limits';
 export * from './media-names';
+export * from './relay';
+export * from './routes';
 export * from './tickets';
 export * from './timeline';
 export * from './uploads';
