@@ -30,6 +30,8 @@ export interface KeyHolder {
 /** Someone who showed both a token and a phone key. */
 export interface Caller extends KeyHolder {
   phoneId: string;
+  username: string;
+  role: Role;
 }
 
 /** Someone who showed only a token. They may try a password or recovery code, and no more. */
