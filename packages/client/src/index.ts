@@ -1,4 +1,5 @@
 export * from './backup';
+export * from './cloud';
 export * from './connection';
 export * from './library';
 export * from './media-store';

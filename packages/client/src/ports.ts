@@ -5,6 +5,7 @@
  */
 import type { PartRole } from '@hearthroll/contracts';
 import type { Auth } from 'firebase/auth';
+import type { Functions } from 'firebase/functions';
 
 export type HttpHeaders = Record<string, string>;
 
@@ -138,6 +139,8 @@ export interface FileAccess {
 export interface ClientPorts {
   /** Firebase Authentication, with its persistence already chosen. */
   auth: Auth;
+  /** Cloud Functions, of the same Firebase app. */
+  functions: Functions;
   /**
    * Trades a refresh token for an ID token. Only for Node, where Firebase has no persistence:
    * the client then keeps the refresh token in `secrets`.

@@ -1,6 +1,7 @@
 export * from './accounts';
 export * from './address';
 export * from './assets';
+export * from './cloud';
 export * from './device';
 export * from './device-id';
 export * from './errors';
