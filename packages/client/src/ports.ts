@@ -57,8 +57,12 @@ export interface SocketHandlers {
 export interface Transport {
   /** The SHA-256, in hex, of whichever certificate answers there. Sends nothing else. */
   readPin(address: DeviceAddress, signal: AbortSignal): Promise<string>;
-  /** A base URL that leads only to the holder of that certificate. Cheap: ask before each use. */
-  connect(address: DeviceAddress, certSha256: string): Promise<string>;
+  /**
+   * A base URL that leads only to the holder of that certificate. Cheap: ask before each use.
+   * `serverName` is the TLS server name, by which a relay picks the device.
+   */
+  connect(address: DeviceAddress, certSha256: string, serverName?: string): Promise<string>;
+  /** Takes a URL from `connect`, or a tunnel's `https` URL, which the system's trust must accept. */
   request(request: HttpRequest): Promise<HttpReply>;
   /** Opens a WebSocket at an `http(s)` resource and returns the way to close it. */
   openSocket(resource: Resource, handlers: SocketHandlers): () => void;
