@@ -29,9 +29,11 @@ export interface Tables {
     face_recognition: Generated<boolean>;
     sealed: Buffer | null;
     created_at: Date;
+    /** Set from the owner's removal of a member, or from the start of an erasure. */
+    disabled_at: Date | null;
   };
   phones: Owned & { sealed: Buffer; created_at: Date };
-  phone_tokens: { phone_id: string; token_hash: Buffer };
+  phone_tokens: { phone_id: string; token_hash: Buffer; seen_at: Generated<Date> };
   uploads: Owned & { hash_key: Buffer; byte_size: number; sealed: Buffer; touched_at: Date };
   files: Owned & { hash_key: Buffer; byte_size: number; sealed: Buffer };
   assets: Owned & {

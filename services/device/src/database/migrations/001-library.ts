@@ -13,7 +13,8 @@ create table accounts (
   key_id text,
   face_recognition boolean not null default false,
   sealed bytea,
-  created_at timestamptz not null
+  created_at timestamptz not null,
+  disabled_at timestamptz
 );
 
 create table phones (
@@ -25,7 +26,8 @@ create table phones (
 
 create table phone_tokens (
   phone_id text primary key references phones on delete cascade,
-  token_hash bytea not null
+  token_hash bytea not null,
+  seen_at timestamptz not null default now()
 );
 
 create table uploads (
