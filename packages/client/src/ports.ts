@@ -28,6 +28,23 @@ export interface DeviceAddress {
   port: number;
 }
 
+/** What a device says of itself on the home network. Only its certificate can prove it. */
+export interface AnnouncedDevice {
+  id: string;
+  name: string;
+  address: DeviceAddress;
+}
+
+export interface Discovery {
+  /**
+   * Reports each address of each device, maybe more than once, until `signal` is aborted. It then
+   * resolves, unlike the other ports. It never prompts, so it can run in the background.
+   */
+  scan(onFound: (device: AnnouncedDevice) => void, signal: AbortSignal): Promise<void>;
+  /** False if the system keeps the app off the local network. It may prompt: foreground only. */
+  requestAccess(): Promise<boolean>;
+}
+
 /** Somewhere on the device, with the headers that authorise it. Never store one: ports change. */
 export interface Resource {
   url: string;
@@ -151,6 +168,8 @@ export interface ClientPorts {
    */
   renewToken?(refreshToken: string): Promise<string>;
   transport: Transport;
+  /** mDNS, where the machine has it. */
+  discovery?: Discovery;
   files: FileAccess;
   secrets: SecretStore;
   /** PBKDF2-HMAC-SHA-256 over UTF-8, as 64 hex digits. */

@@ -4,6 +4,7 @@ export * from './assets';
 export * from './cloud';
 export * from './device';
 export * from './device-id';
+export * from './discovery';
 export * from './errors';
 export * from './events';
 export * from './headers';
