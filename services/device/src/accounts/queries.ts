@@ -1,4 +1,4 @@
-import type { Account } from '@hearthroll/contracts';
+import { type Account, HearthrollError } from '@hearthroll/contracts';
 import type { Insertable, Selectable, Updateable } from 'kysely';
 import type { Database, Tables } from '../database/tables';
 
@@ -22,6 +22,33 @@ const byId = (db: Database, id: string) =>
 export async function findAccount(db: Database, id: string): Promise<Account | undefined> {
   const row = await byId(db, id).executeTakeFirst();
   return row && toAccount(row);
+}
+
+/** Rejects unless the account is there and its person may use it. */
+export async function getActiveAccount(db: Database, id: string): Promise<Account> {
+  const row = await byId(db, id).executeTakeFirst();
+  if (!row) throw new HearthrollError('ACCOUNT_UNKNOWN', 'This device has no such account.');
+  if (row.disabled_at) {
+    throw new HearthrollError('ACCOUNT_DISABLED', "The device's owner has removed this account.");
+  }
+  return toAccount(row);
+}
+
+export async function findOwner(db: Database): Promise<Account | undefined> {
+  const owners = db.selectFrom('accounts').selectAll().where('role', '=', 'owner');
+  const row = await owners.orderBy('created_at').executeTakeFirst();
+  return row && toAccount(row);
+}
+
+export async function listAccountIds(db: Database): Promise<string[]> {
+  return (await db.selectFrom('accounts').select('id').execute()).map(({ id }) => id);
+}
+
+/** Until a phone has been signed in, nothing can have been stored under the account's key. */
+export async function hasEverHadPhone(db: Database, id: string): Promise<boolean> {
+  const idsIn = (table: 'phones' | 'tombstones') =>
+    db.selectFrom(table).select('account_id').where('account_id', '=', id);
+  return Boolean(await idsIn('phones').unionAll(idsIn('tombstones')).limit(1).executeTakeFirst());
 }
 
 export async function getAccount(db: Database, id: string): Promise<Account> {

@@ -1,28 +1,34 @@
+import { randomUUID } from 'node:crypto';
 import {
   type Account,
   accountIdSchema,
   type AddPhoneRequest,
   HearthrollError,
   type MakeKeyRequest,
-  MAX_SECRET_GUESSES,
   type NewKeyReply,
+  newPasswordSchema,
+  type PasswordChangeRequest,
   type PhoneGrant,
-  SECRET_GUESS_WINDOW_MS,
   usernameSchema,
 } from '@hearthroll/contracts';
 import { memoize } from 'es-toolkit';
 import pLimit from 'p-limit';
-import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 import type { AuthService } from '../auth/service';
 import type { Caller, Context, Visitor } from '../context';
+import type { PassphraseKind } from '../disks/paths';
 import { enqueueSnapshot } from '../jobs/queue';
+import { recoveryIdOf } from '../vault/vault';
+import { createGuessLimit } from './guesses';
 import {
   findAccount,
+  findOwner,
   findSealedRecoveryCode,
   getAccount,
+  hasEverHadPhone,
   insertAccount,
   updateAccount,
 } from './queries';
+import { createRecovery } from './recovery';
 
 export type AccountService = ReturnType<typeof createAccountService>;
 export type NewAccount = Pick<Account, 'id' | 'username' | 'role'>;
@@ -30,65 +36,12 @@ export type NewAccount = Pick<Account, 'id' | 'username' | 'role'>;
 const keyAlreadyMade = () =>
   new HearthrollError('KEY_ALREADY_MADE', 'This account has its key. Sign in with its password.');
 
-function tooManyGuesses({ msBeforeNext }: RateLimiterRes): never {
-  const seconds = Math.ceil(msBeforeNext / 1000);
-  throw new HearthrollError('TOO_MANY_GUESSES', `Too many tries. Wait ${seconds} seconds.`, {
-    retryAfterSeconds: seconds,
-  });
-}
-
 export function createAccountService(context: Context, auth: AuthService) {
-  const { db, vault, catalog, profile, now } = context;
+  const { db, vault, catalog, profile, log, now } = context;
   /** Whatever reads or writes an account's wraps takes its turn. */
   const turnsOf = memoize<(accountId: string) => ReturnType<typeof pLimit>>(() => pLimit(1));
-  const guesses = new RateLimiterMemory({
-    points: MAX_SECRET_GUESSES,
-    duration: SECRET_GUESS_WINDOW_MS / 1000,
-  });
-
-  async function checkNewPassword(visitor: Visitor, password: string): Promise<void> {
-    if ((await getAccount(db, visitor.accountId)).keyId) throw keyAlreadyMade();
-    if (await vault.isStrong(password, [visitor.username, profile.get().name, 'hearthroll']))
-      return;
-    throw new HearthrollError(
-      'WEAK_PASSWORD',
-      'That password is easy to guess. A few unrelated words make a strong one.',
-    );
-  }
-
-  async function makeKey(visitor: Visitor, request: MakeKeyRequest): Promise<NewKeyReply> {
-    const { accountId } = visitor;
-    await checkNewPassword(visitor, request.password);
-    // Nothing is encrypted to a key until it is committed, so a crash here loses nothing.
-    const key = await vault.makeKey(accountId, request.password);
-    const recoveryCode = await vault.makeRecoveryCode(accountId, key);
-    if (visitor.role === 'owner') await vault.backUpDeviceKey(key, profile.get().name);
-    const account = await catalog.commit(accountId, (tx) =>
-      updateAccount(tx, accountId, {
-        key_id: key.recipient,
-        sealed: key.seal('accounts', accountId, { recoveryCode }),
-      }),
-    );
-    const phoneKey = await auth.addPhone({ accountId, key }, visitor.token, request.phoneName);
-    return { account, phoneKey, recoveryCode };
-  }
-
-  async function addPhone(visitor: Visitor, request: AddPhoneRequest): Promise<PhoneGrant> {
-    const { accountId } = visitor;
-    if (!visitor.hasKey) {
-      throw new HearthrollError('KEY_NOT_MADE', 'Choose a password for this account first.');
-    }
-    await guesses.consume(accountId).catch(tooManyGuesses);
-    const key = await vault.openByPassphrase(accountId, request.proof, request.secret);
-    if (!key) {
-      throw request.proof === 'password'
-        ? new HearthrollError('WRONG_PASSWORD', 'That password does not open this library.')
-        : new HearthrollError('WRONG_RECOVERY_CODE', 'That code does not open this library.');
-    }
-    await guesses.delete(accountId);
-    const phoneKey = await auth.addPhone({ accountId, key }, visitor.token, request.phoneName);
-    return { account: await getAccount(db, accountId), phoneKey };
-  }
+  const oneOwnerAtATime = pLimit(1);
+  const guess = createGuessLimit();
 
   function inTurn<Who extends { accountId: string }, Rest extends unknown[], Result>(
     action: (who: Who, ...rest: Rest) => Promise<Result>,
@@ -96,32 +49,149 @@ export function createAccountService(context: Context, auth: AuthService) {
     return (who: Who, ...rest: Rest) => turnsOf(who.accountId)(() => action(who, ...rest));
   }
 
+  profile.onChange(async () => {
+    const ownerKeyId = (await findOwner(db))?.keyId;
+    if (!ownerKeyId) return;
+    await vault
+      .backUpDeviceKey(ownerKeyId, profile.get())
+      .catch((error) => log.fault("The disks' copy of the device's settings is behind", error));
+  });
+
+  /** Does nothing if the account is there already. */
+  async function add(account: NewAccount): Promise<void> {
+    const id = accountIdSchema.parse(account.id);
+    const username = usernameSchema.parse(account.username);
+    if (await findAccount(db, id)) return;
+    await catalog.commit(id, (tx) =>
+      insertAccount(tx, { id, username, role: account.role, created_at: new Date(now()) }),
+    );
+  }
+
+  async function assertStrong(username: string, password: string): Promise<void> {
+    if (await vault.isStrong(password, [username, profile.get().name, 'hearthroll'])) return;
+    throw new HearthrollError(
+      'WEAK_PASSWORD',
+      'That password is easy to guess. A few unrelated words make a strong one.',
+    );
+  }
+
+  async function checkNewPassword(visitor: Visitor, password: string): Promise<void> {
+    if ((await getAccount(db, visitor.accountId)).keyId) throw keyAlreadyMade();
+    await assertStrong(visitor.username, password);
+  }
+
+  async function giveKey({ id: accountId, username, role }: NewAccount, password: string) {
+    // Nothing is encrypted to a key until it is committed, so a crash here loses nothing.
+    const key = await vault.makeKey(accountId, password);
+    const recoveryCode = await vault.makeRecoveryCode({ accountId, key }, 'kept');
+    if (role === 'owner') await vault.backUpDeviceKey(key.recipient, profile.get());
+    const sealed = key.seal('accounts', accountId, { recoveryCode });
+    const account = await catalog.commit(accountId, (tx) =>
+      updateAccount(tx, accountId, { username, key_id: key.recipient, sealed }),
+    );
+    return { key, account, recoveryCode };
+  }
+
+  async function makeKey(visitor: Visitor, request: MakeKeyRequest): Promise<NewKeyReply> {
+    const { accountId, token } = visitor;
+    await checkNewPassword(visitor, request.password);
+    const { key, ...made } = await giveKey({ ...visitor, id: accountId }, request.password);
+    return { ...made, phoneKey: await auth.addPhone({ accountId, key }, token, request.phoneName) };
+  }
+
+  async function createOwner(login: { username: string; password: string }): Promise<Account> {
+    const username = usernameSchema.parse(login.username);
+    const password = newPasswordSchema.parse(login.password);
+    const earlier = await findOwner(db);
+    if (earlier && (await hasEverHadPhone(db, earlier.id))) {
+      if (earlier.username !== username) throw keyAlreadyMade();
+      await open(earlier.id, earlier.id, 'password', password);
+      return earlier;
+    }
+    await assertStrong(username, password);
+    const owner = { id: earlier?.id ?? randomUUID(), username, role: 'owner' } as const;
+    await add(owner);
+    // The row must never name one key while the disks wrap another.
+    await catalog.commit(owner.id, (tx) => updateAccount(tx, owner.id, { key_id: null }));
+    return (await giveKey(owner, password)).account;
+  }
+
+  /** A phone's guesses are counted apart, so that a token alone cannot use them up. */
+  const open = (guesser: string, accountId: string, kind: PassphraseKind, secret: string) =>
+    guess(guesser, kind, () => vault.openByPassphrase(accountId, kind, secret));
+
+  async function addPhone(visitor: Visitor, request: AddPhoneRequest): Promise<PhoneGrant> {
+    const { accountId } = visitor;
+    if (!visitor.hasKey) {
+      throw new HearthrollError('KEY_NOT_MADE', 'Choose a password for this account first.');
+    }
+    const { key, status } = await open(accountId, accountId, request.proof, request.secret);
+    // Firebase has just taken this password, so the change is done but for its last step.
+    if (request.proof === 'password' && status === 'waiting') {
+      await vault.keepWaiting(accountId, 'password');
+    }
+    const phoneKey = await auth.addPhone({ accountId, key }, visitor.token, request.phoneName);
+    return { account: await getAccount(db, accountId), phoneKey };
+  }
+
+  async function confirmPassword({ accountId, phoneId }: Caller, password: string): Promise<void> {
+    await open(phoneId, accountId, 'password', password);
+  }
+
+  async function keep({ accountId }: Caller, kind: PassphraseKind, id: string): Promise<void> {
+    const status = await vault.statusOf(accountId, kind, id);
+    if (status === 'waiting') await vault.keepWaiting(accountId, kind);
+    if (status === 'unknown') {
+      throw new HearthrollError('CHANGE_REPLACED', 'A newer change has replaced this one.');
+    }
+  }
+
+  const confirmRecoveryCode = ({ accountId }: Caller): Promise<Account> =>
+    catalog.commit(accountId, async (tx) => {
+      // The journal holds the sealed code until a snapshot replaces it.
+      await enqueueSnapshot(tx, accountId);
+      return updateAccount(tx, accountId, { sealed: null });
+    });
+
   return {
-    /** Does nothing if the account is there already. */
-    async add(account: NewAccount): Promise<void> {
-      const id = accountIdSchema.parse(account.id);
-      const username = usernameSchema.parse(account.username);
-      if (await findAccount(db, id)) return;
-      await catalog.commit(id, (tx) =>
-        insertAccount(tx, { id, username, role: account.role, created_at: new Date(now()) }),
-      );
-    },
+    add,
     get: (caller: Caller) => getAccount(db, caller.accountId),
     checkNewPassword: inTurn(checkNewPassword),
     makeKey: inTurn(makeKey),
     addPhone: inTurn(addPhone),
+    confirmPassword: inTurn(confirmPassword),
+    recover: createRecovery(context),
+
+    /**
+     * Makes the owner's account and key. A repeat keeps the id, and replaces the login until a
+     * phone has signed in; from then on it only checks the login.
+     */
+    createOwner: (login: Parameters<typeof createOwner>[0]) => oneOwnerAtATime(createOwner, login),
+
+    offerPassword: inTurn(async (caller: Caller, id: string, change: PasswordChangeRequest) => {
+      if (change.currentPassword) await confirmPassword(caller, change.currentPassword);
+      await assertStrong(caller.username, change.password);
+      await vault.offerPassword(caller, id, change.password);
+    }),
+    passwordStatus: inTurn((caller: Caller, id: string) =>
+      vault.statusOf(caller.accountId, 'password', id),
+    ),
+    keepPassword: inTurn((caller: Caller, id: string) => keep(caller, 'password', id)),
 
     async unsavedRecoveryCode({ accountId, key }: Caller): Promise<{ recoveryCode: string }> {
       const sealed = await findSealedRecoveryCode(db, accountId);
       if (sealed) return key.open('accounts', { id: accountId, sealed });
       throw new HearthrollError('RECOVERY_CODE_ALREADY_SAVED', 'The recovery code was saved.');
     },
+    confirmRecoveryCode,
 
-    confirmRecoveryCode: ({ accountId }: Caller): Promise<Account> =>
-      catalog.commit(accountId, async (tx) => {
-        // The journal holds the sealed code until a snapshot replaces it.
-        await enqueueSnapshot(tx, accountId);
-        return updateAccount(tx, accountId, { sealed: null });
-      }),
+    offerRecoveryCode: inTurn(async (caller: Caller, password: string) => {
+      await confirmPassword(caller, password);
+      return { recoveryCode: await vault.makeRecoveryCode(caller, 'waiting') };
+    }),
+    keepRecoveryCode: inTurn(async (caller: Caller, code: string) => {
+      await keep(caller, 'recovery', recoveryIdOf(code));
+      await confirmRecoveryCode(caller);
+    }),
   };
 }

@@ -1,25 +1,34 @@
 import { createHash } from 'node:crypto';
-import { HearthrollError } from '@hearthroll/contracts';
-import { findAccount } from '../accounts/queries';
+import { HearthrollError, isPhonePass, phoneIdOf, type SignedInPhone } from '@hearthroll/contracts';
+import { getActiveAccount } from '../accounts/queries';
 import type { Caller, Context, KeyHolder, Visitor } from '../context';
-import { phoneIdOf } from '../vault/vault';
-import { deletePhone, findPhone, insertPhone, saveLastToken } from './queries';
+import { notFound } from '../not-found';
+import {
+  deletePhone,
+  findPhone,
+  insertPhone,
+  listPhones,
+  saveLastCall,
+  saveLastSeen,
+} from './queries';
 import { invalidToken, type TokenVerifier } from './token-verifier';
+
+const LAST_SEEN_STEP_MS = 60_000;
 
 export type AuthService = ReturnType<typeof createAuthService>;
 
-const hashOf = (token: string) => createHash('sha256').update(token).digest();
+const hashOf = (text: string) => createHash('sha256').update(text).digest();
 
-const signedOut = () =>
+export const signedOut = () =>
   new HearthrollError('PHONE_KEY_INVALID', 'This phone is not signed in. Sign in again.');
 
 /** Decides who is calling, and which phones are signed in. */
 export function createAuthService(context: Context, verifyToken: TokenVerifier) {
-  const { db, vault, catalog, now } = context;
-  /** By phone id, so that a repeated call costs one hash and no query. */
-  const admitted = new Map<string, { token: string; caller: Caller }>();
-  /** Guards against a call that was being checked while its phone signed out. */
-  const removed = new Set<string>();
+  const { db, vault, catalog, log, now } = context;
+  /** By phone id, so that a repeated call costs no query. */
+  const admitted = new Map<string, { token: string; caller: Caller; seenAtMs: number }>();
+  /** A call that was being checked while anyone was turned away is checked again. */
+  let dismissals = 0;
   const signOutListeners: ((phoneId: string) => void)[] = [];
 
   async function accountIdOf(token: string): Promise<string> {
@@ -28,33 +37,63 @@ export function createAuthService(context: Context, verifyToken: TokenVerifier) 
     return uid;
   }
 
+  function recall(phoneId: string, token: string): Caller | undefined {
+    const known = admitted.get(phoneId);
+    if (known?.token !== token) return undefined;
+    if (Math.abs(now() - known.seenAtMs) >= LAST_SEEN_STEP_MS) {
+      known.seenAtMs = now();
+      saveLastSeen(db, phoneId, new Date(now())).catch((error) =>
+        log.fault("A phone's visit was not noted", error),
+      );
+    }
+    return known.caller;
+  }
+
   /**
    * For the home listener alone: the last token verified for a phone stays good past its
-   * expiry, so that an internet outage stops nothing at home.
+   * expiry, so that an internet outage stops nothing at home. `phoneKey` may be its pass.
    */
   async function admitAtHome(token: string, phoneKey: string): Promise<Caller> {
     const phoneId = phoneIdOf(phoneKey);
-    const known = admitted.get(phoneId);
-    if (known?.token === token) return known.caller;
+    const known = recall(phoneId, token);
+    if (known) return known;
 
+    const dismissalsBefore = dismissals;
     const phone = await findPhone(db, phoneId);
-    const isLastToken = phone?.token_hash?.equals(hashOf(token));
-    const accountId = phone && isLastToken ? phone.account_id : await accountIdOf(token);
-    if (phone?.account_id !== accountId) throw signedOut();
+    // Said whatever the token's age, so that a phone learns it also with Firebase out of reach.
+    if (!phone) throw signedOut();
+    const isLastToken = phone.token_hash?.equals(hashOf(token));
+    const accountId = isLastToken ? phone.account_id : await accountIdOf(token);
+    if (phone.account_id !== accountId) throw signedOut();
 
-    const caller = { accountId, phoneId, key: await vault.openByPhoneKey(accountId, phoneKey) };
-    if (!isLastToken) await saveLastToken(db, phoneId, hashOf(token));
-    if (removed.has(phoneId)) throw signedOut();
-    admitted.set(phoneId, { token, caller });
+    const { username, role } = await getActiveAccount(db, accountId);
+    const key = isPhonePass(phoneKey)
+      ? vault.keyOf(accountId)
+      : await vault.openByPhoneKey(accountId, phoneKey);
+    if (!key) {
+      throw new HearthrollError('DEVICE_LOCKED', 'The home device has restarted, and is locked.');
+    }
+    await saveLastCall(db, phoneId, hashOf(token), new Date(now()));
+    if (dismissals !== dismissalsBefore) return admitAtHome(token, phoneKey);
+
+    const caller = { accountId, phoneId, username, role, key };
+    admitted.set(phoneId, { token, caller, seenAtMs: now() });
+    vault.unlock(caller);
     return caller;
+  }
+
+  function dismiss(matches: (caller: Caller) => boolean): void {
+    dismissals++;
+    for (const [phoneId, { caller }] of admitted) {
+      if (!matches(caller)) continue;
+      admitted.delete(phoneId);
+      for (const listener of signOutListeners) listener(phoneId);
+    }
   }
 
   return {
     async identify(token: string): Promise<Visitor> {
-      const account = await findAccount(db, await accountIdOf(token));
-      if (!account) {
-        throw new HearthrollError('ACCOUNT_UNKNOWN', 'This device has no such account.');
-      }
+      const account = await getActiveAccount(db, await accountIdOf(token));
       const { id: accountId, username, role, keyId } = account;
       return { accountId, username, role, hasKey: keyId !== null, token };
     },
@@ -72,21 +111,40 @@ export function createAuthService(context: Context, verifyToken: TokenVerifier) 
       const phoneKey = await vault.makePhoneKey(accountId, key);
       const id = phoneIdOf(phoneKey);
       const sealed = key.seal('phones', id, { name });
+      const at = new Date(now());
       await catalog.commit(accountId, async (tx) => {
-        await insertPhone(tx, { id, account_id: accountId, sealed, created_at: new Date(now()) });
-        await saveLastToken(tx, id, hashOf(token));
+        await insertPhone(tx, { id, account_id: accountId, sealed, created_at: at });
+        await saveLastCall(tx, id, hashOf(token), at);
       });
+      await admitAtHome(token, phoneKey);
       return phoneKey;
     },
 
-    async signOut({ accountId, phoneId }: Caller): Promise<void> {
-      await catalog.commit(accountId, async (tx) => {
-        await deletePhone(tx, accountId, phoneId);
-        removed.add(phoneId);
-        admitted.delete(phoneId);
-        for (const listener of signOutListeners) listener(phoneId);
-      });
+    async listPhones({ accountId, phoneId, key }: Caller): Promise<SignedInPhone[]> {
+      return (await listPhones(db, accountId)).map((phone) => ({
+        id: phone.id,
+        name: key.open('phones', phone).name,
+        signedInAt: phone.created_at.toISOString(),
+        lastSeenAt: phone.seen_at?.toISOString() ?? null,
+        isCurrent: phone.id === phoneId,
+      }));
+    },
+
+    async signOut({ accountId }: Caller, phoneId: string): Promise<void> {
+      if ((await findPhone(db, phoneId))?.account_id !== accountId) notFound('phone');
+      await catalog
+        .commit(accountId, (tx) => deletePhone(tx, accountId, phoneId))
+        .finally(() => dismiss((caller) => caller.phoneId === phoneId));
       await vault.removePhoneKey(accountId, phoneId);
+    },
+
+    /**
+     * Drops an account's admitted callers, sockets and transfers, and forgets its key.
+     * Call it once the account's disabling, or the removal of its phones, is committed.
+     */
+    shutOut(accountId: string): void {
+      dismiss((caller) => caller.accountId === accountId);
+      vault.lock(accountId);
     },
 
     onSignOut: (listener: (phoneId: string) => void) => void signOutListeners.push(listener),

@@ -1,26 +1,33 @@
-import { createHash, randomBytes } from 'node:crypto';
-import { HearthrollError, recoveryCodeSchema, type TicketClaims } from '@hearthroll/contracts';
-import { base32crockford } from '@scure/base';
+import { createHash, randomBytes, randomUUID } from 'node:crypto';
+import {
+  HearthrollError,
+  phoneIdOf,
+  RECOVERY_SECRET_BYTES,
+  recoveryCodeOf,
+  type TicketClaims,
+} from '@hearthroll/contracts';
 import { Encrypter } from 'age-encryption';
 import { attempt } from 'es-toolkit';
+import type { KeyHolder } from '../context';
 import type { Mirror } from '../disks/mirror';
 import { type PassphraseKind, paths } from '../disks/paths';
+import type { Choices } from '../profile';
 import { AccountKey, IDENTITY } from './account-key';
 import { deriveKey, seal, unseal } from './cipher';
 import type { DeviceKey } from './device-key';
 import { createPassphraseWorker } from './passphrase-worker';
 import { signTicket } from './tickets';
+import { wrapFiles, type WrapStatus } from './wraps';
 
 const PHONE_KEY_BYTES = 32;
-const RECOVERY_CODE_BYTES = 20;
 
 export type Vault = ReturnType<typeof createVault>;
 
-export function phoneIdOf(phoneKey: string): string {
-  return createHash('sha256').update(`hearthroll/phone-id/${phoneKey}`).digest('hex').slice(0, 32);
-}
-
 const wrappingKeyOf = (phoneKey: string) => deriveKey(phoneKey, 'hearthroll/phone-wrap');
+
+/** A code is 128 random bits, so a fast hash gives nothing away. */
+export const recoveryIdOf = (code: string) =>
+  createHash('sha256').update(`hearthroll/recovery-id/${code}`).digest('hex');
 
 /** Keeps account keys: wrapped three ways on the disks, and open in memory once unlocked. */
 export function createVault(mirror: Mirror, deviceKey: DeviceKey, now: () => number) {
@@ -29,19 +36,10 @@ export function createVault(mirror: Mirror, deviceKey: DeviceKey, now: () => num
   const unlockListeners: ((accountId: string) => void)[] = [];
 
   /** What is wrapped is an age identity file, so `age -d -i password.age` reads originals. */
-  async function wrap(accountId: string, key: AccountKey, kind: PassphraseKind, secret: string) {
-    const wrapped = await worker.run('wrap', { passphrase: secret, text: `${key[IDENTITY]}\n` });
-    await mirror.write(paths.passphraseWrap(accountId, kind), Buffer.from(wrapped, 'base64'));
-  }
+  const wrap = async (key: AccountKey, passphrase: string) =>
+    Buffer.from(await worker.run('wrap', { passphrase, text: `${key[IDENTITY]}\n` }), 'base64');
 
-  async function unlock(accountId: string, identity: string): Promise<AccountKey> {
-    const key = await AccountKey.of(identity);
-    if (!unlocked.has(accountId)) {
-      unlocked.set(accountId, key);
-      for (const listener of unlockListeners) listener(accountId);
-    }
-    return key;
-  }
+  const filesOf = (accountId: string, kind: PassphraseKind) => wrapFiles(mirror, accountId, kind);
 
   return {
     isStrong: (password: string, knownWords: string[]) =>
@@ -49,17 +47,27 @@ export function createVault(mirror: Mirror, deviceKey: DeviceKey, now: () => num
 
     async makeKey(accountId: string, password: string): Promise<AccountKey> {
       const key = await AccountKey.generate();
-      await wrap(accountId, key, 'password', password);
+      await filesOf(accountId, 'password').write('kept', randomUUID(), await wrap(key, password));
       return key;
     },
 
-    /** The new code replaces any earlier one. */
-    async makeRecoveryCode(accountId: string, key: AccountKey): Promise<string> {
-      const digits = base32crockford.encode(randomBytes(RECOVERY_CODE_BYTES));
-      const code = recoveryCodeSchema.parse(digits);
-      await wrap(accountId, key, 'recovery', code);
+    /** The password works beside the old one, until it is kept or another is offered. */
+    async offerPassword({ accountId, key }: KeyHolder, id: string, password: string) {
+      await filesOf(accountId, 'password').write('waiting', id, await wrap(key, password));
+    },
+
+    async makeRecoveryCode({ accountId, key }: KeyHolder, status: WrapStatus): Promise<string> {
+      const code = recoveryCodeOf(randomBytes(RECOVERY_SECRET_BYTES), deviceKey.deviceId);
+      await filesOf(accountId, 'recovery').write(status, recoveryIdOf(code), await wrap(key, code));
       return code;
     },
+
+    statusOf: (accountId: string, kind: PassphraseKind, id: string) =>
+      filesOf(accountId, kind).statusOf(id),
+
+    /** The waiting password or code takes the old one's place. */
+    keepWaiting: (accountId: string, kind: PassphraseKind) =>
+      filesOf(accountId, kind).keepWaiting(),
 
     async makePhoneKey(accountId: string, key: AccountKey): Promise<string> {
       const phoneKey = randomBytes(PHONE_KEY_BYTES).toString('base64url');
@@ -72,12 +80,16 @@ export function createVault(mirror: Mirror, deviceKey: DeviceKey, now: () => num
       mirror.remove([paths.phoneWrap(accountId, phoneId)]),
 
     async openByPassphrase(accountId: string, kind: PassphraseKind, passphrase: string) {
-      const copies = await mirror.currentCopies(paths.passphraseWrap(accountId, kind));
-      if (copies.length === 0) throw keyUnreadable();
-      for (const base64 of new Set(copies.map((copy) => copy.toString('base64')))) {
-        const identity = await worker.run('unwrap', { passphrase, base64 });
-        if (identity) return unlock(accountId, identity.trim());
+      let isReadable = false;
+      for (const status of ['waiting', 'kept'] as const) {
+        const copies = await filesOf(accountId, kind).copies(status);
+        for (const base64 of new Set(copies.map((copy) => copy.toString('base64')))) {
+          isReadable = true;
+          const identity = await worker.run('unwrap', { passphrase, base64 });
+          if (identity) return { key: await AccountKey.of(identity.trim()), status };
+        }
       }
+      if (!isReadable) throw keyUnreadable();
       return undefined;
     },
 
@@ -85,20 +97,27 @@ export function createVault(mirror: Mirror, deviceKey: DeviceKey, now: () => num
     async openByPhoneKey(accountId: string, phoneKey: string): Promise<AccountKey> {
       for await (const wrapped of mirror.copies(paths.phoneWrap(accountId, phoneIdOf(phoneKey)))) {
         const [, identity] = attempt(() => unseal(wrappingKeyOf(phoneKey), accountId, wrapped));
-        if (identity) return unlock(accountId, identity.toString());
+        if (identity) return AccountKey.of(identity.toString());
       }
       throw keyUnreadable();
     },
 
-    /** Puts the device's key and name on both disks, where only the owner can open them. */
-    async backUpDeviceKey(ownerKey: AccountKey, name: string): Promise<void> {
+    /** Puts the device's key and settings on both disks, where only the owner can open them. */
+    async backUpDeviceKey(ownerKeyId: string, choices: Choices): Promise<void> {
       const encrypter = new Encrypter();
-      encrypter.addRecipient(ownerKey.recipient);
-      const backup = await encrypter.encrypt(JSON.stringify({ ...deviceKey.tls, name }));
+      encrypter.addRecipient(ownerKeyId);
+      const backup = await encrypter.encrypt(JSON.stringify({ ...deviceKey.tls, ...choices }));
       await mirror.write(paths.deviceKey, backup);
     },
 
     signTicket: (claims: TicketClaims) => signTicket(deviceKey, claims, now()),
+
+    unlock({ accountId, key }: KeyHolder): void {
+      if (unlocked.has(accountId)) return;
+      unlocked.set(accountId, key);
+      for (const listener of unlockListeners) listener(accountId);
+    },
+    lock: (accountId: string) => void unlocked.delete(accountId),
 
     /** Undefined from a restart until one of the account's phones calls. */
     keyOf: (accountId: string) => unlocked.get(accountId),

@@ -1,0 +1,31 @@
+import { phoneIdOfPass, type RecoveryRequest } from '@hearthroll/contracts';
+import { findPhone } from '../auth/queries';
+import { signedOut } from '../auth/service';
+import type { Context } from '../context';
+import { recoveryIdOf } from '../vault/vault';
+import { createGuessLimit } from './guesses';
+import { getActiveAccount, listAccountIds } from './queries';
+
+/**
+ * Vouches to Firebase for someone who has lost their sign-in. They name no account, so nothing
+ * is learned of which exist, and they cost no scrypt.
+ */
+export function createRecovery({ db, vault }: Context) {
+  const guess = createGuessLimit();
+
+  async function holderOfCode(code: string): Promise<string | undefined> {
+    for (const id of await listAccountIds(db)) {
+      if ((await vault.statusOf(id, 'recovery', recoveryIdOf(code))) !== 'unknown') return id;
+    }
+  }
+
+  return async (address: string, { proof, secret }: RecoveryRequest) => {
+    const accountId =
+      proof === 'recovery'
+        ? await guess(address, proof, () => holderOfCode(secret))
+        : (await findPhone(db, phoneIdOfPass(secret)))?.account_id;
+    if (!accountId) throw signedOut();
+    const { username } = await getActiveAccount(db, accountId);
+    return { ticket: await vault.signTicket({ purpose: 'recover', accountId, username }) };
+  };
+}

@@ -1,0 +1,79 @@
+import {
+  addPhoneRequestSchema,
+  makeKeyRequestSchema,
+  newKeyReplySchema,
+  passwordCheckRequestSchema,
+  phoneGrantSchema,
+  recoveryRequestSchema,
+  signInStatusSchema,
+  ticketReplySchema,
+} from '@hearthroll/contracts';
+import { type Api, NO_CONTENT, noContent } from '../http/api';
+import type { AccountService } from './service';
+
+const config = { admits: 'visitor' } as const;
+
+/** The routes that do without a phone key. */
+export function signInRoutes(api: Api, accounts: AccountService): void {
+  api.get(
+    '/sign-in',
+    {
+      config,
+      schema: { summary: 'Whether the account has its key', response: { 200: signInStatusSchema } },
+    },
+    async ({ visitor: { username, hasKey } }) => ({ username, hasKey }),
+  );
+
+  api.post(
+    '/sign-in/password-check',
+    {
+      config,
+      schema: {
+        summary: "Check a first password's strength",
+        body: passwordCheckRequestSchema,
+        response: NO_CONTENT,
+      },
+    },
+    ({ visitor, body }, reply) =>
+      noContent(reply, accounts.checkNewPassword(visitor, body.password)),
+  );
+
+  api.post(
+    '/sign-in/key',
+    {
+      config,
+      schema: {
+        summary: 'Make the account key and sign this phone in',
+        body: makeKeyRequestSchema,
+        response: { 200: newKeyReplySchema },
+      },
+    },
+    ({ visitor, body }) => accounts.makeKey(visitor, body),
+  );
+
+  api.post(
+    '/sign-in/phone',
+    {
+      config,
+      schema: {
+        summary: 'Get a phone key for the password or recovery code',
+        body: addPhoneRequestSchema,
+        response: { 200: phoneGrantSchema },
+      },
+    },
+    ({ visitor, body }) => accounts.addPhone(visitor, body),
+  );
+
+  api.post(
+    '/sign-in/recovery',
+    {
+      config: { admits: 'anyone' },
+      schema: {
+        summary: 'Get a ticket that restores the Firebase sign-in',
+        body: recoveryRequestSchema,
+        response: { 200: ticketReplySchema },
+      },
+    },
+    ({ ip, body }) => accounts.recover(ip, body),
+  );
+}
