@@ -1,7 +1,9 @@
+import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
 import { newPasswordSchema, usernameSchema } from './accounts';
 import { deviceIdSchema } from './device';
 import { ticketReplySchema } from './tickets';
+import { typedCodeSchema } from './typed-code';
 
 export const SETUP_SERVICE_UUID = 'b7e10001-6d3a-4c59-9f42-8a1c5e70d2b4';
 export const SETUP_FRAME_UUID = 'b7e10002-6d3a-4c59-9f42-8a1c5e70d2b4';
@@ -16,27 +18,15 @@ export const SETUP_BLOCK_MS = 60_000;
 export const MAX_DEVICE_NAME_CHARS = 40;
 const MAX_SSID_BYTES = 32;
 
-/** 80 bits in Crockford's base 32, as four groups of four, however it is typed. */
-export const setupCodeSchema = z
-  .string()
-  .max(200)
-  .overwrite((typed) =>
-    typed
-      .normalize('NFKC')
-      .toUpperCase()
-      .replace(/[^0-9A-Z]/g, '')
-      .replace(/O/g, '0')
-      .replace(/[IL]/g, '1')
-      .replace(/.{4}(?=.)/g, '$&-'),
-  )
-  .regex(/^([0-9A-TV-Z]{4}-){3}[0-9A-TV-Z]{4}$/);
+/** 80 bits. */
+export const setupCodeSchema = typedCodeSchema(16, 'A setup code');
 
 /** Both are taken exactly as typed, since spaces count in them. An open network has no password. */
 export const wifiDetailsSchema = z.object({
   ssid: z
     .string()
     .regex(/^\P{Cc}+$/u)
-    .refine((ssid) => new TextEncoder().encode(ssid).length <= MAX_SSID_BYTES),
+    .refine((ssid) => utf8ToBytes(ssid).length <= MAX_SSID_BYTES),
   password: z.string().regex(/^(\P{Cc}{8,63}|[0-9a-fA-F]{64})?$/u),
 });
 export type WifiDetails = z.infer<typeof wifiDetailsSchema>;
@@ -63,13 +53,13 @@ export const ownerDetailsSchema = z.object({
 });
 export type OwnerDetails = z.infer<typeof ownerDetailsSchema>;
 
-const nothing = z.object({});
+const nothing = z.void();
 const disksSchema = z.array(setupDiskSchema).max(2);
 
 /** What a phone may ask inside the encrypted exchange. Each can be asked again after a failure. */
 export const setupCalls = {
   describe: {
-    request: nothing,
+    request: z.object({}),
     reply: z.object({
       id: deviceIdSchema,
       isSetUp: z.boolean(),
@@ -79,7 +69,7 @@ export const setupCalls = {
   checkOwner: { request: ownerDetailsSchema, reply: nothing },
   joinWifi: { request: wifiDetailsSchema, reply: nothing },
   /** `toErase` are the disks that hold something. */
-  checkDisks: { request: nothing, reply: z.object({ toErase: disksSchema }) },
+  checkDisks: { request: z.object({}), reply: z.object({ toErase: disksSchema }) },
   buildMirror: { request: z.object({ confirmed: disksSchema }), reply: nothing },
   issueTicket: { request: z.object({ username: usernameSchema }), reply: ticketReplySchema },
   finish: { request: ownerDetailsSchema, reply: nothing },
