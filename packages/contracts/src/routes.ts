@@ -9,6 +9,11 @@ const HTTPS_PORT = 443;
 export const DEFAULT_TUNNEL_PORT = 8480;
 /** How long a device gives a relay to take it in. `PUT /route` may wait that long. */
 export const RELAY_GREETING_MS = 8000;
+/**
+ * A route chosen from outside is only tried. Unless the same choice arrives again within this
+ * time, once the new route stands, the device returns to the saved one.
+ */
+export const ROUTE_TRIAL_MS = 30_000;
 
 /** The host and port of a relay's or tunnel's URL, as people type or paste it. */
 export function parseRouteUrl(typed: string) {
@@ -70,3 +75,9 @@ export const routeStatusSchema = z.object({
   }),
 });
 export type RouteStatus = z.infer<typeof routeStatusSchema>;
+
+/** What the device key signs, so that a phone knows a URL for its tunnel before it sends a secret. */
+export const tunnelStatement = (url: string, nonce: string) => `hearthroll/tunnel/${nonce}/${url}`;
+
+/** The device's certificate as DER, and its ECDSA P-256 signature as r and s. */
+export const tunnelProofSchema = z.object({ certificate: z.base64(), signature: z.base64() });

@@ -34,7 +34,8 @@ export function requireSignIn(api: Api, auth: AuthService): void {
   api.addHook('onRequest', async (request) => {
     const { admits } = request.routeOptions.config;
     if (admits === 'anyone') return;
+    const admit = request.atHome ? 'admitAtHome' : 'admitFromAway';
     if (admits === 'visitor') request.visitor = await auth.identify(tokenOf(request));
-    else request.caller = await auth.admitAtHome(tokenOf(request), phoneKeyOf(request));
+    else request.caller = await auth[admit](tokenOf(request), phoneKeyOf(request));
   });
 }

@@ -1,3 +1,5 @@
+import { createServer as createPlainServer, type Server } from 'node:http';
+import { createServer as createTlsServer } from 'node:https';
 import type { AddressInfo, Socket } from 'node:net';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
@@ -10,6 +12,18 @@ import type { DeviceKey } from '../vault/device-key';
 import type { Api } from './api';
 import { createErrorHandler } from './errors';
 import { OPENAPI_OPTIONS } from './openapi';
+import { OpenSockets } from './open-sockets';
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    /** Through a relay or tunnel there is no such route. */
+    homeOnly?: true;
+  }
+  interface FastifyRequest {
+    /** Whether the home listener accepted the connection. No address or header counts. */
+    atHome: boolean;
+  }
+}
 
 /** A connection on which nothing moves for this long is taken for dead. */
 const SILENT_CONNECTION_MS = 5 * 60_000;
@@ -29,14 +43,18 @@ interface ListenerOptions {
   log: Log;
 }
 
+export type Listener = Awaited<ReturnType<typeof listen>>;
+
+/** Opens the home listener. Those for outside share its routes, which are built once. */
 export async function listen(
   { tls, host, port, log }: ListenerOptions,
   routes: (api: Api) => void,
 ) {
   const handleError = createErrorHandler(log);
+  // Android 7 to 9 have no TLS 1.3.
+  const https = { ...tls, minVersion: 'TLSv1.2' } as const;
   const app = fastify({
-    // Android 7 to 9 have no TLS 1.3.
-    https: { ...tls, minVersion: 'TLSv1.2' },
+    https,
     bodyLimit: MAX_JSON_BODY_BYTES,
     connectionTimeout: SILENT_CONNECTION_MS,
     exposeHeadRoutes: false,
@@ -51,6 +69,15 @@ export async function listen(
 
   await app.register(swagger, OPENAPI_OPTIONS);
   await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
+
+  const homeSockets = new WeakSet<Socket>();
+  app.server.prependListener('secureConnection', (socket) => homeSockets.add(socket));
+  app.decorateRequest('atHome', false);
+  app.addHook('onRequest', async (request) => {
+    request.atHome = homeSockets.has(request.socket);
+    if (!request.atHome && request.routeOptions.config.homeOnly) notFound('route');
+  });
+
   await app.register(
     async (api: Api) => {
       routes(api);
@@ -60,17 +87,25 @@ export async function listen(
   );
 
   // Node does not count event sockets and half-made TLS connections among those it can close.
-  const sockets = new Set<Socket>();
-  app.server.on('connection', (socket: Socket) => {
-    sockets.add(socket.once('close', () => sockets.delete(socket)));
-  });
+  const sockets = new OpenSockets();
+  app.server.on('connection', (socket: Socket) => sockets.add(socket));
   await app.listen({ host, port });
+
+  function serveAway(server: Server): Server {
+    const { timeout, keepAliveTimeout, requestTimeout } = app.server;
+    return Object.assign(server, { timeout, keepAliveTimeout, requestTimeout })
+      .on('request', (request, response) => app.routing(request, response))
+      .on('upgrade', (...upgrade) => app.server.emit('upgrade', ...upgrade));
+  }
 
   return {
     port: (app.server.address() as AddressInfo).port,
+    /** Whoever makes one of these gives it connections, and closes them. */
+    createRelayServer: () => serveAway(createTlsServer(https)),
+    createTunnelServer: () => serveAway(createPlainServer()),
     async close(): Promise<void> {
       app.server.on('connection', (socket: Socket) => socket.destroy());
-      for (const socket of sockets) socket.destroy();
+      sockets.destroy();
       await app.close();
     },
   };

@@ -1,0 +1,83 @@
+import { X509Certificate } from 'node:crypto';
+import type { Server } from 'node:tls';
+import type { RouteStatus } from '@hearthroll/contracts';
+import { z } from 'zod';
+import type { Context } from '../context';
+
+const FILE_NAME = 'browser-certificate.json';
+/** Let's Encrypt allows five failed checks of a name in an hour. */
+const FIRST_RETRY_MS = 5 * 60_000;
+const LAST_RETRY_MS = 12 * 3_600_000;
+
+const savedSchema = z.object({ directory: z.string(), key: z.string(), cert: z.string() });
+type Saved = z.infer<typeof savedSchema>;
+
+/** The certificate for the name that browsers use. `serve` gets it, and each one after it. */
+export async function loadBrowserCertificate(
+  { bootMedium, log, now }: Context,
+  name: string,
+  serve: (tls: { key: string; cert: string }) => void,
+) {
+  let held: { directory: string; renewAtMs: number; expiresAtMs: number } | undefined;
+  let stateWithout: RouteStatus['browser']['state'] = 'off';
+  let isOrdering = false;
+  let pause: { directory: string; untilMs: number } | undefined;
+  let retryMs = FIRST_RETRY_MS;
+  let challenge: Server | undefined;
+
+  function adopt({ directory, key, cert }: Saved): void {
+    const certificate = new X509Certificate(cert);
+    if (!certificate.checkHost(name)) return;
+    serve({ key, cert });
+    const expiresAtMs = Date.parse(certificate.validTo);
+    const lifeMs = expiresAtMs - Date.parse(certificate.validFrom);
+    held = { directory, expiresAtMs, renewAtMs: expiresAtMs - lifeMs / 3 };
+  }
+
+  async function order(directory: string): Promise<void> {
+    isOrdering = true;
+    // Also after success: to a clock that runs far ahead, every new certificate looks old.
+    let pauseMs = LAST_RETRY_MS;
+    try {
+      const { orderCertificate } = await import('./acme');
+      const issued = await orderCertificate(bootMedium, directory, name, (to) => (challenge = to));
+      adopt({ directory, ...issued });
+      await bootMedium.write(FILE_NAME, JSON.stringify({ directory, ...issued }));
+      retryMs = FIRST_RETRY_MS;
+    } catch (error) {
+      // The authority's words are about a public name, and say what the operator must mend.
+      log.fault('No certificate for browsers was issued', error, { why: String(error) });
+      pauseMs = retryMs;
+      retryMs = Math.min(retryMs * 2, LAST_RETRY_MS);
+    }
+    pause = { directory, untilMs: now() + pauseMs };
+    challenge = undefined;
+    isOrdering = false;
+  }
+
+  try {
+    const saved = await bootMedium.read(FILE_NAME);
+    if (saved) adopt(savedSchema.parse(JSON.parse(saved.toString())));
+  } catch (error) {
+    log.fault('The saved certificate for browsers is unreadable, and will be replaced', error);
+  }
+
+  return {
+    /** Answers the authority, while it checks the name. */
+    challenge: () => challenge,
+
+    state(): RouteStatus['browser']['state'] {
+      if (held && now() < held.expiresAtMs) return 'ready';
+      return isOrdering ? 'requesting' : stateWithout;
+    },
+
+    /** Orders one if there is none from this authority, or a third of its life is left. */
+    keepFresh(directory: string | undefined): void {
+      stateWithout = directory ? 'failed' : 'noAuthority';
+      if (!directory || isOrdering) return;
+      if (held?.directory === directory && now() < held.renewAtMs) return;
+      if (pause?.directory === directory && now() < pause.untilMs) return;
+      void order(directory);
+    },
+  };
+}
