@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createWriteStream } from 'node:fs';
-import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { mkdir, mkdtemp, readFile, rm, symlink, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
@@ -8,6 +8,7 @@ import { asyncNoop } from 'es-toolkit';
 import { execa } from 'execa';
 import getPort from 'get-port';
 import firebaseJson from '../../firebase.json' with { type: 'json' };
+import { bundleFunctions } from '../../services/functions/bundle';
 import { LOOPBACK } from '../loopback';
 import { REPO_ROOT } from '../stack-info';
 import { DEMO_PROJECT_ID } from '../stand-ins/emulator-token-verifier';
@@ -18,6 +19,15 @@ export interface Emulators {
   stop(): Promise<void>;
 }
 
+type Ports = Partial<Record<keyof typeof HOST_VARIABLES, number>>;
+
+const HOST_VARIABLES = {
+  auth: 'FIREBASE_AUTH_EMULATOR_HOST',
+  firestore: 'FIRESTORE_EMULATOR_HOST',
+  functions: 'FUNCTIONS_EMULATOR_HOST',
+} as const;
+const NAMES = Object.keys(HOST_VARIABLES) as (keyof Ports)[];
+
 const READY_LINE = 'emulators-ready';
 
 /**
@@ -26,15 +36,30 @@ const READY_LINE = 'emulators-ready';
  */
 const HOLD_OPEN = `node -e "console.error('${READY_LINE}'); process.stdin.resume()"`;
 
-async function writeSettings(dir: string, ports?: { auth: number; firestore: number }) {
+async function writeFunctions(dir: string): Promise<void> {
+  await rm(dir, { recursive: true, force: true });
+  // The CLI first loads the bundle in a process that inherits none of its environment.
+  const banner = { js: `'use strict'; process.env.METADATA_SERVER_DETECTION = 'none';` };
+  await bundleFunctions(path.join(dir, firebaseJson.functions.source), { banner });
+  // npm may have put Firebase's SDKs in either.
+  for (const modules of ['node_modules', 'services/functions/node_modules']) {
+    await symlink(path.join(REPO_ROOT, modules), path.join(dir, modules));
+  }
+}
+
+async function writeSettings(dir: string, ports?: Ports) {
   const freePort = () => getPort({ host: LOOPBACK });
   const at = async (port?: number) => ({ host: LOOPBACK, port: port ?? (await freePort()) });
   const project = {
     firestore: { rules: path.join(REPO_ROOT, firebaseJson.firestore.rules) },
+    functions: { source: path.join('functions', firebaseJson.functions.source) },
     emulators: {
       ...firebaseJson.emulators,
       auth: await at(ports?.auth),
       firestore: { ...(await at(ports?.firestore)), websocketPort: await freePort() },
+      functions: await at(ports?.functions),
+      eventarc: await at(),
+      tasks: await at(),
       hub: await at(),
       logging: await at(),
     },
@@ -49,14 +74,14 @@ async function writeSettings(dir: string, ports?: { auth: number; firestore: num
 }
 
 /**
- * Starts the Auth and Firestore emulators and names them in this process's environment. Their
- * settings, logs and saved data all stay in `dir`, so several sets can run at once.
+ * Starts the Auth, Firestore and Functions emulators and names them in this process's environment.
+ * Their settings, logs and saved data all stay in `dir`, so several sets can run at once.
  */
-export async function startEmulators(
-  dir: string,
-  ports?: { auth: number; firestore: number },
-): Promise<Emulators> {
-  const { auth, firestore } = await writeSettings(dir, ports);
+export async function startEmulators(dir: string, ports?: Ports): Promise<Emulators> {
+  const addresses = await writeSettings(dir, ports);
+  await writeFunctions(path.join(dir, 'functions'));
+  // Each function listens on a socket here, whose path may have only about 100 characters.
+  const scratch = await mkdtemp(path.join(tmpdir(), 'hearthroll-'));
   // A file, not a pipe: the CLI would crash, and leave Java, if the pipe's reader had gone.
   const logFile = path.join(dir, 'output.log');
   const log = createWriteStream(logFile);
@@ -65,7 +90,7 @@ export async function startEmulators(
     'firebase',
     [
       'emulators:exec',
-      '--only=auth,firestore',
+      `--only=${NAMES.join()}`,
       `--project=${DEMO_PROJECT_ID}`,
       '--import=saved',
       '--export-on-exit=saved',
@@ -76,9 +101,13 @@ export async function startEmulators(
       cwd: dir,
       env: {
         XDG_CONFIG_HOME: dir,
-        TMPDIR: dir,
+        TMPDIR: scratch,
         NO_UPDATE_NOTIFIER: '1',
         METADATA_SERVER_DETECTION: 'none',
+        // The CLI would ask npm for the newest SDK, and list the functions over an open port.
+        npm_config_offline: 'true',
+        FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
+        FUNCTIONS_DISCOVERY_TIMEOUT: '120',
       },
       // Ctrl-C must not reach the CLI: a signal while it starts would leave Java running.
       detached: true,
@@ -88,6 +117,7 @@ export async function startEmulators(
   );
   const ended = cli.then(async ({ message = '' }) => {
     log.close();
+    await rm(scratch, { recursive: true, force: true });
     return (await readFile(logFile, 'utf8').catch(() => '')) + message;
   });
   const ready = new Promise<null>((resolve) => {
@@ -97,8 +127,9 @@ export async function startEmulators(
   const failure = await Promise.race([ready, ended]);
   if (failure !== null) throw new Error(`Firebase's emulators did not start:\n${failure}`);
 
-  process.env.FIREBASE_AUTH_EMULATOR_HOST = `${auth.host}:${auth.port}`;
-  process.env.FIRESTORE_EMULATOR_HOST = `${firestore.host}:${firestore.port}`;
+  for (const name of NAMES) {
+    process.env[HOST_VARIABLES[name]] = `${addresses[name].host}:${addresses[name].port}`;
+  }
   return {
     ended,
     async stop() {
@@ -110,7 +141,7 @@ export async function startEmulators(
 
 /** For tests and benchmarks: the emulators that the environment names, or else throwaway ones. */
 export async function ensureEmulators(): Promise<Pick<Emulators, 'stop'>> {
-  if (process.env.FIREBASE_AUTH_EMULATOR_HOST && process.env.FIRESTORE_EMULATOR_HOST) {
+  if (process.env[HOST_VARIABLES.auth]) {
     return { stop: asyncNoop };
   }
   const dir = await mkdtemp(path.join(tmpdir(), 'hearthroll-firebase-'));
@@ -118,16 +149,20 @@ export async function ensureEmulators(): Promise<Pick<Emulators, 'stop'>> {
   return {
     async stop() {
       await emulators.stop();
-      delete process.env.FIREBASE_AUTH_EMULATOR_HOST;
-      delete process.env.FIRESTORE_EMULATOR_HOST;
+      for (const name of NAMES) delete process.env[HOST_VARIABLES[name]];
       await rm(dir, { recursive: true });
     },
   };
 }
 
-export function authEmulatorUrl(): string {
-  const host = process.env.FIREBASE_AUTH_EMULATOR_HOST;
-  if (!host)
-    throw new Error('No Auth emulator is running: FIREBASE_AUTH_EMULATOR_HOST is not set.');
+function urlOf(name: keyof Ports): string {
+  const host = process.env[HOST_VARIABLES[name]];
+  if (!host) throw new Error(`No emulator is running: ${HOST_VARIABLES[name]} is not set.`);
   return `http://${host}`;
 }
+
+export const authEmulatorUrl = () => urlOf('auth');
+
+/** What `getFunctions` takes as a custom domain, and the device as `functionsUrl`. */
+export const functionsEmulatorUrl = (origin = urlOf('functions')) =>
+  `${origin}/${DEMO_PROJECT_ID}/us-central1`;

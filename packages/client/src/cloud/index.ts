@@ -1,0 +1,1 @@
+export { callCloud } from './call-cloud';
