@@ -28,7 +28,9 @@ export type TestLogin = Awaited<ReturnType<TestDevice['signUp']>>;
 
 /** The real server, on a database and two disk folders of its own. It needs no Firebase. */
 export async function startTestDevice(
-  overrides: Partial<Pick<DeviceOptions, 'name' | 'now' | 'logger' | 'verifyToken'>> = {},
+  overrides: Partial<
+    Pick<DeviceOptions, 'name' | 'relayUrl' | 'tunnelPort' | 'now' | 'logger' | 'verifyToken'>
+  > = {},
   start: (options: DeviceOptions) => Promise<RunningDevice> = startDevice,
 ) {
   const root = await mkdtemp(join(tmpdir(), 'hearthroll-'));

@@ -28,6 +28,8 @@ import { createLog } from './log';
 import { createMediaProcessor } from './media';
 import { createProcessingService } from './processing/service';
 import { loadProfile } from './profile';
+import { remoteRoutes } from './remote/routes';
+import { createRemoteService, type RemoteOptions } from './remote/service';
 import { statusRoutes } from './status/routes';
 import { uploadRoutes } from './uploads/routes';
 import { createUploadService } from './uploads/service';
@@ -37,7 +39,7 @@ import { createVault } from './vault/vault';
 /** One core is left for uploads and browsing. */
 const BACKGROUND_JOBS = clamp(availableParallelism() - 1, 1, 3);
 
-export interface DeviceOptions {
+export interface DeviceOptions extends RemoteOptions {
   databaseUrl: string;
   /** On the boot medium. It holds the device key. */
   stateDir: string;
@@ -125,10 +127,12 @@ async function assemble(options: DeviceOptions, onClose: OnClose) {
     await enqueueSnapshot(db, accountId);
   }
 
+  const remote = createRemoteService(context, tls, options);
   const home = await listen({ tls, host: options.host, port: options.port, log }, (api) => {
     requireSignIn(api, auth);
     statusRoutes(api, context, processing);
     accountRoutes(api, accounts, auth);
+    remoteRoutes(api, remote);
     uploadRoutes(api, uploads);
     assetRoutes(api, createAssetService(context));
     deletionRoutes(api, deletion);
@@ -136,6 +140,8 @@ async function assemble(options: DeviceOptions, onClose: OnClose) {
     eventRoutes(api, createEventService(context, auth, processing));
   });
   onClose(() => home.close());
+  onClose(remote.close);
+  await remote.start(home);
 
   return {
     id: context.deviceId,

@@ -20,6 +20,8 @@ try {
     name: settings.DEVICE_NAME,
     host: settings.HOST,
     port: settings.PORT,
+    relayUrl: settings.RELAY_URL,
+    tunnelPort: settings.TUNNEL_PORT,
     verifyToken: createFirebaseVerifier(settings.FIREBASE_PROJECT_ID),
     now: Date.now,
     logger,

@@ -1,7 +1,11 @@
-import { DEFAULT_DEVICE_PORT } from '@hearthroll/contracts';
+import { DEFAULT_DEVICE_PORT, DEFAULT_TUNNEL_PORT, readAddress } from '@hearthroll/contracts';
 import { z } from 'zod';
 
 const required = (meaning: string) => z.string(meaning).trim().min(1, meaning);
+
+const PORT_NUMBER = 'a port number';
+const port = (lowest: number) =>
+  z.coerce.number(PORT_NUMBER).int(PORT_NUMBER).min(lowest, PORT_NUMBER).max(65_535, PORT_NUMBER);
 
 const settingsSchema = z.object({
   DATABASE_URL: required("PostgreSQL's address, as postgres://user:password@host/database"),
@@ -11,12 +15,12 @@ const settingsSchema = z.object({
   DISK_B: required('the folder where the second disk is mounted'),
   DEVICE_NAME: required('the name that the app shows').default('Hearthroll'),
   HOST: required('the address to listen on').default('0.0.0.0'),
-  PORT: z.coerce
-    .number('a port number')
-    .int('a port number')
-    .min(0, 'a port number')
-    .max(65_535, 'a port number')
-    .default(DEFAULT_DEVICE_PORT),
+  PORT: port(0).default(DEFAULT_DEVICE_PORT),
+  TUNNEL_PORT: port(1).default(DEFAULT_TUNNEL_PORT),
+  RELAY_URL: z
+    .string()
+    .refine((url) => readAddress(url, 443), "the developer's relay, as https://relay.example.com")
+    .optional(),
 });
 
 /** Throws with one line for each setting that is missing or wrong. */
