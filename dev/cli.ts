@@ -6,6 +6,7 @@ import { createClient, formatAddress, type Client, type FoundDevice } from '@hea
 import { isEqual } from 'es-toolkit';
 import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth } from 'firebase/auth';
+import { getFunctions } from 'firebase/functions';
 import { TEST_LOGINS } from './logins';
 import { DEV_DIR, readStackInfo } from './stack-info';
 
@@ -36,7 +37,8 @@ await runProcess(async () => {
   const auth = initializeAuth(initializeApp({ apiKey: 'emulator' }));
   connectAuthEmulator(auth, stack.authEmulatorUrl, { disableWarnings: true });
   const configDir = path.join(DEV_DIR, 'cli', username);
-  const ports = createNodePorts({ auth, configDir });
+  const functions = getFunctions(auth.app, stack.functionsUrl);
+  const ports = createNodePorts({ auth, functions, configDir });
   let client = createClient(ports);
 
   const device = await client.findDevice(formatAddress(stack.deviceAddress)).catch(() => undefined);

@@ -20,6 +20,7 @@ export interface StackInfo {
   devicePid: number;
   databaseName: string;
   authEmulatorUrl: string;
+  functionsUrl: string;
   previewUrl: string;
 }
 

@@ -1,9 +1,11 @@
 import { createPhonePlatform } from '@hearthroll/mobile/src/platform/phone-platform';
 import { registerApp } from '@hearthroll/mobile/src/platform/register-app';
 import { connectAuthEmulator } from 'firebase/auth';
+import { connectFunctionsEmulator } from 'firebase/functions';
 // Written by start.ts.
-import { authEmulatorUrl, projectId } from './stack.json';
+import { authEmulatorUrl, functions, projectId } from './stack.json';
 
 const platform = createPhonePlatform({ projectId, apiKey: 'emulator' });
 connectAuthEmulator(platform.auth, authEmulatorUrl, { disableWarnings: true });
+connectFunctionsEmulator(platform.functions, functions.host, functions.port);
 registerApp(platform);

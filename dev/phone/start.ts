@@ -20,15 +20,20 @@ async function reverseToAndroid(ports: (string | number)[]): Promise<boolean> {
 
 async function start() {
   const { via } = parseArgs({ options: { via: { type: 'string', default: LOOPBACK } } }).values;
-  const { authEmulatorUrl, deviceAddress } = readStackInfo();
+  const { authEmulatorUrl, functionsUrl, deviceAddress } = readStackInfo();
   const authPort = new URL(authEmulatorUrl).port;
-  const stack = { projectId: DEMO_PROJECT_ID, authEmulatorUrl: `http://${via}:${authPort}` };
+  const functions = { host: via, port: Number(new URL(functionsUrl).port) };
+  const stack = {
+    projectId: DEMO_PROJECT_ID,
+    functions,
+    authEmulatorUrl: `http://${via}:${authPort}`,
+  };
   await writeFile(
     path.join(import.meta.dirname, 'stack.json'),
     `${JSON.stringify(stack, null, 2)}\n`,
   );
 
-  const ports = [METRO_PORT, authPort, deviceAddress.port];
+  const ports = [METRO_PORT, authPort, functions.port, deviceAddress.port];
   const android = (await reverseToAndroid(ports)) ? 'adb passes them on' : 'adb found no phone';
   console.log(`The app needs the ports ${ports.join(', ')}; ${android}.`);
   console.log(`In the app, connect to ${via}:${deviceAddress.port}.`);

@@ -42,6 +42,7 @@ export interface PhoneState extends Conditions {
   installId: string;
   projectId: string;
   authEmulatorUrl: string;
+  functionsUrl: string;
   deviceAddress: string;
   rollCount: number;
   /** Grows with each change to the camera roll that the app is told of. */

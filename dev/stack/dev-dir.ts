@@ -19,6 +19,7 @@ const CONVENTIONAL_PORTS = {
   device: DEFAULT_DEVICE_PORT,
   auth: firebaseJson.emulators.auth.port,
   firestore: firebaseJson.emulators.firestore.port,
+  functions: firebaseJson.emulators.functions.port,
 };
 type Ports = Record<keyof typeof CONVENTIONAL_PORTS, number>;
 
@@ -80,7 +81,7 @@ export async function claimDevDir(cleanup: Cleanup) {
   }
 
   const { ports } = remembered;
-  for (const name of Object.keys(ports) as (keyof Ports)[]) {
+  for (const name of Object.keys(CONVENTIONAL_PORTS) as (keyof Ports)[]) {
     ports[name] = await reservePort(ports[name], cleanup);
   }
   await writeFileAtomic(memoryFile, JSON.stringify(remembered));

@@ -1,7 +1,7 @@
 import { rm } from 'node:fs/promises';
 import writeFileAtomic from 'write-file-atomic';
 import type { Cleanup } from '../cleanup';
-import { startEmulators } from '../firebase/emulators';
+import { functionsEmulatorUrl, startEmulators } from '../firebase/emulators';
 import { LOOPBACK } from '../loopback';
 import { startPreview } from '../preview/server';
 import { addSamples } from '../samples';
@@ -18,6 +18,7 @@ export async function startStack(cleanup: Cleanup, signal: AbortSignal) {
   await removeInfo();
   const deviceAddress = { host: LOOPBACK, port: ports.device };
   const authEmulatorUrl = `http://${LOOPBACK}:${ports.auth}`;
+  const functionsUrl = functionsEmulatorUrl(`http://${LOOPBACK}:${ports.functions}`);
 
   async function bringUpEmulators() {
     const emulators = await startEmulators(inDevDir('firebase'), ports);
@@ -44,6 +45,7 @@ export async function startStack(cleanup: Cleanup, signal: AbortSignal) {
       rollDir: inDevDir('camera-roll'),
       installId,
       authEmulatorUrl,
+      functionsUrl,
       deviceAddress,
       pages: (server) => vitePages(server, cleanup),
     });
@@ -68,6 +70,7 @@ export async function startStack(cleanup: Cleanup, signal: AbortSignal) {
     devicePid: device.pid,
     databaseName,
     authEmulatorUrl,
+    functionsUrl,
     previewUrl: preview.url,
   };
   await writeFileAtomic(STACK_INFO_FILE, JSON.stringify(info, null, 2));

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import type { DeviceAddress, NetworkKind } from '@hearthroll/client';
-import { authEmulatorUrl } from '@hearthroll/dev/firebase/emulators';
+import { authEmulatorUrl, functionsEmulatorUrl } from '@hearthroll/dev/firebase/emulators';
 import { builtPages } from '@hearthroll/dev/preview/build';
 import { SAVED_ALBUM, type Conditions, type DevPhone } from '@hearthroll/dev/preview/protocol';
 import type { ForwardedRequest } from '@hearthroll/dev/preview/server/forwarder';
@@ -50,6 +50,7 @@ export async function openPhone(around: Surroundings, options: PhoneOptions) {
     rollDir,
     installId: randomUUID(),
     authEmulatorUrl: authEmulatorUrl(),
+    functionsUrl: functionsEmulatorUrl(),
     deviceAddress: around.deviceAddress,
     pages: builtPages(around.buildDir),
     onRequest: (request) => requests.push(request),

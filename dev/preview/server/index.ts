@@ -14,7 +14,10 @@ import { createForwarder, type ForwardedRequest } from './forwarder';
 import { createLink } from './link';
 import { phoneApi } from './phone-api';
 
-interface PreviewOptions extends Pick<PhoneState, 'installId' | 'authEmulatorUrl'> {
+interface PreviewOptions extends Pick<
+  PhoneState,
+  'installId' | 'authEmulatorUrl' | 'functionsUrl'
+> {
   port: number;
   rollDir: string;
   deviceAddress: DeviceAddress;
@@ -39,6 +42,7 @@ export async function startPreview(options: PreviewOptions) {
     installId: options.installId,
     projectId: DEMO_PROJECT_ID,
     authEmulatorUrl: options.authEmulatorUrl,
+    functionsUrl: options.functionsUrl,
     deviceAddress: formatAddress(options.deviceAddress),
     wifi: true,
     mobileData: true,

@@ -1,6 +1,7 @@
 import type { Platform } from '@hearthroll/mobile/src/platform/types';
 import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, indexedDBLocalPersistence, initializeAuth } from 'firebase/auth';
+import { getFunctions } from 'firebase/functions';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { files } from './file-access';
 import { cache } from './file-cache';
@@ -18,7 +19,7 @@ async function pbkdf2(password: string, salt: string, iterations: number): Promi
   return bytesToHex(new Uint8Array(await subtle.deriveBits(recipe, key, 256)));
 }
 
-const { installId, projectId, authEmulatorUrl } = phoneState.getState();
+const { installId, projectId, authEmulatorUrl, functionsUrl } = phoneState.getState();
 const auth = initializeAuth(initializeApp({ projectId, apiKey: 'emulator' }, installId), {
   persistence: indexedDBLocalPersistence,
 });
@@ -26,6 +27,7 @@ connectAuthEmulator(auth, authEmulatorUrl, { disableWarnings: true });
 
 export const browserPlatform: Platform = {
   auth,
+  functions: getFunctions(auth.app, functionsUrl),
   transport,
   files,
   secrets,

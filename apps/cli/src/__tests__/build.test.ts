@@ -24,7 +24,12 @@ test('the built program imports, exports and saves its sign-in, away from node_m
   const storage = createSessionStorage(createSecretFiles(cwd));
   await storage.save({ ...saved, tokens: { ...saved.tokens, accepted: 'an earlier token' } });
 
-  const env = { ...process.env, HEARTHROLL_CONFIG_DIR: cwd, HEARTHROLL_FIREBASE_API_KEY: 'unused' };
+  const env = {
+    ...process.env,
+    HEARTHROLL_CONFIG_DIR: cwd,
+    HEARTHROLL_FIREBASE_API_KEY: 'unused',
+    HEARTHROLL_FIREBASE_PROJECT_ID: 'demo-hearthroll',
+  };
   await run('./hearthroll', ['import', 'a.jpg'], { cwd, env });
   await run('./hearthroll', ['export', 'out'], { cwd, env });
   expect(await hashesIn(join(cwd, 'out'))).toEqual({ 'a.jpg': sha256(photo) });

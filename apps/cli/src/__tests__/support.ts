@@ -12,6 +12,7 @@ import type { TestDevice } from '@hearthroll/dev/testing/device';
 import { memoize, noop } from 'es-toolkit';
 import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth } from 'firebase/auth';
+import { getFunctions } from 'firebase/functions';
 import { onTestFinished } from 'vitest';
 import { createNodePorts, type NodePorts } from '../platform/ports';
 import { runCli } from '../program';
@@ -73,10 +74,11 @@ export async function startWire(port: number) {
   return Object.assign(counts, listener);
 }
 
-export async function newComputer(authUrl: string): Promise<NodePorts> {
+export async function newComputer(authUrl: string, functionsUrl = authUrl): Promise<NodePorts> {
   const auth = initializeAuth(initializeApp({ apiKey: 'emulator' }, randomUUID()));
   connectAuthEmulator(auth, authUrl, { disableWarnings: true });
-  const ports = createNodePorts({ auth, configDir: await folderOf() });
+  const functions = getFunctions(auth.app, functionsUrl);
+  const ports = createNodePorts({ auth, functions, configDir: await folderOf() });
   onTestFinished(() => ports.transport.close());
   return ports;
 }

@@ -2,7 +2,6 @@ import { pbkdf2 } from 'node:crypto';
 import { hostname } from 'node:os';
 import { promisify } from 'node:util';
 import type { ClientPorts } from '@hearthroll/client';
-import type { Auth } from 'firebase/auth';
 import { createNodeFiles } from './files';
 import { renewToken } from './renew-token';
 import { createSecretFiles } from './secrets';
@@ -19,10 +18,15 @@ export async function nodePbkdf2(password: string, salt: string, rounds: number)
 }
 
 /** Everything that the client needs on a computer. The sign-in is kept in `configDir`. */
-export function createNodePorts({ auth, configDir }: { auth: Auth; configDir: string }): NodePorts {
+export function createNodePorts({
+  auth,
+  functions,
+  configDir,
+}: Pick<ClientPorts, 'auth' | 'functions'> & { configDir: string }): NodePorts {
   const transport = createNodeTransport();
   return {
     auth,
+    functions,
     renewToken: (refreshToken) => renewToken(auth, refreshToken),
     transport,
     files: createNodeFiles(transport),

@@ -1,5 +1,6 @@
 import { noop } from 'es-toolkit';
 import type { FirebaseOptions } from 'firebase/app';
+import { getFunctions } from 'firebase/functions';
 import { Platform as System } from 'react-native';
 import { NativeHearthroll } from '../../specs/NativeHearthroll';
 import { createAuth } from './auth';
@@ -27,8 +28,10 @@ function phoneName(): string {
 export function createPhonePlatform(firebase: FirebaseOptions): Platform {
   // What cannot be removed now goes at the next launch.
   sweepLeftovers().catch(noop);
+  const auth = createAuth(firebase);
   return {
-    auth: createAuth(firebase),
+    auth,
+    functions: getFunctions(auth.app),
     pbkdf2: (password, salt, rounds) =>
       callNative('INTERNAL', () => NativeHearthroll.pbkdf2(password, salt, rounds)),
     phoneName: phoneName(),
