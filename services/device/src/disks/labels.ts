@@ -76,3 +76,8 @@ export async function inspectDisks(
 export function recordSoleDisk(bootMedium: Folder, diskId: string): Promise<void> {
   return bootMedium.write(SOLE_DISK_FILE, diskId);
 }
+
+/** For a new mirror, whose disks start out equal. */
+export function forgetSoleDisk(bootMedium: Folder): Promise<void> {
+  return bootMedium.remove([SOLE_DISK_FILE]);
+}

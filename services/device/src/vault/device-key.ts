@@ -37,6 +37,10 @@ async function generate(): Promise<Tls> {
   return { key: key.toString(), cert: certificate.toString('pem') };
 }
 
+export async function hasDeviceKey(bootMedium: Folder): Promise<boolean> {
+  return (await bootMedium.read(FILE_NAME)) !== undefined;
+}
+
 /**
  * Reads the device key from the boot medium. A new device makes one, and keeps it only once
  * `claim` has succeeded, so a first start that fails half-way can be made again.

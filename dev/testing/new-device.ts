@@ -1,0 +1,29 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { runDevice } from '@hearthroll/device';
+import { createStandInBoard } from '../stand-ins/board';
+import { startTestDevice } from './device';
+
+export type NewTestDevice = Awaited<ReturnType<typeof startNewTestDevice>>;
+
+/** The real server as it comes out of its box, on a stand-in board. */
+export async function startNewTestDevice(overrides?: Parameters<typeof startTestDevice>[0]) {
+  const boardDir = await mkdtemp(join(tmpdir(), 'hearthroll-board-'));
+  const standIn = await createStandInBoard(boardDir);
+  let label = { name: '', code: '' };
+  const device = await startTestDevice(overrides, async (options) => {
+    const running = await runDevice({ ...options, board: standIn.board });
+    label = running.label;
+    return { ...running, addAccount: () => Promise.reject(new Error('Setup adds the owner.')) };
+  });
+  return {
+    ...device,
+    ...standIn,
+    label,
+    async stop() {
+      await device.stop();
+      await rm(boardDir, { recursive: true, force: true });
+    },
+  };
+}
