@@ -58,7 +58,12 @@ export interface Spec extends TurboModule {
   /** Breaks the handshake off as soon as it has seen the certificate. */
   readPin(job: string, host: string, port: number): Promise<string>;
   /** Gives a port on 127.0.0.1 whose bytes go only to the holder of that certificate. */
-  openForwarder(host: string, port: number, certSha256: string): Promise<number>;
+  openForwarder(
+    host: string,
+    port: number,
+    certSha256: string,
+    serverName: string | null,
+  ): Promise<number>;
   /** Whether that port is still ours. */
   checkForwarder(localPort: number): Promise<boolean>;
 

@@ -9,10 +9,13 @@ import { request as send, upgrade } from 'undici';
 import { z } from 'zod';
 import { isLoopback } from '../../loopback';
 import { FORWARD_PREFIX, HEADERS_PARAM } from '../protocol';
-import type { Link } from './link';
+import type { Destination, Link } from './link';
 
 const PIN_TIMEOUT_MS = 10_000;
-const ROUTE = new RegExp(`^${FORWARD_PREFIX}/([^/]+)/(\\d+)/([0-9a-f]{64})(/.*)$`);
+/** Host, port, then a pin, a pin with a relay's server name, or `tunnel`. */
+const ROUTE = new RegExp(
+  `^${FORWARD_PREFIX}/([^/]+)/(\\d+)/(?:([0-9a-f]{64})(?:@([^/]+))?|tunnel)(/.*)$`,
+);
 const NOT_PASSED_ON = [
   'connection',
   'cookie',
@@ -41,34 +44,37 @@ export type Forwarder = ReturnType<typeof createForwarder>;
 export function createForwarder(link: Link, onRequest: (request: ForwardedRequest) => void) {
   const transport = createNodeTransport();
 
-  function assertReachable({ host }: DeviceAddress) {
+  function assertReachable({ host }: DeviceAddress, to: Destination) {
     if (!isLoopback(host)) {
       throw new HearthrollError('DEVICE_UNREACHABLE', 'The preview reaches only this computer.');
     }
-    if (link.fault() === 'dropped') {
+    if (link.fault(to) === 'dropped') {
       throw new HearthrollError('DEVICE_UNREACHABLE', 'The device cannot be reached.');
     }
   }
 
   function readTarget(request: IncomingMessage) {
     const url = new URL(request.url ?? '', 'http://preview.invalid');
-    const [, host = '', port, pin = '', pathname = ''] = ROUTE.exec(url.pathname) ?? [];
+    const [, host = '', port, pin, serverName, pathname = ''] = ROUTE.exec(url.pathname) ?? [];
     const carried = headersSchema.parse(JSON.parse(url.searchParams.get(HEADERS_PARAM) ?? '{}'));
     url.searchParams.delete(HEADERS_PARAM);
     const path = pathname + url.search;
     const address = { host, port: Number(port) };
+    const to: Destination = pin && !serverName ? 'home' : 'outside';
     return {
       path,
+      to,
       headers: { ...omit(request.headers, NOT_PASSED_ON), ...carried } as IncomingHttpHeaders,
       async open() {
-        assertReachable(address);
-        return (await transport.connect(address, pin)) + path;
+        assertReachable(address, to);
+        if (!pin) return `https://${host}:${port}${path}`;
+        return (await transport.connect(address, pin, serverName)) + path;
       },
     };
   }
 
-  function refusalOnTheWay(request: IncomingMessage): number | null {
-    if (link.fault() === 'badGateway') return 502;
+  function refusalOnTheWay(request: IncomingMessage, to: Destination): number | null {
+    if (link.fault(to) === 'badGateway') return 502;
     return Number(request.headers['content-length']) > link.maxBodyBytes() ? 413 : null;
   }
 
@@ -103,14 +109,14 @@ export function createForwarder(link: Link, onRequest: (request: ForwardedReques
     onRequest(record);
 
     const url = await target.open();
-    record.status = refusalOnTheWay(request);
+    record.status = refusalOnTheWay(request, target.to);
     if (record.status) {
       response.writeHead(record.status, { 'content-type': 'text/html' });
       response.end(`<html><h1>${record.status} ${response.statusMessage}</h1></html>`);
       return;
     }
 
-    link.carry(response);
+    link.carry(response, target.to);
     const closed = new AbortController();
     response.once('close', () => closed.abort());
     const hasBody = Number(request.headers['content-length']) > 0;
@@ -133,8 +139,8 @@ export function createForwarder(link: Link, onRequest: (request: ForwardedReques
   async function forwardSocket(request: IncomingMessage, browser: Duplex) {
     const target = readTarget(request);
     const url = await target.open();
-    if (link.fault()) throw new Error('The link is down.');
-    link.carry(browser);
+    if (link.fault(target.to)) throw new Error('The link is down.');
+    link.carry(browser, target.to);
     const { dispatcher } = transport;
     const device = await upgrade(url, {
       dispatcher,
@@ -155,7 +161,7 @@ export function createForwarder(link: Link, onRequest: (request: ForwardedReques
     handleUpgrade: (request: IncomingMessage, socket: Duplex) =>
       void forwardSocket(request, socket).catch(() => socket.destroy()),
     async readPin(address: DeviceAddress) {
-      assertReachable(address);
+      assertReachable(address, 'home');
       return transport.readPin(address, AbortSignal.timeout(PIN_TIMEOUT_MS));
     },
     close: () => transport.close(),

@@ -5,23 +5,26 @@ import { networkOf, SLOW_BYTES_PER_MS, type Conditions } from '../protocol';
 /** `dropped` closes every connection; `badGateway` answers everything with an HTML 502. */
 export type LinkFault = 'dropped' | 'badGateway';
 
+/** `outside` is a relay or a tunnel, which a phone away from home still reaches. */
+export type Destination = 'home' | 'outside';
+
 export type Link = ReturnType<typeof createLink>;
 
 /** The way from the stand-in phone to the device, and everything that can go wrong on it. */
 export function createLink(conditions: Pick<StoreApi<Conditions>, 'getState' | 'subscribe'>) {
-  const inFlight = new Set<{ destroy(): void }>();
+  const inFlight = new Map<{ destroy(): void }, Destination>();
   let fault: LinkFault | null = null;
   let maxBodyBytes = Infinity;
   let uploadedBytes = 0;
   let hold: { atBytes: number; onReached(): void; released: Promise<void> } | null = null;
 
-  function currentFault(): LinkFault | null {
+  function currentFault(to: Destination): LinkFault | null {
     const now = conditions.getState();
-    return now.awayFromHome || networkOf(now) === 'none' ? 'dropped' : fault;
+    return (now.awayFromHome && to === 'home') || networkOf(now) === 'none' ? 'dropped' : fault;
   }
 
   function cutIfDown() {
-    if (currentFault()) inFlight.forEach((transfer) => transfer.destroy());
+    for (const [transfer, to] of inFlight) if (currentFault(to)) transfer.destroy();
   }
   conditions.subscribe(cutIfDown);
 
@@ -58,8 +61,11 @@ export function createLink(conditions: Pick<StoreApi<Conditions>, 'getState' | '
     },
 
     /** Has a transfer cut if the link goes down before it closes. */
-    carry(transfer: { destroy(): void; once(event: 'close', listener: () => void): void }) {
-      inFlight.add(transfer);
+    carry(
+      transfer: { destroy(): void; once(event: 'close', listener: () => void): void },
+      to: Destination,
+    ) {
+      inFlight.set(transfer, to);
       transfer.once('close', () => inFlight.delete(transfer));
     },
 

@@ -1,4 +1,12 @@
 import type { HttpHeaders, Resource } from '@hearthroll/client';
+import { FORWARD_PREFIX } from '../../preview/protocol';
+
+/** A tunnel's URL goes through the forwarder too, since a page may not call another site. */
+export function throughPreview(url: string): string {
+  if (!url.startsWith('https:')) return url;
+  const { hostname, port, pathname, search } = new URL(url);
+  return `${location.origin}${FORWARD_PREFIX}/${hostname}/${port || 443}/tunnel${pathname}${search}`;
+}
 
 interface Exchange extends Resource {
   method: string;
@@ -21,7 +29,7 @@ export function exchange(options: Exchange): Promise<XMLHttpRequest> {
       else reject(new Error('There was no answer.'));
     };
     options.watch(request);
-    request.open(method, url);
+    request.open(method, throughPreview(url));
     for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
     request.send(body);
   });

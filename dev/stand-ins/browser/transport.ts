@@ -1,5 +1,6 @@
 import type { Transport } from '@hearthroll/client';
 import { FORWARD_PREFIX, urlWithHeaders } from '../../preview/protocol';
+import { throughPreview } from './exchange';
 import { askPhone, failingAs } from './phone-state';
 
 /** Goes through the preview's forwarder, as a phone goes through its own. */
@@ -9,12 +10,18 @@ export const transport: Transport = {
       signal,
     }),
 
-  connect: async ({ host, port }, certSha256) =>
-    [location.origin + FORWARD_PREFIX, encodeURIComponent(host), port, certSha256].join('/'),
+  async connect({ host, port }, certSha256, serverName) {
+    const trust = serverName ? `${certSha256}@${serverName}` : certSha256;
+    return [location.origin + FORWARD_PREFIX, encodeURIComponent(host), port, trust].join('/');
+  },
 
   request: ({ url, ...init }) =>
     failingAs('DEVICE_UNREACHABLE', init.signal, async () => {
-      const response = await fetch(url, { ...init, cache: 'no-store' });
+      const response = await fetch(throughPreview(url), {
+        ...init,
+        cache: 'no-store',
+        redirect: 'error',
+      });
       return {
         status: response.status,
         headers: Object.fromEntries(response.headers),
@@ -22,7 +29,8 @@ export const transport: Transport = {
       };
     }),
 
-  openSocket(resource, handlers) {
+  openSocket({ url, headers }, handlers) {
+    const resource = { url: throughPreview(url), headers };
     const socket = new WebSocket(urlWithHeaders(resource).replace(/^http/, 'ws'));
     socket.onmessage = ({ data }) => handlers.onMessage(data as string);
     socket.onclose = () => handlers.onClose();

@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
+import { isIP } from 'node:net';
 import type { Readable } from 'node:stream';
-import { connect, type TLSSocket } from 'node:tls';
+import { connect, type ConnectionOptions, type TLSSocket } from 'node:tls';
 import {
   cancelled,
   formatAddress,
@@ -11,7 +12,7 @@ import {
   type Resource,
   type Transport,
 } from '@hearthroll/client';
-import { HearthrollError } from '@hearthroll/contracts';
+import { HearthrollError, parseRouteUrl } from '@hearthroll/contracts';
 import { mapValues, noop } from 'es-toolkit';
 import { Agent, request, type Dispatcher } from 'undici';
 import { WebSocket } from 'ws';
@@ -34,6 +35,9 @@ export interface NodeTransport extends Transport {
   close(): Promise<void>;
 }
 
+/** `serverName` is for a relay. */
+type Endpoint = DeviceAddress & { serverName?: string };
+
 const sha256 = (data: Buffer | string) => createHash('sha256').update(data).digest('hex');
 const pinOf = (socket: TLSSocket) => sha256(socket.getPeerCertificate().raw);
 
@@ -48,8 +52,15 @@ function networkFault(error: unknown, signal?: AbortSignal): HearthrollError {
 }
 
 /** The certificate is self-signed, so its hash stands in for the usual checks. */
-async function handshake({ host, port }: DeviceAddress, signal?: AbortSignal): Promise<TLSSocket> {
-  const socket = connect({ host, port, rejectUnauthorized: false }).setNoDelay();
+const untrusted = ({ host, port, serverName }: Endpoint): ConnectionOptions => ({
+  host,
+  port,
+  servername: serverName,
+  rejectUnauthorized: false,
+});
+
+async function handshake(options: ConnectionOptions, signal?: AbortSignal): Promise<TLSSocket> {
+  const socket = connect(options).setNoDelay();
   const timer = setTimeout(() => socket.destroy(new Error('no answer')), CONNECT_TIMEOUT_MS);
   try {
     await once(socket, 'secureConnect', { signal });
@@ -63,8 +74,8 @@ async function handshake({ host, port }: DeviceAddress, signal?: AbortSignal): P
 }
 
 /** A TLS socket, with nothing yet written to it, whose certificate has that SHA-256. */
-export async function connectPinned(address: DeviceAddress, pin: string, signal?: AbortSignal) {
-  const socket = await handshake(address, signal);
+export async function connectPinned(address: Endpoint, pin: string, signal?: AbortSignal) {
+  const socket = await handshake(untrusted(address), signal);
   if (pinOf(socket) === pin) return socket;
   socket.destroy();
   throw new HearthrollError(
@@ -81,20 +92,29 @@ async function* withNetworkFaults(body: AsyncIterable<Buffer>, signal?: AbortSig
   }
 }
 
-/** Keeps connections alive, and hands none over before its certificate has matched the pin. */
-export function createNodeTransport(): NodeTransport {
-  const routes = new Map<string, { address: DeviceAddress; pin: string }>();
+/**
+ * Keeps connections alive, and hands none over before its certificate has matched the pin or, for
+ * a tunnel, been vouched for by an authority: Node's own, or else `ca`. It follows no redirect.
+ */
+export function createNodeTransport({ ca }: Pick<ConnectionOptions, 'ca'> = {}): NodeTransport {
+  const routes = new Map<string, { address: Endpoint; pin: string }>();
 
-  async function dial(hostname: string, signal?: AbortSignal): Promise<TLSSocket> {
-    const route = routes.get(hostname);
-    if (!route) throw new HearthrollError('ADDRESS_INVALID', `${hostname} is not a pinned device.`);
-    return connectPinned(route.address, route.pin, signal);
+  async function dial(to: { protocol: string; host?: string }, signal?: AbortSignal) {
+    const { protocol, host = '' } = to;
+    if (protocol !== 'https:') {
+      throw new HearthrollError('ADDRESS_INVALID', `${host} is not reached over HTTPS.`);
+    }
+    const route = routes.get(host);
+    if (route) return connectPinned(route.address, route.pin, signal);
+    const tunnel = parseRouteUrl(host);
+    const servername = isIP(tunnel.host) ? undefined : tunnel.host;
+    return handshake({ ...tunnel, servername, ca, rejectUnauthorized: true }, signal);
   }
 
   const dispatcher = new Agent({
     bodyTimeout: SILENCE_TIMEOUT_MS,
-    connect({ hostname }, done) {
-      dial(hostname).then(
+    connect(to, done) {
+      dial(to).then(
         (socket) => done(null, socket),
         (error) => done(networkFault(error), null),
       );
@@ -106,21 +126,23 @@ export function createNodeTransport(): NodeTransport {
     close: () => dispatcher.destroy(),
 
     async readPin(address, signal) {
-      const socket = await handshake(address, signal).catch((error: NodeJS.ErrnoException) => {
-        if (!String(error.code).startsWith('ERR_SSL_')) throw networkFault(error, signal);
-        const message = `What answers at ${formatAddress(address)} does not speak TLS.`;
-        throw new HearthrollError('NOT_A_DEVICE', message);
-      });
+      const socket = await handshake(untrusted(address), signal).catch(
+        (error: NodeJS.ErrnoException) => {
+          if (!String(error.code).startsWith('ERR_SSL_')) throw networkFault(error, signal);
+          const message = `What answers at ${formatAddress(address)} does not speak TLS.`;
+          throw new HearthrollError('NOT_A_DEVICE', message);
+        },
+      );
       const pin = pinOf(socket);
       socket.destroy();
       return pin;
     },
 
-    async connect(address, certSha256) {
+    async connect(address, certSha256, serverName) {
       const pin = certSha256.toLowerCase();
       // A reserved name: a request that misses the dispatcher fails, rather than go unpinned.
-      const hostname = `${sha256(formatAddress(address) + pin).slice(0, 32)}.hearthroll.invalid`;
-      routes.set(hostname, { address, pin });
+      const hostname = `${sha256(formatAddress(address) + pin + serverName).slice(0, 32)}.hearthroll.invalid`;
+      routes.set(hostname, { address: { ...address, serverName }, pin });
       return `https://${hostname}`;
     },
 
@@ -146,7 +168,7 @@ export function createNodeTransport(): NodeTransport {
     openSocket({ url, headers }, handlers) {
       const closing = new AbortController();
       let socket: WebSocket | undefined;
-      dial(new URL(url).hostname, closing.signal)
+      dial(new URL(url), closing.signal)
         .then((connection) => {
           socket = new WebSocket(url, { headers, createConnection: () => connection })
             .on('message', (data: Buffer) => handlers.onMessage(data.toString()))

@@ -18,12 +18,12 @@ const localPorts = new Map<string, number>();
 const inTurn = pLimit(1);
 
 /** A port that was lost while the app was suspended may be another app's by now. */
-async function provenPort(address: DeviceAddress, pin: string): Promise<number> {
-  const route = `${formatAddress(address)}/${pin}`;
+async function provenPort(address: DeviceAddress, pin: string, serverName: string | null) {
+  const route = `${formatAddress(address)}/${pin}/${serverName}`;
   const known = localPorts.get(route);
   if (known && (await NativeHearthroll.checkForwarder(known))) return known;
 
-  const port = await NativeHearthroll.openForwarder(address.host, address.port, pin);
+  const port = await NativeHearthroll.openForwarder(address.host, address.port, pin, serverName);
   // The system may hand out a port that another route has lost.
   for (const [other, its] of localPorts) if (its === port) localPorts.delete(other);
   localPorts.set(route, port);
@@ -34,9 +34,9 @@ export const transport: Transport = {
   readPin: ({ host, port }, signal) =>
     runJob(signal, (job) => NativeHearthroll.readPin(job, host, port)),
 
-  async connect(address, certSha256) {
+  async connect(address, certSha256, serverName) {
     const port = await callNative('DEVICE_UNREACHABLE', () =>
-      inTurn(provenPort, address, certSha256.toLowerCase()),
+      inTurn(provenPort, address, certSha256.toLowerCase(), serverName ?? null),
     );
     return `http://127.0.0.1:${port}`;
   },

@@ -29,6 +29,7 @@ export function createBackupEngine(options: BackupOptions): BackupEngine {
   let network: NetworkKind = options.intent === 'import' ? 'wifi' : 'none';
   let access: SourceAccess = { level: 'full', keepsLocation: true };
   let epoch: string | null = null;
+  let lacksWayHome = false;
   let isLoaded = false;
   let isStarted = false;
   /** For each `run` that is waiting, the way to end it. */
@@ -141,14 +142,19 @@ export function createBackupEngine(options: BackupOptions): BackupEngine {
   function readStatus(): BackupStatus {
     const totals = queue.tally.read();
     const { heldFor, ...sending } = uploader.read();
-    const pauseReason = readPauseReason(totals.remainingCount > 0 || owesRecheck(), heldFor);
+    const { settings } = preferences.get();
+    const isAwayFromHome =
+      lacksWayHome && !refusalOf(settings, access) && !networkPauseOf(settings, network);
+    const reason = readPauseReason(totals.remainingCount > 0 || owesRecheck(), heldFor);
+    const pauseReason = reason === 'unreachable' && isAwayFromHome ? 'awayFromHome' : reason;
     return {
       ...totals,
       ...sending,
-      settings: preferences.get().settings,
+      settings,
       access,
       activity: readActivity(pauseReason),
       pauseReason,
+      isAwayFromHome,
       scanFault: scanning.fault,
     };
   }
@@ -211,6 +217,13 @@ export function createBackupEngine(options: BackupOptions): BackupEngine {
       if (next !== network) uploader.forgetChunkLimit();
       network = next;
       tryNow();
+      publish();
+    },
+
+    setRoute({ way, isHomeOnly, isLocked }) {
+      lacksWayHome = way === 'none' && isHomeOnly;
+      uploader.forgetChunkLimit();
+      if (way !== 'none' && !isLocked) tryNow();
       publish();
     },
 

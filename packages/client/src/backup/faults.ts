@@ -24,9 +24,11 @@ const OWN_FAULTS: ErrorCode[] = [
 ];
 
 const PAUSE_REASONS: Partial<Record<ErrorCode, PauseReason>> = {
+  ACCOUNT_DISABLED: 'accountDisabled',
   ACCOUNT_UNKNOWN: 'signedOut',
   CANCELLED: 'unreachable',
   DEVICE_FULL: 'deviceFull',
+  DEVICE_LOCKED: 'deviceLocked',
   DEVICE_MISMATCH: 'unreachable',
   DEVICE_UNREACHABLE: 'unreachable',
   LOCATION_ACCESS_MISSING: 'locationAccess',

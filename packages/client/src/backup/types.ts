@@ -1,4 +1,5 @@
 import type { ErrorCode, UploadIntent } from '@hearthroll/contracts';
+import type { RouteState } from '../connection/types';
 import type { MediaStore } from '../media-store/types';
 import type { Observable } from '../observable';
 import type { FileAccess, KeyValueStore, LocalItem, LocalSource } from '../ports';
@@ -51,6 +52,9 @@ export type PauseReason =
   | 'noNetwork'
   | 'waitingForWifi'
   | 'unreachable'
+  | 'awayFromHome'
+  | 'deviceLocked'
+  | 'accountDisabled'
   | 'deviceFull'
   | 'noSoundDisk'
   | 'signedOut'
@@ -69,6 +73,8 @@ export interface BackupStatus {
   /** `starting` lasts until the first scan has ended, so nothing claims to be complete before. */
   activity: 'starting' | 'scanning' | 'sending' | 'paused' | 'idle';
   pauseReason: PauseReason | null;
+  /** The route is home only, and only that stops backup. Also true while nothing is waiting. */
+  isAwayFromHome: boolean;
   access: SourceAccess;
   /** Why the last scan broke off. While it is set, the counts may be too low. */
   scanFault: JobFault | null;
@@ -125,6 +131,8 @@ export interface BackupEngine {
    * Each call also makes a paused run try again at once.
    */
   setNetwork(network: NetworkKind): void;
+  /** Names the pause while the device is out of reach, and ends it once a way is found. */
+  setRoute(route: RouteState): void;
   /** Access is taken to be full until this says otherwise. */
   setAccess(access: SourceAccess): void;
   /** A change of the device's epoch makes the engine check again what it had marked done. */

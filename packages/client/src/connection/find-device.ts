@@ -3,33 +3,81 @@ import {
   deviceGreetingSchema,
   deviceIdOfPin,
   HearthrollError,
+  parseRouteUrl,
   SIGN_IN_TIMEOUT_MS,
+  tidyRouteUrl,
+  type HomeDevice,
 } from '@hearthroll/contracts';
 import type { Transport } from '../ports';
 import type { FoundDevice } from '../session/types';
 import { formatAddress, parseAddress } from './address';
 import { withDeadline } from './deadline';
 import { errorOfReply, parseJson } from './replies';
-import { sendRequest, urlOn } from './request';
+import { awayRouteOf, sendRequest, urlOn } from './request';
+import { chooseWay, inTimeForHome, lookUp, type SearchPorts } from './search';
+import { deviceBehindTunnel } from './tunnel';
 
-/** The id comes from the certificate, so nothing can claim another device's. */
-export async function findDevice(transport: Transport, typed: string): Promise<FoundDevice> {
+/** No authority certifies a private IP address or an mDNS name, so neither is a tunnel. */
+const HOME_HOST = /^[\d.]+$|:|\.local$/;
+
+async function findAtHome(transport: Transport, typed: string, signal: AbortSignal) {
   const address = parseAddress(typed);
-  return withDeadline({ timeoutMs: SIGN_IN_TIMEOUT_MS }, async (signal) => {
-    const id = deviceIdOfPin(await transport.readPin(address, signal));
-    const url = await urlOn(transport, { id, address }, `${API_PREFIX}/hello`);
-    const reply = await sendRequest(transport, 'GET', { url, headers: {} }, { signal });
+  const id = deviceIdOfPin(await transport.readPin(address, signal));
+  const url = await urlOn(transport, { id, address }, `${API_PREFIX}/hello`);
+  const reply = await sendRequest(transport, 'GET', { url, headers: {} }, { signal });
 
-    const greeting = parseJson(deviceGreetingSchema, reply.body);
-    const subject = `What answers at ${formatAddress(address)}`;
-    if (!greeting) {
-      const error = errorOfReply(reply);
-      if (error.code !== 'UNEXPECTED_REPLY') throw error;
-      throw new HearthrollError('NOT_A_DEVICE', `${subject} is not a Hearthroll device.`);
-    }
-    if (greeting.id !== id) {
-      throw new HearthrollError('DEVICE_MISMATCH', `${subject} is not the device it claims to be.`);
-    }
-    return { id, name: greeting.name, address };
+  const greeting = parseJson(deviceGreetingSchema, reply.body);
+  const subject = `What answers at ${formatAddress(address)}`;
+  if (!greeting) {
+    const error = errorOfReply(reply);
+    if (error.code !== 'UNEXPECTED_REPLY') throw error;
+    throw new HearthrollError('NOT_A_DEVICE', `${subject} is not a Hearthroll device.`);
+  }
+  if (greeting.id !== id) {
+    throw new HearthrollError('DEVICE_MISMATCH', `${subject} is not the device it claims to be.`);
+  }
+  if (greeting.isSetUp === false) {
+    const message = 'This device is not set up yet. Set it up with the app.';
+    throw new HearthrollError('DEVICE_NOT_SET_UP', message);
+  }
+  return { id, name: greeting.name, address };
+}
+
+/** A device tells its name and address only at home, so until then the tunnel's stand in. */
+async function findByTunnel(transport: Transport, typed: string, signal: AbortSignal) {
+  const away = { kind: 'tunnel' as const, url: tidyRouteUrl(typed) };
+  const address = parseRouteUrl(typed);
+  const id = await deviceBehindTunnel(transport, away.url, signal);
+  return { id, name: address.host, address, away, isAway: true };
+}
+
+/**
+ * Takes a home address or a tunnel's URL. The id comes from the certificate, so nothing can claim
+ * another device's.
+ */
+export async function findDevice(transport: Transport, typed: string): Promise<FoundDevice> {
+  const { host } = parseAddress(typed);
+  return withDeadline({ timeoutMs: SIGN_IN_TIMEOUT_MS }, (signal) => {
+    const home = findAtHome(transport, typed, signal);
+    if (HOME_HOST.test(host)) return home;
+    return inTimeForHome(home)
+      .catch(() => Promise.any([home, findByTunnel(transport, typed, signal)]))
+      .catch(() => home);
   });
+}
+
+type Whereabouts = Pick<HomeDevice, 'id' | 'name' | 'localAddress' | 'route' | 'routeUrl'>;
+
+/** Reaches a device whose id is known: at home if it is there, and else by its route. */
+export async function reachDevice(
+  ports: SearchPorts,
+  { id, name, localAddress, route, routeUrl }: Whereabouts,
+  signal?: AbortSignal,
+): Promise<FoundDevice> {
+  const away = awayRouteOf(route, routeUrl);
+  const address = parseAddress(localAddress ?? 'hearthroll.local');
+  const device = { id, name, address, away };
+  return withDeadline({ timeoutMs: SIGN_IN_TIMEOUT_MS, signal }, () =>
+    chooseWay(ports.transport, device, () => lookUp(ports, device)),
+  );
 }

@@ -1,3 +1,4 @@
 export { formatAddress } from './address';
 export { cancelled } from './deadline';
 export { errorOfReply, expectSuccess, isSuccess } from './replies';
+export type * from './types';

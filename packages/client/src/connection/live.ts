@@ -5,6 +5,7 @@ import type { Transport } from '../ports';
 import type { LiveState } from '../session/types';
 import type { DeviceLink } from './link';
 import { parseJson } from './replies';
+import type { Router } from './router';
 
 const FIRST_EVENT_TIMEOUT_MS = 10_000;
 const SILENCE_TIMEOUT_MS = 2.5 * EVENT_HEARTBEAT_MS;
@@ -12,7 +13,12 @@ const FIRST_RETRY_MS = 500;
 const LONGEST_RETRY_MS = 15_000;
 
 /** Follows the device's event socket for as long as anyone listens. */
-export function createLiveEvents(transport: Transport, link: DeviceLink) {
+export function createLiveEvents(
+  transport: Transport,
+  router: Router,
+  link: DeviceLink,
+  onHeard: (isFirst: boolean) => void,
+) {
   const state = createStore<LiveState>(() => ({ connection: 'connecting', mark: null, tasks: [] }));
   const listeners = new Set<symbol>();
   /** The one socket whose news counts. */
@@ -39,6 +45,7 @@ export function createLiveEvents(transport: Transport, link: DeviceLink) {
 
   function retryLater(): void {
     hangUp();
+    router.doubt();
     const delayMs = Math.min(FIRST_RETRY_MS * 2 ** failures++, LONGEST_RETRY_MS);
     setTimer(dial, random(delayMs / 2, delayMs));
     setConnection('offline');
@@ -52,6 +59,7 @@ export function createLiveEvents(transport: Transport, link: DeviceLink) {
 
     const onMessage = (text: string) => {
       if (current !== socket) return;
+      onHeard(!hasSpoken);
       hasSpoken = true;
       setTimer(retryLater, SILENCE_TIMEOUT_MS);
       // An event that only a newer device knows still shows that the link is alive.
@@ -72,8 +80,21 @@ export function createLiveEvents(transport: Transport, link: DeviceLink) {
       .then((events) => {
         if (current === socket) socket.close = transport.openSocket(events, { onMessage, onClose });
       })
-      .catch(onClose);
+      .catch(() => current === socket && retryLater());
   }
+
+  function reconnect(): void {
+    failures = 0;
+    if (listeners.size > 0) dial();
+  }
+
+  router.onMove(() => {
+    if (router.state.getState().way !== 'none') reconnect();
+    else if (current) retryLater();
+  });
+  router.state.subscribe(({ isLocked }, before) => {
+    if (before.isLocked && !isLocked) reconnect();
+  });
 
   return {
     state,
@@ -86,10 +107,7 @@ export function createLiveEvents(transport: Transport, link: DeviceLink) {
         setConnection('connecting');
       };
     },
-    reconnect: () => {
-      failures = 0;
-      if (listeners.size > 0) dial();
-    },
+    reconnect,
     close(): void {
       listeners.clear();
       hangUp();

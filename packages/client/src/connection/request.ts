@@ -1,10 +1,31 @@
-import { pinOfDeviceId } from '@hearthroll/contracts';
+import {
+  parseRouteUrl,
+  pinOfDeviceId,
+  relayServerName,
+  tidyRouteUrl,
+  type Route,
+} from '@hearthroll/contracts';
+import { z } from 'zod';
 import type { DeviceAddress, HttpHeaders, HttpReply, Resource, Transport } from '../ports';
 import { stopIfAborted } from './deadline';
 
+export const awayRouteSchema = z.object({ kind: z.enum(['relay', 'tunnel']), url: z.string() });
+export type AwayRoute = z.infer<typeof awayRouteSchema>;
+
+/** The URL comes out as `https`, whatever was given. */
+export function awayRouteOf(route: Route, url: string | null): AwayRoute | undefined {
+  if (route === 'home' || url === null) return undefined;
+  return { kind: route === 'tunnel' ? 'tunnel' : 'relay', url: tidyRouteUrl(url) };
+}
+
 export interface PinnedDevice {
   id: string;
+  /** Where it is on the home network. */
   address: DeviceAddress;
+  /** How it is reached from outside. Left out for home only. */
+  away?: AwayRoute;
+  /** Whether calls take that route for now. */
+  isAway?: boolean;
 }
 
 export interface Outgoing {
@@ -14,8 +35,14 @@ export interface Outgoing {
 
 export const bearer = (token: string): HttpHeaders => ({ authorization: `Bearer ${token}` });
 
+async function baseUrlOf(transport: Transport, { id, address, away, isAway }: PinnedDevice) {
+  if (!isAway || !away) return transport.connect(address, pinOfDeviceId(id));
+  if (away.kind === 'tunnel') return away.url;
+  return transport.connect(parseRouteUrl(away.url), pinOfDeviceId(id), relayServerName(id));
+}
+
 export async function urlOn(transport: Transport, device: PinnedDevice, path: string) {
-  const base = await transport.connect(device.address, pinOfDeviceId(device.id));
+  const base = await baseUrlOf(transport, device);
   // With no slash between, a path could lengthen the host's name and carry the keys elsewhere.
   return `${base}/${path.replace(/^\//, '')}`;
 }

@@ -7,7 +7,7 @@ import {
   uploadStatusSchema,
   type UploadStatus,
 } from '@hearthroll/contracts';
-import { stopIfAborted, withDeadline } from '../connection/deadline';
+import { withDeadline } from '../connection/deadline';
 import type { DeviceLink } from '../connection/link';
 import { expectSuccess, readReply, unexpectedReply } from '../connection/replies';
 import type { FileAccess, HttpReply } from '../ports';
@@ -42,7 +42,8 @@ export function createUploads(
         'upload-length': String(size),
         'upload-metadata': formatUploadMetadata({ ...details, sha256 }),
       };
-      return readReply(uploadStatusSchema, await link.send('POST', UPLOADS_PATH, { headers }));
+      const reply = await link.send('POST', UPLOADS_PATH, { headers, isRepeatable: true });
+      return readReply(uploadStatusSchema, reply);
     },
 
     async putChunk(id, offset, bytes, options) {
@@ -60,9 +61,10 @@ export function createUploads(
           options.onProgress?.(sentBytes);
         };
         return link.exchange(pathOf(id), (upload) => {
-          stopIfAborted(signal);
           const to = { url: upload.url, headers: { ...upload.headers, ...headers } };
-          return files.sendRange(bytes, to, { signal, onProgress });
+          return link.untilMoved(signal, (sending) =>
+            files.sendRange(bytes, to, { signal: sending, onProgress }),
+          );
         });
       });
       return readStatus(id, reply);

@@ -2,13 +2,15 @@ import { hasErrorCode, recoveryCodeReplySchema, type ErrorCode } from '@hearthro
 import { createDeviceLink } from '../connection/link';
 import { createLiveEvents } from '../connection/live';
 import { readReply } from '../connection/replies';
+import { createRouter } from '../connection/router';
+import { createRoutes } from '../connection/routes';
 import { createTokenKeeper } from '../connection/tokens';
 import { createDeviceMediaStore } from '../media-store/device-media-store';
 import type { ClientPorts } from '../ports';
 import type { SavedSession } from './saved-session';
 import type { Session } from './types';
 
-interface SessionOptions extends Pick<ClientPorts, 'transport' | 'files'> {
+interface SessionOptions extends Pick<ClientPorts, 'transport' | 'files' | 'discovery'> {
   saved: SavedSession;
   save: (saved: SavedSession) => Promise<void>;
   fetchToken: () => Promise<string>;
@@ -18,8 +20,8 @@ interface SessionOptions extends Pick<ClientPorts, 'transport' | 'files'> {
 export type OpenSession = ReturnType<typeof openSession>;
 
 /** Brings a session to life from its keys, with no call to the network. */
-export function openSession({ transport, files, saved, ...options }: SessionOptions) {
-  const { device, phoneKey } = saved;
+export function openSession({ transport, files, discovery, saved, ...options }: SessionOptions) {
+  const { phoneKey } = saved;
   let isClosed = false;
 
   async function update(change: Partial<SavedSession>): Promise<void> {
@@ -33,18 +35,28 @@ export function openSession({ transport, files, saved, ...options }: SessionOpti
     save: (renewed) => update({ tokens: renewed }),
   });
   const { onRevoked } = options;
-  const link = createDeviceLink({ transport, device, phoneKey, tokens, onRevoked });
-  const events = createLiveEvents(transport, link);
+  const router = createRouter({ transport, discovery }, saved.device, (learnt) =>
+    update({ device: { ...saved.device, ...learnt } }),
+  );
+  const link = createDeviceLink({ transport, router, phoneKey, tokens, onRevoked });
+  const { routes, keepUp } = createRoutes(transport, router, link);
+  const events = createLiveEvents(transport, router, link, keepUp);
 
   const session: Session = {
     get account() {
       return saved.account;
     },
-    device,
+    get device() {
+      return saved.device;
+    },
+    routes,
     media: createDeviceMediaStore(link, files),
     live: events.state,
     listen: events.listen,
-    reconnect: events.reconnect,
+    reconnect() {
+      if (!isClosed) router.searchAgain();
+      events.reconnect();
+    },
     call: link.call,
     exchange: link.exchange,
   };

@@ -2,6 +2,7 @@ import { accountSchema, deviceIdSchema } from '@hearthroll/contracts';
 import pLimit from 'p-limit';
 import { z } from 'zod';
 import { parseJson } from '../connection/replies';
+import { awayRouteSchema } from '../connection/request';
 import { tokensSchema } from '../connection/tokens';
 import type { SecretStore } from '../ports';
 
@@ -12,6 +13,7 @@ const savedSessionSchema = z.object({
     id: deviceIdSchema,
     name: z.string(),
     address: z.object({ host: z.string(), port: z.int() }),
+    away: awayRouteSchema.optional(),
   }),
   account: accountSchema,
   phoneKey: z.string(),

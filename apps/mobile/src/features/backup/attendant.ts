@@ -33,6 +33,7 @@ function createAttendant({ platform, session, backup }: BackupServices): Attenda
   }
 
   followEpoch(session.live.getState());
+  backup.setRoute(session.routes.state.getState());
   const stopNotifying = keepNotifying(platform.notifier, backup);
   const stops = [
     platform.network.onChange((network) => {
@@ -43,6 +44,7 @@ function createAttendant({ platform, session, backup }: BackupServices): Attenda
       followEpoch(live);
       if (live.connection === 'online' && before.connection !== 'online') refresh().catch(noop);
     }),
+    session.routes.state.subscribe((route) => backup.setRoute(route)),
     session.listen(),
   ];
 

@@ -20,6 +20,8 @@ function briefWaitForDevice({ live }: Session): Promise<void> {
 
 /** One wake by the system: backs up until there is nothing more to do, or `signal` aborts. */
 export async function runInBackground(services: BackupServices, signal: AbortSignal) {
+  // The phone may have moved while the app was suspended.
+  services.session.reconnect();
   const attendant = attend(services);
   try {
     await Promise.all([attendant.refresh(), briefWaitForDevice(services.session)]);

@@ -4,6 +4,8 @@ import { sumBy } from 'es-toolkit';
 const LAUNCH_GRACE_MS = 2500;
 const FLICKER_MS = 700;
 const RECONNECTING_MS = 15_000;
+/** A step from one Wi-Fi network to the next is over sooner. */
+export const AWAY_GRACE_MS = 2500;
 
 /** With nothing left to send: how much of the phone that covers. */
 const SETTLED = [
@@ -63,6 +65,8 @@ export function nextStep(shown: BackupState, actual: BackupState): [BackupState,
     case 'noNetwork':
     case 'waitingForWifi':
       return [actual, patienceMs];
+    case 'awayFromHome':
+      return shown === 'reconnecting' ? [actual, AWAY_GRACE_MS] : ['reconnecting', patienceMs];
     case 'unreachable':
       return shown === 'reconnecting' ? [actual, RECONNECTING_MS] : ['reconnecting', patienceMs];
     default:

@@ -4,8 +4,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
+import House from 'lucide-react-native/icons/house';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Info from 'lucide-react-native/icons/info';
+import Lock from 'lucide-react-native/icons/lock';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -25,11 +27,14 @@ export const STATE_LOOKS: Record<BackupState, { icon: LucideIcon; tone: Tone }> 
   chosenAlbums: { icon: Info, tone: 'neutral' },
   noNetwork: { icon: WifiOff, tone: 'neutral' },
   waitingForWifi: { icon: WifiOff, tone: 'neutral' },
+  awayFromHome: { icon: House, tone: 'neutral' },
   inCloud: { icon: CloudDownload, tone: 'neutral' },
   limitedAccess: { icon: Info, tone: 'warning' },
   noAlbums: { icon: CirclePause, tone: 'warning' },
   turnedOff: { icon: CirclePause, tone: 'warning' },
   unreachable: { icon: Unplug, tone: 'warning' },
+  deviceLocked: { icon: Lock, tone: 'warning' },
+  accountDisabled: { icon: TriangleAlert, tone: 'danger' },
   photoAccess: { icon: ImageOff, tone: 'warning' },
   locationAccess: { icon: MapPinOff, tone: 'warning' },
   signedOut: { icon: TriangleAlert, tone: 'warning' },
