@@ -31,6 +31,7 @@ const namesOf = async (user) =>
 const cleanup = createCleanup();
 cleanup.add(() => rm(scratch, { recursive: true }));
 cleanup.add(() => stack && dropDatabase(stack.databaseName));
+cleanup.add(() => stack && dropDatabase(`${stack.databaseName}_second`));
 afterAll(cleanup.run);
 
 async function livingProcesses() {

@@ -1,6 +1,6 @@
 /** What the preview's server, its phone page, its panel and the e2e harness agree on. */
 import type { LocalItem, NetworkKind, Resource } from '@hearthroll/client';
-import type { PartRole } from '@hearthroll/contracts';
+import type { PartRole, WifiDetails } from '@hearthroll/contracts';
 import type { Notice, PhotoAccess } from '@hearthroll/mobile/src/platform/types';
 import type { StoreApi } from 'zustand/vanilla';
 
@@ -29,6 +29,7 @@ export interface Conditions {
   /** Slows uploads enough to watch them. */
   slowLink: boolean;
   access: PhotoAccess;
+  bluetooth: 'on' | 'off' | 'denied';
 }
 
 export function networkOf({ wifi, mobileData }: Conditions): NetworkKind {
@@ -44,6 +45,8 @@ export interface PhoneState extends Conditions {
   authEmulatorUrl: string;
   functionsUrl: string;
   deviceAddress: string;
+  /** The device within the radio's reach, and the Wi-Fi networks that it can join. */
+  nearby: { name: string; code: string; address: string; networks: readonly WifiDetails[] } | null;
   rollCount: number;
   /** Grows with each change to the camera roll that the app is told of. */
   rollRevision: number;

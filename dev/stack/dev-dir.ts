@@ -17,6 +17,7 @@ import { DEV_DIR } from '../stack-info';
 const CONVENTIONAL_PORTS = {
   preview: 5173,
   device: DEFAULT_DEVICE_PORT,
+  secondDevice: 8453,
   auth: firebaseJson.emulators.auth.port,
   firestore: firebaseJson.emulators.firestore.port,
   functions: firebaseJson.emulators.functions.port,

@@ -7,8 +7,10 @@ import { TEST_LOGINS } from '../logins';
 import { LOOPBACK } from '../loopback';
 import { verifyEmulatorToken } from '../stand-ins/emulator-token-verifier';
 import type { DeviceSettings } from './device-process';
+import { runOnStandInBoard } from './on-stand-in-board';
 
-const device = await startDevice({
+const start = process.argv.includes('--unconfigured') ? runOnStandInBoard : startDevice;
+const device = await start({
   ...((await getOneMessage()) as DeviceSettings),
   name: 'Living room',
   host: LOOPBACK,
@@ -22,6 +24,6 @@ const stop = once(() => void device.close().finally(() => process.exit()));
 process.on('disconnect', stop).on('SIGTERM', stop);
 
 for (const { uid, username, role } of Object.values(TEST_LOGINS)) {
-  await device.addAccount({ id: uid, username, role });
+  if ('addAccount' in device) await device.addAccount({ id: uid, username, role });
 }
 await sendMessage(device.id);

@@ -12,8 +12,8 @@ export interface DeviceSettings {
 }
 
 /** Starts the device in a process of its own, so that its memory can be measured. */
-export async function startDeviceProcess(settings: DeviceSettings) {
-  const child = execaNode(path.join(import.meta.dirname, 'device-entry.ts'), {
+export async function startDeviceProcess(settings: DeviceSettings, flags: string[] = []) {
+  const child = execaNode(path.join(import.meta.dirname, 'device-entry.ts'), flags, {
     cwd: REPO_ROOT,
     nodeOptions: ['--import', 'tsx'],
     ipcInput: settings,
@@ -30,6 +30,8 @@ export async function startDeviceProcess(settings: DeviceSettings) {
     id: id as string,
     pid: child.pid as number,
     ended: child.then(() => undefined),
+    ask: async (message: object): Promise<unknown> =>
+      (await Promise.all([child.getOneMessage(), child.sendMessage(message)]))[0],
     async stop() {
       child.kill();
       await child;

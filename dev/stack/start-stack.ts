@@ -9,6 +9,7 @@ import { STACK_INFO_FILE, type StackInfo } from '../stack-info';
 import { ensureKeys, ensureLogins } from './accounts';
 import { claimDevDir, inDevDir } from './dev-dir';
 import { startDeviceProcess } from './device-process';
+import { startSecondDevice } from './second-device';
 import { vitePages } from './vite-pages';
 
 /** Resolves once every part answers. `failure` tells of the first that ends by itself. */
@@ -76,7 +77,16 @@ export async function startStack(cleanup: Cleanup, signal: AbortSignal) {
   await writeFileAtomic(STACK_INFO_FILE, JSON.stringify(info, null, 2));
   cleanup.add(removeInfo);
 
+  // The ready line does not wait for it.
+  const second = startSecondDevice(
+    { port: ports.secondDevice },
+    `${databaseName}_second`,
+    preview.placeNearby,
+  ).catch(() => undefined);
+  cleanup.add(async () => (await second)?.stop());
+
   const failure = Promise.race([
+    second.then((started) => started?.ended).then(() => 'The second device has stopped.'),
     device.ended.then(() => 'The device has stopped.'),
     emulators.ended.then((output) => `Firebase's emulators have stopped:\n${output}`),
   ]);

@@ -31,7 +31,9 @@ export async function startTestDevice(
   overrides: Partial<
     Pick<DeviceOptions, 'name' | 'relayUrl' | 'tunnelPort' | 'now' | 'logger' | 'verifyToken'>
   > = {},
-  start: (options: DeviceOptions) => Promise<RunningDevice> = startDevice,
+  start: (
+    options: DeviceOptions,
+  ) => Promise<Pick<RunningDevice, 'id' | 'port' | 'addAccount' | 'close'>> = startDevice,
 ) {
   const root = await mkdtemp(join(tmpdir(), 'hearthroll-'));
   const databaseName = `hearthroll_test_${randomBytes(6).toString('hex')}`;

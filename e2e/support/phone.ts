@@ -111,6 +111,8 @@ export async function openPhone(around: Surroundings, options: PhoneOptions) {
     url: preview.url,
     roll,
     link,
+    /** Brings a device on a stand-in board within the radio's reach. */
+    placeNearby: preview.placeNearby,
     /** Every request to the device so far, oldest first. */
     requests,
     /** The name of the file, for each time that one was hashed. */

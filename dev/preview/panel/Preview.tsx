@@ -5,6 +5,7 @@ import { LoginsCard } from './LoginsCard';
 import { NetworkCard } from './NetworkCard';
 import { PhoneFrame } from './PhoneFrame';
 import { RollCard } from './RollCard';
+import { SetupCard } from './SetupCard';
 import { SystemCard } from './SystemCard';
 
 const SCREENS = {
@@ -39,6 +40,7 @@ export function Preview() {
         <div className="column">
           <LoginsCard frame={frame} />
           <RollCard />
+          <SetupCard />
         </div>
         <div className="column">
           <NetworkCard />

@@ -12,6 +12,7 @@ import { FORWARD_PREFIX, PHONE_API, STATE_SOCKET, type PhoneState } from '../pro
 import { openCameraRoll } from './camera-roll';
 import { createForwarder, type ForwardedRequest } from './forwarder';
 import { createLink } from './link';
+import { createNearby } from './nearby';
 import { phoneApi } from './phone-api';
 
 interface PreviewOptions extends Pick<
@@ -49,6 +50,8 @@ export async function startPreview(options: PreviewOptions) {
     awayFromHome: false,
     slowLink: false,
     access: { level: 'full', keepsLocation: true },
+    bluetooth: 'on',
+    nearby: null,
     rollCount: 0,
     rollRevision: 0,
   }));
@@ -58,6 +61,7 @@ export async function startPreview(options: PreviewOptions) {
       rollRevision: rollRevision + Number(notify),
     })),
   );
+  const nearby = createNearby(state);
   const link = createLink(state);
   const forwarder = createForwarder(link, (request) => options.onRequest?.(request));
 
@@ -74,6 +78,7 @@ export async function startPreview(options: PreviewOptions) {
   app.all(`${FORWARD_PREFIX}/*target`, forwarder.handleRequest);
   app.use(
     PHONE_API,
+    nearby.api,
     phoneApi({ state, roll, forwarder, onHash: (name) => options.onHash?.(name) }),
   );
   app.use(await options.pages(server));
@@ -95,6 +100,7 @@ export async function startPreview(options: PreviewOptions) {
     state,
     roll,
     link,
+    placeNearby: nearby.place,
     async close() {
       server.close();
       link.setFault('dropped');

@@ -21,6 +21,7 @@ const conditionsSchema = z
     mobileData: z.boolean(),
     awayFromHome: z.boolean(),
     slowLink: z.boolean(),
+    bluetooth: z.enum(['on', 'off', 'denied']),
     access: z.object({
       level: z.enum(['unasked', 'full', 'limited', 'denied']),
       keepsLocation: z.boolean(),

@@ -7,6 +7,7 @@ import { files } from './file-access';
 import { cache } from './file-cache';
 import { phoneState } from './phone-state';
 import { photos } from './photo-library';
+import { radio } from './radio';
 import { secrets, storage } from './storage';
 import { background, locale, network, notifier, sharing } from './system';
 import { transport } from './transport';
@@ -40,6 +41,7 @@ export const browserPlatform: Platform = {
   background,
   notifier,
   sharing,
+  radio,
   locale,
   VideoPlayer,
 };

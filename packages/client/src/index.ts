@@ -6,3 +6,4 @@ export * from './media-store';
 export type * from './observable';
 export type * from './ports';
 export * from './session';
+export * from './setup';

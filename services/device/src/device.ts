@@ -30,6 +30,8 @@ import { createProcessingService } from './processing/service';
 import { loadProfile } from './profile';
 import { remoteRoutes } from './remote/routes';
 import { createRemoteService, type RemoteOptions } from './remote/service';
+import { addNewOwner, type NewOwner } from './setup/new-owner';
+import { isOwnersPhone } from './setup/queries';
 import { statusRoutes } from './status/routes';
 import { uploadRoutes } from './uploads/routes';
 import { createUploadService } from './uploads/service';
@@ -52,12 +54,15 @@ export interface DeviceOptions extends RemoteOptions {
   verifyToken: TokenVerifier;
   now: () => number;
   logger: Logger;
+  /** Straight after setup. Their account is made before the device answers anyone. */
+  newOwner?: NewOwner;
 }
 
 export interface RunningDevice {
   id: string;
   port: number;
   addAccount(account: NewAccount): Promise<void>;
+  isOwnersPhone(phoneId: string): Promise<boolean>;
   close(): Promise<void>;
 }
 
@@ -123,6 +128,7 @@ async function assemble(options: DeviceOptions, onClose: OnClose) {
   });
   // Closing the decoders cuts short the jobs that the queue waits for.
   onClose(() => Promise.all([jobs.stop(), media.close()]));
+  if (options.newOwner) await addNewOwner(accounts, options.newOwner);
   for (const accountId of migrated ? await catalog.accountIds() : []) {
     await enqueueSnapshot(db, accountId);
   }
@@ -146,6 +152,7 @@ async function assemble(options: DeviceOptions, onClose: OnClose) {
   return {
     id: context.deviceId,
     port: home.port,
+    isOwnersPhone: (phoneId: string) => isOwnersPhone(db, phoneId),
     addAccount: (account: NewAccount) => accounts.add(account),
   };
 }

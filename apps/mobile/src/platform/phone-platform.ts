@@ -12,6 +12,7 @@ import { locale } from './locale';
 import { network } from './network';
 import { notifier } from './notifier';
 import { photos } from './photo-library';
+import { radio } from './radio';
 import { secrets } from './secrets';
 import { sharing } from './sharing';
 import { storage } from './storage';
@@ -42,6 +43,7 @@ export function createPhonePlatform(firebase: FirebaseOptions): Platform {
     network,
     notifier,
     photos,
+    radio,
     secrets,
     sharing,
     storage,

@@ -1,6 +1,7 @@
 /** Everything that the screens need from the phone. `index.js` hands the real ones to `<App>`. */
 import type {
   ClientPorts,
+  PhoneRadio,
   KeyValueStore,
   LocalSource,
   NetworkKind,
@@ -121,6 +122,7 @@ export interface Platform extends ClientPorts {
   background: Background;
   notifier: Notifier;
   sharing: Sharing;
+  radio: PhoneRadio;
   locale: Locale;
   VideoPlayer: ComponentType<VideoPlayerProps>;
 }

@@ -46,6 +46,7 @@ export function fakePlatform(overrides: Partial<Platform> = {}): Platform {
       remindAt: resolving(),
       cancelReminder: resolving(),
     },
+    radio: { ready: resolving(), scan: resolving(), connect: jest.fn() },
     sharing: { shareFiles: resolving(), copyText: jest.fn() },
     locale: { languages: jest.fn(() => ['en-US']), timeZone: jest.fn(() => 'UTC') },
     VideoPlayer: jest.fn(() => null),
