@@ -6,6 +6,9 @@ import type { CommandContext, Connection, Terminal } from './context';
 import { printLine } from './output';
 
 const LOGIN_HINT = 'Run `hearthroll login`.';
+const RESTART_ADVICE =
+  'The device has restarted, and this computer is away from home, so it holds its key back. ' +
+  'If you know that the device is in safe hands, add --confirm-restart.';
 const INTERRUPTED_EXIT_CODE = 130;
 
 async function reportFailure({ stderr }: Terminal, error: Error): Promise<number> {
@@ -13,7 +16,7 @@ async function reportFailure({ stderr }: Terminal, error: Error): Promise<number
   if (error.name === 'ExitPromptError') return INTERRUPTED_EXIT_CODE;
   // The reader has had enough, as in `hearthroll list | head`.
   if ((error as NodeJS.ErrnoException).code === 'EPIPE') return 1;
-  const { message } = error;
+  const message = hasErrorCode(error, 'DEVICE_LOCKED') ? RESTART_ADVICE : error.message;
   const needsLogin = hasErrorCode(error, 'PHONE_KEY_INVALID', 'TOKEN_EXPIRED', 'TOKEN_INVALID');
   await printLine(stderr, `error: ${message}${needsLogin ? ` ${LOGIN_HINT}` : ''}`);
   return 1;
@@ -31,12 +34,20 @@ export async function runCli(
     const { client, ports } = await connect();
     const state = client.state.getState();
     if (!('session' in state)) throw new Error(`You are not signed in. ${LOGIN_HINT}`);
+    const { routes } = state.session;
+    // This also learns the owner's choice of route. The command reports any other refusal itself.
+    await routes.status().catch((error: unknown) => {
+      const { confirmRestart } = program.opts<{ confirmRestart?: boolean }>();
+      if (confirmRestart && hasErrorCode(error, 'DEVICE_LOCKED')) return routes.confirmRestart();
+      if (hasErrorCode(error, 'DEVICE_LOCKED', 'DEVICE_UNREACHABLE')) throw error;
+    });
     return { terminal, ports, session: state.session };
   }
 
   const program = new Command('hearthroll')
     .description('Import, list and export the photos and videos on your Hearthroll device.')
     .version(manifest.version)
+    .option('--confirm-restart', 'away from home, unlock a device that has restarted')
     .exitOverride()
     .configureOutput({
       writeOut: (text) => terminal.stdout.write(text),

@@ -3,11 +3,12 @@ import { noop } from 'es-toolkit';
 import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { urlWithHeaders } from '../../preview/protocol';
+import { throughPreview } from './exchange';
 
 export function VideoPlayer(props: VideoPlayerProps) {
   const { paused, controls, style } = props;
   const video = useRef<HTMLVideoElement>(null);
-  const url = urlWithHeaders(props.source);
+  const url = urlWithHeaders({ ...props.source, url: throughPreview(props.source.url) });
 
   useEffect(() => {
     // In a browser the app's gestures capture the pointer, which takes it from the seek bar.

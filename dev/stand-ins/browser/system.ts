@@ -73,7 +73,8 @@ export const network: NetworkMonitor = {
   current: async () => networkOf(phoneState.getState()),
   onChange: (listener) =>
     phoneState.subscribe((now, before) => {
-      if (networkOf(now) !== networkOf(before)) listener(networkOf(now));
+      const hasMoved = now.awayFromHome !== before.awayFromHome;
+      if (hasMoved || networkOf(now) !== networkOf(before)) listener(networkOf(now));
     }),
 };
 

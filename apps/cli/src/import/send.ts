@@ -14,6 +14,8 @@ import type { LeftOut } from './scan';
 
 const PAUSES: Partial<Record<PauseReason, string>> = {
   unreachable: 'The device stopped answering.',
+  deviceLocked: 'The device has restarted. If it is in safe hands, add --confirm-restart.',
+  accountDisabled: "The device's owner has removed this account.",
   deviceFull: 'The device is full.',
   noSoundDisk: 'Neither of the disks in the device is working.',
   signedOut: 'This computer is signed out. Run `hearthroll login`.',

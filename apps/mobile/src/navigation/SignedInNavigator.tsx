@@ -5,6 +5,7 @@ import { TransferOverlay } from '../features/actions/TransferOverlay';
 import { BackupScreen } from '../features/backup/BackupScreen';
 import { RecentlyDeletedScreen } from '../features/deleted/RecentlyDeletedScreen';
 import { InProgressScreen } from '../features/progress/InProgressScreen';
+import { ConnectionRouteScreen } from '../features/route/ConnectionRouteScreen';
 import { ViewerScreen } from '../features/viewer/ViewerScreen';
 import { createQueryClient } from '../services/query-client';
 import { RootStack, Stack } from './RootStack';
@@ -28,6 +29,7 @@ export function SignedInNavigator() {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Viewer" component={ViewerScreen} options={OVER_THE_GRID} />
         <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="ConnectionRoute" component={ConnectionRouteScreen} />
         <Stack.Screen name="InProgress" component={InProgressScreen} />
         <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
       </RootStack>

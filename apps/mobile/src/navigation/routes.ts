@@ -15,6 +15,7 @@ export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Viewer: { itemKey: string };
   Backup: undefined;
+  ConnectionRoute: { isFirstRun?: boolean } | undefined;
   InProgress: undefined;
   RecentlyDeleted: undefined;
 };

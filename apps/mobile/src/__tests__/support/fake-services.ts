@@ -41,6 +41,7 @@ export function fakeSession(overrides = {}) {
     live: createStore(() => ({ connection: 'online', mark: null, tasks: [] })),
     listen: jest.fn(() => jest.fn()),
     reconnect: jest.fn(),
+    routes: { state: createStore(() => ({ way: 'home', isHomeOnly: true, isLocked: false })) },
     ...overrides,
   };
 }
@@ -61,6 +62,7 @@ export function fakeBackup(status: Partial<BackupStatus> = {}) {
       unsizedCount: 0,
       activity: 'idle',
       pauseReason: null,
+      isAwayFromHome: false,
       doneCount: 0,
       remainingCount: 0,
       remainingBytes: 0,
@@ -77,6 +79,7 @@ export function fakeBackup(status: Partial<BackupStatus> = {}) {
     onJobsChanged: jest.fn(() => jest.fn()),
     start: jest.fn(),
     setNetwork: jest.fn(),
+    setRoute: jest.fn(),
     setEpoch: jest.fn(),
     setAccess: jest.fn(),
     retry: jest.fn(),

@@ -12,8 +12,10 @@ import { EmptyState, IconButton, Loading, Screen, useTabBarInset } from '../../c
 import type { TabScreenProps } from '../../navigation/routes';
 import { useAccountServices } from '../../services';
 import { useAndroidBack } from '../actions/use-android-back';
+import { AwayBanner } from '../backup/AwayBanner';
 import { BackupNotices } from '../backup/BackupNotices';
 import { BackupStatusLine } from '../backup/BackupStatusLine';
+import { RestartNotice } from '../route/RestartNotice';
 import { GridControls } from './GridControls';
 import { GRID_GUTTER } from './layout';
 import { OfflineNotice } from './OfflineNotice';
@@ -58,6 +60,8 @@ export function LibraryScreen() {
   const header = (
     <View style={styles.header}>
       <BackupStatusLine />
+      <AwayBanner />
+      <RestartNotice />
       <BackupNotices />
       {hasItems && <OfflineNotice />}
     </View>

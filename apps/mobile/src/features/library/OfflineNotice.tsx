@@ -1,26 +1,18 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Notice } from '../../components';
 import { useAccountServices } from '../../services';
-
-/** A shorter break is not worth a banner. */
-const GRACE_MS = 2500;
+import { useLasting } from '../backup/use-lasting';
 
 export function OfflineNotice() {
-  const { session, library } = useAccountServices();
+  const { t } = useTranslation();
+  const { session, library, backup } = useAccountServices();
   const isOffline = useStore(session.live, ({ connection }) => connection === 'offline');
   const outOfReach = useStore(library.state, (state) => state.outOfReach);
-  return isOffline || outOfReach ? <LateNotice /> : null;
-}
-
-function LateNotice() {
-  const { t } = useTranslation();
-  const [isDue, setDue] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setDue(true), GRACE_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  // These two have notices of their own.
+  const isAway = useStore(backup.status, (status) => status.isAwayFromHome);
+  const isLocked = useStore(session.routes.state, (state) => state.isLocked);
+  const isDue = useLasting((isOffline || outOfReach) && !isAway && !isLocked);
   return isDue ? <Notice tone="neutral" icon={WifiOff} message={t('library.offline')} /> : null;
 }

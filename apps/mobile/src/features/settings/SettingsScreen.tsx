@@ -6,6 +6,7 @@ import { version } from '../../../package.json';
 import { Notice, Screen, Section, Text } from '../../components';
 import { describeError } from '../../i18n';
 import { useAccountServices } from '../../services';
+import { RouteRow } from '../route/WayRow';
 import { BackupSection } from './BackupSection';
 import { DeviceCard } from './DeviceCard';
 import { DiskWarning } from './DiskWarning';
@@ -46,6 +47,9 @@ export function SettingsScreen() {
         />
       )}
       <BackupSection />
+      <Section>
+        <RouteRow />
+      </Section>
       <Section title={t('settings.sections.phone')}>
         <LanguageRow />
         <SignOutRow />
