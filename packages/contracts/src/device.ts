@@ -8,6 +8,7 @@ export const deviceGreetingSchema = z.object({
   id: deviceIdSchema,
   name: z.string(),
   protocolVersion: z.int(),
+  isSetUp: z.boolean(),
 });
 export type DeviceGreeting = z.infer<typeof deviceGreetingSchema>;
 

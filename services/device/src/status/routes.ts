@@ -29,7 +29,13 @@ export function statusRoutes(
       config: { admits: 'anyone' },
       schema: { summary: "The device's id and name", response: { 200: deviceGreetingSchema } },
     },
-    async () => ({ id, name: profile.get().name, protocolVersion: PROTOCOL_VERSION }),
+    async ({ atHome }) => ({
+      id,
+      // Through a tunnel, anyone on the internet can ask.
+      name: atHome ? profile.get().name : '',
+      protocolVersion: PROTOCOL_VERSION,
+      isSetUp: true,
+    }),
   );
 
   api.get(
@@ -38,7 +44,7 @@ export function statusRoutes(
     async (request): Promise<HomeDevice> => ({
       id,
       ...profile.get(),
-      localAddress: localAddressOf(request.socket),
+      localAddress: request.atHome ? localAddressOf(request.socket) : null,
       serverVersion: SERVER_VERSION,
       editingSupported: false,
       diskStates: await mirror.states(),
