@@ -9,13 +9,14 @@ import { missingPrerequisites } from './stack/prerequisites';
 
 const PARENT_CHECK_MS = 250;
 
-function announce({ previewUrl, deviceAddress }: StackInfo) {
+function announce({ previewUrl, relayUrl, deviceAddress }: StackInfo) {
   const rows = [
     ['Device address', formatAddress(deviceAddress)],
     ...Object.values(TEST_LOGINS).map((login) => [
       'Test login',
       `${login.username} / ${login.password}`,
     ]),
+    ['Relay', relayUrl],
     ['Data', DEV_DIR],
   ];
   const table = rows.map(([label = '', value]) => `  ${label.padEnd(16)}${value}`).join('\n');

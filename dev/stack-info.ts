@@ -21,6 +21,7 @@ export interface StackInfo {
   databaseName: string;
   authEmulatorUrl: string;
   functionsUrl: string;
+  relayUrl: string;
   previewUrl: string;
 }
 

@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, realpath } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { DEFAULT_DEVICE_PORT } from '@hearthroll/contracts';
+import { DEFAULT_DEVICE_PORT, DEFAULT_TUNNEL_PORT } from '@hearthroll/contracts';
 import { noop } from 'es-toolkit';
 import getPort from 'get-port';
 import { lock } from 'proper-lockfile';
@@ -17,6 +17,8 @@ import { DEV_DIR } from '../stack-info';
 const CONVENTIONAL_PORTS = {
   preview: 5173,
   device: DEFAULT_DEVICE_PORT,
+  relay: 8463,
+  tunnel: DEFAULT_TUNNEL_PORT,
   secondDevice: 8453,
   auth: firebaseJson.emulators.auth.port,
   firestore: firebaseJson.emulators.firestore.port,

@@ -9,6 +9,8 @@ export interface DeviceSettings {
   stateDir: string;
   diskDirs: [string, string];
   port: number;
+  relayUrl: string;
+  tunnelPort?: number;
 }
 
 /** Starts the device in a process of its own, so that its memory can be measured. */

@@ -6,6 +6,7 @@ import { LOOPBACK } from '../loopback';
 import { startPreview } from '../preview/server';
 import { addSamples } from '../samples';
 import { STACK_INFO_FILE, type StackInfo } from '../stack-info';
+import { startTestRelay } from '../testing/relay';
 import { ensureKeys, ensureLogins } from './accounts';
 import { claimDevDir, inDevDir } from './dev-dir';
 import { startDeviceProcess } from './device-process';
@@ -20,6 +21,8 @@ export async function startStack(cleanup: Cleanup, signal: AbortSignal) {
   const deviceAddress = { host: LOOPBACK, port: ports.device };
   const authEmulatorUrl = `http://${LOOPBACK}:${ports.auth}`;
   const functionsUrl = functionsEmulatorUrl(`http://${LOOPBACK}:${ports.functions}`);
+  const relay = await startTestRelay({ PORT: ports.relay });
+  cleanup.add(relay.stop);
 
   async function bringUpEmulators() {
     const emulators = await startEmulators(inDevDir('firebase'), ports);
@@ -34,6 +37,8 @@ export async function startStack(cleanup: Cleanup, signal: AbortSignal) {
       stateDir,
       diskDirs,
       port: ports.device,
+      relayUrl: relay.url,
+      tunnelPort: ports.tunnel,
     });
     cleanup.add(() => device.stop());
     await ensureKeys(device.id, deviceAddress);
@@ -72,6 +77,7 @@ export async function startStack(cleanup: Cleanup, signal: AbortSignal) {
     databaseName,
     authEmulatorUrl,
     functionsUrl,
+    relayUrl: relay.url,
     previewUrl: preview.url,
   };
   await writeFileAtomic(STACK_INFO_FILE, JSON.stringify(info, null, 2));
