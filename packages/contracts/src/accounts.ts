@@ -49,11 +49,13 @@ export const accountSchema = z.object({
   faceRecognition: z.boolean(),
   /** False until the person says that they have written their recovery code down. */
   recoveryCodeSaved: z.boolean(),
+  /** From its person's Delete my data until their next upload. */
+  emptied: z.boolean().optional(),
   createdAt: z.iso.datetime(),
 });
 export type Account = z.infer<typeof accountSchema>;
 
-export const signInStatusSchema = z.object({ username: z.string(), hasKey: z.boolean() });
+export const signInStatusSchema = z.object({ hasKey: z.boolean() });
 
 const phoneNameSchema = z.string().trim().min(1).max(80);
 
@@ -108,6 +110,7 @@ export const recoveryRequestSchema = z.discriminatedUnion('proof', [
   z.object({ proof: z.literal('phonePass'), secret: phonePassSchema }),
 ]);
 export type RecoveryRequest = z.infer<typeof recoveryRequestSchema>;
+export const recoveryReplySchema = z.object({ username: z.string(), ticket: z.string() });
 
 export const passwordChangeRequestSchema = z.object({
   password: newPasswordSchema,

@@ -8,6 +8,8 @@ import { printLine } from '../output';
 export interface LoginOptions {
   address?: string;
   username?: string;
+  pairingCode?: boolean;
+  forgotPassword?: boolean;
   passwordStdin?: boolean;
   recoveryCodeSaved?: boolean;
 }
@@ -15,7 +17,7 @@ export interface LoginOptions {
 /** Where the answers come from: a person at a terminal, or a script. */
 interface Answers {
   missing(option: string, question: string): Promise<string>;
-  password(): Promise<string>;
+  secret(name: string): Promise<string>;
   choosePassword(client: Client): Promise<void>;
   hasSavedCode(): Promise<boolean>;
 }
@@ -29,9 +31,9 @@ function askPerson({ stdin, stderr }: Terminal): Answers {
   const askSecret = (message: string) => password({ message, mask: true }, streams);
   return {
     missing: (_option, message) => input({ message, required: true }, streams),
-    password: () => askSecret('Password'),
+    secret: askSecret,
     async choosePassword(client) {
-      await printLine(stderr, 'This is your first sign-in. Choose a password that only you know.');
+      await printLine(stderr, 'Choose a password that only you know.');
       for (;;) {
         const chosen = await askSecret('New password');
         if (chosen !== (await askSecret('New password again'))) {
@@ -51,29 +53,44 @@ function askPerson({ stdin, stderr }: Terminal): Answers {
 }
 
 async function readScript({ stdin }: Terminal): Promise<Answers> {
-  const [current = '', chosen] = (await text(stdin)).split(/\r?\n/);
+  const lines = (await text(stdin)).split(/\r?\n/);
+  function nextLine(name: string): string {
+    const line = lines.shift();
+    if (line) return line;
+    throw new Error(`This sign-in needs your ${name.toLowerCase()} on the next line of its input.`);
+  }
   return {
     missing: (option) => Promise.reject(new Error(`--password-stdin needs ${option}.`)),
-    password: async () => current,
-    async choosePassword(client) {
-      if (!chosen) throw new Error('A first sign-in needs your new password on a second line.');
-      await client.choosePassword(chosen);
-    },
+    secret: async (name) => nextLine(name),
+    choosePassword: async (client) => client.choosePassword(nextLine('New password')),
     hasSavedCode: async () => false,
   };
+}
+
+async function signIn(client: Client, answers: Answers, options: LoginOptions): Promise<void> {
+  if (options.pairingCode) return client.signInByPairingCode(await answers.secret('Pairing code'));
+  const address = options.address ?? (await answers.missing('--address', "The device's address"));
+  const device = await client.findDevice(address);
+  if (options.forgotPassword) {
+    return client.signInByRecoveryCode(device, await answers.secret('Recovery code'));
+  }
+  const username = options.username ?? (await answers.missing('--username', 'Username'));
+  return client.signIn(device, username, await answers.secret('Password'));
 }
 
 export async function login(client: Client, terminal: Terminal, options: LoginOptions) {
   const { stdout, stderr } = terminal;
   const answers = options.passwordStdin ? await readScript(terminal) : askPerson(terminal);
-  const address = options.address ?? (await answers.missing('--address', "The device's address"));
-  const device = await client.findDevice(address);
-  const username = options.username ?? (await answers.missing('--username', 'Username'));
-  await client.signIn(device, username, await answers.password());
-  if (client.state.getState().step === 'choosePassword') await answers.choosePassword(client);
-  await printLine(stderr, `Signed in to ${device.name}.`);
+  const step = () => client.state.getState().step;
+  await signIn(client, answers, options);
+  if (step() === 'openLibrary') {
+    await printLine(stderr, 'Your sign-in was reset. Only your recovery code opens your library.');
+    await client.openLibrary(await answers.secret('Recovery code'));
+  }
+  if (step() === 'choosePassword') await answers.choosePassword(client);
 
   const state = client.state.getState();
+  if ('session' in state) await printLine(stderr, `Signed in to ${state.session.device.name}.`);
   if (state.step !== 'saveRecoveryCode') return;
   await printLine(stderr, 'If you forget your password, this recovery code opens your library:');
   await printLine(stdout, state.recoveryCode);

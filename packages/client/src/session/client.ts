@@ -1,30 +1,27 @@
-import {
-  hasErrorCode,
-  HearthrollError,
-  SIGN_IN_TIMEOUT_MS,
-  type ErrorCode,
-} from '@hearthroll/contracts';
+import { hasErrorCode, HearthrollError, type ErrorCode } from '@hearthroll/contracts';
 import { noop } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
+import { createPasswordNotes } from '../account/password-change';
 import { stopIfAborted, withDeadline } from '../connection/deadline';
 import { findDevice } from '../connection/find-device';
 import type { ClientPorts } from '../ports';
 import { beginEnrolment, type Enrolled, type Enrolment } from './enrolment';
-import { createFirebaseSignIn } from './firebase-sign-in';
-import { openSession, type OpenSession } from './open-session';
+import { createEntries, readRecoveryCode, type Entry } from './entry';
+import { createFirebaseSignIn, signInDeadline } from './firebase-sign-in';
+import { startLiveSession, type LiveSession } from './live-session';
 import { createSessionStorage, type SavedSession } from './saved-session';
-import type { Client, SignInState } from './types';
+import type { Client, SignInOptions, SignInState } from './types';
 
-const timeoutError = () =>
-  new HearthrollError('SIGN_IN_TIMEOUT', 'Signing in took too long. Try again.');
 const notSignedIn = () => new HearthrollError('SIGNED_OUT', 'Sign in first.');
 
 export function createClient(ports: ClientPorts): Client {
   const state = createStore<SignInState>(() => ({ step: 'restoring' }));
   const storage = createSessionStorage(ports.secrets);
   const firebase = createFirebaseSignIn(ports);
-  let current: OpenSession | undefined;
-  /** Set while a first sign-in waits for its password. */
+  const entries = createEntries(ports, firebase);
+  const notes = createPasswordNotes(ports.secrets);
+  let current: LiveSession | undefined;
+  /** Set while a sign-in waits for a first password or the recovery code. */
   let enrolment: Enrolment | undefined;
   let step = new AbortController();
 
@@ -34,14 +31,14 @@ export function createClient(ports: ClientPorts): Client {
   function beginStep() {
     step.abort();
     step = new AbortController();
-    const timeoutMs = SIGN_IN_TIMEOUT_MS;
-    return { timeoutMs, timeoutError, signal: step.signal, endsAtMs: Date.now() + timeoutMs };
+    const deadline = signInDeadline(step.signal);
+    return { ...deadline, endsAtMs: Date.now() + deadline.timeoutMs };
   }
 
   async function dropSession(reason?: ErrorCode): Promise<void> {
     current?.close();
     current = enrolment = undefined;
-    const cleared = storage.clear();
+    const cleared = Promise.all([storage.clear(), notes.clear()]);
     show(reason ? { step: 'signedOut', reason } : { step: 'signedOut' });
     await cleared;
   }
@@ -53,13 +50,16 @@ export function createClient(ports: ClientPorts): Client {
   }
 
   function open(saved: SavedSession) {
-    const opened = openSession({
-      transport: ports.transport,
-      files: ports.files,
-      saved,
+    const opened = startLiveSession(saved, {
+      ports,
+      firebase,
+      notes,
       save: storage.save,
-      fetchToken: () => firebase.fetchToken(saved),
       onRevoked: forget,
+      onPasswordChanged() {
+        if (current !== opened || state.getState().step !== 'choosePassword') return;
+        show({ step: 'signedIn', session });
+      },
     });
     current = opened;
     const { session } = opened;
@@ -81,11 +81,19 @@ export function createClient(ports: ClientPorts): Client {
     return { session, offerRecoveryCode };
   }
 
+  function askForNewPassword(saved: SavedSession): void {
+    const { device, account } = open(saved).session;
+    show({ step: 'choosePassword', device, username: account.username, isRecovery: true });
+  }
+
   async function enter(enrolled: Enrolled, { signal, endsAtMs }: ReturnType<typeof beginStep>) {
+    stopIfAborted(signal);
+    await (enrolled.owesPassword ? notes.save({ isOwed: true }) : notes.clear());
     stopIfAborted(signal);
     await storage.save(enrolled.saved);
     stopIfAborted(signal);
     enrolment = undefined;
+    if (enrolled.owesPassword) return askForNewPassword(enrolled.saved);
     const { session, offerRecoveryCode } = open(enrolled.saved);
     const { recoveryCode } = enrolled;
     if (recoveryCode) return show({ step: 'saveRecoveryCode', session, recoveryCode });
@@ -96,6 +104,33 @@ export function createClient(ports: ClientPorts): Client {
     if (state.getState().step !== 'saveRecoveryCode') show({ step: 'signedIn', session });
   }
 
+  async function signInBy(prove: (signal: AbortSignal) => Promise<Entry>, options?: SignInOptions) {
+    if (enrolment) await forget();
+    const deadline = beginStep();
+    try {
+      const { begun, next } = await withDeadline(deadline, async (signal) => {
+        const begun = await beginEnrolment(ports, firebase, await prove(signal));
+        stopIfAborted(signal);
+        options?.onProgress?.('unlocking');
+        return { begun, next: await begun.unlock(signal) };
+      });
+      // A session in hand is given up only now, so a mistyped password does not cost it.
+      if (current) await Promise.all([current.revokePhoneKey(), dropSession()]);
+      stopIfAborted(deadline.signal);
+      if (typeof next !== 'string') return await enter(next, deadline);
+      enrolment = begun;
+      show({ step: next, device: begun.device, username: begun.username });
+    } catch (error) {
+      if (!deadline.signal.aborted && !current) firebase.signOut();
+      throw error;
+    }
+  }
+
+  async function changePassword(password: string, currentPassword?: string): Promise<void> {
+    if (!current) throw notSignedIn();
+    await current.changePassword(password, currentPassword);
+  }
+
   return {
     state,
     findDevice: (address) => findDevice(ports.transport, address),
@@ -103,39 +138,42 @@ export function createClient(ports: ClientPorts): Client {
     async restore() {
       const stepBefore = step;
       // A keychain that is still locked erases nothing: the next call reads it again.
-      const saved = await storage.load().catch(() => undefined);
+      const [saved, note] = await Promise.all([storage.load(), notes.load()]).catch(() => []);
       if (current || enrolment || step !== stepBefore) return;
-      if (saved && !step.signal.aborted) show({ step: 'signedIn', session: open(saved).session });
-      else if (state.getState().step === 'restoring') show({ step: 'signedOut' });
+      if (!saved || step.signal.aborted) {
+        if (state.getState().step === 'restoring') show({ step: 'signedOut' });
+      } else if (note?.isOwed) askForNewPassword(saved);
+      else show({ step: 'signedIn', session: open(saved).session });
     },
 
-    async signIn(device, username, password, options) {
-      if (enrolment) await forget();
+    signIn: (device, username, password, options) =>
+      signInBy(
+        (signal) => entries.byPassword({ device, username, password }, { ...options, signal }),
+        options,
+      ),
+
+    signInByPairingCode: (code, options) =>
+      signInBy((signal) => entries.byPairingCode(code, { ...options, signal }), options),
+
+    signInByRecoveryCode: (device, code, options) =>
+      signInBy((signal) => entries.byRecoveryCode(device, code, { ...options, signal }), options),
+
+    async openLibrary(typed) {
+      const begun = enrolment;
+      if (!begun) throw notSignedIn();
+      const code = readRecoveryCode(typed, begun.device);
       const deadline = beginStep();
-      try {
-        const { begun, enrolled } = await withDeadline(deadline, async (signal) => {
-          options?.onProgress?.('checkingPassword');
-          const login = { device, username, password };
-          const begun = await beginEnrolment(ports, firebase, login, signal);
-          stopIfAborted(signal);
-          options?.onProgress?.('unlocking');
-          return { begun, enrolled: await begun.unlock(signal) };
-        });
-        // A session in hand is given up only now, so a mistyped password does not cost it.
-        if (current) await Promise.all([current.revokePhoneKey(), dropSession()]);
-        stopIfAborted(deadline.signal);
-        if (enrolled) return await enter(enrolled, deadline);
-        enrolment = begun;
-        show({ step: 'choosePassword', device, username: begun.username });
-      } catch (error) {
-        if (!deadline.signal.aborted && !current) firebase.signOut();
-        throw error;
-      }
+      await enter(
+        await withDeadline(deadline, (signal) => begun.openLibrary(code, signal)),
+        deadline,
+      );
     },
+
+    changePassword,
 
     async choosePassword(password) {
       const begun = enrolment;
-      if (!begun) throw notSignedIn();
+      if (!begun) return changePassword(password);
       const deadline = beginStep();
       try {
         const choose = (signal: AbortSignal) => begun.choosePassword(password, signal);

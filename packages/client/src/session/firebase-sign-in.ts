@@ -1,6 +1,12 @@
-import { hasErrorCode, HearthrollError } from '@hearthroll/contracts';
+import { hasErrorCode, HearthrollError, SIGN_IN_TIMEOUT_MS } from '@hearthroll/contracts';
 import { noop } from 'es-toolkit';
-import { signInWithEmailAndPassword, updatePassword, type User } from 'firebase/auth';
+import {
+  signInWithCustomToken,
+  signInWithEmailAndPassword,
+  updatePassword,
+  type User,
+  type UserCredential,
+} from 'firebase/auth';
 import pLimit from 'p-limit';
 import { cancelled, stopIfAborted } from '../connection/deadline';
 import type { ClientPorts } from '../ports';
@@ -23,9 +29,19 @@ const codeOf = (error: unknown) => (error as { code?: string }).code ?? 'auth/in
 export const wrongLogin = () =>
   new HearthrollError('WRONG_PASSWORD', 'The username or password is wrong.');
 
+export const signInDeadline = (signal: AbortSignal) => ({
+  signal,
+  timeoutMs: SIGN_IN_TIMEOUT_MS,
+  timeoutError: () =>
+    new HearthrollError('SIGN_IN_TIMEOUT', 'Signing in took too long. Try again.'),
+});
+
 function explain(error: unknown): never {
   const reason = codeOf(error);
   if (WRONG_LOGIN.includes(reason)) throw wrongLogin();
+  if (reason === 'auth/user-disabled') {
+    throw new HearthrollError('ACCOUNT_DISABLED', "The device's owner has removed this account.");
+  }
   if (reason === 'auth/too-many-requests') {
     throw new HearthrollError('TOO_MANY_GUESSES', 'Too many tries. Wait a few minutes.');
   }
@@ -39,6 +55,7 @@ function explain(error: unknown): never {
   throw new HearthrollError('SIGN_IN_REFUSED', message, { reason });
 }
 
+export type SignInAgain = (signal: AbortSignal) => Promise<User>;
 export type FirebaseSignIn = ReturnType<typeof createFirebaseSignIn>;
 
 /** Firebase's calls cannot be cancelled, so this keeps their late answers from doing harm. */
@@ -47,36 +64,38 @@ export function createFirebaseSignIn(ports: Pick<ClientPorts, 'auth' | 'renewTok
   const inTurn = pLimit(1);
   let wantedEmail: string | undefined;
 
-  async function authenticate(email: string, secret: string): Promise<User> {
+  async function authenticate(email: string, start: () => Promise<UserCredential>): Promise<User> {
+    wantedEmail = email;
     const stopGuarding = auth.beforeAuthStateChanged((user) => {
       if (user && user.email !== wantedEmail) throw cancelled();
     });
-    const signingIn = signInWithEmailAndPassword(auth, email, secret);
-    return (await signingIn.catch(explain).finally(stopGuarding)).user;
-  }
-
-  async function authenticateWithAny(email: string, secrets: string[]): Promise<User> {
-    for (const secret of secrets) {
-      try {
-        return await authenticate(email, secret);
-      } catch (error) {
-        if (!hasErrorCode(error, 'WRONG_PASSWORD')) throw error;
-      }
-    }
-    throw wrongLogin();
+    return (await start().catch(explain).finally(stopGuarding)).user;
   }
 
   return {
-    signIn(email: string, secret: string): Promise<User> {
-      wantedEmail = email;
-      return authenticate(email, secret);
+    /** Tries each secret that Firebase may hold. */
+    async signIn(email: string, secrets: string[], signal: AbortSignal): Promise<User> {
+      for (const secret of secrets) {
+        stopIfAborted(signal);
+        try {
+          return await authenticate(email, () => signInWithEmailAndPassword(auth, email, secret));
+        } catch (error) {
+          if (!hasErrorCode(error, 'WRONG_PASSWORD')) throw error;
+        }
+      }
+      throw wrongLogin();
+    },
+
+    async signInByToken(email: string, customToken: string, signal: AbortSignal): Promise<User> {
+      stopIfAborted(signal);
+      return authenticate(email, () => signInWithCustomToken(auth, customToken));
     },
 
     /**
      * Changes run in turn, so one that was given up cannot land on top of a later one.
-     * `knownSecrets` are those that Firebase may hold now, should it want a fresh sign-in.
+     * `signInAgain` is for when Firebase wants a fresh sign-in.
      */
-    changeSecret: (user: User, secret: string, knownSecrets: string[], signal: AbortSignal) =>
+    changeSecret: (user: User, secret: string, signInAgain: SignInAgain, signal: AbortSignal) =>
       inTurn(async (): Promise<User> => {
         stopIfAborted(signal);
         try {
@@ -85,7 +104,7 @@ export function createFirebaseSignIn(ports: Pick<ClientPorts, 'auth' | 'renewTok
         } catch (error) {
           if (!STALE_SIGN_IN.includes(codeOf(error))) explain(error);
         }
-        const freshUser = await authenticateWithAny(user.email ?? '', knownSecrets);
+        const freshUser = await signInAgain(signal);
         stopIfAborted(signal);
         await updatePassword(freshUser, secret).catch(explain);
         return freshUser;
@@ -97,7 +116,7 @@ export function createFirebaseSignIn(ports: Pick<ClientPorts, 'auth' | 'renewTok
       if (auth.currentUser?.uid !== account.id) {
         throw new HearthrollError('SIGNED_OUT', 'The sign-in service has signed this phone out.');
       }
-      return auth.currentUser.getIdToken(true);
+      return auth.currentUser.getIdToken(true).catch(explain);
     },
 
     /** Not waited for: Firebase queues it behind its start-up, which may wait on the network. */

@@ -1,12 +1,12 @@
 import type { Account, DeviceTask, ErrorCode, LibraryMark } from '@hearthroll/contracts';
+import type { PinnedDevice } from '../connection/request';
+import type { Routes } from '../connection/types';
 import type { MediaStore } from '../media-store/types';
-import type { DeviceAddress, HttpReply, Resource } from '../ports';
+import type { HttpReply, Resource } from '../ports';
 import type { Observable } from '../observable';
 
-export interface FoundDevice {
-  id: string;
+export interface FoundDevice extends PinnedDevice {
   name: string;
-  address: DeviceAddress;
 }
 
 /** What the device last said over the event socket. */
@@ -21,6 +21,7 @@ export interface Session {
   account: Account;
   device: FoundDevice;
   media: MediaStore;
+  routes: Routes;
   live: Observable<LiveState>;
   /** Keeps `live` current, reconnecting by itself, until the returned function is called. */
   listen(): () => void;
@@ -39,12 +40,14 @@ export type SignInState =
   | { step: 'restoring' }
   /** `reason` says why, where the person did not sign out themselves. */
   | { step: 'signedOut'; reason?: ErrorCode }
-  /** A first sign-in: the account has no key until its person picks a password. */
-  | { step: 'choosePassword'; device: FoundDevice; username: string }
+  /** The owner's reset has restored the sign-in, but only the recovery code opens the library. */
+  | { step: 'openLibrary'; device: FoundDevice; username: string }
+  /** At a first sign-in, before the key is made; or after the recovery code has opened it. */
+  | { step: 'choosePassword'; device: FoundDevice; username: string; isRecovery?: boolean }
   | { step: 'saveRecoveryCode'; session: Session; recoveryCode: string }
   | { step: 'signedIn'; session: Session };
 
-export type SignInProgress = 'checkingPassword' | 'unlocking';
+export type SignInProgress = 'checkingPassword' | 'checkingCode' | 'findingDevice' | 'unlocking';
 
 export interface SignInOptions {
   onProgress?(progress: SignInProgress): void;
@@ -66,7 +69,17 @@ export interface Client {
     password: string,
     options?: SignInOptions,
   ): Promise<void>;
+  /** Until the sign-in is complete or the code expires, this phone alone may give it again. */
+  signInByPairingCode(code: string, options?: SignInOptions): Promise<void>;
+  /** For a forgotten password. A code that is not that device's never leaves this phone. */
+  signInByRecoveryCode(device: FoundDevice, code: string, options?: SignInOptions): Promise<void>;
+  openLibrary(recoveryCode: string): Promise<void>;
   choosePassword(password: string): Promise<void>;
+  /**
+   * With no `currentPassword`, this phone's key is the proof. After `PASSWORD_CHANGE_PENDING`, or a
+   * kill, the change finishes by itself; after any other error the old password holds.
+   */
+  changePassword(password: string, currentPassword?: string): Promise<void>;
   confirmRecoveryCode(): Promise<void>;
   /** Forgets the session here at once, and tells the device if it can be reached. */
   signOut(): Promise<void>;

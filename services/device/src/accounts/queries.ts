@@ -12,6 +12,7 @@ function toAccount(row: Selectable<Accounts>): Account {
     keyId: row.key_id,
     faceRecognition: row.face_recognition,
     recoveryCodeSaved: row.key_id !== null && row.sealed === null,
+    emptied: row.emptied,
     createdAt: row.created_at.toISOString(),
   };
 }

@@ -26,6 +26,7 @@ export function createRecovery({ db, vault }: Context) {
         : (await findPhone(db, phoneIdOfPass(secret)))?.account_id;
     if (!accountId) throw signedOut();
     const { username } = await getActiveAccount(db, accountId);
-    return { ticket: await vault.signTicket({ purpose: 'recover', accountId, username }) };
+    const ticket = await vault.signTicket({ purpose: 'recover', accountId, username });
+    return { username, ticket };
   };
 }

@@ -4,9 +4,9 @@ import {
   newKeyReplySchema,
   passwordCheckRequestSchema,
   phoneGrantSchema,
+  recoveryReplySchema,
   recoveryRequestSchema,
   signInStatusSchema,
-  ticketReplySchema,
 } from '@hearthroll/contracts';
 import { type Api, NO_CONTENT, noContent } from '../http/api';
 import type { AccountService } from './service';
@@ -21,7 +21,7 @@ export function signInRoutes(api: Api, accounts: AccountService): void {
       config,
       schema: { summary: 'Whether the account has its key', response: { 200: signInStatusSchema } },
     },
-    async ({ visitor: { username, hasKey } }) => ({ username, hasKey }),
+    async ({ visitor }) => ({ hasKey: visitor.hasKey }),
   );
 
   api.post(
@@ -71,7 +71,7 @@ export function signInRoutes(api: Api, accounts: AccountService): void {
       schema: {
         summary: 'Get a ticket that restores the Firebase sign-in',
         body: recoveryRequestSchema,
-        response: { 200: ticketReplySchema },
+        response: { 200: recoveryReplySchema },
       },
     },
     ({ ip, body }) => accounts.recover(ip, body),

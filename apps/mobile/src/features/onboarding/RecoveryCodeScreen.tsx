@@ -19,7 +19,13 @@ import { useClient, usePlatform } from '../../services';
 import { makeStyles } from '../../theme';
 import { Intro } from './Intro';
 
-export function RecoveryCodeScreen({ recoveryCode }: { recoveryCode: string }) {
+interface RecoveryCodeScreenProps {
+  recoveryCode: string;
+  /** For a code that is to replace an earlier one. */
+  replacing?: { title: string; submitLabel: string; onSaved(): Promise<void>; onBack: () => void };
+}
+
+export function RecoveryCodeScreen({ recoveryCode, replacing }: RecoveryCodeScreenProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const client = useClient();
@@ -27,7 +33,7 @@ export function RecoveryCodeScreen({ recoveryCode }: { recoveryCode: string }) {
   const [isSaved, setSaved] = useState(false);
   const [isCopied, setCopied] = useState(false);
   const [failure, confirm, isConfirming] = useActionState(
-    () => client.confirmRecoveryCode().then(() => null, describeError),
+    () => (replacing?.onSaved() ?? client.confirmRecoveryCode()).then(() => null, describeError),
     null,
   );
   useAnnouncement(isCopied ? t('onboarding.recovery.copied') : undefined);
@@ -39,6 +45,8 @@ export function RecoveryCodeScreen({ recoveryCode }: { recoveryCode: string }) {
 
   return (
     <Screen
+      title={replacing?.title}
+      onBack={replacing?.onBack}
       footer={
         <>
           <Section>
@@ -51,7 +59,7 @@ export function RecoveryCodeScreen({ recoveryCode }: { recoveryCode: string }) {
           </Section>
           {failure && !isConfirming && <Notice tone="danger" message={failure} />}
           <Button
-            label={t('onboarding.recovery.submit')}
+            label={replacing?.submitLabel ?? t('onboarding.recovery.submit')}
             disabled={!isSaved}
             busy={isConfirming}
             onPress={() => startTransition(confirm)}

@@ -87,7 +87,16 @@ export function SignInForm({ device, onChangeDevice }: SignInFormProps) {
         />
         {errors.root?.message && <Notice tone="danger" message={errors.root.message} />}
         <Button label={t('onboarding.signIn.submit')} busy={isSubmitting} onPress={submit} />
-        {progress && <Progress message={t(`onboarding.signIn.${progress}`)} />}
+        {progress ? (
+          <Progress message={t(`onboarding.signIn.${progress}`)} />
+        ) : (
+          <Button
+            variant="plain"
+            compact
+            label={t('onboarding.forgot.link')}
+            onPress={() => navigation.navigate('ForgotPassword', { device })}
+          />
+        )}
       </Card>
       <Button
         variant="plain"

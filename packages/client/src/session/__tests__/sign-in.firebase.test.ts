@@ -309,7 +309,7 @@ test('the command line logs in from a script, and out again', async () => {
   expect((await run(['login'])).stderr).toContain(
     'give --address, --username and --password-stdin',
   );
-  expect((await run(login, `${HANDED_OUT}\n`)).stderr).toContain('on a second line');
+  expect((await run(login, `${HANDED_OUT}\n`)).stderr).toContain('new password on the next line');
   const first = await run(
     [...login, '--recovery-code-saved'],
     `\ufeff${HANDED_OUT}\r\n${CHOSEN}\r\n`,

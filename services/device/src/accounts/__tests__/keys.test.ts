@@ -24,7 +24,7 @@ test('a key is made once, and only for a strong password', async () => {
   await home.device.addAccount({ id: 'new', username: 'Newcomer', role: 'member' });
   const { get, send, tryTo, signIn } = visitor('new');
   const make = (password) => outcomeOf(send('key', { password }));
-  expect(await get('/sign-in')).toEqual({ username: 'newcomer', hasKey: false });
+  expect(await get('/sign-in')).toEqual({ hasKey: false });
   expect(await outcomeOf(tryTo('password', 'anything'))).toBe('409 KEY_NOT_MADE');
   expect(await make('x7!kq')).toBe('400 BAD_REQUEST');
   expect(await make('password1234')).toBe('422 WEAK_PASSWORD');
