@@ -59,7 +59,9 @@ export async function runCli(
     .description('sign this computer in')
     .option('--address <address>', "the device's address, such as 192.168.1.20")
     .option('--username <name>', 'your username')
-    .option('--password-stdin', 'read the password from standard input, and ask nothing')
+    .option('--pairing-code', "sign in with a code from the device's owner, which is asked for")
+    .option('--forgot-password', 'sign in with your recovery code, and choose a new password')
+    .option('--password-stdin', 'read passwords and codes from standard input, and ask nothing')
     .option('--recovery-code-saved', 'if a recovery code is printed, mark it as saved')
     .action(async (options: LoginOptions) => {
       const { login } = await import('./commands/login');

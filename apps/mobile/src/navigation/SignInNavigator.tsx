@@ -1,6 +1,9 @@
 import type { SignInState } from '@hearthroll/client';
 import { ChoosePasswordScreen } from '../features/onboarding/ChoosePasswordScreen';
 import { ConnectScreen } from '../features/onboarding/ConnectScreen';
+import { ForgotPasswordScreen } from '../features/onboarding/ForgotPasswordScreen';
+import { OpenLibraryScreen } from '../features/onboarding/OpenLibraryScreen';
+import { PairingCodeScreen } from '../features/onboarding/PairingCodeScreen';
 import { RecoveryCodeScreen } from '../features/onboarding/RecoveryCodeScreen';
 import { WelcomeScreen } from '../features/onboarding/WelcomeScreen';
 import { RootStack, Stack } from './RootStack';
@@ -13,11 +16,16 @@ export function SignInNavigator({ state }: { state: SignInState }) {
         <>
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
           <Stack.Screen name="Connect" component={ConnectScreen} />
+          <Stack.Screen name="PairingCode" component={PairingCodeScreen} />
+          <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
         </>
+      )}
+      {state.step === 'openLibrary' && (
+        <Stack.Screen name="OpenLibrary">{() => <OpenLibraryScreen {...state} />}</Stack.Screen>
       )}
       {state.step === 'choosePassword' && (
         <Stack.Screen name="ChoosePassword">
-          {() => <ChoosePasswordScreen device={state.device} username={state.username} />}
+          {() => <ChoosePasswordScreen {...state} />}
         </Stack.Screen>
       )}
       {state.step === 'saveRecoveryCode' && (

@@ -1,6 +1,9 @@
 import type { StackNavigationOptions } from '@react-navigation/stack';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
+import { ChangePasswordScreen } from '../features/account/ChangePasswordScreen';
+import { NewRecoveryCodeScreen } from '../features/account/NewRecoveryCodeScreen';
+import { SignedInPhonesScreen } from '../features/account/SignedInPhonesScreen';
 import { TransferOverlay } from '../features/actions/TransferOverlay';
 import { BackupScreen } from '../features/backup/BackupScreen';
 import { RecentlyDeletedScreen } from '../features/deleted/RecentlyDeletedScreen';
@@ -32,6 +35,9 @@ export function SignedInNavigator() {
         <Stack.Screen name="ConnectionRoute" component={ConnectionRouteScreen} />
         <Stack.Screen name="InProgress" component={InProgressScreen} />
         <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
+        <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+        <Stack.Screen name="NewRecoveryCode" component={NewRecoveryCodeScreen} />
+        <Stack.Screen name="SignedInPhones" component={SignedInPhonesScreen} />
       </RootStack>
       <TransferOverlay />
     </QueryClientProvider>

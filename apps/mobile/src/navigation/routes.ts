@@ -1,3 +1,4 @@
+import type { FoundDevice } from '@hearthroll/client';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
@@ -10,6 +11,9 @@ export type TabRoutes = {
 export type RootRoutes = {
   Welcome: undefined;
   Connect: undefined;
+  PairingCode: undefined;
+  ForgotPassword: { device: FoundDevice };
+  OpenLibrary: undefined;
   ChoosePassword: undefined;
   RecoveryCode: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
@@ -18,6 +22,9 @@ export type RootRoutes = {
   ConnectionRoute: { isFirstRun?: boolean } | undefined;
   InProgress: undefined;
   RecentlyDeleted: undefined;
+  ChangePassword: undefined;
+  NewRecoveryCode: undefined;
+  SignedInPhones: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootRoutes> = StackScreenProps<RootRoutes, Name>;

@@ -101,5 +101,6 @@ export function fakeClient(state: SignInState = { step: 'signedOut' }) {
     state: createStore(() => state),
     findDevice: jest.fn(async () => DEVICE),
     ...asyncMocks('restore', 'signIn', 'choosePassword', 'confirmRecoveryCode', 'signOut'),
+    ...asyncMocks('signInByPairingCode', 'signInByRecoveryCode', 'openLibrary', 'changePassword'),
   };
 }

@@ -6,6 +6,7 @@ import { version } from '../../../package.json';
 import { Notice, Screen, Section, Text } from '../../components';
 import { describeError } from '../../i18n';
 import { useAccountServices } from '../../services';
+import { AccountSection } from '../account/AccountSection';
 import { RouteRow } from '../route/WayRow';
 import { BackupSection } from './BackupSection';
 import { DeviceCard } from './DeviceCard';
@@ -50,6 +51,7 @@ export function SettingsScreen() {
       <Section>
         <RouteRow />
       </Section>
+      <AccountSection />
       <Section title={t('settings.sections.phone')}>
         <LanguageRow />
         <SignOutRow />
