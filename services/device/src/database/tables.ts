@@ -31,6 +31,10 @@ export interface Tables {
     created_at: Date;
     /** Set from the owner's removal of a member, or from the start of an erasure. */
     disabled_at: Date | null;
+    /** What is being erased. There is no way back from here. */
+    erasing: 'account' | 'library' | null;
+    /** From an erasure of the library until the next upload. */
+    emptied: Generated<boolean>;
   };
   phones: Owned & { sealed: Buffer; created_at: Date };
   phone_tokens: { phone_id: string; token_hash: Buffer; seen_at: Generated<Date> };
@@ -72,10 +76,11 @@ export interface Tables {
     role: 'original' | 'motion' | 'alternate';
   };
   tombstones: Owned & {
-    kind: 'asset' | 'file' | 'phone';
+    kind: 'account' | 'asset' | 'file' | 'phone';
     hash_key: Buffer | null;
     change: Generated<number>;
   };
+  storage_use: { account_id: string; bytes: number };
   timeline_days: { account_id: string; day: string; count: number; change: number };
 }
 

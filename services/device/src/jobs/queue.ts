@@ -5,12 +5,23 @@ import type { Database } from '../database/tables';
 export interface Jobs {
   analyse: { accountId: string; versionId: string };
   erase: { accountId: string; fileIds: string[] };
+  eraseAccount: { accountId: string };
   snapshot: { accountId: string };
+  tellCloud: { accountId: string };
   tidy: object;
 }
 
 /** The lowest runs first. */
-const PRIORITY: Record<keyof Jobs, number> = { erase: 0, snapshot: 1, tidy: 1, analyse: 2 };
+const PRIORITY: Record<keyof Jobs, number> = {
+  erase: 0,
+  eraseAccount: 0,
+  tellCloud: 0,
+  snapshot: 1,
+  tidy: 1,
+  analyse: 2,
+};
+/** Others give up after a few days. The internet can be away for longer. */
+const MAX_ATTEMPTS: Partial<Record<keyof Jobs, number>> = { tellCloud: 30_000 };
 
 interface JobOptions {
   /** A job replaces a waiting one of the same kind and key. */
@@ -30,6 +41,8 @@ export async function enqueue<Kind extends keyof Jobs>(
       ${kind},
       ${JSON.stringify(payload)}::json,
       priority => ${PRIORITY[kind]},
+      max_attempts => ${MAX_ATTEMPTS[kind] ?? null},
+      flags => ${'accountId' in payload ? [payload.accountId] : null},
       job_key => ${key === undefined ? null : `${kind}/${key}`},
       run_at => now() + ${delayMs} * interval '1 millisecond'
     )`.execute(db);
@@ -41,4 +54,12 @@ export function enqueueAnalysis(db: Database, accountId: string, versionId: stri
 
 export function enqueueSnapshot(db: Database, accountId: string, delayMs = 0) {
   return enqueue(db, 'snapshot', { accountId }, { key: accountId, delayMs });
+}
+
+/** Drops the jobs that wait to be done for an account. */
+export async function dropJobs(db: Database, accountId: string): Promise<void> {
+  await sql`
+    select from graphile_worker.complete_jobs(
+      array(select id from graphile_worker.jobs where flags ? ${accountId})
+    )`.execute(db);
 }

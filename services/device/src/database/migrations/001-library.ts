@@ -14,7 +14,9 @@ create table accounts (
   face_recognition boolean not null default false,
   sealed bytea,
   created_at timestamptz not null,
-  disabled_at timestamptz
+  disabled_at timestamptz,
+  erasing text check (erasing in ('account', 'library')),
+  emptied boolean not null default false
 );
 
 create table phones (
@@ -84,6 +86,7 @@ create table asset_versions (
 );
 create index on asset_versions (asset_id);
 create index on asset_versions (file_id);
+create index on asset_versions (account_id, created_at);
 create index asset_versions_pending on asset_versions (account_id) where picture_state = 'pending';
 
 create table asset_parts (
@@ -109,12 +112,17 @@ create index on pairing_clues (clue_key);
 create table tombstones (
   id text primary key,
   account_id text not null,
-  kind text not null check (kind in ('asset', 'file', 'phone')),
+  kind text not null check (kind in ('account', 'asset', 'file', 'phone')),
   hash_key bytea,
   change bigint not null
 );
 create index tombstones_changed on tombstones (account_id, change) where kind = 'asset';
 create index tombstones_hashed on tombstones (hash_key) where hash_key is not null;
+
+create table storage_use (
+  account_id text primary key,
+  bytes bigint not null
+);
 
 create table timeline_days (
   account_id text not null,

@@ -2,10 +2,12 @@ const recordChangesOf = (table: string, accountColumn = 'account_id') => /* sql 
 create trigger record_change after insert or update or delete on ${table}
 for each row execute function record_change('${accountColumn}');`;
 
-const countDaysOn = (event: string, side: 'old' | 'new') => /* sql */ `
-create trigger count_days_${event}_${side} after ${event} on assets
+const counter = (name: string, table: string) => (event: string, side: 'old' | 'new') => /* sql */ `
+create trigger ${name}_${event}_${side} after ${event} on ${table}
 referencing ${side} table as moved
-for each statement execute function count_days('${side === 'new' ? 1 : -1}');`;
+for each statement execute function ${name}('${side === 'new' ? 1 : -1}');`;
+const countDaysOn = counter('count_days', 'assets');
+const countBytesOn = counter('count_bytes', 'files');
 
 export const CATALOG = /* sql */ `
 create table change_counters (
@@ -77,4 +79,15 @@ ${countDaysOn('insert', 'new')}
 ${countDaysOn('update', 'new')}
 ${countDaysOn('update', 'old')}
 ${countDaysOn('delete', 'old')}
+
+create function count_bytes() returns trigger language plpgsql as $$
+begin
+  insert into storage_use as used
+  select account_id, sum(byte_size) * tg_argv[0]::integer from moved group by account_id
+  on conflict (account_id) do update set bytes = used.bytes + excluded.bytes;
+  update accounts set emptied = false where emptied and id in (select account_id from moved);
+  return null;
+end $$;
+${countBytesOn('insert', 'new')}
+${countBytesOn('delete', 'old')}
 `;

@@ -1,0 +1,94 @@
+import { MAX_BATCH_SIZE } from '@hearthroll/contracts';
+import { sql } from 'kysely';
+import type { Database } from '../database/tables';
+
+/** Everyone whose account is not on its way out, the owner first. */
+export function listMembers(db: Database) {
+  return db
+    .selectFrom('accounts')
+    .leftJoin('storage_use', 'account_id', 'id')
+    .select(['id', 'username', 'role', 'key_id', 'disabled_at', 'bytes'])
+    .select(
+      sql<Date | null>`(select max(created_at) from asset_versions where account_id = accounts.id)`.as(
+        'last_backup_at',
+      ),
+    )
+    .where('erasing', 'is distinct from', 'account')
+    .orderBy('role', 'desc')
+    .orderBy('username')
+    .execute();
+}
+
+export function findStanding(db: Database, accountId: string) {
+  return db
+    .selectFrom('accounts')
+    .select(['username', 'role', 'key_id', 'disabled_at', 'erasing'])
+    .where('id', '=', accountId)
+    .executeTakeFirst();
+}
+
+export function findByUsername(db: Database, username: string) {
+  return db.selectFrom('accounts').selectAll().where('username', '=', username).executeTakeFirst();
+}
+
+/** Replaces one batch of an account's rows by tombstones, and says whether there were any. */
+export async function burySome(
+  tx: Database,
+  accountId: string,
+  kind: 'asset' | 'file' | 'phone',
+): Promise<boolean> {
+  const table = sql.table(`${kind}s`);
+  const { rows } = await sql`
+    with gone as (
+      delete from ${table} where id = any(array(
+        select id from ${table} where account_id = ${accountId} limit ${MAX_BATCH_SIZE}
+      )) returning id
+    )
+    insert into tombstones (id, account_id, kind) select id, ${accountId}, ${kind} from gone
+    returning id`.execute(tx);
+  return rows.length > 0;
+}
+
+/** What still tells of a library once its assets and files are tombstones. */
+export async function deleteTraces(tx: Database, accountId: string): Promise<void> {
+  for (const table of ['storage_use', 'timeline_days'] as const) {
+    await tx.deleteFrom(table).where('account_id', '=', accountId).execute();
+  }
+  await tx
+    .updateTable('tombstones')
+    .set({ hash_key: null })
+    .where('account_id', '=', accountId)
+    .where('hash_key', 'is not', null)
+    .execute();
+}
+
+/** One tombstone stands for the account and for all that it had. */
+export async function buryAccount(tx: Database, id: string): Promise<void> {
+  await tx.deleteFrom('tombstones').where('account_id', '=', id).execute();
+  await tx.deleteFrom('accounts').where('id', '=', id).execute();
+  await tx.insertInto('tombstones').values({ id, account_id: id, kind: 'account' }).execute();
+}
+
+export function findBuriedAccounts(db: Database) {
+  return db
+    .selectFrom('change_counters')
+    .innerJoin('tombstones', 'id', 'change_counters.account_id')
+    .select('id')
+    .where('kind', '=', 'account')
+    .execute();
+}
+
+/** The files of erased libraries: only an erasure leaves a file's tombstone without its hash. */
+export function findErasedFiles(db: Database) {
+  return db
+    .selectFrom('tombstones')
+    .select(['account_id', sql<string[]>`array_agg(id)`.as('ids')])
+    .where('kind', '=', 'file')
+    .where('hash_key', 'is', null)
+    .groupBy('account_id')
+    .execute();
+}
+
+export function listUploads(db: Database, accountId: string) {
+  return db.selectFrom('uploads').select('id').where('account_id', '=', accountId).execute();
+}
