@@ -20,8 +20,14 @@ interface Stage {
   close(): Promise<void>;
 }
 
+interface LifecycleOptions extends Omit<DeviceOptions, 'newOwner' | 'onAbandoned'> {
+  board: Board;
+  /** Called whenever the device has begun to listen. */
+  announce?: (device: { id: string; name: string; port: number }) => void;
+}
+
 /** Runs a device from its first start: in setup until it is claimed, and again once abandoned. */
-export async function runDevice({ board, ...options }: DeviceOptions & { board: Board }) {
+export async function runDevice({ board, announce, ...options }: LifecycleOptions) {
   const log = createLog(options.logger);
   const bootMedium = new Folder(options.stateDir);
   const record = await loadSetupRecord(bootMedium);
@@ -109,6 +115,7 @@ export async function runDevice({ board, ...options }: DeviceOptions & { board: 
       ? awaitOwner(standing.ownerId)
       : serveFamily(password));
     port = stage.port;
+    announce?.({ id, name: (await loadProfile(bootMedium, options.name)).get().name, port });
     // Only now, so that the phone has had time to read the last step's answer.
     await stopBluetooth();
     const uuid = SETUP_ADVERTISED_UUIDS[isSetUp() ? 'claimed' : 'unconfigured'];

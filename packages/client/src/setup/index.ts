@@ -1,4 +1,4 @@
 export { linkLost } from './carriers';
-export { changeWifi } from './change-wifi';
 export * from './new-device';
+export * from './own-device';
 export type * from './types';

@@ -40,11 +40,11 @@ export interface SetupPlan {
 }
 
 /** The owner can sign in now. */
-interface Ready {
+export interface ReadyDevice {
   device: FoundDevice;
   owner: OwnerDetails;
 }
-export type SetupOutcome = Ready | { toErase: SetupDisk[] };
+export type SetupOutcome = ReadyDevice | { toErase: SetupDisk[] };
 
 interface RunOptions {
   onStep?: (step: SetupStep) => void;
@@ -59,7 +59,7 @@ export async function meetNewDevice(ports: SetupPorts, target: SetupTarget) {
   if (isSetUp) throw alreadySetUp();
   let joined: WifiDetails | undefined;
   /** What the device was last told to finish with. It may have, whether or not it said so. */
-  let offered: Ready | undefined;
+  let offered: ReadyDevice | undefined;
 
   const greetingAt = (address: DeviceAddress) =>
     withDeadline({ timeoutMs: HOME_PROBE_TIMEOUT_MS }, (signal) =>
@@ -111,7 +111,7 @@ export async function meetNewDevice(ports: SetupPorts, target: SetupTarget) {
   }
 
   /** A device that is starting for its owner is silent for a while, and then set up. */
-  const hasStarted = ({ device }: Ready, signal?: AbortSignal) =>
+  const hasStarted = ({ device }: ReadyDevice, signal?: AbortSignal) =>
     withDeadline(
       { timeoutMs: START_TIMEOUT_MS, signal, timeoutError: linkLost },
       async (inTime) => {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { DiskState } from '@hearthroll/contracts';
+import { type DiskState, HearthrollError } from '@hearthroll/contracts';
 import { z } from 'zod';
 import type { Folder } from './folder';
 import { paths } from './paths';
@@ -37,8 +37,9 @@ export async function labelNewDisks(folders: Folder[], deviceId: string): Promis
     const names = await folder.list('.');
     if (!names) throw new Error(`${folder.root} does not exist. Mount the disk there first.`);
     if (names.some((name) => name !== 'lost+found' && !name.startsWith(paths.label))) {
-      throw new Error(
-        `${folder.root} is not empty, and this device has no key yet. ` +
+      throw new HearthrollError(
+        'DISK_NOT_EMPTY',
+        `${folder.root} is not empty, and this device is new. ` +
           'Use empty disks, or the state folder that belongs to these.',
       );
     }

@@ -21,10 +21,14 @@ export function WelcomeScreen() {
   return (
     <Screen
       footer={
-        <Button
-          label={t('onboarding.welcome.connect')}
-          onPress={() => navigation.navigate('Connect')}
-        />
+        <>
+          <Button label={t('setup.start')} onPress={() => navigation.navigate('Setup')} />
+          <Button
+            label={t('onboarding.welcome.connect')}
+            variant="secondary"
+            onPress={() => navigation.navigate('Connect')}
+          />
+        </>
       }
     >
       <View style={styles.line}>

@@ -1,0 +1,67 @@
+import { SETUP_STEPS, type SetupStep } from '@hearthroll/client';
+import { spacing } from '@hearthroll/design-tokens';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Card, IconTile, Text, useAnnouncement } from '../../components';
+import { useTheme } from '../../theme';
+
+const STEPS = [...SETUP_STEPS, 'ready'] as const;
+const MARKS = {
+  done: { icon: CircleCheck, tone: 'success' },
+  failed: { icon: CircleAlert, tone: 'danger' },
+  waiting: { icon: CircleDashed, tone: 'neutral' },
+} as const;
+
+interface StepListProps {
+  current: SetupStep | 'ready';
+  hasFailed?: boolean;
+  usesWifi: boolean;
+}
+
+export function StepList({ current, hasFailed, usesWifi }: StepListProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const titleOf = (step: typeof current) =>
+    t(`setup.steps.${step === 'joiningWifi' && !usesWifi ? 'checkingNetwork' : step}`);
+  useAnnouncement(titleOf(current));
+
+  function stateOf(step: typeof current) {
+    if (current === 'ready' || STEPS.indexOf(step) < STEPS.indexOf(current)) return 'done';
+    if (step !== current) return 'waiting';
+    return hasFailed ? 'failed' : 'running';
+  }
+
+  return (
+    <Card variant="hero" role="list">
+      {STEPS.map((step) => {
+        const state = stateOf(step);
+        const spoken = t(`setup.states.${state}`, { step: titleOf(step) });
+        return (
+          <View key={step} accessible role="listitem" aria-label={spoken} style={styles.step}>
+            {state === 'running' ? (
+              <ActivityIndicator aria-hidden color={colors.button} style={styles.spinner} />
+            ) : (
+              <IconTile {...MARKS[state]} />
+            )}
+            <Text
+              variant="heading"
+              tone={state === 'waiting' ? 'neutral' : undefined}
+              style={styles.title}
+            >
+              {titleOf(step)}
+            </Text>
+          </View>
+        );
+      })}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+  spinner: { width: 36, height: 36 },
+  title: { flex: 1 },
+});
