@@ -10,6 +10,7 @@ export interface DeviceSettings {
   diskDirs: [string, string];
   port: number;
   relayUrl: string;
+  functionsUrl: string;
   tunnelPort?: number;
 }
 

@@ -39,6 +39,7 @@ export async function startStack(cleanup: Cleanup, signal: AbortSignal) {
       port: ports.device,
       relayUrl: relay.url,
       tunnelPort: ports.tunnel,
+      functionsUrl,
     });
     cleanup.add(() => device.stop());
     await ensureKeys(device.id, deviceAddress);

@@ -29,7 +29,17 @@ export type TestLogin = Awaited<ReturnType<TestDevice['signUp']>>;
 /** The real server, on a database and two disk folders of its own. It needs no Firebase. */
 export async function startTestDevice(
   overrides: Partial<
-    Pick<DeviceOptions, 'name' | 'relayUrl' | 'tunnelPort' | 'now' | 'logger' | 'verifyToken'>
+    Pick<
+      DeviceOptions,
+      | 'name'
+      | 'functionsUrl'
+      | 'onAbandoned'
+      | 'relayUrl'
+      | 'tunnelPort'
+      | 'now'
+      | 'logger'
+      | 'verifyToken'
+    >
   > = {},
   start: (
     options: DeviceOptions,

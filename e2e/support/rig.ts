@@ -1,6 +1,6 @@
 import { createNodeTransport } from '@hearthroll/cli';
 import { createCleanup } from '@hearthroll/dev/cleanup';
-import { ensureEmulators } from '@hearthroll/dev/firebase/emulators';
+import { ensureEmulators, functionsEmulatorUrl } from '@hearthroll/dev/firebase/emulators';
 import { ensurePreviewBuild } from '@hearthroll/dev/preview/build';
 import { launchChromium } from '@hearthroll/dev/preview/chromium';
 import { startTestDevice } from '@hearthroll/dev/testing/device';
@@ -16,7 +16,7 @@ export async function startRig() {
     const emulators = await ensureEmulators();
     cleanup.add(() => emulators.stop());
     const buildDir = await ensurePreviewBuild(cleanup);
-    const device = await startTestDevice();
+    const device = await startTestDevice({ functionsUrl: functionsEmulatorUrl() });
     cleanup.add(() => device.stop());
     const browser = await launchChromium();
     cleanup.add(() => browser.close());

@@ -7,6 +7,7 @@ export * from './device-id';
 export * from './discovery';
 export * from './errors';
 export * from './events';
+export * from './family';
 export * from './headers';
 export * from './limits';
 export * from './media-names';

@@ -21,6 +21,9 @@ import { downloadRoutes } from './downloads/routes';
 import { createDownloadService } from './downloads/service';
 import { eventRoutes } from './events/routes';
 import { createEventService } from './events/service';
+import { createErasure, type ErasureOptions } from './family/erasure';
+import { familyRoutes } from './family/routes';
+import { createFamilyService } from './family/service';
 import { listen } from './http/listener';
 import { enqueueSnapshot } from './jobs/queue';
 import { startJobs } from './jobs/runner';
@@ -41,7 +44,7 @@ import { createVault } from './vault/vault';
 /** One core is left for uploads and browsing. */
 const BACKGROUND_JOBS = clamp(availableParallelism() - 1, 1, 3);
 
-export interface DeviceOptions extends RemoteOptions {
+export interface DeviceOptions extends ErasureOptions, RemoteOptions {
   databaseUrl: string;
   /** On the boot medium. It holds the device key. */
   stateDir: string;
@@ -112,13 +115,16 @@ async function assemble(options: DeviceOptions, onClose: OnClose) {
   const accounts = createAccountService(context, auth);
   const uploads = createUploadService(context);
   const deletion = createDeletionService(context);
+  const erasure = createErasure(context, { auth, uploads }, options);
   const processing = createProcessingService(context, media);
 
   const jobs = await startJobs(pool, log, BACKGROUND_JOBS, {
-    analyse: processing.analyse,
+    ...erasure.jobs,
+    analyse: (job) => erasure.activity.track(job.accountId, processing.analyse(job)),
     erase: deletion.erase,
     snapshot: ({ accountId }) => catalog.snapshot(accountId),
     async tidy() {
+      await erasure.beginOverdue();
       await uploads.clearAbandoned();
       for (const accountId of await catalog.accountIds()) {
         await deletion.purgeExpired(accountId);
@@ -129,6 +135,7 @@ async function assemble(options: DeviceOptions, onClose: OnClose) {
   // Closing the decoders cuts short the jobs that the queue waits for.
   onClose(() => Promise.all([jobs.stop(), media.close()]));
   if (options.newOwner) await addNewOwner(accounts, options.newOwner);
+  await erasure.catchUp();
   for (const accountId of migrated ? await catalog.accountIds() : []) {
     await enqueueSnapshot(db, accountId);
   }
@@ -136,6 +143,8 @@ async function assemble(options: DeviceOptions, onClose: OnClose) {
   const remote = createRemoteService(context, tls, options);
   const home = await listen({ tls, host: options.host, port: options.port, log }, (api) => {
     requireSignIn(api, auth);
+    erasure.activity.trackRequests(api);
+    familyRoutes(api, createFamilyService(context, { accounts, auth, erasure }));
     statusRoutes(api, context, processing);
     accountRoutes(api, accounts, auth);
     remoteRoutes(api, remote);

@@ -22,6 +22,7 @@ try {
     port: settings.PORT,
     relayUrl: settings.RELAY_URL,
     tunnelPort: settings.TUNNEL_PORT,
+    functionsUrl: `https://us-central1-${settings.FIREBASE_PROJECT_ID}.cloudfunctions.net`,
     verifyToken: createFirebaseVerifier(settings.FIREBASE_PROJECT_ID),
     now: Date.now,
     logger,

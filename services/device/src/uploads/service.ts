@@ -168,7 +168,7 @@ export function createUploadService(context: Context) {
 
     advance,
 
-    cancel: ({ accountId }: Caller, uploadId: string) =>
+    cancel: ({ accountId }: Pick<Caller, 'accountId'>, uploadId: string) =>
       withSlot(accountId, uploadId, async (slot) => {
         if (!(await queries.findUpload(db, accountId, uploadId))) notFound('unfinished upload');
         await discard(accountId, uploadId, slot);
