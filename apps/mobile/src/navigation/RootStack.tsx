@@ -1,4 +1,9 @@
-import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  type InitialState,
+  type Theme,
+} from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, type ReactNode } from 'react';
 import { useTheme } from '../theme';
@@ -7,7 +12,13 @@ import type { RootRoutes } from './routes';
 export const Stack = createStackNavigator<RootRoutes>();
 
 /** A stack of `Stack.Screen`s in the app's colours. Each screen draws its own header. */
-export function RootStack({ children }: { children: ReactNode }) {
+export function RootStack({
+  initialState,
+  children,
+}: {
+  initialState?: InitialState;
+  children: ReactNode;
+}) {
   const { scheme, colors } = useTheme();
   const theme = useMemo<Theme>(
     () => ({
@@ -26,7 +37,11 @@ export function RootStack({ children }: { children: ReactNode }) {
   );
 
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      initialState={initialState}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
         {children}
       </Stack.Navigator>

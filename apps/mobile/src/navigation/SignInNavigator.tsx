@@ -6,6 +6,7 @@ import { OpenLibraryScreen } from '../features/onboarding/OpenLibraryScreen';
 import { PairingCodeScreen } from '../features/onboarding/PairingCodeScreen';
 import { RecoveryCodeScreen } from '../features/onboarding/RecoveryCodeScreen';
 import { WelcomeScreen } from '../features/onboarding/WelcomeScreen';
+import { SetupScreen } from '../features/setup/SetupScreen';
 import { RootStack, Stack } from './RootStack';
 
 /** Only the current step's routes exist, so Back never returns to a step that is over. */
@@ -15,6 +16,7 @@ export function SignInNavigator({ state }: { state: SignInState }) {
       {state.step === 'signedOut' && (
         <>
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
+          <Stack.Screen name="Setup" component={SetupScreen} />
           <Stack.Screen name="Connect" component={ConnectScreen} />
           <Stack.Screen name="PairingCode" component={PairingCodeScreen} />
           <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />

@@ -9,6 +9,8 @@ import { BackupScreen } from '../features/backup/BackupScreen';
 import { RecentlyDeletedScreen } from '../features/deleted/RecentlyDeletedScreen';
 import { InProgressScreen } from '../features/progress/InProgressScreen';
 import { ConnectionRouteScreen } from '../features/route/ConnectionRouteScreen';
+import { ChangeWifiScreen } from '../features/setup/ChangeWifiScreen';
+import { useFirstScreens } from '../features/setup/first-screens';
 import { ViewerScreen } from '../features/viewer/ViewerScreen';
 import { createQueryClient } from '../services/query-client';
 import { RootStack, Stack } from './RootStack';
@@ -25,13 +27,15 @@ const OVER_THE_GRID: StackNavigationOptions = {
 export function SignedInNavigator() {
   // Made here, so that nothing that one account has loaded outlives its sign-in.
   const [queries] = useState(createQueryClient);
+  const firstScreens = useFirstScreens();
 
   return (
     <QueryClientProvider client={queries}>
-      <RootStack>
+      <RootStack initialState={firstScreens}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Viewer" component={ViewerScreen} options={OVER_THE_GRID} />
         <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="ChangeWifi" component={ChangeWifiScreen} />
         <Stack.Screen name="ConnectionRoute" component={ConnectionRouteScreen} />
         <Stack.Screen name="InProgress" component={InProgressScreen} />
         <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />

@@ -10,6 +10,7 @@ export type TabRoutes = {
 
 export type RootRoutes = {
   Welcome: undefined;
+  Setup: undefined;
   Connect: undefined;
   PairingCode: undefined;
   ForgotPassword: { device: FoundDevice };
@@ -19,6 +20,7 @@ export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Viewer: { itemKey: string };
   Backup: undefined;
+  ChangeWifi: undefined;
   ConnectionRoute: { isFirstRun?: boolean } | undefined;
   InProgress: undefined;
   RecentlyDeleted: undefined;

@@ -8,6 +8,7 @@ import { describeError } from '../../i18n';
 import { useAccountServices } from '../../services';
 import { AccountSection } from '../account/AccountSection';
 import { RouteRow } from '../route/WayRow';
+import { ChangeWifiRow } from '../setup/ChangeWifiScreen';
 import { BackupSection } from './BackupSection';
 import { DeviceCard } from './DeviceCard';
 import { DiskWarning } from './DiskWarning';
@@ -50,6 +51,7 @@ export function SettingsScreen() {
       <BackupSection />
       <Section>
         <RouteRow />
+        {session.account.role === 'owner' && <ChangeWifiRow />}
       </Section>
       <AccountSection />
       <Section title={t('settings.sections.phone')}>
