@@ -1,0 +1,1 @@
+export { createFamily, type Family, type Pairing } from './family';
