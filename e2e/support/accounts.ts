@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createNodeFiles, type NodeTransport } from '@hearthroll/cli';
 import { openSession } from '@hearthroll/client';
+import type { Role } from '@hearthroll/contracts';
 import { createLogin } from '@hearthroll/dev/firebase/admin';
 import { TEST_LOGINS } from '@hearthroll/dev/logins';
 import type { TestDevice } from '@hearthroll/dev/testing/device';
@@ -12,8 +13,11 @@ let peopleCount = 0;
 const nextUsername = () => `robin${++peopleCount}`;
 
 /** A new account with its key made, its Firebase sign-in, and a session of its own in Node. */
-export async function signUp(device: TestDevice, transport: NodeTransport) {
-  const { account, password, recoveryCode, token, phoneKey } = await device.signUp(nextUsername());
+export async function signUp(device: TestDevice, transport: NodeTransport, as?: Role) {
+  const { account, password, recoveryCode, token, phoneKey } = await device.signUp(
+    nextUsername(),
+    as,
+  );
   const { id, username, role } = account;
   await createLogin({ uid: id, username, password, role, deviceId: device.id });
 

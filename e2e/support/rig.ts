@@ -1,4 +1,5 @@
 import { createNodeTransport } from '@hearthroll/cli';
+import type { Role } from '@hearthroll/contracts';
 import { createCleanup } from '@hearthroll/dev/cleanup';
 import { ensureEmulators, functionsEmulatorUrl } from '@hearthroll/dev/firebase/emulators';
 import { ensurePreviewBuild } from '@hearthroll/dev/preview/build';
@@ -23,7 +24,7 @@ export async function startRig() {
     const transport = createNodeTransport();
     cleanup.add(() => transport.close());
 
-    const newAccount = () => signUp(device, transport);
+    const newAccount = (role?: Role) => signUp(device, transport, role);
     return {
       device,
       newAccount,

@@ -2,6 +2,7 @@ export * from './account';
 export * from './backup';
 export * from './cloud';
 export * from './connection';
+export * from './family';
 export * from './library';
 export * from './media-store';
 export type * from './observable';

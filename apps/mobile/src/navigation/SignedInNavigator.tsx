@@ -7,6 +7,11 @@ import { SignedInPhonesScreen } from '../features/account/SignedInPhonesScreen';
 import { TransferOverlay } from '../features/actions/TransferOverlay';
 import { BackupScreen } from '../features/backup/BackupScreen';
 import { RecentlyDeletedScreen } from '../features/deleted/RecentlyDeletedScreen';
+import { AddMemberScreen } from '../features/family/AddMemberScreen';
+import { DeleteDataScreen } from '../features/family/DeleteDataScreen';
+import { FamilyScreen } from '../features/family/FamilyScreen';
+import { MemberCodeScreen } from '../features/family/MemberCodeScreen';
+import { MemberScreen } from '../features/family/MemberScreen';
 import { InProgressScreen } from '../features/progress/InProgressScreen';
 import { ConnectionRouteScreen } from '../features/route/ConnectionRouteScreen';
 import { ChangeWifiScreen } from '../features/setup/ChangeWifiScreen';
@@ -42,6 +47,11 @@ export function SignedInNavigator() {
         <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
         <Stack.Screen name="NewRecoveryCode" component={NewRecoveryCodeScreen} />
         <Stack.Screen name="SignedInPhones" component={SignedInPhonesScreen} />
+        <Stack.Screen name="Family" component={FamilyScreen} />
+        <Stack.Screen name="AddMember" component={AddMemberScreen} />
+        <Stack.Screen name="Member" component={MemberScreen} />
+        <Stack.Screen name="MemberCode" component={MemberCodeScreen} />
+        <Stack.Screen name="DeleteData" component={DeleteDataScreen} />
       </RootStack>
       <TransferOverlay />
     </QueryClientProvider>

@@ -1,4 +1,4 @@
-import type { FoundDevice } from '@hearthroll/client';
+import type { FoundDevice, Pairing } from '@hearthroll/client';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
@@ -24,6 +24,11 @@ export type RootRoutes = {
   ConnectionRoute: { isFirstRun?: boolean } | undefined;
   InProgress: undefined;
   RecentlyDeleted: undefined;
+  Family: undefined;
+  AddMember: undefined;
+  Member: { id: string };
+  MemberCode: Pairing & { username: string; hasJoined?: boolean };
+  DeleteData: undefined;
   ChangePassword: undefined;
   NewRecoveryCode: undefined;
   SignedInPhones: undefined;

@@ -7,6 +7,7 @@ import { Notice, Screen, Section, Text } from '../../components';
 import { describeError } from '../../i18n';
 import { useAccountServices } from '../../services';
 import { AccountSection } from '../account/AccountSection';
+import { DeleteDataRow, FamilyRow } from '../family/SettingsRows';
 import { RouteRow } from '../route/WayRow';
 import { ChangeWifiRow } from '../setup/ChangeWifiScreen';
 import { BackupSection } from './BackupSection';
@@ -50,6 +51,7 @@ export function SettingsScreen() {
       )}
       <BackupSection />
       <Section>
+        {session.account.role === 'owner' && <FamilyRow />}
         <RouteRow />
         {session.account.role === 'owner' && <ChangeWifiRow />}
       </Section>
@@ -57,6 +59,9 @@ export function SettingsScreen() {
       <Section title={t('settings.sections.phone')}>
         <LanguageRow />
         <SignOutRow />
+      </Section>
+      <Section>
+        <DeleteDataRow />
       </Section>
       <View>
         <Text tone="neutral" centered selectable>
