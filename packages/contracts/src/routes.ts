@@ -59,6 +59,8 @@ export type RouteFailure = z.infer<typeof routeFailureSchema>;
 export const routeStatusSchema = z.object({
   route: routeSchema,
   routeUrl: z.string().nullable(),
+  /** Not saved yet, and may be undone. */
+  isTrial: z.boolean(),
   /** Where phones connect from outside: the chosen relay or tunnel. */
   awayUrl: z.string().nullable(),
   /** Null where the device's settings name none. */

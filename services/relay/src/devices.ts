@@ -38,6 +38,7 @@ export function createDevices(settings: Settings) {
       const tokensPerInterval = settings.MEGABITS_PER_DEVICE * BYTES_PER_MEGABIT;
       const bucketSize = Math.max(tokensPerInterval, MIN_BURST_BYTES);
       device.bytes = new TokenBucket({ bucketSize, tokensPerInterval, interval: 'second' });
+      device.bytes.content = bucketSize;
     }
     all.add(device);
     entrances.set(app, { device, kind: 'app', visitors: 0 });

@@ -91,7 +91,9 @@ export async function startRelay(settings: Settings, logger: Logger) {
   async function greet(socket: Socket): Promise<unknown> {
     const header = await wire.peek(socket, (bytes) => bytes.length >= TLS_HEADER_BYTES);
     if (header[0] !== TLS_HANDSHAKE) return serveDevice(socket);
-    if (header.readUInt16BE(3) > MAX_TLS_RECORD_BYTES) return socket.destroy();
+    const recordBytes = header.readUInt16BE(3);
+    if (recordBytes > MAX_TLS_RECORD_BYTES) return socket.destroy();
+    await wire.peek(socket, (bytes) => bytes.length >= TLS_HEADER_BYTES + recordBytes);
     return announceVisitor(socket);
   }
 

@@ -1,3 +1,7 @@
+/**
+ * acme-client and the vault must load the same copy of @peculiar/x509. Two copies share one
+ * registry of algorithms, and break each other.
+ */
 import { createServer, type Server } from 'node:tls';
 import acme from 'acme-client';
 import { asyncNoop, merge, noop } from 'es-toolkit';

@@ -90,6 +90,7 @@ export function createRemoteService(
   const status = (): RouteStatus => ({
     ...chosen(),
     ...linkStatus(),
+    isTrial: trial !== undefined,
     developerRelayUrl,
     tunnelPort,
     browser: way?.browser() ?? { state: 'off', url: null },
