@@ -1,5 +1,5 @@
 /** What the preview's server, its phone page, its panel and the e2e harness agree on. */
-import type { LocalItem, NetworkKind, Resource } from '@hearthroll/client';
+import type { AnnouncedDevice, LocalItem, NetworkKind, Resource } from '@hearthroll/client';
 import type { PartRole, WifiDetails } from '@hearthroll/contracts';
 import type { Notice, PhotoAccess } from '@hearthroll/mobile/src/platform/types';
 import type { StoreApi } from 'zustand/vanilla';
@@ -29,6 +29,9 @@ export interface Conditions {
   /** Slows uploads enough to watch them. */
   slowLink: boolean;
   access: PhotoAccess;
+  localNetworkDenied?: boolean;
+  /** What mDNS would find on the home Wi-Fi. */
+  announced?: AnnouncedDevice[];
   bluetooth: 'on' | 'off' | 'denied';
 }
 

@@ -3,6 +3,7 @@ import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, indexedDBLocalPersistence, initializeAuth } from 'firebase/auth';
 import { getFunctions } from 'firebase/functions';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { discovery } from './discovery';
 import { files } from './file-access';
 import { cache } from './file-cache';
 import { phoneState } from './phone-state';
@@ -30,6 +31,7 @@ export const browserPlatform: Platform = {
   auth,
   functions: getFunctions(auth.app, functionsUrl),
   transport,
+  discovery,
   files,
   secrets,
   pbkdf2,

@@ -1,7 +1,10 @@
 /** The production entry. No setting makes it accept a token that Google did not sign. */
 import { pino } from 'pino';
 import { createFirebaseVerifier } from './auth/token-verifier';
-import { startDevice } from './device';
+import { createBoard } from './board';
+import { createAnnouncer } from './board/mdns';
+import { runDevice } from './lifecycle';
+import { createLog } from './log';
 import { readSettings } from './settings';
 
 function explain(error: unknown): string {
@@ -13,10 +16,19 @@ function explain(error: unknown): string {
 try {
   const settings = readSettings(process.env);
   const logger = pino();
-  const device = await startDevice({
+  const diskDirs = [settings.DISK_A, settings.DISK_B] as const;
+  const announcer = createAnnouncer(settings.HOST, createLog(logger));
+  const device = await runDevice({
+    board: createBoard({
+      host: settings.HOST,
+      diskDirs,
+      busAddress: settings.DBUS_SYSTEM_BUS_ADDRESS,
+      diskHelper: settings.DISK_HELPER,
+    }),
+    announce: announcer.announce,
     databaseUrl: settings.DATABASE_URL,
     stateDir: settings.STATE_DIR,
-    diskDirs: [settings.DISK_A, settings.DISK_B],
+    diskDirs,
     name: settings.DEVICE_NAME,
     host: settings.HOST,
     port: settings.PORT,
@@ -27,7 +39,8 @@ try {
     now: Date.now,
     logger,
   });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void device.close());
+  for (const signal of ['SIGINT', 'SIGTERM'])
+    process.once(signal, () => void device.close().finally(announcer.close));
   logger.info({ deviceId: device.id, port: device.port }, 'The home device is listening');
 } catch (error) {
   console.error(explain(error));

@@ -10,7 +10,7 @@ export type TabRoutes = {
 
 export type RootRoutes = {
   Welcome: undefined;
-  Setup: undefined;
+  Setup: { address: string } | undefined;
   Connect: undefined;
   PairingCode: undefined;
   ForgotPassword: { device: FoundDevice };

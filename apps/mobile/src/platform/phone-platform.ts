@@ -5,6 +5,7 @@ import { Platform as System } from 'react-native';
 import { NativeHearthroll } from '../../specs/NativeHearthroll';
 import { createAuth } from './auth';
 import { background } from './background';
+import { discovery } from './discovery';
 import { callNative } from './faults';
 import { files } from './file-access';
 import { cache } from './file-cache';
@@ -38,6 +39,7 @@ export function createPhonePlatform(firebase: FirebaseOptions): Platform {
     phoneName: phoneName(),
     background,
     cache,
+    discovery,
     files,
     locale,
     network,

@@ -27,7 +27,16 @@ const Stack = createNavigatorFactory(function StillStack(props) {
   );
 })();
 
-const OTHER_ROUTES = ['Tabs', 'Connect', 'Viewer', 'Backup', 'InProgress', 'RecentlyDeleted'];
+const OTHER_ROUTES = [
+  'Tabs',
+  'Connect',
+  'Setup',
+  'PairingCode',
+  'Viewer',
+  'Backup',
+  'InProgress',
+  'RecentlyDeleted',
+];
 const Blank = () => null;
 
 /**
