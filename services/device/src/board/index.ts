@@ -1,0 +1,45 @@
+import { networkInterfaces } from 'node:os';
+import { HearthrollError } from '@hearthroll/contracts';
+import { asyncNoop } from 'es-toolkit';
+import { offerFolders } from '../disks/prepare-folders';
+import { reachDiskHelper } from '../disks/prepare-protocol';
+import type { Board } from '../setup/board';
+
+interface BoardOptions {
+  host: string;
+  diskDirs: readonly string[];
+  /** Where BlueZ and NetworkManager are. Without it the machine's radios are left alone. */
+  busAddress: string | undefined;
+  /** The disk helper's socket. Without it no disk is erased, and `diskDirs` serve as they are. */
+  diskHelper: string | undefined;
+}
+
+function addressesOf(host: string): string[] {
+  if (host !== '0.0.0.0' && host !== '::') return [host];
+  return Object.values(networkInterfaces())
+    .flatMap((own) => own ?? [])
+    .filter(({ family, internal }) => family === 'IPv4' && !internal)
+    .map(({ address }) => address);
+}
+
+/** The real machine. D-Bus is loaded only on one that uses it. */
+export function createBoard({ host, diskDirs, busAddress, diskHelper }: BoardOptions): Board {
+  return {
+    radio: {
+      async serve(advertisement, handlers) {
+        if (!busAddress) return asyncNoop;
+        const { createBluezRadio } = await import('./bluez');
+        return createBluezRadio(busAddress).serve(advertisement, handlers);
+      },
+    },
+    network: {
+      async joinWifi(wifi) {
+        if (!busAddress) throw new HearthrollError('WIFI_FAILED', 'This device needs a cable.');
+        const { joinWifi } = await import('./network-manager');
+        await joinWifi(busAddress, wifi);
+      },
+      addresses: async () => addressesOf(host),
+    },
+    disks: diskHelper ? reachDiskHelper(diskHelper) : offerFolders(diskDirs),
+  };
+}
