@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { DeviceEvent } from '@hearthroll/contracts';
 import type { AuthService } from '../auth/service';
 import type { Caller, Context } from '../context';
-import type { ProcessingService } from '../processing/service';
+import type { Tasks } from '../status/tasks';
 
 /** During an import, an account's phones hear of it this often. */
 const MIN_EVENT_GAP_MS = 250;
@@ -15,11 +15,7 @@ interface Subscriber {
 }
 
 /** Tells each account's phones when its library or the device's work for it has changed. */
-export function createEventService(
-  { catalog, log }: Context,
-  auth: AuthService,
-  processing: ProcessingService,
-) {
+export function createEventService({ catalog, log }: Context, auth: AuthService, work: Tasks) {
   const subscribers = new Map<Subscriber, Caller>();
   const stale = new Set<string>();
   const publishing = new Set<string>();
@@ -37,7 +33,7 @@ export function createEventService(
     try {
       while (stale.delete(accountId) && subscribersOf(accountId).length > 0) {
         const mark = await catalog.markOf(accountId);
-        const tasks = await processing.tasksOf({ accountId });
+        const tasks = await work.tasksOf({ accountId });
         for (const subscriber of subscribersOf(accountId)) {
           subscriber.send({ type: 'library.changed', payload: mark });
           subscriber.send({ type: 'tasks.changed', payload: { tasks } });
@@ -54,6 +50,9 @@ export function createEventService(
   }
 
   catalog.onChange((accountId) => void publish(accountId));
+  work.onChange?.(() => {
+    for (const { accountId } of subscribers.values()) void publish(accountId);
+  });
   auth.onSignOut((phoneId) => {
     for (const subscriber of subscribersWhere((caller) => caller.phoneId === phoneId))
       subscriber.drop();

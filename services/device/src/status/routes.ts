@@ -8,8 +8,8 @@ import {
 } from '@hearthroll/contracts';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
-import type { ProcessingService } from '../processing/service';
 import { SERVER_VERSION } from '../version';
+import type { Tasks } from './tasks';
 
 /** The address at which this connection reached the home listener. */
 function localAddressOf({ localAddress, localPort }: Socket): string | null {
@@ -18,11 +18,7 @@ function localAddressOf({ localAddress, localPort }: Socket): string | null {
   return `${isIPv6(host) ? `[${host}]` : host}:${localPort}`;
 }
 
-export function statusRoutes(
-  api: Api,
-  { deviceId: id, profile, mirror }: Context,
-  processing: ProcessingService,
-) {
+export function statusRoutes(api: Api, { deviceId: id, profile, mirror }: Context, work: Tasks) {
   api.get(
     '/hello',
     {
@@ -56,6 +52,6 @@ export function statusRoutes(
     {
       schema: { summary: "The device's work for this account", response: { 200: taskListSchema } },
     },
-    async ({ caller }) => ({ tasks: await processing.tasksOf(caller) }),
+    async ({ caller }) => ({ tasks: await work.tasksOf(caller) }),
   );
 }

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { IconTile, ProgressBar, Section, Text } from '../../components';
 import { useAccountServices } from '../../services';
+import { updateStepAt } from '../update/step';
 import { PICTURE_SIZE, WorkRow } from './WorkRow';
 
 const ICONS: Record<DeviceTask['kind'], LucideIcon> = {
@@ -23,6 +24,10 @@ const ICONS: Record<DeviceTask['kind'], LucideIcon> = {
 };
 const TONES = { running: 'info', done: 'success', error: 'danger' } as const;
 
+/** The one task that explains why the device does not answer. */
+const isRestart = ({ kind, progress }: DeviceTask) =>
+  kind === 'update' && updateStepAt(progress) === 'restarting';
+
 function TaskRow({ task: { kind, state, progress, remaining } }: { task: DeviceTask }) {
   const { t } = useTranslation();
   const title = t(`progress.tasks.${kind}`);
@@ -33,7 +38,11 @@ function TaskRow({ task: { kind, state, progress, remaining } }: { task: DeviceT
     >
       {state === 'running' ? (
         <>
-          <Text tone="neutral">{t('backup.line.left', { count: remaining })}</Text>
+          <Text tone="neutral">
+            {kind === 'update'
+              ? t(`update.steps.${updateStepAt(progress)}`)
+              : t('backup.line.left', { count: remaining })}
+          </Text>
           <ProgressBar label={title} fraction={progress / 100} />
         </>
       ) : (
@@ -48,11 +57,12 @@ export function DeviceTasks() {
   const { session } = useAccountServices();
   const connection = useStore(session.live, (live) => live.connection);
   const tasks = useStore(session.live, (live) => live.tasks);
+  const shown = connection === 'online' ? tasks : tasks.filter(isRestart);
 
   return (
     <Section title={t('progress.device')}>
-      {connection === 'online' && tasks.length > 0 ? (
-        tasks.map((task) => <TaskRow key={task.id} task={task} />)
+      {shown.length > 0 ? (
+        shown.map((task) => <TaskRow key={task.id} task={task} />)
       ) : (
         <WorkRow
           picture={<IconTile icon={Server} tone="neutral" size={PICTURE_SIZE} />}

@@ -1,0 +1,60 @@
+import { createHash } from 'node:crypto';
+import { createReadStream, existsSync } from 'node:fs';
+import { cp, mkdtemp, readFile, rm, stat } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { basename, join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { execa } from 'execa';
+import { create } from 'tar';
+import type { Archive } from '../src/updates/manifest';
+import { SERVER_FOLDER } from '../src/updates/releases';
+
+export const REPO_ROOT = join(import.meta.dirname, '../../..');
+/** The most that a file or folder takes on a disk beyond its bytes. */
+const BLOCK_BYTES = 4096;
+const DEPLOY_FOLDER = 'services/device/deploy';
+
+/** Writes `paths` of `folder` to `file`, and describes it for the manifest. */
+export async function pack(folder: string, paths: string[], file: string): Promise<Archive> {
+  let unpackedBytes = 0;
+  await create(
+    {
+      cwd: folder,
+      file,
+      gzip: true,
+      portable: true,
+      onWriteEntry: (entry) => (unpackedBytes += (entry.stat?.size ?? 0) + BLOCK_BYTES),
+    },
+    paths,
+  );
+  const hash = createHash('sha256');
+  await pipeline(createReadStream(file), hash);
+  const { size: byteSize } = await stat(file);
+  return { fileName: basename(file), byteSize, unpackedBytes, sha256: hash.digest('hex') };
+}
+
+/** The built server, with the lock file's production libraries for Linux on that processor. */
+export async function packServer(cpu: string, file: string): Promise<Archive> {
+  const stage = await mkdtemp(join(tmpdir(), 'hearthroll-release-'));
+  try {
+    const lock = await readFile(join(REPO_ROOT, 'package-lock.json'), 'utf8');
+    const manifests = Object.keys((JSON.parse(lock) as { packages: object }).packages)
+      .filter((path) => !path.includes('node_modules'))
+      .map((path) => join(path, 'package.json'));
+    for (const path of ['package-lock.json', '.npmrc', 'LICENSE', DEPLOY_FOLDER, ...manifests]) {
+      await cp(join(REPO_ROOT, path), join(stage, path), { recursive: true });
+    }
+    await execa({ cwd: stage })`npm ci --workspace @hearthroll/device --omit dev
+      --os linux --cpu ${cpu} --libc glibc --ignore-scripts --no-bin-links --prefer-offline`;
+    // Links to our own packages, which are in the bundle.
+    await rm(join(stage, 'node_modules/@hearthroll'), { recursive: true });
+    await bundle(join(stage, SERVER_FOLDER));
+
+    const libraries = ['node_modules', 'services/device/node_modules'].filter((path) =>
+      existsSync(join(stage, path)),
+    );
+    return await pack(stage, ['LICENSE', DEPLOY_FOLDER, SERVER_FOLDER, ...libraries], file);
+  } finally {
+    await rm(stage, { recursive: true, force: true });
+  }
+}

@@ -1,0 +1,69 @@
+import { createHash } from 'node:crypto';
+import { writeFile } from 'node:fs/promises';
+import { text } from 'node:stream/consumers';
+import type { UpdateFailure } from '@hearthroll/contracts';
+import { type Archive, type Manifest, verifyManifest } from './manifest';
+
+const MAX_MANIFEST_BYTES = 128 * 1024;
+/** A phone waits for this, so it is shorter than a phone's own patience. */
+const CHECK_TIMEOUT_MS = 8000;
+
+export interface UpdateSource {
+  /** The manifest's address. */
+  url: string;
+  publicKey: string;
+}
+
+export class UpdateError extends Error {
+  readonly code: UpdateFailure;
+
+  constructor(code: UpdateFailure) {
+    super(`The update failed: ${code}`);
+    this.code = code;
+  }
+}
+
+async function* fetchAtMost(url: URL | string, maxBytes: number, signal: AbortSignal) {
+  const reply = await fetch(url, { signal });
+  if (!reply.ok || !reply.body) {
+    await reply.body?.cancel();
+    throw new UpdateError('downloadFailed');
+  }
+  let received = 0;
+  for await (const chunk of reply.body as AsyncIterable<Uint8Array>) {
+    received += chunk.length;
+    if (received > maxBytes) throw new UpdateError('tampered');
+    yield chunk;
+  }
+}
+
+export function fetchManifest({
+  url,
+  publicKey,
+}: UpdateSource): Promise<Manifest | 'unreachable' | 'untrusted'> {
+  return text(fetchAtMost(url, MAX_MANIFEST_BYTES, AbortSignal.timeout(CHECK_TIMEOUT_MS))).then(
+    (signed) => verifyManifest(signed, publicKey).catch(() => 'untrusted' as const),
+    () => 'unreachable',
+  );
+}
+
+/** Resolves only if the file now holds exactly the bytes that were signed. */
+export async function downloadArchive(
+  source: UpdateSource,
+  { fileName, byteSize, sha256 }: Archive,
+  file: string,
+  { signal, onProgress }: { signal: AbortSignal; onProgress: (fraction: number) => void },
+): Promise<void> {
+  const hash = createHash('sha256');
+  async function* hashed() {
+    let received = 0;
+    for await (const chunk of fetchAtMost(new URL(fileName, source.url), byteSize, signal)) {
+      hash.update(chunk);
+      received += chunk.length;
+      onProgress(received / byteSize);
+      yield chunk;
+    }
+  }
+  await writeFile(file, hashed());
+  if (hash.digest('hex') !== sha256) throw new UpdateError('tampered');
+}
