@@ -12,6 +12,7 @@ export interface DeviceSettings {
   relayUrl: string;
   functionsUrl: string;
   tunnelPort?: number;
+  updateSource?: { url: string; publicKey: string };
 }
 
 /** Starts the device in a process of its own, so that its memory can be measured. */

@@ -7,6 +7,7 @@ import { startPreview } from '../preview/server';
 import { addSamples } from '../samples';
 import { STACK_INFO_FILE, type StackInfo } from '../stack-info';
 import { startTestRelay } from '../testing/relay';
+import { startUpdateSource } from '../testing/update-source';
 import { ensureKeys, ensureLogins } from './accounts';
 import { claimDevDir, inDevDir } from './dev-dir';
 import { startDeviceProcess } from './device-process';
@@ -23,6 +24,8 @@ export async function startStack(cleanup: Cleanup, signal: AbortSignal) {
   const functionsUrl = functionsEmulatorUrl(`http://${LOOPBACK}:${ports.functions}`);
   const relay = await startTestRelay({ PORT: ports.relay });
   cleanup.add(relay.stop);
+  const updateSource = await startUpdateSource();
+  cleanup.add(updateSource.stop);
 
   async function bringUpEmulators() {
     const emulators = await startEmulators(inDevDir('firebase'), ports);
@@ -39,6 +42,7 @@ export async function startStack(cleanup: Cleanup, signal: AbortSignal) {
       port: ports.device,
       relayUrl: relay.url,
       tunnelPort: ports.tunnel,
+      updateSource: updateSource.setting,
       functionsUrl,
     });
     cleanup.add(() => device.stop());

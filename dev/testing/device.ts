@@ -36,6 +36,8 @@ export async function startTestDevice(
       | 'onAbandoned'
       | 'relayUrl'
       | 'tunnelPort'
+      | 'updateSource'
+      | 'launcher'
       | 'now'
       | 'logger'
       | 'verifyToken'

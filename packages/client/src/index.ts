@@ -9,3 +9,4 @@ export type * from './observable';
 export type * from './ports';
 export * from './session';
 export * from './setup';
+export * from './updates';

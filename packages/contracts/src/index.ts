@@ -19,4 +19,5 @@ export * from './setup-frames';
 export * from './setup-proof';
 export * from './tickets';
 export * from './timeline';
+export * from './updates';
 export * from './uploads';

@@ -36,6 +36,10 @@ import { createRemoteService, type RemoteOptions } from './remote/service';
 import { addNewOwner, type NewOwner } from './setup/new-owner';
 import { isOwnersPhone } from './setup/queries';
 import { statusRoutes } from './status/routes';
+import { allTasks } from './status/tasks';
+import { updateRoutes } from './updates/routes';
+import { createUpdateService, type UpdateOptions } from './updates/service';
+import { createTrial } from './updates/trial';
 import { uploadRoutes } from './uploads/routes';
 import { createUploadService } from './uploads/service';
 import { loadDeviceKey } from './vault/device-key';
@@ -44,7 +48,7 @@ import { createVault } from './vault/vault';
 /** One core is left for uploads and browsing. */
 const BACKGROUND_JOBS = clamp(availableParallelism() - 1, 1, 3);
 
-export interface DeviceOptions extends ErasureOptions, RemoteOptions {
+export interface DeviceOptions extends ErasureOptions, RemoteOptions, UpdateOptions {
   databaseUrl: string;
   /** On the boot medium. It holds the device key. */
   stateDir: string;
@@ -85,10 +89,6 @@ async function openStorage(options: DeviceOptions, onClose: OnClose) {
   const mirror = new Mirror(await inspectDisks(bootMedium, folders, deviceId), bootMedium, log);
 
   const catalog = createCatalog(db, mirror, await checkDatabase(db, mirror, deviceId));
-  for (const accountId of await catalog.accountIds()) {
-    // With no sound disk the device still starts, to say so and to serve what it can read.
-    await catalog.settle(accountId).catch((error) => log.fault('The journal is behind', error));
-  }
 
   const vault = createVault(mirror, deviceKey, options.now);
   onClose(vault.close);
@@ -109,6 +109,13 @@ async function openStorage(options: DeviceOptions, onClose: OnClose) {
 async function assemble(options: DeviceOptions, onClose: OnClose) {
   const { context, pool, migrated, tls } = await openStorage(options, onClose);
   const { db, catalog, log } = context;
+  const trial = createTrial(options.launcher);
+  await trial.holdStep(async () => {
+    for (const accountId of await catalog.accountIds()) {
+      // With no sound disk the device still starts, to say so and to serve what it can read.
+      await catalog.settle(accountId).catch((error) => log.fault('The journal is behind', error));
+    }
+  });
 
   const media = createMediaProcessor({ concurrency: BACKGROUND_JOBS, now: options.now });
   const auth = createAuthService(context, options.verifyToken);
@@ -118,7 +125,7 @@ async function assemble(options: DeviceOptions, onClose: OnClose) {
   const erasure = createErasure(context, { auth, uploads }, options);
   const processing = createProcessingService(context, media);
 
-  const jobs = await startJobs(pool, log, BACKGROUND_JOBS, {
+  const handlers = trial.holdJobs({
     ...erasure.jobs,
     analyse: (job) => erasure.activity.track(job.accountId, processing.analyse(job)),
     erase: deletion.erase,
@@ -132,31 +139,39 @@ async function assemble(options: DeviceOptions, onClose: OnClose) {
       }
     },
   });
+  const jobs = await startJobs(pool, log, BACKGROUND_JOBS, handlers);
   // Closing the decoders cuts short the jobs that the queue waits for.
   onClose(() => Promise.all([jobs.stop(), media.close()]));
+  onClose(trial.close);
   if (options.newOwner) await addNewOwner(accounts, options.newOwner);
-  await erasure.catchUp();
+  await trial.holdStep(() => erasure.catchUp());
   for (const accountId of migrated ? await catalog.accountIds() : []) {
     await enqueueSnapshot(db, accountId);
   }
 
+  const updates = createUpdateService(context, options);
+  onClose(updates.close);
+  const tasks = allTasks(processing, updates);
   const remote = createRemoteService(context, tls, options);
   const home = await listen({ tls, host: options.host, port: options.port, log }, (api) => {
+    trial.holdRequests(api);
     requireSignIn(api, auth);
     erasure.activity.trackRequests(api);
     familyRoutes(api, createFamilyService(context, { accounts, auth, erasure }));
-    statusRoutes(api, context, processing);
+    statusRoutes(api, context, tasks);
+    updateRoutes(api, updates);
     accountRoutes(api, accounts, auth);
     remoteRoutes(api, remote);
     uploadRoutes(api, uploads);
     assetRoutes(api, createAssetService(context));
     deletionRoutes(api, deletion);
     downloadRoutes(api, createDownloadService(context, media, processing));
-    eventRoutes(api, createEventService(context, auth, processing));
+    eventRoutes(api, createEventService(context, auth, tasks));
   });
   onClose(() => home.close());
   onClose(remote.close);
   await remote.start(home);
+  trial.reportUp();
 
   return {
     id: context.deviceId,

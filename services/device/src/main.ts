@@ -6,6 +6,8 @@ import { createAnnouncer } from './board/mdns';
 import { runDevice } from './lifecycle';
 import { createLog } from './log';
 import { readSettings } from './settings';
+import { linkToLauncher } from './updates/launcher-link';
+import { readUpdateSource } from './updates/source';
 
 function explain(error: unknown): string {
   if (error instanceof AggregateError) return explain(error.errors[0]);
@@ -35,6 +37,8 @@ try {
     relayUrl: settings.RELAY_URL,
     tunnelPort: settings.TUNNEL_PORT,
     functionsUrl: `https://us-central1-${settings.FIREBASE_PROJECT_ID}.cloudfunctions.net`,
+    updateSource: readUpdateSource(settings),
+    launcher: linkToLauncher(),
     verifyToken: createFirebaseVerifier(settings.FIREBASE_PROJECT_ID),
     now: Date.now,
     logger,

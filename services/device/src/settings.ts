@@ -19,6 +19,14 @@ const settingsSchema = z.object({
   HOST: required('the address to listen on').default('0.0.0.0'),
   PORT: port(0).default(DEFAULT_DEVICE_PORT),
   TUNNEL_PORT: port(1).default(DEFAULT_TUNNEL_PORT),
+  UPDATE_URL: z
+    .url({ protocol: /^https?$/, error: "the address of a release's manifest.jws" })
+    .optional(),
+  UPDATE_PUBLIC_KEY: z
+    .string()
+    .trim()
+    .regex(/^[\w-]{43}$/, 'the key that `npm run release` prints')
+    .optional(),
   RELAY_URL: z
     .string()
     .refine((url) => readAddress(url, 443), "the developer's relay, as https://relay.example.com")

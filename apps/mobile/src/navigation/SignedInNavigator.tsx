@@ -16,6 +16,7 @@ import { InProgressScreen } from '../features/progress/InProgressScreen';
 import { ConnectionRouteScreen } from '../features/route/ConnectionRouteScreen';
 import { ChangeWifiScreen } from '../features/setup/ChangeWifiScreen';
 import { useFirstScreens } from '../features/setup/first-screens';
+import { DeviceUpdateScreen } from '../features/update/DeviceUpdateScreen';
 import { ViewerScreen } from '../features/viewer/ViewerScreen';
 import { createQueryClient } from '../services/query-client';
 import { RootStack, Stack } from './RootStack';
@@ -42,6 +43,7 @@ export function SignedInNavigator() {
         <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="ChangeWifi" component={ChangeWifiScreen} />
         <Stack.Screen name="ConnectionRoute" component={ConnectionRouteScreen} />
+        <Stack.Screen name="DeviceUpdate" component={DeviceUpdateScreen} />
         <Stack.Screen name="InProgress" component={InProgressScreen} />
         <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
         <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />

@@ -22,6 +22,7 @@ export type RootRoutes = {
   Backup: undefined;
   ChangeWifi: undefined;
   ConnectionRoute: { isFirstRun?: boolean } | undefined;
+  DeviceUpdate: undefined;
   InProgress: undefined;
   RecentlyDeleted: undefined;
   Family: undefined;

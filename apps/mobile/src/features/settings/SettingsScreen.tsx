@@ -10,6 +10,7 @@ import { AccountSection } from '../account/AccountSection';
 import { DeleteDataRow, FamilyRow } from '../family/SettingsRows';
 import { RouteRow } from '../route/WayRow';
 import { ChangeWifiRow } from '../setup/ChangeWifiScreen';
+import { UpdateRow } from '../update/UpdateRow';
 import { BackupSection } from './BackupSection';
 import { DeviceCard } from './DeviceCard';
 import { DiskWarning } from './DiskWarning';
@@ -54,6 +55,7 @@ export function SettingsScreen() {
         {session.account.role === 'owner' && <FamilyRow />}
         <RouteRow />
         {session.account.role === 'owner' && <ChangeWifiRow />}
+        <UpdateRow />
       </Section>
       <AccountSection />
       <Section title={t('settings.sections.phone')}>
