@@ -8,6 +8,7 @@ import { execa } from 'execa';
 import { create } from 'tar';
 import type { Archive } from '../src/updates/manifest';
 import { SERVER_FOLDER } from '../src/updates/releases';
+import { bundle } from './bundle';
 
 export const REPO_ROOT = join(import.meta.dirname, '../../..');
 /** The most that a file or folder takes on a disk beyond its bytes. */

@@ -14,6 +14,16 @@ export interface UpdateSource {
   publicKey: string;
 }
 
+/** Undefined where neither is set. One without the other is a mistake. */
+export function readUpdateSource(settings: {
+  UPDATE_URL?: string;
+  UPDATE_PUBLIC_KEY?: string;
+}): UpdateSource | undefined {
+  const { UPDATE_URL: url, UPDATE_PUBLIC_KEY: publicKey } = settings;
+  if (url && publicKey) return { url, publicKey };
+  if (url || publicKey) throw new Error('Set both UPDATE_URL and UPDATE_PUBLIC_KEY, or neither.');
+}
+
 export class UpdateError extends Error {
   readonly code: UpdateFailure;
 
