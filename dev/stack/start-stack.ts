@@ -88,6 +88,9 @@ export async function startStack(cleanup: Cleanup, signal: AbortSignal) {
   await writeFileAtomic(STACK_INFO_FILE, JSON.stringify(info, null, 2));
   cleanup.add(removeInfo);
 
+  const announced = [{ id: device.id, name: 'Living room', address: deviceAddress }];
+  preview.state.setState({ announced });
+
   // The ready line does not wait for it.
   const second = startSecondDevice(
     { port: ports.secondDevice },
