@@ -1,4 +1,4 @@
-import { phoneIdOfPass, type RecoveryRequest } from '@hearthroll/contracts';
+import { phoneIdOf, type RecoveryRequest } from '@hearthroll/contracts';
 import { findPhone } from '../auth/queries';
 import { signedOut } from '../auth/service';
 import type { Context } from '../context';
@@ -23,7 +23,7 @@ export function createRecovery({ db, vault }: Context) {
     const accountId =
       proof === 'recovery'
         ? await guess(address, proof, () => holderOfCode(secret))
-        : (await findPhone(db, phoneIdOfPass(secret)))?.account_id;
+        : (await findPhone(db, phoneIdOf(secret)))?.account_id;
     if (!accountId) throw signedOut();
     const { username } = await getActiveAccount(db, accountId);
     const ticket = await vault.signTicket({ purpose: 'recover', accountId, username });
