@@ -104,6 +104,16 @@ export const phoneIdOf = (keyOrPass: string) =>
   phoneIdOfProof(phoneProofOf(isPhonePass(keyOrPass) ? keyOrPass : phonePassOf(keyOrPass)));
 export const phoneIdSchema = z.string().regex(/^[0-9a-f]{32}$/);
 
+/**
+ * A phone key is `<random>.<salt>.<unlock secret>`. The device can derive that secret from the salt
+ * only with the account key, so its answer to a fresh nonce shows that the account is unlocked.
+ */
+export const unlockProofOf = (unlockSecret: string, nonce: string) =>
+  hex.encode(hmac(sha256, utf8.decode(unlockSecret), utf8.decode(nonce)));
+export const unlockChallengeSchema = z.object({ salt: z.guid(), nonce: z.guid() });
+export type UnlockChallenge = z.infer<typeof unlockChallengeSchema>;
+export const unlockProofReplySchema = z.object({ proof: z.string() });
+
 /** Either one earns a ticket that restores the Firebase sign-in. */
 export const recoveryRequestSchema = z.discriminatedUnion('proof', [
   z.object({ proof: z.literal('recovery'), secret: recoveryCodeSchema }),

@@ -19,7 +19,7 @@ import { signInRoutes } from './sign-in-routes';
 const changeParams = z.object({ id: z.uuid() });
 
 export function accountRoutes(api: Api, accounts: AccountService, auth: AuthService): void {
-  signInRoutes(api, accounts);
+  signInRoutes(api, accounts, auth);
   cutTransfersAtSignOut(api, auth);
 
   api.get(

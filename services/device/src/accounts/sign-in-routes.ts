@@ -7,14 +7,17 @@ import {
   recoveryReplySchema,
   recoveryRequestSchema,
   signInStatusSchema,
+  unlockChallengeSchema,
+  unlockProofReplySchema,
 } from '@hearthroll/contracts';
+import type { AuthService } from '../auth/service';
 import { type Api, NO_CONTENT, noContent } from '../http/api';
 import type { AccountService } from './service';
 
 const config = { admits: 'visitor' } as const;
 
 /** The routes that do without a phone key. */
-export function signInRoutes(api: Api, accounts: AccountService): void {
+export function signInRoutes(api: Api, accounts: AccountService, auth: AuthService): void {
   api.get(
     '/sign-in',
     {
@@ -62,6 +65,19 @@ export function signInRoutes(api: Api, accounts: AccountService): void {
       },
     },
     ({ visitor, body }) => accounts.addPhone(visitor, body),
+  );
+
+  api.post(
+    '/sign-in/unlock-proof',
+    {
+      config,
+      schema: {
+        summary: 'Have the device prove that the account is unlocked',
+        body: unlockChallengeSchema,
+        response: { 200: unlockProofReplySchema },
+      },
+    },
+    async ({ visitor, body }) => ({ proof: auth.proveUnlocked(visitor, body) }),
   );
 
   api.post(

@@ -1,5 +1,12 @@
 import { createHash } from 'node:crypto';
-import { HearthrollError, isPhonePass, phoneIdOf, type SignedInPhone } from '@hearthroll/contracts';
+import {
+  HearthrollError,
+  isPhonePass,
+  phoneIdOf,
+  type SignedInPhone,
+  type UnlockChallenge,
+  unlockProofOf,
+} from '@hearthroll/contracts';
 import { getActiveAccount } from '../accounts/queries';
 import type { Caller, Context, KeyHolder, Visitor } from '../context';
 import { notFound } from '../not-found';
@@ -37,6 +44,12 @@ export function createAuthService(context: Context, verifyToken: TokenVerifier) 
     return uid;
   }
 
+  function unlockedKeyOf(accountId: string) {
+    const key = vault.keyOf(accountId);
+    if (key) return key;
+    throw new HearthrollError('DEVICE_LOCKED', 'The home device has restarted, and is locked.');
+  }
+
   function recall(phoneId: string, token: string): Caller | undefined {
     const known = admitted.get(phoneId);
     if (known?.token !== token) return undefined;
@@ -68,11 +81,8 @@ export function createAuthService(context: Context, verifyToken: TokenVerifier) 
 
     const { username, role } = await getActiveAccount(db, accountId);
     const key = isPhonePass(phoneKey)
-      ? vault.keyOf(accountId)
+      ? unlockedKeyOf(accountId)
       : await vault.openByPhoneKey(accountId, phoneKey);
-    if (!key) {
-      throw new HearthrollError('DEVICE_LOCKED', 'The home device has restarted, and is locked.');
-    }
     await saveLastCall(db, phoneId, hashOf(token), new Date(now()));
     if (dismissals !== dismissalsBefore) return admitAtHome(token, phoneKey);
 
@@ -105,6 +115,9 @@ export function createAuthService(context: Context, verifyToken: TokenVerifier) 
       await accountIdOf(token);
       return admitAtHome(token, phoneKey);
     },
+
+    proveUnlocked: ({ accountId }: Visitor, { salt, nonce }: UnlockChallenge) =>
+      unlockProofOf(unlockedKeyOf(accountId).unlockSecretFor(salt), nonce),
 
     /** Signs a phone in, and resolves to its key. */
     async addPhone({ accountId, key }: KeyHolder, token: string, name: string): Promise<string> {

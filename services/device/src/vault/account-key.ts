@@ -48,6 +48,11 @@ export class AccountKey {
     return createHmac('sha256', this.#searchKey).update(`${kind}/${value}`).digest();
   }
 
+  /** Shared with one phone, which can then tell whether the device has this key open. */
+  unlockSecretFor(salt: string): string {
+    return deriveKey(this.#identity, `hearthroll/unlock/${salt}`).toString('base64url');
+  }
+
   sealFileKey(fileId: string, fileKey: FileKey): Buffer {
     return fileKey.wrap(this.#sealingKey, `files/${fileId}`);
   }

@@ -70,7 +70,8 @@ export function createVault(mirror: Mirror, deviceKey: DeviceKey, now: () => num
       filesOf(accountId, kind).keepWaiting(),
 
     async makePhoneKey(accountId: string, key: AccountKey): Promise<string> {
-      const phoneKey = randomBytes(PHONE_KEY_BYTES).toString('base64url');
+      const [random, salt] = [randomBytes(PHONE_KEY_BYTES).toString('base64url'), randomUUID()];
+      const phoneKey = `${random}.${salt}.${key.unlockSecretFor(salt)}`;
       const wrapped = seal(wrappingKeyOf(phoneKey), accountId, Buffer.from(key[IDENTITY]));
       await mirror.write(paths.phoneWrap(accountId, phoneIdOf(phoneKey)), wrapped);
       return phoneKey;

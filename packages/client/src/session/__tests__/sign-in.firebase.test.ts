@@ -164,7 +164,12 @@ test("finding a device refuses what is not one, or claims another's id", async (
   const dead = await listenOnLoopback((socket) => socket.destroy());
   await refused(client.findDevice(formatAddress(dead.address)), 'DEVICE_UNREACHABLE');
 
-  const body = JSON.stringify({ id: 'a'.repeat(52), name: 'Attic', protocolVersion: 1 });
+  const body = JSON.stringify({
+    id: 'a'.repeat(52),
+    name: 'Attic',
+    protocolVersion: 1,
+    isSetUp: true,
+  });
   vi.spyOn(ports.transport, 'request')
     .mockResolvedValueOnce({ status: 404, headers: {}, body: '<h1>Router</h1>' })
     .mockResolvedValueOnce({ status: 200, headers: {}, body });

@@ -35,9 +35,9 @@ beforeAll(async () => {
   );
 });
 
-test('only the greeting and recovery are open, and only signing in does without a phone key', () => {
+test('only the greetings and recovery are open, and only signing in does without a phone key', () => {
   const needing = (count) => routes.filter(({ needs }) => needs === count).map(({ path }) => path);
-  expect(needing(0)).toEqual(['/hello', '/sign-in/recovery']);
+  expect(needing(0).sort()).toEqual(['/hello', '/route/proof', '/sign-in/recovery']);
   expect(needing(1).filter((path) => !path.startsWith('/sign-in'))).toEqual([]);
   expect(needing(2).length).toBeGreaterThan(20);
 });
