@@ -12,10 +12,10 @@ const schema = z.object({
   code: z.string().refine((code) => setupCodeSchema.safeParse(code).success),
 });
 
-export function useCodeForm() {
+export function useCodeForm(address = '') {
   const { t } = useTranslation();
   return useForm({
-    defaultValues: { address: '', code: '' },
+    defaultValues: { address, code: '' },
     resolver: zodResolver(schema, { error: () => t('setup.code.invalid') }),
   });
 }

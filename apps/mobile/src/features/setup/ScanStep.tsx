@@ -7,14 +7,14 @@ import Server from 'lucide-react-native/icons/server';
 import Signal from 'lucide-react-native/icons/signal';
 import SignalHigh from 'lucide-react-native/icons/signal-high';
 import SignalLow from 'lucide-react-native/icons/signal-low';
-import type { ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Button, EmptyState, Row, showError } from '../../components';
 import { describeError } from '../../i18n';
 import { usePlatform } from '../../services';
+import { useTimedScan, type Scanner } from '../discovery/use-timed-scan';
 import { Intro } from '../onboarding/Intro';
 import { ScanCard } from './ScanCard';
-import { useScan } from './use-scan';
 
 const STRONG_DBM = -65;
 const FAIR_DBM = -80;
@@ -33,8 +33,16 @@ interface ScanStepProps {
 
 export function ScanStep({ wanted, onChoose, children }: ScanStepProps) {
   const { t } = useTranslation();
-  const { photos } = usePlatform();
-  const { isScanning, devices, error, scanAgain } = useScan(SETUP_ADVERTISED_UUIDS[wanted]);
+  const { photos, radio } = usePlatform();
+  const uuid = SETUP_ADVERTISED_UUIDS[wanted];
+  const scanner = useMemo<Scanner<NearbyDevice>>(
+    () => ({
+      ready: () => radio.ready(),
+      scan: (onFound, signal) => radio.scan(uuid, (found) => onFound(found.radioId, found), signal),
+    }),
+    [radio, uuid],
+  );
+  const { isScanning, devices, error, scanAgain } = useTimedScan(scanner);
   const count = devices.length;
   const isDenied = hasErrorCode(error, 'BLUETOOTH_DENIED');
   const fault = isDenied ? 'denied' : hasErrorCode(error, 'BLUETOOTH_OFF') ? 'off' : 'failed';

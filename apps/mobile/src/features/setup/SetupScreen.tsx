@@ -1,9 +1,9 @@
 import { meetNewDevice, type NearbyDevice, type NewDevice } from '@hearthroll/client';
 import type { OwnerDetails, WifiDetails } from '@hearthroll/contracts';
-import { useNavigation } from '@react-navigation/native';
 import EthernetPort from 'lucide-react-native/icons/ethernet-port';
 import { useTranslation } from 'react-i18next';
 import { Button, Screen } from '../../components';
+import type { RootScreenProps } from '../../navigation/routes';
 import { usePlatform } from '../../services';
 import { CodeStep, useCodeForm } from './CodeStep';
 import { OwnerStep, useOwnerForm } from './OwnerStep';
@@ -21,14 +21,15 @@ type Step =
   | { name: 'owner'; device: NewDevice; wifi: WifiDetails | null }
   | { name: 'run'; device: NewDevice; wifi: WifiDetails | null; owner: OwnerDetails };
 
-export function SetupScreen() {
+export function SetupScreen({ navigation, route }: RootScreenProps<'Setup'>) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const platform = usePlatform();
-  const codeForm = useCodeForm();
+  const codeForm = useCodeForm(route.params?.address);
   const wifiForm = useWifiForm();
   const ownerForm = useOwnerForm();
-  const { step, advance, backTo, finishAt } = useSteps<Step>({ name: 'scan' });
+  const { step, advance, backTo, finishAt } = useSteps<Step>({
+    name: route.params ? 'code' : 'scan',
+  });
 
   return (
     <Screen key={step.name} title={t('setup.title')} onBack={() => navigation.goBack()}>
