@@ -36,7 +36,7 @@ export function createBackupEngine(options: BackupOptions): BackupEngine {
   const runs = new Set<() => void>();
 
   const publishSoon = throttle(publish, PUBLISH_EVERY_MS, { edges: ['trailing'] });
-  const preferences = createPreferences(storage);
+  const preferences = createPreferences(storage, options.startsOff);
   const queue = createQueue(storage, publishSoon);
   const uploader = createUploader(options, queue, { onProgress: publishSoon, onOpening: advance });
   const scanning = new Chore(scanSource, advance);

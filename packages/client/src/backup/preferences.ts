@@ -33,13 +33,13 @@ export function scopeOf({ includeVideos, albumIds }: BackupSettings): Scope {
 }
 
 /** All that the engine saves beside its jobs. */
-export function createPreferences(storage: KeyValueStore) {
-  const defaults = valuesSchema.parse({});
+export function createPreferences(storage: KeyValueStore, startsOff = false) {
+  const defaults = valuesSchema.parse({ settings: { enabled: !startsOff } });
   const oneAtATime = pLimit(1);
   let values: Values | undefined;
 
   async function read(): Promise<Values> {
-    const text = (await storage.getMany([KEY]))[KEY] ?? '{}';
+    const text = (await storage.getMany([KEY]))[KEY] ?? '';
     const [, saved] = attempt(() => valuesSchema.parse(JSON.parse(text)));
     return saved ?? defaults;
   }

@@ -106,6 +106,8 @@ export interface BackupOptions {
   /** Belongs to one account. The engine's keys start with `backup/`. */
   storage: KeyValueStore;
   intent: UploadIntent;
+  /** With no settings saved, backup is off until its person turns it on. */
+  startsOff?: boolean;
   timeZone(): string;
 }
 

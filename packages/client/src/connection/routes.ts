@@ -19,6 +19,8 @@ import type { RouteFault, Routes, RouteTest } from './types';
 const LEARN_EVERY_MS = 60_000;
 const RETRY_AFTER_MS = 1000;
 
+const routeOf = ({ route, awayUrl }: RouteStatus) => awayRouteOf(route, awayUrl);
+
 function faultOf(error: unknown): RouteFault {
   if (hasErrorCode(error, 'DEVICE_UNREACHABLE') && error.params.status) return 'notForwarded';
   return hasErrorCode(error, 'DEVICE_MISMATCH') ? 'notThisDevice' : 'noAnswer';
@@ -26,7 +28,7 @@ function faultOf(error: unknown): RouteFault {
 
 /** Follows the route that the owner chose, tests it, and changes it. */
 export function createRoutes(transport: Transport, router: Router, link: DeviceLink) {
-  /** So that a route which is only on trial is never taken for the chosen one. */
+  /** So that a slow answer never undoes a later choice. */
   const inTurn = pLimit(1);
   let learntAtMs = -Infinity;
 
@@ -34,7 +36,7 @@ export function createRoutes(transport: Transport, router: Router, link: DeviceL
     readReply(routeStatusSchema, await link.call(method, '/route', choice));
 
   async function adopt(status: RouteStatus): Promise<RouteStatus> {
-    await router.setRoute(awayRouteOf(status.route, status.awayUrl));
+    if (!status.isTrial) await router.setRoute(routeOf(status));
     return status;
   }
 
@@ -44,14 +46,13 @@ export function createRoutes(transport: Transport, router: Router, link: DeviceL
     probe(transport, { ...device, away, isAway: away !== undefined }).then(() => null, faultOf);
 
   async function test(device: PinnedDevice, status: RouteStatus): Promise<RouteTest> {
-    const away = awayRouteOf(status.route, status.awayUrl);
+    const away = routeOf(status);
     return { fault: status.reason ?? (await tryFromHere(device, away)), isUndone: false };
   }
 
-  /** The device goes back to its old route unless the choice is repeated over the new one. */
-  async function chooseFromAway(device: PinnedDevice, choice: RouteChoice, away: AwayRoute) {
+  /** Has the device try a route out. Its answer may be cut off with the old route. */
+  async function tryOut(device: PinnedDevice, choice: RouteChoice, away: AwayRoute) {
     const giveUpAtMs = Date.now() + ROUTE_TRIAL_MS / 3;
-    // The answer may be cut off with the old route.
     const status = await ask('PUT', choice).catch((error: unknown) => {
       if (!hasErrorCode(error, 'DEVICE_UNREACHABLE')) throw error;
     });
@@ -60,28 +61,33 @@ export function createRoutes(transport: Transport, router: Router, link: DeviceL
       await delay(RETRY_AFTER_MS);
       fault = await tryFromHere(device, away);
     }
-    if (fault) return { fault, isUndone: true };
+    return fault;
+  }
 
+  /** The device goes back to its old route unless the choice is repeated, over the new one. */
+  async function keep(device: PinnedDevice, choice: RouteChoice, away: AwayRoute) {
+    const isKept = () => ask('PUT', choice).then(({ isTrial }) => !isTrial, noop);
     await router.setRoute(away);
-    try {
-      await ask('PUT', choice).catch(() => ask('PUT', choice));
-      return { fault: null, isUndone: false };
-    } catch (error) {
-      await router.setRoute(device.away);
-      return { fault: faultOf(error), isUndone: true };
-    }
+    if ((await isKept()) || (await isKept())) return null;
+    await router.setRoute(device.away);
+    return 'noAnswer';
   }
 
   async function choose(choice: RouteChoice): Promise<RouteTest> {
-    const { developerRelayUrl } = await learn();
-    const url = choice.route === 'relay' ? developerRelayUrl : (choice.routeUrl ?? '');
+    const running = await learn();
+    const url = choice.route === 'relay' ? running.developerRelayUrl : (choice.routeUrl ?? '');
     const away = awayRouteOf(choice.route, url);
     const device = await router.reach();
-    if (device.isAway && choice.route === 'home') return { fault: 'notAtHome', isUndone: true };
-    if (device.isAway && away && !isEqual(away, device.away)) {
-      return chooseFromAway(device, choice, away);
+    if (device.isAway && choice.route === 'home') return { fault: 'notAtHome', isUndone: false };
+    if (!device.isAway || !away || isEqual(away, device.away)) {
+      return test(device, await adopt(await ask('PUT', choice)));
     }
-    return test(device, await adopt(await ask('PUT', choice)));
+    // A second try at a route that is still on trial must not pass for the word that keeps it.
+    const isOnTrial = isEqual(away, routeOf(running));
+    const fault =
+      (await (isOnTrial ? tryFromHere(device, away) : tryOut(device, choice, away))) ??
+      (await keep(device, choice, away));
+    return { fault, isUndone: fault !== null };
   }
 
   const routes: Routes = {

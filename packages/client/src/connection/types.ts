@@ -16,7 +16,7 @@ export type RouteFault = RouteFailure | 'noAnswer' | 'notForwarded' | 'notThisDe
 export interface RouteTest {
   /** Null for a pass. */
   fault: RouteFault | null;
-  /** The choice failed from away, so the route that this phone depends on stays. */
+  /** The choice failed from away, so the device goes back to its earlier route. */
   isUndone: boolean;
 }
 

@@ -6,15 +6,18 @@ export const never = () => new Promise<never>(() => {});
 export const reply = (status, body = '', headers = {}) => ({ status, body, headers });
 export const refusal = (code) =>
   reply(DEVICE_ERROR_STATUS[code], JSON.stringify({ code, message: code, params: {} }));
+export const DEVICE_ID = deviceIdOfPin('0'.repeat(64));
 export const EMPTY_TIMELINE = reply(200, JSON.stringify({ epoch: 'e', change: 0, days: [] }));
 
 /** A session on a stopped clock, whose network gives the answers that no real one gives on cue. */
-export function scriptedSession() {
+export function scriptedSession({ away, discovery } = {}) {
   vi.useFakeTimers();
   onTestFinished(() => void vi.useRealTimers());
   const sockets = [];
   const parts = {
     request: vi.fn().mockResolvedValue(EMPTY_TIMELINE),
+    /** Answers each probe, given the host that it went to. */
+    hello: vi.fn().mockResolvedValue(reply(200)),
     sendRange: vi.fn(),
     fetchToken: vi.fn().mockResolvedValue('second'),
     save: vi.fn().mockResolvedValue(undefined),
@@ -22,18 +25,20 @@ export function scriptedSession() {
   };
   const opened = openSession({
     ...parts,
+    discovery,
     files: parts,
     transport: {
-      connect: async () => 'https://device.invalid',
-      request: parts.request,
-      openSocket(_resource, handlers) {
-        const socket = { ...handlers, close: vi.fn() };
+      connect: async ({ host }) => `https://${host}`,
+      request: (sent) =>
+        sent.url.endsWith('/hello') ? parts.hello(new URL(sent.url).host) : parts.request(sent),
+      openSocket(resource, handlers) {
+        const socket = { ...resource, ...handlers, close: vi.fn() };
         sockets.push(socket);
         return socket.close;
       },
     },
     saved: {
-      device: { id: deviceIdOfPin('0'.repeat(64)) },
+      device: { id: DEVICE_ID, address: { host: 'device.invalid', port: 8443 }, away },
       phoneKey: 'key',
       tokens: { newest: 'first', accepted: 'first', receivedAtMs: Date.now() },
     },

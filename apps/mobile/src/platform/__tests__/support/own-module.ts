@@ -10,8 +10,8 @@ import type { Phone } from './phone';
 
 export const sha256 = (data: Buffer | string) => createHash('sha256').update(data).digest('hex');
 
-async function handshake(host: string, port: number) {
-  const socket = tls.connect({ host, port, rejectUnauthorized: false });
+async function handshake(host: string, port: number, servername?: string) {
+  const socket = tls.connect({ host, port, servername, rejectUnauthorized: false });
   await once(socket, 'secureConnect').catch((error: Error) => {
     throw nativeError('DEVICE_UNREACHABLE', error.message);
   });
@@ -120,9 +120,9 @@ export function ownModule(phone: Phone) {
       return pin;
     },
 
-    async openForwarder(host: string, port: number, certSha256: string) {
+    async openForwarder(host: string, port: number, certSha256: string, serverName: string | null) {
       async function forward(app: net.Socket) {
-        const { socket, pin } = await handshake(host, port);
+        const { socket, pin } = await handshake(host, port, serverName ?? undefined);
         phone.cleanups.push(() => socket.destroy());
         if (pin !== certSha256) throw new Error('This is not the pinned certificate.');
         await pipeline(app, socket, app);
