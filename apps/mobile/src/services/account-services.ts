@@ -32,6 +32,7 @@ export function openAccount(platform: Platform, session: Session): AccountServic
     source: platform.photos,
     storage,
     intent: 'backup',
+    startsOff: account.emptied,
     timeZone: () => platform.locale.timeZone(),
   });
   return {
