@@ -8,7 +8,7 @@ import type { TestLogin } from '../logins';
 import { DEMO_PROJECT_ID } from '../stand-ins/emulator-token-verifier';
 import { authEmulatorUrl } from './emulators';
 
-const adminAuth = once(() => {
+export const adminAuth = once(() => {
   // Throws where there is no emulator, in which case the SDK would go to Google.
   authEmulatorUrl();
   process.env.METADATA_SERVER_DETECTION = 'none';

@@ -18,6 +18,8 @@ const PATHS = [
   'members/ben',
   'pairs/ada-cy',
   'codes/123456',
+  'guesses/abc',
+  'spentTickets/abc',
   'other/ada/below/one',
 ];
 const STORED = { deviceId: 'home', uid: 'ada', role: 'member' };

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { type Role, signInEmail } from '@hearthroll/contracts';
-import type { UserIdentifier } from 'firebase-admin/auth';
+import type { FirebaseAuthError, UserIdentifier } from 'firebase-admin/auth';
 import { refusal } from './callable';
 import { voidCodes } from './codes';
 import { auth, devices, members } from './firebase';
@@ -30,7 +30,9 @@ export async function lookUp({ deviceId, accountId }: Subject) {
 /** `members/` goes last: until then the account id stays its device's, and a repeat finishes. */
 export async function eraseUser(accountId: string): Promise<void> {
   await voidCodes(accountId);
-  if (await findUser({ uid: accountId })) await auth.deleteUser(accountId);
+  await auth.deleteUser(accountId).catch((error: FirebaseAuthError) => {
+    if (error.code !== 'auth/user-not-found') throw error;
+  });
   const owned = await devices.where('ownerId', '==', accountId).get();
   await Promise.all(owned.docs.map(({ ref }) => ref.delete()));
   await members.doc(accountId).delete();

@@ -32,7 +32,7 @@ export function createErasure(
   { auth, uploads }: { auth: AuthService; uploads: UploadService },
   { functionsUrl, onAbandoned }: ErasureOptions,
 ) {
-  const { db, mirror, catalog, now } = context;
+  const { db, mirror, vault, catalog, log, now } = context;
   const activity = createActivity();
   const tellCloud = createCloudTeller(context, functionsUrl);
   const oneAtATime = pLimit(1);
@@ -78,6 +78,9 @@ export function createErasure(
     }
     for (const kind of ['phone', 'asset', 'file'] as const) {
       while (await commit((tx) => queries.burySome(tx, accountId, kind)));
+    }
+    for (const { id } of await queries.listBuriedPhones(db, accountId)) {
+      await vault.removePhoneKey(accountId, id);
     }
     await commit(async (tx) => {
       await queries.deleteTraces(tx, accountId);
@@ -127,7 +130,7 @@ export function createErasure(
     /** For each start, once a new owner's account is there. */
     async catchUp(): Promise<void> {
       for (const step of [beginOverdue, repeatForReturnedDisk, reportIfAbandoned]) {
-        await step().catch((error) => context.log.fault('An erasure is behind', error));
+        await step().catch((error) => log.fault('An erasure is behind', error));
       }
     },
   };

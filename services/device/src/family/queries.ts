@@ -92,3 +92,8 @@ export function findErasedFiles(db: Database) {
 export function listUploads(db: Database, accountId: string) {
   return db.selectFrom('uploads').select('id').where('account_id', '=', accountId).execute();
 }
+
+export function listBuriedPhones(db: Database, accountId: string) {
+  const tombstones = db.selectFrom('tombstones').select('id').where('kind', '=', 'phone');
+  return tombstones.where('account_id', '=', accountId).execute();
+}
