@@ -1,10 +1,10 @@
 import { hasErrorCode } from '@hearthroll/contracts';
-import { useMutation } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Server from 'lucide-react-native/icons/server';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { Button, EmptyState, Notice, Row, showError } from '../../components';
@@ -24,15 +24,26 @@ export function DevicesAtHome({ onOpen, onUseCode }: DevicesAtHomeProps) {
   const { colors } = useTheme();
   const { photos } = usePlatform();
   const { devices, isScanning, isDenied, isOffWifi, error, scanAgain } = useDiscovery();
-  const opening = useMutation({ mutationFn: ({ addresses }: Sighting) => onOpen(addresses) });
+  const [openingId, setOpeningId] = useState<string>();
+  const [failure, setFailure] = useState<string>();
   const count = devices.length;
   const rescan = {
     label: t('discovery.scanAgain'),
     onPress() {
-      opening.reset();
+      setFailure(undefined);
       scanAgain();
     },
   };
+
+  async function open({ id, name, addresses }: Sighting) {
+    setOpeningId(id);
+    setFailure(undefined);
+    await onOpen(addresses).catch((fault) => {
+      const isSilent = hasErrorCode(fault, 'DEVICE_UNREACHABLE');
+      setFailure(isSilent ? t('discovery.silent', { name }) : describeError(fault));
+    });
+    setOpeningId(undefined);
+  }
 
   const rows = devices.map((device) => (
     <Row
@@ -41,12 +52,12 @@ export function DevicesAtHome({ onOpen, onUseCode }: DevicesAtHomeProps) {
       title={device.name}
       subtitle={device.addresses[0]}
       trailing={
-        opening.isPending && opening.variables.id === device.id ? (
+        openingId === device.id ? (
           <ActivityIndicator aria-label={t('discovery.address.looking')} color={colors.link} />
         ) : undefined
       }
-      disabled={opening.isPending}
-      onPress={() => opening.mutate(device)}
+      disabled={openingId !== undefined}
+      onPress={() => void open(device)}
     />
   ));
 
@@ -90,16 +101,7 @@ export function DevicesAtHome({ onOpen, onUseCode }: DevicesAtHomeProps) {
         {count > 0 ? rows : <EmptyState {...(denied || offWifi || timedOut)} />}
         {count > 0 && <Button {...rescan} variant="plain" compact />}
       </ScanCard>
-      {opening.isError && (
-        <Notice
-          tone="danger"
-          message={
-            hasErrorCode(opening.error, 'DEVICE_UNREACHABLE')
-              ? t('discovery.silent', { name: opening.variables.name })
-              : describeError(opening.error)
-          }
-        />
-      )}
+      {failure !== undefined && <Notice tone="danger" message={failure} />}
     </>
   );
 }
