@@ -65,27 +65,31 @@ export function DeviceUpdateScreen({ navigation }: RootScreenProps<'DeviceUpdate
   const fault = isIdle && !check.isPending && error;
   const offer = status?.check === 'available' && !status.obstacle ? status.release : null;
 
-  const action =
-    offer && isOwner && !fault ? (
+  const canStart = offer && isOwner && !fault;
+
+  const actions = (
+    <>
+      {canStart && (
+        <Button
+          label={t('update.start')}
+          busy={start.isPending}
+          onPress={() => start.mutate(offer.version)}
+        />
+      )}
       <Button
-        label={t('update.start')}
-        busy={start.isPending}
-        onPress={() => start.mutate(offer.version)}
-      />
-    ) : (
-      <Button
-        variant="secondary"
+        variant={canStart ? 'plain' : 'secondary'}
         label={t('update.check')}
         busy={check.isPending || (!status && !error)}
         onPress={() => check.mutate()}
       />
-    );
+    </>
+  );
 
   return (
     <Screen
       title={t('update.title')}
       onBack={() => navigation.goBack()}
-      footer={isIdle && (fault || status?.check !== 'noSource') && action}
+      footer={isIdle && (fault || status?.check !== 'noSource') && actions}
     >
       {fault ? (
         <Notice
