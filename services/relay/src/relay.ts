@@ -123,7 +123,7 @@ export async function startRelay(settings: Settings, logger: Logger) {
 
   const heartbeat = setInterval(() => {
     for (const device of devices.all) {
-      if (device.owesPong) device.link?.destroy();
+      if (device.owesPong || device.link?.writableNeedDrain) device.link?.destroy();
       else if (device.link) wire.send(device.link, { type: 'ping' });
       device.owesPong = true;
     }

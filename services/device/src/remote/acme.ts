@@ -9,10 +9,15 @@ import type { Folder } from '../disks/folder';
 
 const ACCOUNT_FILE_NAME = 'acme-account.pem';
 const REQUEST_TIMEOUT_MS = 30_000;
+const MAX_REPLY_BYTES = 1_000_000;
 const FIRST_POLL_MS = 1000;
 
 // Its own retries would sleep for as long as an authority asks, and hold up a shutdown.
-merge(acme.axios.defaults, { timeout: REQUEST_TIMEOUT_MS, acmeSettings: { retryMaxAttempts: 0 } });
+merge(acme.axios.defaults, {
+  timeout: REQUEST_TIMEOUT_MS,
+  maxContentLength: MAX_REPLY_BYTES,
+  acmeSettings: { retryMaxAttempts: 0 },
+});
 // It stumbles over a request that got no answer.
 acme.axios.interceptors.response.use(null, (error: unknown) => {
   throw error instanceof TypeError ? new Error('The authority could not be reached.') : error;
@@ -40,9 +45,11 @@ export async function orderCertificate(
   const key = await acme.crypto.createPrivateEcdsaKey();
   // A common name holds only 64 characters.
   const [, csr] = await acme.crypto.createCsr({ altNames: [name] }, key);
-  const cert = await new acme.Client({ directoryUrl, accountKey, backoffMin: FIRST_POLL_MS }).auto({
+  const client = new acme.Client({ directoryUrl, accountKey, backoffMin: FIRST_POLL_MS });
+  // For a known key this updates the account, and an authority may refuse an empty update.
+  await client.createAccount({ termsOfServiceAgreed: true, contact: [] });
+  const cert = await client.auto({
     csr,
-    termsOfServiceAgreed: true,
     challengePriority: ['tls-alpn-01'],
     skipChallengeVerification: true,
     async challengeCreateFn(authorization, _, keyAuthorization) {
