@@ -1,9 +1,9 @@
-import { networkInterfaces } from 'node:os';
 import { HearthrollError } from '@hearthroll/contracts';
 import { asyncNoop } from 'es-toolkit';
 import { offerFolders } from '../disks/prepare-folders';
 import { reachDiskHelper } from '../disks/prepare-protocol';
 import type { Board } from '../setup/board';
+import { isWildcard, networkAddresses } from './addresses';
 
 interface BoardOptions {
   host: string;
@@ -12,14 +12,6 @@ interface BoardOptions {
   busAddress: string | undefined;
   /** The disk helper's socket. Without it no disk is erased, and `diskDirs` serve as they are. */
   diskHelper: string | undefined;
-}
-
-function addressesOf(host: string): string[] {
-  if (host !== '0.0.0.0' && host !== '::') return [host];
-  return Object.values(networkInterfaces())
-    .flatMap((own) => own ?? [])
-    .filter(({ family, internal }) => family === 'IPv4' && !internal)
-    .map(({ address }) => address);
 }
 
 /** The real machine. D-Bus is loaded only on one that uses it. */
@@ -38,7 +30,7 @@ export function createBoard({ host, diskDirs, busAddress, diskHelper }: BoardOpt
         const { joinWifi } = await import('./network-manager');
         await joinWifi(busAddress, wifi);
       },
-      addresses: async () => addressesOf(host),
+      addresses: async () => (isWildcard(host) ? networkAddresses() : [host]),
     },
     disks: diskHelper ? reachDiskHelper(diskHelper) : offerFolders(diskDirs),
   };

@@ -1,20 +1,12 @@
-import { networkInterfaces } from 'node:os';
 import { type Announcement, MDNS_SERVICE_TYPE, PROTOCOL_VERSION } from '@hearthroll/contracts';
 import { type CiaoService, getResponder, type Responder } from '@homebridge/ciao';
-import { findKey } from 'es-toolkit';
 import type { Log } from '../log';
+import { isWildcard, networkAddresses } from './addresses';
 
-/** Undefined for all of them. Given an address that it cannot place, the library would take all. */
-function interfaceOf(host: string): string | undefined {
-  if (host === '0.0.0.0' || host === '::') return undefined;
-  const name = findKey(
-    networkInterfaces(),
-    (own) => !!own?.some(({ address }) => address === host),
-  );
-  return String(name ?? 'lo');
-}
-
-/** Announces the device on the networks where `host` listens, and follows their addresses. */
+/**
+ * Announces the device on the networks where `host` listens, and follows their addresses. A server
+ * on loopback is on none, and opens no socket: the library would bind one to every address.
+ */
 export function createAnnouncer(host: string, log: Log) {
   let responder: Responder | undefined;
   let service: CiaoService | undefined;
@@ -22,9 +14,10 @@ export function createAnnouncer(host: string, log: Log) {
   return {
     /** Call it again when the name changes. A device that cannot announce itself still runs. */
     announce: ({ id, name, port }: { id: string; name: string; port: number }): void => {
+      if (!isWildcard(host) && !networkAddresses().includes(host)) return;
       const txt: Announcement = { id, name, protocol: String(PROTOCOL_VERSION) };
       if (service) return service.updateTxt(txt);
-      responder = getResponder({ interface: interfaceOf(host) });
+      responder = getResponder(isWildcard(host) ? {} : { interface: host });
       service = responder.createService({
         // Also its host name, so the owner's own words go only in the TXT record.
         name: `hearthroll-${id.slice(0, 4)}`,

@@ -1,47 +1,18 @@
-import { randomBytes } from 'node:crypto';
-import { createSocket } from 'node:dgram';
-import { once } from 'node:events';
 import { mkdir, mkdtemp, readdir, rm, symlink, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { announcementSchema, deviceIdOfPin, PROTOCOL_VERSION } from '@hearthroll/contracts';
-import { decode, encode } from 'dns-packet';
+import { getResponder } from '@homebridge/ciao';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createBoard } from '..';
 import { createAnnouncer } from '../mdns';
 
 const LOOPBACK = '127.0.0.1';
 
-test('answers an mDNS query with its id, protocol, address and latest name', async () => {
-  const id = deviceIdOfPin(randomBytes(32).toString('hex'));
-  const log = { fault: vi.fn() };
-  const announcer = createAnnouncer(LOOPBACK, log);
-  onTestFinished(announcer.close);
-  const socket = createSocket('udp4');
-  onTestFinished(() => void socket.close());
-  await once(socket.bind(0, LOOPBACK), 'listening');
-  socket.setMulticastInterface(LOOPBACK);
+vi.mock('@homebridge/ciao', () => ({ getResponder: vi.fn() }));
 
-  const heard = {};
-  socket.on('message', (bytes) => {
-    const { answers, additionals } = decode(bytes);
-    for (const { name, type, data } of [...answers, ...additionals]) {
-      if (name.startsWith(`hearthroll-${id.slice(0, 4)}.`)) heard[type] = data;
-    }
-  });
-  function ask() {
-    const questions = [{ type: 'PTR', name: '_hearthroll._tcp.local' }];
-    socket.send(encode({ type: 'query', questions }), 5353, '224.0.0.251');
-    const txt = Object.fromEntries(heard.TXT.map((entry) => entry.toString().split('=')));
-    return { ...announcementSchema.parse(txt), host: heard.A, port: heard.SRV.port };
-  }
-
-  const rest = { protocol: String(PROTOCOL_VERSION), host: LOOPBACK };
-  for (const name of ['Hearthroll AB12', `St. Mary’s ${'家'.repeat(29)}`]) {
-    announcer.announce({ id, name, port: 8443 });
-    await expect.poll(ask).toEqual({ id, name, port: 8443, ...rest });
-  }
-  expect(log.fault).not.toHaveBeenCalled();
+test.each([LOOPBACK, '127.0.0.2', 'localhost', '::1'])('a server on %s starts no mDNS', (host) => {
+  createAnnouncer(host, {}).announce({ id: 'a'.repeat(52), name: 'Living room', port: 8443 });
+  expect(getResponder).not.toHaveBeenCalled();
 });
 
 test('a plain computer offers the folders that exist, erases neither, and needs a cable', async () => {
