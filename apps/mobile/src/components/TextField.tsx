@@ -47,7 +47,7 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={styles.input}
+          style={[styles.input, input.multiline && styles.lines]}
           {...input}
         />
         {secureTextEntry && (
@@ -83,6 +83,7 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   focused: { borderColor: colors.button, boxShadow: `0px 0px 0px 1px ${colors.button}` },
   invalid: { borderColor: colors.danger, boxShadow: `0px 0px 0px 1px ${colors.danger}` },
+  lines: { paddingVertical: spacing.gap },
   input: {
     flex: 1,
     minWidth: 0,

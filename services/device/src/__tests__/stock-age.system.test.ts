@@ -1,4 +1,4 @@
-import { randomBytes, X509Certificate } from 'node:crypto';
+import { randomBytes, randomUUID, X509Certificate } from 'node:crypto';
 import { readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { execa } from 'execa';
@@ -49,4 +49,25 @@ test("the owner's password opens the device's own key from a disk", async () => 
     await openWithAge(path, home.pathOn(1, 'keys', 'password.age'), home.api.password),
   );
   expect(sha256(new X509Certificate(cert).raw)).toBe(home.device.pin);
+});
+
+test('after a change, only the new password opens the disks, which hold the new route', async () => {
+  const [change, password] = [`/account/passwords/${randomUUID()}`, 'pelican ribbon thaw 48'];
+  await home.api.call('PUT', change, { json: { password } });
+  await home.device.restart();
+  await home.api.post(`${change}/keep`);
+  const choice = {
+    route: 'customRelay',
+    routeUrl: `https://localhost:${home.device.address.port}`,
+  };
+  await home.api.call('PUT', '/route', { json: choice });
+
+  const open = (disk, secret) =>
+    openWithAge(
+      join(home.device.diskDirs[disk], 'device.age'),
+      home.pathOn(disk, 'keys', 'password.age'),
+      secret,
+    );
+  for (const disk of [0, 1]) expect(JSON.parse(await open(disk, password))).toMatchObject(choice);
+  await expect(open(0, home.api.password)).rejects.toThrow(/incorrect passphrase/);
 });
