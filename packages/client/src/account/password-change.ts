@@ -66,7 +66,7 @@ export function createPasswordChanger(
   async function noteUnfinished(unfinished: Change | undefined): Promise<void> {
     const note = await notes.load();
     stopIfAborted(signal);
-    await notes.save({ ...note, unfinished });
+    await (unfinished || note?.isOwed ? notes.save({ ...note, unfinished }) : notes.clear());
   }
 
   /** False if the device never got the change, or has had a newer one. */

@@ -29,6 +29,9 @@ export async function findAccount(db: Database, id: string): Promise<Account | u
 export async function getActiveAccount(db: Database, id: string): Promise<Account> {
   const row = await byId(db, id).executeTakeFirst();
   if (!row) throw new HearthrollError('ACCOUNT_UNKNOWN', 'This device has no such account.');
+  if (row.erasing) {
+    throw new HearthrollError('ERASURE_UNDER_WAY', "This account's data is being erased.");
+  }
   if (row.disabled_at) {
     throw new HearthrollError('ACCOUNT_DISABLED', "The device's owner has removed this account.");
   }

@@ -82,7 +82,7 @@ export function createVault(mirror: Mirror, deviceKey: DeviceKey, now: () => num
 
     async openByPassphrase(accountId: string, kind: PassphraseKind, passphrase: string) {
       let isReadable = false;
-      for (const status of ['waiting', 'kept'] as const) {
+      for (const status of ['kept', 'waiting'] as const) {
         const copies = await filesOf(accountId, kind).copies(status);
         for (const base64 of new Set(copies.map((copy) => copy.toString('base64')))) {
           isReadable = true;

@@ -79,7 +79,6 @@ export function SignInForm({ device, onChangeDevice }: SignInFormProps) {
           control={control}
           name="password"
           label={t('onboarding.signIn.password.label')}
-          hint={t('onboarding.signIn.password.hint')}
           secureTextEntry
           autoComplete="current-password"
           enterKeyHint="go"
