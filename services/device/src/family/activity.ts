@@ -25,7 +25,7 @@ export function createActivity() {
           const accountId = (request.caller ?? request.visitor)?.accountId;
           if (!accountId) return handler.call(this, request, reply);
           if (!closed.has(accountId)) return track(accountId, handler.call(this, request, reply));
-          throw new HearthrollError('ACCOUNT_UNKNOWN', "This account's data has been deleted.");
+          throw new HearthrollError('ERASURE_UNDER_WAY', "This account's data is being erased.");
         };
       });
     },

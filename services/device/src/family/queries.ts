@@ -31,7 +31,10 @@ export function findByUsername(db: Database, username: string) {
   return db.selectFrom('accounts').selectAll().where('username', '=', username).executeTakeFirst();
 }
 
-/** Replaces one batch of an account's rows by tombstones, and says whether there were any. */
+/**
+ * Deletes one batch of an account's rows, and says whether there were any. Each leaves a tombstone
+ * if the account stays.
+ */
 export async function burySome(
   tx: Database,
   accountId: string,
@@ -43,9 +46,12 @@ export async function burySome(
       delete from ${table} where id = any(array(
         select id from ${table} where account_id = ${accountId} limit ${MAX_BATCH_SIZE}
       )) returning id
+    ), buried as (
+      insert into tombstones (id, account_id, kind)
+      select gone.id, accounts.id, ${kind} from gone, accounts
+      where accounts.id = ${accountId} and erasing = 'library'
     )
-    insert into tombstones (id, account_id, kind) select id, ${accountId}, ${kind} from gone
-    returning id`.execute(tx);
+    select from gone limit 1`.execute(tx);
   return rows.length > 0;
 }
 

@@ -20,8 +20,11 @@ const PRIORITY: Record<keyof Jobs, number> = {
   tidy: 1,
   analyse: 2,
 };
-/** Others give up after a few days. The internet can be away for longer. */
-const MAX_ATTEMPTS: Partial<Record<keyof Jobs, number>> = { tellCloud: 30_000 };
+/** Others give up after a few days. A disk or the internet can be away for longer. */
+const MAX_ATTEMPTS: Partial<Record<keyof Jobs, number>> = {
+  eraseAccount: 30_000,
+  tellCloud: 30_000,
+};
 
 interface JobOptions {
   /** A job replaces a waiting one of the same kind and key. */
