@@ -57,8 +57,9 @@ test('a member joins by code, is removed and brought back, and deletes their dat
   await owner.press(/^grandma.*used.*Last backup/s);
   await owner.press('Remove member');
   await owner.press('Remove');
+  await text(member, 'The owner has removed your account').waitFor();
   await openTab(member, 'Settings');
-  await text(member, 'Offline').first().waitFor();
+  await text(member, 'Delete my data').waitFor();
   expect(await text(member, 'Family accounts').count()).toBe(0);
   await owner.press('Undo removal');
   await text(owner, 'Reset password').waitFor();
