@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { Notice } from '../../components';
 import { useAccountServices } from '../../services';
 import { useLasting } from '../backup/use-lasting';
+import { UnlessRemoved } from '../family/UnlessRemoved';
 
 export function OfflineNotice() {
   const { t } = useTranslation();
@@ -14,5 +15,9 @@ export function OfflineNotice() {
   const isAway = useStore(backup.status, (status) => status.isAwayFromHome);
   const isLocked = useStore(session.routes.state, (state) => state.isLocked);
   const isDue = useLasting((isOffline || outOfReach) && !isAway && !isLocked);
-  return isDue ? <Notice tone="neutral" icon={WifiOff} message={t('library.offline')} /> : null;
+  return isDue ? (
+    <UnlessRemoved>
+      <Notice tone="neutral" icon={WifiOff} message={t('library.offline')} />
+    </UnlessRemoved>
+  ) : null;
 }

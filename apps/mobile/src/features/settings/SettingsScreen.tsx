@@ -8,6 +8,7 @@ import { describeError } from '../../i18n';
 import { useAccountServices } from '../../services';
 import { AccountSection } from '../account/AccountSection';
 import { DeleteDataRow, FamilyRow } from '../family/SettingsRows';
+import { UnlessRemoved } from '../family/UnlessRemoved';
 import { RouteRow } from '../route/WayRow';
 import { ChangeWifiRow } from '../setup/ChangeWifiScreen';
 import { UpdateRow } from '../update/UpdateRow';
@@ -35,12 +36,14 @@ export function SettingsScreen() {
       />
       {device && <DiskWarning disks={device.diskStates} />}
       {isOffline && (
-        <Notice
-          tone="warning"
-          icon={WifiOff}
-          title={t('errors.DEVICE_UNREACHABLE')}
-          message={t('settings.offline')}
-        />
+        <UnlessRemoved>
+          <Notice
+            tone="warning"
+            icon={WifiOff}
+            title={t('errors.DEVICE_UNREACHABLE')}
+            message={t('settings.offline')}
+          />
+        </UnlessRemoved>
       )}
       {error && !isOffline && (
         <Notice
