@@ -8,6 +8,7 @@ import {
 } from '@hearthroll/contracts';
 import { noop } from 'es-toolkit';
 import type { HttpReply, Resource, Transport } from '../ports';
+import { createUnlockCheck } from '../session/unlock-proof';
 import { stopIfAborted, withDeadline } from './deadline';
 import { errorOfReply, expectSuccess, isSuccess } from './replies';
 import { bearer, sendRequest, urlOn, type Outgoing, type PinnedDevice } from './request';
@@ -47,10 +48,13 @@ export function createDeviceLink({ transport, router, phoneKey, tokens, onRevoke
     headers: { ...bearer(token), [PHONE_KEY_HEADER]: way.isAway ? pass : phoneKey },
   });
 
-  async function deliverOnce(token: string, path: string, deliver: Deliver) {
+  const checkUnlocked = createUnlockCheck(transport, phoneKey);
+
+  async function deliverOnce(token: string, path: string, deliver: Deliver, isVouchedFor: boolean) {
     const way = await router.reach();
     try {
-      const reply = await deliver(await resourceOn(way, token, path));
+      const refusal = isVouchedFor ? undefined : await checkUnlocked(way, token);
+      const reply = refusal ?? (await deliver(await resourceOn(way, token, path)));
       const code = isSuccess(reply) ? null : errorOfReply(reply).code;
       if (code === 'DEVICE_UNREACHABLE' || code === 'UNEXPECTED_REPLY') router.doubt(way);
       if (code === null || code === 'DEVICE_LOCKED') router.setLocked(code !== null);
@@ -93,11 +97,11 @@ export function createDeviceLink({ transport, router, phoneKey, tokens, onRevoke
     return tokens.current();
   }
 
-  async function exchange(path: string, deliver: Deliver) {
+  async function exchange(path: string, deliver: Deliver, isVouchedFor = false) {
     const refused: string[] = [];
     let token = await currentToken();
     for (;;) {
-      const reply = await deliverOnce(token, path, deliver);
+      const reply = await deliverOnce(token, path, deliver, isVouchedFor);
       if (isSuccess(reply)) {
         await tokens.noteAccepted(token, refused);
         return reply;
@@ -154,11 +158,13 @@ export function createDeviceLink({ transport, router, phoneKey, tokens, onRevoke
     call: async (method: string, route: string, body?: object) =>
       expectSuccess(await send(method, API_PREFIX + route, { json: body && JSON.stringify(body) })),
 
-    /** The one call that carries the key itself wherever the phone is. */
-    unlock: async (): Promise<void> => {
-      const headers = { [PHONE_KEY_HEADER]: phoneKey };
-      expectSuccess(await send('GET', `${API_PREFIX}/account`, { headers }));
-    },
+    /** The person vouches for the device, so this one call asks no proof and carries the key. */
+    unlock: () =>
+      withDeadline({ timeoutMs: REQUEST_TIMEOUT_MS }, async (signal) => {
+        const headers = { [PHONE_KEY_HEADER]: phoneKey };
+        const deliver: Deliver = (to) => sendRequest(transport, 'GET', to, { headers, signal });
+        expectSuccess(await exchange(`${API_PREFIX}/account`, deliver, true));
+      }),
 
     close(): void {
       isClosed = true;

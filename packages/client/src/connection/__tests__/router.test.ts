@@ -1,7 +1,7 @@
 import { HearthrollError, PHONE_KEY_HEADER, phonePassOf } from '@hearthroll/contracts';
 import { delay } from 'es-toolkit';
 import { expect, test, vi } from 'vitest';
-import { DEVICE_ID, never, reply, scriptedSession } from './scripted-session';
+import { DEVICE_ID, never, PHONE_KEY, scriptedSession } from './scripted-session';
 
 const [HOME, RELAY, MOVED] = ['device.invalid', 'relay.invalid', 'moved.invalid'];
 const HEARTBEAT = JSON.stringify({ type: 'connection.alive', payload: {} });
@@ -48,7 +48,15 @@ test('after two seconds the route is taken, with a pass in place of the key', as
 
   await phone.revokePhoneKey();
   const sent = [...phone.request.mock.calls.flat(), await phone.media.get('asset', 'version')];
-  for (const { headers } of sent) expect(headers[PHONE_KEY_HEADER]).toBe(phonePassOf('key'));
+  for (const { headers } of sent) expect(headers[PHONE_KEY_HEADER]).toBe(phonePassOf(PHONE_KEY));
+});
+
+test('a device that only pretends to be unlocked is sent no call', async () => {
+  const phone = phoneWith({ [RELAY]: 1 });
+  phone.prove.mockReturnValue('a guess');
+  await expect(phone.callWithin(2001)).rejects.toMatchObject({ code: 'DEVICE_LOCKED' });
+  expect(phone.request).not.toHaveBeenCalled();
+  expect(phone.session.routes.state.getState().isLocked).toBe(true);
 });
 
 test('with no route, a slow home is waited for and a silent one is given up', async () => {

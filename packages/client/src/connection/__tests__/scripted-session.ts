@@ -1,4 +1,4 @@
-import { DEVICE_ERROR_STATUS, deviceIdOfPin } from '@hearthroll/contracts';
+import { DEVICE_ERROR_STATUS, deviceIdOfPin, unlockProofOf } from '@hearthroll/contracts';
 import { onTestFinished, vi } from 'vitest';
 import { openSession } from '../../session/open-session';
 
@@ -7,6 +7,7 @@ export const reply = (status, body = '', headers = {}) => ({ status, body, heade
 export const refusal = (code) =>
   reply(DEVICE_ERROR_STATUS[code], JSON.stringify({ code, message: code, params: {} }));
 export const DEVICE_ID = deviceIdOfPin('0'.repeat(64));
+export const PHONE_KEY = 'random.salt.secret';
 export const EMPTY_TIMELINE = reply(200, JSON.stringify({ epoch: 'e', change: 0, days: [] }));
 
 /** A session on a stopped clock, whose network gives the answers that no real one gives on cue. */
@@ -18,6 +19,7 @@ export function scriptedSession({ away, discovery } = {}) {
     request: vi.fn().mockResolvedValue(EMPTY_TIMELINE),
     /** Answers each probe, given the host that it went to. */
     hello: vi.fn().mockResolvedValue(reply(200)),
+    prove: vi.fn((nonce) => unlockProofOf('secret', nonce)),
     sendRange: vi.fn(),
     fetchToken: vi.fn().mockResolvedValue('second'),
     save: vi.fn().mockResolvedValue(undefined),
@@ -29,8 +31,11 @@ export function scriptedSession({ away, discovery } = {}) {
     files: parts,
     transport: {
       connect: async ({ host }) => `https://${host}`,
-      request: (sent) =>
-        sent.url.endsWith('/hello') ? parts.hello(new URL(sent.url).host) : parts.request(sent),
+      async request(sent) {
+        if (sent.url.endsWith('/hello')) return parts.hello(new URL(sent.url).host);
+        if (!sent.url.endsWith('/unlock-proof')) return parts.request(sent);
+        return reply(200, JSON.stringify({ proof: parts.prove(JSON.parse(sent.body).nonce) }));
+      },
       openSocket(resource, handlers) {
         const socket = { ...resource, ...handlers, close: vi.fn() };
         sockets.push(socket);
@@ -39,7 +44,7 @@ export function scriptedSession({ away, discovery } = {}) {
     },
     saved: {
       device: { id: DEVICE_ID, address: { host: 'device.invalid', port: 8443 }, away },
-      phoneKey: 'key',
+      phoneKey: PHONE_KEY,
       tokens: { newest: 'first', accepted: 'first', receivedAtMs: Date.now() },
     },
   });
