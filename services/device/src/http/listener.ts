@@ -15,10 +15,6 @@ import { OPENAPI_OPTIONS } from './openapi';
 import { OpenSockets } from './open-sockets';
 
 declare module 'fastify' {
-  interface FastifyContextConfig {
-    /** Through a relay or tunnel there is no such route. */
-    homeOnly?: true;
-  }
   interface FastifyRequest {
     /** Whether the home listener accepted the connection. No address or header counts. */
     atHome: boolean;
@@ -75,7 +71,6 @@ export async function listen(
   app.decorateRequest('atHome', false);
   app.addHook('onRequest', async (request) => {
     request.atHome = homeSockets.has(request.socket);
-    if (!request.atHome && request.routeOptions.config.homeOnly) notFound('route');
   });
 
   await app.register(

@@ -42,17 +42,17 @@ it("says so where the developer's relay is not set", async () => {
   });
 });
 
-it('serves a home-only route on the home listener alone', async () => {
+it('takes only the home listener for home, though all three are reached from one address', async () => {
   const home = await listen({ tls, host: '127.0.0.1', port: 0 }, (api) => {
-    api.get('/setup', { config: { homeOnly: true } }, async () => ({}));
+    api.get('/where', async ({ atHome }) => atHome);
   });
   const [relayed, tunnel] = [home.createRelayServer(), home.createTunnelServer()];
   onTestFinished(() => Promise.all([home, relayed, tunnel].map((server) => server.close())));
   for (const server of [relayed, tunnel]) await once(server.listen(0, '127.0.0.1'), 'listening');
   const replies = await Promise.all([
-    throughRelay(home.port, deviceId).call('/setup'),
-    throughRelay(relayed.address().port, deviceId).call('/setup'),
-    fetch(`http://127.0.0.1:${tunnel.address().port}${API_PREFIX}/setup`),
+    throughRelay(home.port, deviceId).call('/where'),
+    throughRelay(relayed.address().port, deviceId).call('/where'),
+    fetch(`http://127.0.0.1:${tunnel.address().port}${API_PREFIX}/where`),
   ]);
-  expect(replies.map(({ status }) => status)).toEqual([200, 404, 404]);
+  expect(await Promise.all(replies.map((reply) => reply.json()))).toEqual([true, false, false]);
 });
