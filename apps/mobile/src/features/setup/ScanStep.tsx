@@ -58,7 +58,7 @@ export function ScanStep({ wanted, onChoose, children }: ScanStepProps) {
         key={device.radioId}
         icon={Server}
         title={device.name}
-        subtitle={t('setup.scan.signal', { dbm: device.signalDbm })}
+        subtitle={t('setup.scan.choose')}
         trailing={<Badge label={t(`setup.scan.${level}`)} {...look} />}
         onPress={() => onChoose(device)}
       />

@@ -1,13 +1,16 @@
-import { readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { readdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { SETUP_ADVERTISED_UUIDS } from '@hearthroll/contracts';
+import { phonePassOf, phoneProofOf, SETUP_ADVERTISED_UUIDS } from '@hearthroll/contracts';
 import { authEmulatorUrl, functionsEmulatorUrl } from '@hearthroll/dev/firebase/emulators';
-import { DISKS, WIFI_NETWORKS } from '@hearthroll/dev/stand-ins/board';
+import { createStandInBoard, DISKS, WIFI_NETWORKS } from '@hearthroll/dev/stand-ins/board';
 import { radioOver } from '@hearthroll/dev/stand-ins/radio';
+import { startTestDevice } from '@hearthroll/dev/testing/device';
 import { startNewTestDevice } from '@hearthroll/dev/testing/new-device';
+import { runDevice, startDevice } from '@hearthroll/device';
 import { pino } from 'pino';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import {
+  folderOf,
   listenOnLoopback,
   newComputer,
   restoredClient,
@@ -166,7 +169,6 @@ test('setup goes on after a fault and a restart at each step', async () => {
   // As after a last answer that never arrived.
   expect(await device.run(plan)).toMatchObject({ device: { id: box.id } });
   expect(await codeOf(signIn(weak))).toBe('WRONG_PASSWORD');
-  await box.restart(() => rm(join(box.stateDir, 'setup.json')));
   expect(sessionOf(await signIn()).account.username).toBe(owner.username);
 });
 
@@ -185,4 +187,21 @@ test('after a power cut between the claim and the key, the owner gets one at the
   const client = await signIn(login);
   await client.choosePassword(owner.password);
   expect(sessionOf(client).account).toMatchObject({ role: 'owner', keyId: expect.any(String) });
+});
+
+test('a device in use stays claimed without its setup record, and a member cannot change its Wi-Fi', async () => {
+  const { board, air } = await createStandInBoard(await folderOf());
+  const start = vi
+    .fn((options) => runDevice({ ...options, board }))
+    .mockImplementationOnce(startDevice);
+  const home = await startTestDevice({}, start);
+  onTestFinished(home.stop);
+  const phoneProof = phoneProofOf(phonePassOf((await home.signUp('anna', 'member')).phoneKey));
+  await home.restart();
+
+  const { code } = (await start.mock.results[1].value).label;
+  await converse({ radio: radioOver(air) }, { radioId: '', code }, async ({ device, ask }) => {
+    expect(device.isSetUp).toBe(true);
+    expect(await codeOf(ask('changeWifi', { wifi, phoneProof }))).toBe('OWNER_ONLY');
+  });
 });
