@@ -93,7 +93,12 @@ export async function startStack(cleanup: Cleanup, signal: AbortSignal) {
 
   // The ready line does not wait for it.
   const second = startSecondDevice(
-    { port: ports.secondDevice },
+    {
+      port: ports.secondDevice,
+      relayUrl: relay.url,
+      updateSource: updateSource.setting,
+      functionsUrl,
+    },
     `${databaseName}_second`,
     preview.placeNearby,
   ).catch(() => undefined);
