@@ -14,7 +14,7 @@ const SAMPLE_COUNT = 16;
 const NEVER_A_DATA_DISK = /^\/dev\/(mmcblk|mtdblock|z?ram)/;
 
 const text = z.string().trim().nullable();
-const columns = {
+const columnsSchema = z.object({
   path: z.string(),
   type: z.string(),
   size: z.number(),
@@ -28,21 +28,18 @@ const columns = {
   label: text,
   partuuid: text,
   partlabel: text,
-};
-const blockDeviceSchema = z.object({
-  ...columns,
-  get children() {
-    return z.array(blockDeviceSchema).optional();
-  },
 });
-type BlockDevice = z.infer<typeof blockDeviceSchema>;
+type BlockDevice = z.infer<typeof columnsSchema> & { children?: BlockDevice[] };
+const blockDeviceSchema: z.ZodType<BlockDevice> = columnsSchema.extend({
+  children: z.array(z.lazy(() => blockDeviceSchema)).optional(),
+});
 
 /** The kernel numbers each attachment of a disk, so another in the same socket has another number. */
 export type AttachedDisk = BlockDevice & { attachment: string };
 
 /** All of the machine's, or only those at `paths`. */
 export async function listBlockDevices(...paths: string[]): Promise<AttachedDisk[]> {
-  const output = Object.keys(columns).join();
+  const output = Object.keys(columnsSchema.shape).join();
   const { stdout } = await execa`lsblk --json --tree --bytes --output ${output} ${paths}`;
   const listing = z.object({ blockdevices: z.array(blockDeviceSchema) }).parse(JSON.parse(stdout));
   return Promise.all(

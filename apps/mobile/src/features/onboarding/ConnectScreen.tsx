@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components';
 import { useClient } from '../../services';
 import { DevicesAtHome } from '../discovery/DevicesAtHome';
+import { HiddenWhileTyping } from '../discovery/HiddenWhileTyping';
 import { DashedRow } from '../setup/ScanCard';
 import { AddressForm } from './AddressForm';
 import { Intro } from './Intro';
@@ -54,7 +55,9 @@ export function ConnectScreen() {
       ) : (
         <>
           <Intro title={t('discovery.title')} message={t('discovery.message')} />
-          <DevicesAtHome onOpen={open} onUseCode={enterCode} />
+          <HiddenWhileTyping>
+            <DevicesAtHome onOpen={open} onUseCode={enterCode} />
+          </HiddenWhileTyping>
           <DashedRow
             icon={Ticket}
             title={t('discovery.code.title')}

@@ -4,6 +4,8 @@ import { join } from 'node:path';
 import { getResponder } from '@homebridge/ciao';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { createBoard } from '..';
+import { Folder } from '../../disks/folder';
+import { createNewMirror } from '../../setup/new-mirror';
 import { createAnnouncer } from '../mdns';
 
 const LOOPBACK = '127.0.0.1';
@@ -15,7 +17,7 @@ test.each([LOOPBACK, '127.0.0.2', 'localhost', '::1'])('a server on %s starts no
   expect(getResponder).not.toHaveBeenCalled();
 });
 
-test('a plain computer offers the folders that exist, erases neither, and needs a cable', async () => {
+test('a plain computer mirrors two empty folders, erases neither, and needs a cable', async () => {
   const dir = await mkdtemp(join(tmpdir(), 'hearthroll-folders-'));
   onTestFinished(() => rm(dir, { recursive: true }));
   const [a, b] = [join(dir, 'a'), join(dir, 'b')];
@@ -29,8 +31,14 @@ test('a plain computer offers the folders that exist, erases neither, and needs 
   await mkdir(b);
   expect(await disks.list()).toHaveLength(2);
 
-  await disks.prepare((await disks.list())[0], a);
+  const bootMedium = new Folder(join(dir, 'state'));
+  const mirror = createNewMirror({ tools: disks, diskDirs: [a, b], bootMedium, deviceId: 'id' });
+  await expect(mirror.build([])).rejects.toMatchObject({ code: 'DISK_NOT_EMPTY' });
   expect(await readdir(a)).toEqual(['letter.txt']);
+  await rm(join(a, 'letter.txt'));
+  await mirror.build([]);
+  expect(await mirror.isBuilt()).toBe(true);
+
   expect(await network.addresses()).toEqual([LOOPBACK]);
   await expect(network.joinWifi({ ssid: 'Home', password: '' })).rejects.toThrow('cable');
 });
