@@ -31,6 +31,7 @@ test('home only, away from home: backup pauses under a banner, and goes on at ho
   await phone.page.getByText(BANNER, { exact: true }).waitFor();
   await takePhoto(phone);
   await says(phone, 'Waiting until you are home');
+  expect(await text(phone, BANNER).count()).toBe(1);
   expect(phone.link.uploadedBytes()).toBe(0);
 
   await phone.setNetwork('cellular');

@@ -43,12 +43,11 @@ async function findAtHome(transport: Transport, typed: string, signal: AbortSign
   return { id, name: greeting.name, address };
 }
 
-/** A device tells its name and address only at home, so until then the tunnel's stand in. */
+/** A device tells strangers its name only at home, so the tunnel's stands in. */
 async function findByTunnel(transport: Transport, typed: string, signal: AbortSignal) {
   const away = { kind: 'tunnel' as const, url: tidyRouteUrl(typed) };
-  const address = parseRouteUrl(typed);
   const id = await deviceBehindTunnel(transport, away.url, signal);
-  return { id, name: address.host, address, away, isAway: true };
+  return { id, name: parseRouteUrl(typed).host, away, isAway: true };
 }
 
 /**
@@ -75,7 +74,7 @@ export async function reachDevice(
   signal?: AbortSignal,
 ): Promise<FoundDevice> {
   const away = awayRouteOf(route, routeUrl);
-  const address = parseAddress(localAddress ?? 'hearthroll.local');
+  const address = localAddress ? parseAddress(localAddress) : undefined;
   const device = { id, name, address, away };
   return withDeadline({ timeoutMs: SIGN_IN_TIMEOUT_MS, signal }, () =>
     chooseWay(ports.transport, device, () => lookUp(ports, device)),

@@ -1,4 +1,6 @@
 import {
+  formatAddress,
+  HearthrollError,
   parseRouteUrl,
   pinOfDeviceId,
   relayServerName,
@@ -20,12 +22,17 @@ export function awayRouteOf(route: Route, url: string | null): AwayRoute | undef
 
 export interface PinnedDevice {
   id: string;
-  /** Where it is on the home network. */
-  address: DeviceAddress;
+  /** Where it is on the home network. Left out while it has only been met from outside. */
+  address?: DeviceAddress;
   /** How it is reached from outside. Left out for home only. */
   away?: AwayRoute;
   /** Whether calls take that route for now. */
   isAway?: boolean;
+}
+
+/** Where the device is reached, for people to read. */
+export function addressOf({ address, away, isAway }: PinnedDevice): string {
+  return address && !isAway ? formatAddress(address) : (away?.url ?? '');
 }
 
 export interface Outgoing {
@@ -36,9 +43,11 @@ export interface Outgoing {
 export const bearer = (token: string): HttpHeaders => ({ authorization: `Bearer ${token}` });
 
 async function baseUrlOf(transport: Transport, { id, address, away, isAway }: PinnedDevice) {
-  if (!isAway || !away) return transport.connect(address, pinOfDeviceId(id));
-  if (away.kind === 'tunnel') return away.url;
-  return transport.connect(parseRouteUrl(away.url), pinOfDeviceId(id), relayServerName(id));
+  if (isAway && away?.kind === 'tunnel') return away.url;
+  const pin = pinOfDeviceId(id);
+  if (isAway && away) return transport.connect(parseRouteUrl(away.url), pin, relayServerName(id));
+  if (address) return transport.connect(address, pin);
+  throw new HearthrollError('DEVICE_UNREACHABLE', "The device's home address is not known.");
 }
 
 export async function urlOn(transport: Transport, device: PinnedDevice, path: string) {

@@ -12,7 +12,7 @@ const savedSessionSchema = z.object({
   device: z.object({
     id: deviceIdSchema,
     name: z.string(),
-    address: z.object({ host: z.string(), port: z.int() }),
+    address: z.object({ host: z.string(), port: z.int() }).optional(),
     away: awayRouteSchema.optional(),
   }),
   account: accountSchema,

@@ -20,18 +20,21 @@ export function ConnectionRouteScreen({ navigation, route }: RootScreenProps<'Co
   });
   const isFirstRun = route.params?.isFirstRun;
   const leave = () => navigation.goBack();
+  const next = isFirstRun && <Button label={t('route.continue')} onPress={leave} />;
 
   return (
     <Screen
       title={t('route.title')}
       onBack={isFirstRun ? undefined : leave}
-      footer={isFirstRun && <Button label={t('route.continue')} onPress={leave} />}
+      footer={!status.data && next}
     >
       <Section footer={t('route.homeWins')}>
         <WayRow title={t('route.thisPhone')} />
       </Section>
       <RestartNotice />
-      {status.data && <RouteForm status={status.data} onChanged={() => status.refetch()} />}
+      {status.data && (
+        <RouteForm status={status.data} onChanged={() => status.refetch()} next={next} />
+      )}
       {status.isLoading && <Loading />}
       {status.isLoadingError && !isLocked && (
         <Notice

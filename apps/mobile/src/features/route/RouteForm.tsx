@@ -6,7 +6,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import House from 'lucide-react-native/icons/house';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import Server from 'lucide-react-native/icons/server';
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, ChoiceRow, Notice, Row, Section, Text, TextField } from '../../components';
 import { describeError } from '../../i18n';
@@ -28,10 +28,12 @@ function TestResult({ route, fault, isUndone }: RouteTest & { route: Route }) {
 interface RouteFormProps {
   status: RouteStatus;
   onChanged: () => Promise<unknown>;
+  /** The way on. It is held back while a choice is unsaved, which it would seem to save. */
+  next: ReactNode;
 }
 
 /** The owner picks a route here. Anyone can test it. */
-export function RouteForm({ status, onChanged }: RouteFormProps) {
+export function RouteForm({ status, onChanged, next }: RouteFormProps) {
   const { t } = useTranslation();
   const { routes, account } = useAccountServices().session;
   const isOwner = account.role === 'owner';
@@ -122,6 +124,7 @@ export function RouteForm({ status, onChanged }: RouteFormProps) {
         busy={test.isPending}
         onPress={submit}
       />
+      {!isChanged && next}
     </>
   );
 }

@@ -196,7 +196,13 @@ describe('through a tunnel', () => {
     const [own, other] = [await named(), await named()];
     await routes.choose({ route: 'tunnel', routeUrl: own });
 
-    expect(await findDevice(ports.transport, own)).toMatchObject({ id: device.id, isAway: true });
+    // With no home address, so that nothing at the tunnel's can ever pass for home.
+    expect(await findDevice(ports.transport, own)).toEqual({
+      id: device.id,
+      name: 'localhost',
+      away: { kind: 'tunnel', url: `https://${own}` },
+      isAway: true,
+    });
     await expect(findDevice(ports.transport, other)).rejects.toMatchObject({
       code: 'DEVICE_MISMATCH',
     });
