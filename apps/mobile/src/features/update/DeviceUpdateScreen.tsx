@@ -63,34 +63,24 @@ export function DeviceUpdateScreen({ navigation }: RootScreenProps<'DeviceUpdate
   const isOwner = session.account.role === 'owner';
   const isIdle = progress === null;
   const fault = isIdle && !check.isPending && error;
-  const offer = status?.check === 'available' && !status.obstacle ? status.release : null;
+  const offer = isIdle && status?.check === 'available' && !status.obstacle ? status.release : null;
 
-  const canStart = offer && isOwner && !fault;
-
-  const actions = (
-    <>
-      {canStart && (
-        <Button
-          label={t('update.start')}
-          busy={start.isPending}
-          onPress={() => start.mutate(offer.version)}
-        />
-      )}
-      <Button
-        variant={canStart ? 'plain' : 'secondary'}
-        label={t('update.check')}
-        busy={check.isPending || (!status && !error)}
-        onPress={() => check.mutate()}
-      />
-    </>
+  const checkButton = (
+    <Button
+      variant="secondary"
+      label={t('update.check')}
+      busy={check.isPending || (!status && !error)}
+      onPress={() => check.mutate()}
+    />
   );
 
   return (
     <Screen
       title={t('update.title')}
       onBack={() => navigation.goBack()}
-      footer={isIdle && (fault || status?.check !== 'noSource') && actions}
+      footer={isIdle && (fault || status?.check !== 'noSource') && checkButton}
     >
+      {status && isIdle && <Outcome status={status} />}
       {fault ? (
         <Notice
           tone="warning"
@@ -98,14 +88,22 @@ export function DeviceUpdateScreen({ navigation }: RootScreenProps<'DeviceUpdate
           message={describeError(fault)}
         />
       ) : (
-        <UpdateCard status={status} progress={progress} isChecking={check.isPending} />
+        <UpdateCard status={status} progress={progress} isChecking={check.isPending}>
+          {offer && isOwner && (
+            <Button
+              label={t('update.start')}
+              busy={start.isPending}
+              disabled={check.isPending}
+              onPress={() => start.mutate(offer.version)}
+            />
+          )}
+        </UpdateCard>
       )}
       <RestartNotice />
-      {status && isIdle && <Outcome status={status} />}
       {status?.obstacle && (
         <Notice tone="warning" message={t(`update.obstacles.${status.obstacle}`)} />
       )}
-      {offer && isIdle && !isOwner && <Notice message={t('update.ownerOnly')} />}
+      {offer && !isOwner && <Notice message={t('update.ownerOnly')} />}
       {status?.release && <Notes {...status.release} byteSize={offer?.byteSize ?? null} />}
     </Screen>
   );

@@ -6,6 +6,7 @@ import Download from 'lucide-react-native/icons/download';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Server from 'lucide-react-native/icons/server';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card, IconTile, ProgressBar, Text } from '../../components';
@@ -25,9 +26,11 @@ interface UpdateCardProps {
   status: UpdateStatus | undefined;
   progress: number | null;
   isChecking: boolean;
+  /** The main button, which long notes must not push out of view. */
+  children: ReactNode;
 }
 
-export function UpdateCard({ status, progress, isChecking }: UpdateCardProps) {
+export function UpdateCard({ status, progress, isChecking, children }: UpdateCardProps) {
   const { t } = useTranslation();
   const check = !status || isChecking ? 'checking' : status.check;
   const state = progress === null ? check : 'updating';
@@ -54,6 +57,7 @@ export function UpdateCard({ status, progress, isChecking }: UpdateCardProps) {
         </Card>
       )}
       <Text tone="neutral">{t(`update.advice.${state}`)}</Text>
+      {children}
     </Card>
   );
 }
