@@ -58,6 +58,7 @@ export async function startTestDevice(
     name: 'Living room',
     host: HOST,
     port: 0,
+    tunnelPort: 0,
     verifyToken: verifyEmulatorToken,
     now: () => Date.now(),
     logger: pino({ level: 'error' }, process.stderr),

@@ -1,4 +1,4 @@
-import { formatAddress, type FoundDevice } from '@hearthroll/client';
+import { addressOf, type FoundDevice } from '@hearthroll/client';
 import { spacing } from '@hearthroll/design-tokens';
 import Server from 'lucide-react-native/icons/server';
 import type { ReactNode } from 'react';
@@ -19,7 +19,7 @@ export function DeviceHeading({ device, children }: DeviceHeadingProps) {
       <View style={styles.beside}>
         <View accessible style={styles.words}>
           <Text variant="heading">{device.name}</Text>
-          <Text tone="neutral">{formatAddress(device.address)}</Text>
+          <Text tone="neutral">{addressOf(device)}</Text>
         </View>
         {children}
       </View>

@@ -12,7 +12,7 @@ import { EmptyState, IconButton, Loading, Screen, useTabBarInset } from '../../c
 import type { TabScreenProps } from '../../navigation/routes';
 import { useAccountServices } from '../../services';
 import { useAndroidBack } from '../actions/use-android-back';
-import { AwayBanner } from '../backup/AwayBanner';
+import { AwayBanner, useIsAway } from '../backup/AwayBanner';
 import { BackupNotices } from '../backup/BackupNotices';
 import { BackupStatusLine } from '../backup/BackupStatusLine';
 import { RestartNotice } from '../route/RestartNotice';
@@ -29,6 +29,7 @@ export function LibraryScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation<TabScreenProps<'Library'>['navigation']>();
   const { library } = useAccountServices();
+  const isAway = useIsAway();
   const viewport = useMemo(() => createViewport(library, Dimensions.get('window')), [library]);
   const selection = useMemo(() => createSelection(library), [library]);
   const hasItems = useStore(library.state, ({ count }) => count > 0);
@@ -60,7 +61,7 @@ export function LibraryScreen() {
   const header = (
     <View style={styles.header}>
       <BackupStatusLine />
-      <AwayBanner />
+      {isAway && <AwayBanner />}
       <RestartNotice />
       <BackupNotices />
       {hasItems && <OfflineNotice />}
