@@ -4,11 +4,11 @@
  */
 import { type ChildProcess, fork } from 'node:child_process';
 import { once } from 'node:events';
-import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { UpdateFailure } from '@hearthroll/contracts';
 import { Folder } from './disks/folder';
+import { pruneReleases } from './disks/prune-releases';
 import {
   isNewer,
   type LaunchMode,
@@ -86,10 +86,7 @@ async function databaseCopy(action: 'make' | 'restore' | 'drop'): Promise<boolea
 async function settle(): Promise<void> {
   if (record.copy && (await databaseCopy(record.copy))) await save({ copy: undefined });
   if (record.copy === 'restore') refuse('The database is not yet put back. Start again to retry.');
-  for (const name of (await bootMedium.list(RELEASES)) ?? []) {
-    if (name === record.kept) continue;
-    await rm(join(bootMedium.root, RELEASES, name), { recursive: true }).catch(console.error);
-  }
+  await pruneReleases(bootMedium).catch(console.error);
 }
 
 /** Resolves to the new server, if it passed. Until it is told so, it acknowledges nothing. */

@@ -1,4 +1,3 @@
-import { mkdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import {
@@ -15,13 +14,14 @@ import semver from 'semver';
 import { assertOwner } from '../auth/roles';
 import type { Caller, Context } from '../context';
 import { systemCode } from '../disks/folder';
+import { pruneReleases } from '../disks/prune-releases';
+import { unpackRelease } from '../disks/unpack-release';
 import { SERVER_VERSION } from '../version';
 import type { LauncherLink } from './launcher-link';
 import type { Archive, Manifest } from './manifest';
 import { inspectDatabase } from './queries';
 import { isNewer, readRecord, RELEASES } from './releases';
-import { downloadArchive, fetchManifest, UpdateError, type UpdateSource } from './source';
-import { unpack } from './unpack';
+import { fetchArchive, fetchManifest, UpdateError, type UpdateSource } from './source';
 
 const PLATFORM = `${process.platform}-${process.arch}`;
 const CHECK_LASTS_MS = 5 * 60_000;
@@ -110,32 +110,41 @@ export function createUpdateService(
     return progress === UPDATE_STEP_STARTS.unpacking ? 'unpackFailed' : 'downloadFailed';
   }
 
+  async function download(from: UpdateSource, archive: Archive, path: string): Promise<void> {
+    const file = await bootMedium.open(path, 'w');
+    let received = 0;
+    try {
+      for await (const chunk of fetchArchive(from, archive, closing.signal)) {
+        await file.appendFile(chunk);
+        received += chunk.length;
+        setProgress(Math.floor((received / archive.byteSize) * (UPDATE_STEP_STARTS.unpacking - 1)));
+      }
+    } finally {
+      await file.close();
+    }
+  }
+
   /** A half-made folder is harmless: the launcher runs only what it is told to, and prunes it. */
   async function install(from: UpdateSource, version: string, archive: Archive): Promise<void> {
     const { signal } = closing;
-    const releases = join(bootMedium.root, RELEASES);
-    const folder = join(releases, version);
+    const { root } = bootMedium;
+    const folder = join(RELEASES, version);
     const file = `${folder}.tar.gz`;
-    const discard = (path: string) => rm(path, { recursive: true, force: true, maxRetries: 3 });
     try {
-      await discard(folder);
+      await pruneReleases(bootMedium);
       const needed =
         archive.byteSize + archive.unpackedBytes + (await inspectDatabase(db)).byteSize;
       if ((await bootMedium.freeBytes()) < needed + SPARE_BYTES) throw new UpdateError('noSpace');
-      await mkdir(releases, { recursive: true });
-      await downloadArchive(from, archive, file, {
-        signal,
-        onProgress: (part) => setProgress(Math.floor(part * (UPDATE_STEP_STARTS.unpacking - 1))),
-      });
+      await download(from, archive, file);
       setProgress(UPDATE_STEP_STARTS.unpacking);
-      await unpack(file, folder, version, archive.unpackedBytes);
-      await discard(file);
+      await unpackRelease(join(root, file), join(root, folder), version, archive.unpackedBytes);
+      await bootMedium.remove([file]);
       setProgress(UPDATE_STEP_STARTS.restarting);
       await sleep(RESTART_NOTICE_MS, null, { signal });
       launcher?.tell({ type: 'switch', version });
     } catch (error) {
       if (!signal.aborted) log.fault('An update could not be installed', error, { version });
-      await Promise.all([file, folder].map(discard)).catch(noop);
+      await pruneReleases(bootMedium).catch(noop);
       failed = { version, failure: failureOf(error), atMs: now() };
       setProgress(null);
     }

@@ -1,5 +1,4 @@
 import { createHash } from 'node:crypto';
-import { writeFile } from 'node:fs/promises';
 import { text } from 'node:stream/consumers';
 import type { UpdateFailure } from '@hearthroll/contracts';
 import { type Archive, type Manifest, verifyManifest } from './manifest';
@@ -57,23 +56,16 @@ export function fetchManifest({
   );
 }
 
-/** Resolves only if the file now holds exactly the bytes that were signed. */
-export async function downloadArchive(
+/** Ends in an error unless it has given exactly the bytes that were signed. */
+export async function* fetchArchive(
   source: UpdateSource,
   { fileName, byteSize, sha256 }: Archive,
-  file: string,
-  { signal, onProgress }: { signal: AbortSignal; onProgress: (fraction: number) => void },
-): Promise<void> {
+  signal: AbortSignal,
+) {
   const hash = createHash('sha256');
-  async function* hashed() {
-    let received = 0;
-    for await (const chunk of fetchAtMost(new URL(fileName, source.url), byteSize, signal)) {
-      hash.update(chunk);
-      received += chunk.length;
-      onProgress(received / byteSize);
-      yield chunk;
-    }
+  for await (const chunk of fetchAtMost(new URL(fileName, source.url), byteSize, signal)) {
+    hash.update(chunk);
+    yield chunk;
   }
-  await writeFile(file, hashed());
   if (hash.digest('hex') !== sha256) throw new UpdateError('tampered');
 }

@@ -8,9 +8,9 @@ import pg from 'pg';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { REPO_ROOT } from '../../../scripts/pack';
 import { PATIENTLY, sha256 } from '../../__tests__/support';
+import { unpackRelease } from '../../disks/unpack-release';
 import { SERVER_VERSION } from '../../version';
 import { verifyManifest } from '../manifest';
-import { unpack } from '../unpack';
 import { HARMFUL_MIGRATION, NEVER_UP, useLaunchedHome } from './support';
 
 const RELEASE_TIMEOUT_MS = 900_000;
@@ -47,7 +47,7 @@ test(
       const [file, unpacked] = [join(folder, archive.fileName), join(folder, platform)];
       const bytes = await readFile(file);
       expect(archive).toMatchObject({ byteSize: bytes.length, sha256: sha256(bytes) });
-      await unpack(file, unpacked, SERVER_VERSION, archive.unpackedBytes);
+      await unpackRelease(file, unpacked, SERVER_VERSION, archive.unpackedBytes);
 
       const native = (await readdir(join(unpacked, 'node_modules/@img'))).filter((name) =>
         name.includes('linux'),

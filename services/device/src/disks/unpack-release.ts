@@ -2,11 +2,16 @@ import { mkdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { execa } from 'execa';
 import { extract, type ReadEntry } from 'tar';
-import { SERVER_FOLDER } from './releases';
-import { UpdateError } from './source';
+import { SERVER_FOLDER } from '../updates/releases';
+import { UpdateError } from '../updates/source';
 
 /** Takes only plain files and folders, inside `folder` and within the signed size, and flushes. */
-export async function unpack(file: string, folder: string, version: string, maxBytes: number) {
+export async function unpackRelease(
+  file: string,
+  folder: string,
+  version: string,
+  maxBytes: number,
+) {
   let bytes = 0;
   let isSound = true;
   await mkdir(folder);
