@@ -1,4 +1,4 @@
-import { formatAddress, type FoundDevice } from '@hearthroll/client';
+import { addressOf, type FoundDevice } from '@hearthroll/client';
 import { hasErrorCode } from '@hearthroll/contracts';
 import { useNavigation } from '@react-navigation/native';
 import Ticket from 'lucide-react-native/icons/ticket';
@@ -50,7 +50,7 @@ export function ConnectScreen() {
       {'device' in step ? (
         <SignInForm
           device={step.device}
-          onChangeDevice={() => setStep({ address: formatAddress(step.device.address) })}
+          onChangeDevice={() => setStep({ address: addressOf(step.device) })}
         />
       ) : (
         <>

@@ -81,7 +81,9 @@ test('scans on a metered network too, and then offers a pairing code', async () 
 
 test('puts the list away while the keyboard is up, and keeps what it found', async () => {
   const { announce } = await open();
-  await act(async () => DeviceEventEmitter.emit('keyboardDidShow', {}));
+  await act(async () =>
+    DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { height: 300 } }),
+  );
   await announce('192.168.1.20');
   expect(screen.queryByText('Living room')).toBeNull();
   await act(async () => DeviceEventEmitter.emit('keyboardDidHide', {}));
