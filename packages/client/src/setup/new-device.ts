@@ -8,7 +8,7 @@ import {
   type SetupDisk,
   type WifiDetails,
 } from '@hearthroll/contracts';
-import { delay, isEqual, noop } from 'es-toolkit';
+import { delay, isEqual, noop, retry } from 'es-toolkit';
 import { callCloud } from '../cloud';
 import { parseAddress } from '../connection/address';
 import { withDeadline } from '../connection/deadline';
@@ -20,6 +20,7 @@ import { converse, type Conversation } from './conversation';
 import type { SetupPorts, SetupTarget } from './types';
 
 const REACH_TRIES = 4;
+const CLAIM_RETRIES = 2;
 const START_TIMEOUT_MS = 90_000;
 const GREET_AGAIN_MS = 500;
 
@@ -41,7 +42,7 @@ export interface SetupPlan {
 
 /** The owner can sign in now. */
 export interface ReadyDevice {
-  device: FoundDevice;
+  device: FoundDevice & { address: DeviceAddress };
   owner: OwnerDetails;
 }
 export type SetupOutcome = ReadyDevice | { toErase: SetupDisk[] };
@@ -102,9 +103,18 @@ export async function meetNewDevice(ports: SetupPorts, target: SetupTarget) {
     // Firebase goes first: a claimed device whose owner cannot sign in would be of no use.
     onStep('makingAccount');
     const { username, password } = owner;
-    const secret = await signInSecret(ports.pbkdf2, signInEmail(username, id), password);
-    const { ticket } = await ask('issueTicket', { username });
-    await callCloud(ports, 'claimDevice', { ticket, secret }, signal);
+    const secret = await signInSecret(
+      ports.pbkdf2.bind(ports),
+      signInEmail(username, id),
+      password,
+    );
+    async function claim() {
+      const { ticket } = await ask('issueTicket', { username });
+      await callCloud(ports, 'claimDevice', { ticket, secret }, signal);
+    }
+    // The first call may spend its time waking the function.
+    const shouldRetry = (error: unknown) => hasErrorCode(error, 'SIGN_IN_TIMEOUT');
+    await retry(claim, { retries: CLAIM_RETRIES, shouldRetry });
     offered = { device: { id, name: owner.deviceName, address }, owner };
     await ask('finish', owner);
     return offered;

@@ -1,6 +1,11 @@
 import { readdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { phonePassOf, phoneProofOf, SETUP_ADVERTISED_UUIDS } from '@hearthroll/contracts';
+import {
+  HearthrollError,
+  phonePassOf,
+  phoneProofOf,
+  SETUP_ADVERTISED_UUIDS,
+} from '@hearthroll/contracts';
 import { authEmulatorUrl, functionsEmulatorUrl } from '@hearthroll/dev/firebase/emulators';
 import { createStandInBoard, DISKS, WIFI_NETWORKS } from '@hearthroll/dev/stand-ins/board';
 import { radioOver } from '@hearthroll/dev/stand-ins/radio';
@@ -16,10 +21,13 @@ import {
   restoredClient,
   sessionOf,
 } from '../../../../../apps/cli/src/__tests__/support';
+import { callCloud } from '../../cloud/call-cloud';
 import { createFamily } from '../../family';
 import { converse } from '../conversation';
 import { meetNewDevice, SETUP_STEPS } from '../new-device';
 import { meetOwnDevice } from '../own-device';
+
+vi.mock('../../cloud/call-cloud', { spy: true });
 
 const [wifi, otherWifi] = WIFI_NETWORKS;
 const owner = { deviceName: 'Attic', username: 'mara', password: 'violet-anchor-meadow-7' };
@@ -165,6 +173,9 @@ test('setup goes on after a fault and a restart at each step', async () => {
   const weak = { ...owner, username: 'first-try', password: 'password1234' };
   await failsWith('WEAK_PASSWORD', { owner: weak });
 
+  vi.mocked(callCloud).mockRejectedValueOnce(
+    new HearthrollError('SIGN_IN_TIMEOUT', 'A cold start'),
+  );
   expect(await device.run(plan)).toMatchObject({ device: { id: box.id } });
   // As after a last answer that never arrived.
   expect(await device.run(plan)).toMatchObject({ device: { id: box.id } });
