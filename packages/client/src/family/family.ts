@@ -21,7 +21,8 @@ export function createFamily(ports: Pick<ClientPorts, 'functions'>, session: Ses
     const { route, awayUrl } = readReply(routeStatusSchema, await session.call('GET', '/route'));
     const { ticket } = readReply(ticketReplySchema, await session.call('POST', ticketRoute, body));
     const { name, address } = session.device;
-    const device = { name, localAddress: formatAddress(address), route, routeUrl: awayUrl };
+    const localAddress = address ? formatAddress(address) : null;
+    const device = { name, localAddress, route, routeUrl: awayUrl };
     return callCloud(ports, 'pairMember', { ticket, device });
   }
 
