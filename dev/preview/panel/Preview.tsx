@@ -40,9 +40,9 @@ export function Preview() {
         <div className="column">
           <LoginsCard frame={frame} />
           <RollCard />
-          <SetupCard />
         </div>
         <div className="column">
+          <SetupCard />
           <NetworkCard />
           <Card title="Phone">
             <Choice
