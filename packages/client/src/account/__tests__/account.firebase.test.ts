@@ -209,6 +209,16 @@ test('after a reset the recovery code opens the library, also from the command l
   const login = await hearthroll(ports, ['login', '--pairing-code', '--password-stdin'], { input });
   expect(login).toMatchObject({ exitCode: 0, stdout: '' });
   expect((await hearthroll(ports, ['list'])).stdout).toContain('picnic.mp4');
+
+  const storage = createSessionStorage(ports.secrets);
+  const saved = await storage.load();
+  await storage.save({
+    ...saved,
+    refreshToken: 'revoked',
+    tokens: { ...saved.tokens, receivedAtMs: 0 },
+  });
+  await hearthroll(ports, ['list']);
+  await expect.poll(async () => (await storage.load()).refreshToken, PATIENTLY).not.toBe('revoked');
 });
 
 test('a removed member is refused at once, and their phone works again when they are back', async () => {
