@@ -1,7 +1,6 @@
 import { meetOwnDevice, type NearbyDevice, type OwnDevice } from '@hearthroll/client';
 import { useNavigation } from '@react-navigation/native';
 import Wifi from 'lucide-react-native/icons/wifi';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Row, Screen } from '../../components';
 import { useAccountServices, usePlatform } from '../../services';
