@@ -14,8 +14,8 @@ export function linkToLauncher(): LauncherLink | undefined {
   // The next launcher starts a server of its own.
   process.once('disconnect', () => process.kill(process.pid, 'SIGTERM'));
   process.channel?.unref();
-  return {
-    kept: isIn('--on-trial') ? once(process, 'message') : undefined,
-    tell: (message) => void process.send?.(message),
-  };
+  const link: LauncherLink = { tell: (message) => void process.send?.(message) };
+  // A device that is set up anew starts again in this process, and is not on trial then.
+  if (isIn('--on-trial')) link.kept = once(process, 'message').then(() => delete link.kept);
+  return link;
 }
