@@ -179,7 +179,8 @@ test('keeps its place through new photos, the viewer and a pinch', async ({ newP
   await says(phone, '409 left');
   await watched.click();
   await phone.press('Back');
-  await watched.click({ trial: true });
+  const isUncovered = (tile, [x, y]) => tile.contains(tile.ownerDocument.elementFromPoint(x, y));
+  await expect.poll(() => watched.evaluate(isUncovered, [x, y])).toBe(true);
   await expect.poll(drift).toBeLessThan(2);
 
   const fingers = await fingersOn(phone);

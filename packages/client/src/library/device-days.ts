@@ -5,6 +5,7 @@ import type { MediaStore } from '../media-store/types';
 import { readDeltas, readRun, runsOf } from './device-reads';
 import type { HeldDays } from './held-days';
 import {
+  FIRST_SCREEN_ASSETS,
   MAX_HELD_ASSETS,
   REFRESH_GAP_MS,
   RETRY_REFRESH_MS,
@@ -49,6 +50,8 @@ export class DeviceDays {
   open(): Promise<void> {
     this.rested = this.parts.saved.open().then((outline) => {
       this.outline = outline;
+      const newest = outline ? newestDays(outline, FIRST_SCREEN_ASSETS) : [];
+      return this.readSaved(newest.map(({ day }) => day));
     });
     return this.rested;
   }
@@ -69,8 +72,9 @@ export class DeviceDays {
     this.ranges = [days, ...others].slice(0, WATCHED_RANGES);
     this.watched = new Set(this.ranges.flat());
 
-    if (days.some((day) => this.lacks(day))) await this.storageTurn(() => this.readSaved(days));
-    if (!days.some((day) => this.lacks(day))) return;
+    const lacking = () => days.filter((day) => this.lacks(day));
+    if (lacking().length > 0) await this.storageTurn(() => this.readSaved(lacking()));
+    if (lacking().length === 0) return;
     this.nextFill ??= this.ask(() => {
       this.nextFill = null;
       return this.fill();
@@ -118,7 +122,7 @@ export class DeviceDays {
   private async readSaved(days: string[]): Promise<void> {
     const { saved, held } = this.parts;
     const epoch = this.outline?.epoch;
-    const isWanted = (day: string) => this.lacks(day) && !held.get(day);
+    const isWanted = (day: string) => this.outline?.days.has(day) && !held.get(day);
     const copies = await saved.read(days.filter(isWanted));
     if (epoch !== this.outline?.epoch) return;
     this.commit(() => {

@@ -89,7 +89,7 @@ export function createLibrary({ media, backup, storage }: LibraryOptions): Libra
     publish();
   }
 
-  const opened = device.open().then(publish);
+  const opened = device.open();
   const followJobs = once(async () => {
     await opened;
     if (closed) return;

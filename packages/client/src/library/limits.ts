@@ -2,6 +2,8 @@
 export const MAX_HELD_ASSETS = 5000;
 export const MAX_SAVED_ASSETS = 30_000;
 export const SAVED_AHEAD_ASSETS = 10_000;
+/** Read with the outline at launch, so that the grid is first drawn with its tiles. */
+export const FIRST_SCREEN_ASSETS = 100;
 export const ASSETS_PER_SHARD = 50;
 /** Small enough that reading one answer does not hold up a tap. */
 export const ASSETS_PER_REQUEST = 500;

@@ -24,11 +24,8 @@ export function sameStamp(a: DayStamp | undefined, b: DayStamp | undefined): boo
   return a?.change === b?.change && a?.count === b?.count;
 }
 
-/** The days that are kept for offline use whether or not anyone has looked at them. */
-export function newestDays(outline: Outline): DayStamp[] {
+/** By default, the days kept for offline use whether or not anyone has looked at them. */
+export function newestDays(outline: Outline, maxAssets = SAVED_AHEAD_ASSETS): DayStamp[] {
   let total = 0;
-  return takeWhile(
-    [...outline.days.values()],
-    ({ count }) => (total += count) <= SAVED_AHEAD_ASSETS,
-  );
+  return takeWhile([...outline.days.values()], ({ count }) => (total += count) <= maxAssets);
 }

@@ -1,5 +1,5 @@
 import type { TimelineItem } from '@hearthroll/client';
-import { spacing } from '@hearthroll/design-tokens';
+import { sizes, spacing } from '@hearthroll/design-tokens';
 import { useFocusEffect, useIsFocused, useNavigation } from '@react-navigation/native';
 import Images from 'lucide-react-native/icons/images';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -32,7 +32,8 @@ export function LibraryScreen() {
   const hasItems = useStore(library.state, ({ count }) => count > 0);
   const isSelecting = useStore(selection.state, ({ isActive }) => isActive);
   const chosenCount = useStore(selection.state, ({ chosen }) => chosen.size);
-  const bottomInset = useTabBarInset() + spacing.gap;
+  // The selection bar may carry a note above its buttons.
+  const bottomInset = useTabBarInset() + (isSelecting ? sizes.touchTarget : spacing.gap);
   const { fontScale } = useWindowDimensions();
   const zoom = useZoom(viewport);
 

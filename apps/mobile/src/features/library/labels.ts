@@ -9,7 +9,7 @@ import { isVideo as isVideoItem } from '../pictures/item-facts';
 const FULL_DAY_WIDTH = 92;
 const SHORT_DAY_WIDTH = 64;
 
-export interface TileFacts {
+interface TileFacts {
   isVideo: boolean;
   durationMs: number | null;
   isLive: boolean;

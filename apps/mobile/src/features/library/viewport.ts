@@ -17,6 +17,8 @@ const DRAWN_SCREENS = 0.75;
 const LOADED_SCREENS = 2;
 /** The scrubber loads a month only once it has rested there this long. */
 const SCRUB_REST_MS = 250;
+/** At launch only the screen itself is drawn, for this long or until someone scrolls. */
+const WARM_UP_MS = 1000;
 
 export interface Frame {
   width: number;
@@ -56,12 +58,17 @@ export function createViewport(library: Library, size: Pick<Frame, 'width' | 'he
   let anchors: Anchor[] = [];
   let jump: object | null = null;
   let drawnAt = 0;
+  let drawnScreens = 0;
   let isScrubbing = false;
   let isFollowing = false;
 
   const offset = createStore(() => 0);
   const state = createStore(draw);
   const loadAtRest = debounce(load, SCRUB_REST_MS);
+  const warmUp = debounce(() => {
+    drawnScreens = DRAWN_SCREENS;
+    show();
+  }, WARM_UP_MS);
 
   function currentLayout(): GridLayout {
     return layOut(days, { ...frame, columns: columnsFor(frame.width, frame.wantedTileSize) });
@@ -74,7 +81,7 @@ export function createViewport(library: Library, size: Pick<Frame, 'width' | 'he
 
   function draw(): ViewportState {
     drawnAt = offset.getState();
-    const drawn = around(DRAWN_SCREENS);
+    const drawn = around(drawnScreens);
     const items = drawn.tiles.map(({ index }) => library.itemAt(index));
     return {
       ...drawn,
@@ -136,9 +143,11 @@ export function createViewport(library: Library, size: Pick<Frame, 'width' | 'he
       isFollowing = true;
       jump = {};
       catchUp();
+      if (drawnScreens === 0) warmUp();
       const unsubscribe = library.state.subscribe(catchUp);
       return () => {
         isFollowing = false;
+        warmUp.cancel();
         loadAtRest.cancel();
         unsubscribe();
       };
@@ -160,6 +169,7 @@ export function createViewport(library: Library, size: Pick<Frame, 'width' | 'he
       if (!isFollowing || isScrubbing || Math.abs(y - offset.getState()) < 1) return;
       offset.setState(y);
       dropAnchors();
+      warmUp.flush();
       if (Math.abs(y - drawnAt) >= layout.pitch) show();
     },
 

@@ -5,6 +5,8 @@ import { itemOn, itemsBy, listedLibrary } from './listed-library';
 
 const ITEMS = itemsBy({ '2024-06-15': 300, '2024-05-15': 300, '2024-04-15': 300 });
 
+jest.useFakeTimers();
+
 function scrolledTo(y: number) {
   const library = listedLibrary(ITEMS);
   const viewport = createViewport(library, { width: 338, height: 600 });
@@ -71,6 +73,11 @@ test('a pinch keeps the tile between the fingers at their height', () => {
   viewport.reshape({ wantedTileSize: 55 }, { x: 170, y: 400 });
   expect(viewport.state.getState().layout.columns).toBe(5);
   expect(depthOf(key) + 30).toBeCloseTo(middle);
+});
+
+test('draws only the screen at launch, and beyond it from the first scroll', () => {
+  const [atLaunch, scrolled] = [0, 2].map((y) => scrolledTo(y).viewport.state.getState().tiles);
+  expect([atLaunch.length, scrolled.length]).toEqual([18, 30]);
 });
 
 test('scrubbing loads only where it ends', () => {
