@@ -4,8 +4,10 @@ import type { Pictures } from '../types';
 import { fromPixels, opaque, toPixels } from './pixels';
 import { sizeFor, THUMB_HASH, THUMBNAIL } from './sizes';
 
-const QUALITY = 80;
-const FULL_QUALITY = 90;
+/** Optimised coding triples the encoder's time, to save a few percent. */
+const JPEG = { quality: 80, optimiseCoding: false };
+const FULL_JPEG = { ...JPEG, quality: 90 };
+const WEBP = { quality: 80, effort: 2 };
 
 /** Each picture is made from the pixels of the one before, so none carries metadata. */
 export async function encodePictures(image: Sharp): Promise<Pictures> {
@@ -14,13 +16,12 @@ export async function encodePictures(image: Sharp): Promise<Pictures> {
   const tiny = sizeFor(THUMB_HASH, small);
   const rgba = await fromPixels(small).resize(tiny).ensureAlpha().raw().toBuffer();
   return {
-    preview: await fromPixels(large).jpeg({ quality: QUALITY }).toBuffer(),
-    thumbnail: await fromPixels(small).webp({ quality: QUALITY }).toBuffer(),
+    preview: await fromPixels(large).jpeg(JPEG).toBuffer(),
+    thumbnail: await fromPixels(small).webp(WEBP).toBuffer(),
     thumbHash: Buffer.from(rgbaToThumbHash(tiny.width, tiny.height, rgba)).toString('base64'),
   };
 }
 
 export function encodeFull(image: Sharp): Promise<Uint8Array> {
-  // Optimised coding would hold the whole picture in memory once more.
-  return opaque(image).jpeg({ quality: FULL_QUALITY, optimiseCoding: false }).toBuffer();
+  return opaque(image).jpeg(FULL_JPEG).toBuffer();
 }
