@@ -38,6 +38,9 @@ const allPhotos = (): Permission[] =>
     ? ['android.permission.READ_MEDIA_IMAGES', 'android.permission.READ_MEDIA_VIDEO']
     : ['android.permission.READ_EXTERNAL_STORAGE'];
 
+/** Before Android 10, adding to the library means writing into a shared folder. */
+export const savesToSharedFolder = () => Platform.OS === 'android' && !isAtLeast(ANDROID_10);
+
 const android = {
   async level(): Promise<PhotoAccess['level']> {
     const granted = await Promise.all(allPhotos().map(has));
@@ -59,7 +62,7 @@ const android = {
   },
 
   askToAdd: async () =>
-    isAtLeast(ANDROID_10) || (await PermissionsAndroid.request(WRITING)) === 'granted',
+    !savesToSharedFolder() || (await PermissionsAndroid.request(WRITING)) === 'granted',
 };
 
 const ios: typeof android = {

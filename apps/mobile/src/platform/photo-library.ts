@@ -1,8 +1,14 @@
 import { CameraRoll } from '@react-native-camera-roll/camera-roll';
-import { Linking, Platform } from 'react-native';
+import { Linking } from 'react-native';
 import { NativeHearthroll } from '../../specs/NativeHearthroll';
 import { callNative } from './faults';
-import { askForAccess, readAccess, requireAccess, requireAdding } from './photo-access';
+import {
+  askForAccess,
+  readAccess,
+  requireAccess,
+  requireAdding,
+  savesToSharedFolder,
+} from './photo-access';
 import { listAlbums, listPage } from './photo-listing';
 import type { PhotoLibrary } from './types';
 
@@ -33,11 +39,10 @@ export const photos: PhotoLibrary = {
   save: ({ uri, kind, motionUri }) =>
     callNative('FILE_UNREADABLE', async () => {
       await requireAdding();
-      if (Platform.OS === 'ios' && NativeHearthroll.saveToLibrary) {
+      if (!savesToSharedFolder()) {
         return NativeHearthroll.saveToLibrary(uri, kind === 'video', motionUri ?? null);
       }
       await CameraRoll.saveAsset(uri, { type: kind });
-      // Android has no Live Photos, so the clip goes beside the still.
       if (motionUri) await CameraRoll.saveAsset(motionUri, { type: 'video' });
     }),
 };

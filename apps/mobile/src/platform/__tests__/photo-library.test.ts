@@ -207,6 +207,21 @@ describe('on Android', () => {
     expect(await launch(phone).platform.photos.access()).toEqual(access);
   });
 
+  test('from version 10, saving avoids camera-roll, which ends the app on a refusal', async () => {
+    const { platform, native } = launch(createPhone('android', 29));
+    const { saveToLibrary } = native.NativeHearthroll;
+    const file = { uri: 'file:///a.HEIC', kind: 'photo', motionUri: 'file:///a.MOV' } as const;
+
+    await platform.photos.save(file);
+    expect(saveToLibrary).toHaveBeenCalledWith(file.uri, false, file.motionUri);
+
+    saveToLibrary.mockRejectedValue(
+      nativeError('FILE_UNREADABLE', 'write failed: ENOSPC (No space left on device)'),
+    );
+    await expect(platform.photos.save(file)).rejects.toMatchObject(withCode('PHONE_FULL'));
+    expect(native.RNCCameraRoll.saveToCameraRoll).not.toHaveBeenCalled();
+  });
+
   test("a Live Photo's clip is saved beside its still", async () => {
     const phone = createPhone('android', 28);
     const { platform, native } = launch(phone);
