@@ -61,6 +61,8 @@ export interface Spec extends TurboModule {
   openForwarder(host: string, port: number, certSha256: string): Promise<number>;
   /** Whether that port is still ours. */
   checkForwarder(localPort: number): Promise<boolean>;
+  /** iOS only, where netinfo takes a hotspot for ordinary Wi-Fi. */
+  isNetworkMetered?: () => Promise<boolean>;
 
   pbkdf2(password: string, salt: string, rounds: number): Promise<string>;
   keepScreenAwake(awake: boolean): void;

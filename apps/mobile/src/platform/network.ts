@@ -1,5 +1,9 @@
 import type { NetworkKind } from '@hearthroll/client';
 import NetInfo, { NetInfoStateType, type NetInfoState } from '@react-native-community/netinfo';
+import { noop } from 'es-toolkit';
+import pLimit from 'p-limit';
+import { Platform } from 'react-native';
+import { NativeHearthroll } from '../../specs/NativeHearthroll';
 import { callNative } from './faults';
 import type { NetworkMonitor } from './types';
 
@@ -7,10 +11,12 @@ import type { NetworkMonitor } from './types';
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 /** A hotspot, or any Wi-Fi that the system counts as metered, costs mobile data. */
-function kindOf(state: NetInfoState): NetworkKind {
+async function kindOf(state: NetInfoState): Promise<NetworkKind> {
   if (!state.isConnected) return 'none';
   const isMetered =
-    state.type === NetInfoStateType.cellular || state.details?.isConnectionExpensive;
+    state.type === NetInfoStateType.cellular ||
+    state.details?.isConnectionExpensive ||
+    (Platform.OS === 'ios' && (await NativeHearthroll.isNetworkMetered?.()));
   return isMetered ? 'cellular' : 'wifi';
 }
 
@@ -19,14 +25,24 @@ export const network: NetworkMonitor = {
   current: () => callNative('INTERNAL', async () => kindOf(await NetInfo.refresh())),
 
   onChange(listener) {
+    const inTurn = pLimit(1);
+    let isListening = true;
     let last: string | undefined;
-    return NetInfo.addEventListener((state) => {
+
+    async function tell(state: NetInfoState) {
+      const kind = await kindOf(state);
       // Another Wi-Fi is a change, since the device may be there. Another signal strength is not.
       const address = state.type === NetInfoStateType.wifi ? state.details.ipAddress : null;
-      const now = `${kindOf(state)} ${address}`;
-      if (now === last) return;
+      const now = `${kind} ${address}`;
+      if (now === last || !isListening) return;
       last = now;
-      listener(kindOf(state));
-    });
+      listener(kind);
+    }
+
+    const unsubscribe = NetInfo.addEventListener((state) => void inTurn(tell, state).catch(noop));
+    return () => {
+      isListening = false;
+      unsubscribe();
+    };
   },
 };

@@ -1,4 +1,5 @@
 import { text } from 'node:stream/consumers';
+import { setImmediate as settle } from 'node:timers/promises';
 import { serve } from './support/http-server';
 import { createPhone, launch, neverAborted, withCode } from './support/phone';
 
@@ -140,6 +141,7 @@ describe('the network monitor', () => {
     await platform.network.current();
     const listener = jest.fn();
     platform.network.onChange(listener);
+    await settle();
     listener.mockClear();
 
     for (const state of [
@@ -149,7 +151,28 @@ describe('the network monitor', () => {
     ]) {
       emit('netInfo.networkStatusDidChange', state);
     }
+    await settle();
 
     expect(listener.mock.calls).toEqual([['wifi'], ['cellular']]);
+  });
+
+  test('on iOS takes a hotspot for mobile data, and tells of changes in order until stopped', async () => {
+    const { platform, native, emit } = launch(createPhone('ios'));
+    const change = (state: object) => emit('netInfo.networkStatusDidChange', state);
+    const hotspot = on('wifi', { ipAddress: '172.20.10.2', isConnectionExpensive: false });
+    const listener = jest.fn();
+    const stop = platform.network.onChange(listener);
+    await settle();
+
+    native.NativeHearthroll.isNetworkMetered.mockResolvedValue(true);
+    change(hotspot);
+    change(on('none', {}));
+    await settle();
+    change(hotspot);
+    stop();
+
+    expect(await platform.network.current()).toBe('cellular');
+    await settle();
+    expect(listener.mock.calls).toEqual([['wifi'], ['cellular'], ['none']]);
   });
 });

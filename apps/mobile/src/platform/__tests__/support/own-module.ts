@@ -52,6 +52,7 @@ export function ownModule(phone: Phone) {
     onLibraryChange: emitter('onLibraryChange'),
     watchLibrary: jest.fn(),
     saveToLibrary: jest.fn(async () => {}),
+    isNetworkMetered: jest.fn(async () => false),
     startHeadlessTask: jest.fn(),
     keepScreenAwake: jest.fn(),
     cancel: jest.fn(),
