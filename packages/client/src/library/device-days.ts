@@ -232,7 +232,7 @@ export class DeviceDays {
     });
   }
 
-  /** Gives way as soon as the library changes; the next quiet moment takes it up again. */
+  /** Stops if the library changes or the phone is full; the next quiet moment takes it up. */
   private async saveAhead(): Promise<void> {
     const { media, saved } = this.parts;
     const { outline } = this;
@@ -244,6 +244,7 @@ export class DeviceDays {
       const copies = await readRun(media, run, goOn);
       if (!goOn()) return;
       await saved.save(outline, copies);
+      if (!run.every((stamp) => saved.has(stamp))) return;
     }
   }
 }

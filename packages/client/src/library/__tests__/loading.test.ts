@@ -186,6 +186,15 @@ describe('storage', () => {
     expect(compact(await loadAll(await world.open()))).toHaveLength(5);
   });
 
+  test('a full phone does not download ahead what it cannot keep', async () => {
+    world.media.seed(spread(3000, 100));
+    vi.spyOn(world.storage, 'setMany').mockRejectedValue(new Error('SQLITE_FULL'));
+    const listAssets = vi.spyOn(world.media, 'listAssets');
+    await world.open();
+    await vi.advanceTimersByTimeAsync(SAVE_AHEAD_QUIET_MS);
+    expect(listAssets).toHaveBeenCalledTimes(1);
+  });
+
   test('an answer that comes after closing writes nothing, so signing out leaves nothing', async () => {
     world.media.seed(spread(5, 5));
     const library = await world.open();
