@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { useStore } from 'zustand';
+import { createStore, useStore } from 'zustand';
 import { Text } from '../../components';
 import { makeStyles, useTheme } from '../../theme';
 import { formatMonthTitle } from '../../utils/format';
@@ -43,7 +43,8 @@ function Rail({ viewport }: { viewport: Viewport }) {
   const monthTitle = month && formatMonthTitle(month);
 
   const fraction = useSharedValue(0);
-  const grabbedAt = useSharedValue(0);
+  // Not a shared value: on a phone one reads as before until the UI thread has taken the change.
+  const [grabbedAt] = useState(() => createStore(() => 0));
   const awake = useSharedValue(0);
 
   useEffect(() => {
@@ -65,7 +66,7 @@ function Rail({ viewport }: { viewport: Viewport }) {
 
   const gesture = useMemo(() => {
     const follow = ({ translationY }: { translationY: number }) => {
-      const reached = clamp(grabbedAt.get() + translationY / travel, 0, 1);
+      const reached = clamp(grabbedAt.getState() + translationY / travel, 0, 1);
       fraction.set(reached);
       setDraggedTo(lastAbove(stops, reached));
       viewport.scrollTo(heightAtRail(layout, stops, reached));
@@ -74,7 +75,7 @@ function Rail({ viewport }: { viewport: Viewport }) {
       .runOnJS(true)
       .minDistance(spacing.tight)
       .onStart(() => {
-        grabbedAt.set(fraction.get());
+        grabbedAt.setState(fraction.get());
         viewport.setScrubbing(true);
       })
       .onUpdate(follow)
