@@ -222,8 +222,8 @@ test('plays video, Live Photos and GIFs from the device, and explains what it ca
     },
     { fileName: 'wave.gif', content: gif },
   ]);
-  const { figure, button, close } = await open(phone, 'party.mp4');
-  const video = figure.locator('video');
+  const { screen, figure, button, close } = await open(phone, 'party.mp4');
+  const video = screen.locator('video');
   const position = () => video.evaluate(({ currentTime }) => currentTime);
 
   await expect.poll(position).toBeGreaterThan(0);

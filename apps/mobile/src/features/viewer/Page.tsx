@@ -26,7 +26,7 @@ export function Page({ stage, slot, isOpen, frame, pixels, infoHeight, children 
   const stride = frame.width + GAP_POINTS;
   const lift = (infoHeight - top) / 2;
   const room = frame.height - infoHeight - top;
-  const liftedScale = Math.min(1, room / fitWithin(pixels ?? frame, frame).height);
+  const liftedScale = pixels ? Math.min(1, room / fitWithin(pixels, frame).height) : 1;
 
   const along = useAnimatedStyle(() => ({
     transform: [{ translateX: (slot - scroll.get()) * stride }],

@@ -22,7 +22,7 @@ import { InfoPanel } from './InfoPanel';
 import { NotLoaded } from './NotLoaded';
 import { Page } from './Page';
 import { PhotoPage, type Motion } from './PhotoPage';
-import { pixelsOf } from './showing';
+import { hasPicture, pixelsOf } from './showing';
 import { glide, pulledFraction, scrollTo, useStage, zoomOut } from './stage';
 import { Toolbar } from './Toolbar';
 import { TopBar } from './TopBar';
@@ -53,15 +53,14 @@ function Viewer({ itemKey, onClose }: { itemKey: string; onClose: () => void }) 
   useEffect(() => cursor.follow(), [cursor]);
   const { slot, index, count, item, nearby } = useStore(cursor.state);
   const openKey = item?.key;
-  const pixels = usePixels(item);
-  const hasPicture = Boolean(item?.local) || item?.asset?.pictureState === 'ready';
+  const [zoomed, setZoomed] = useState(false);
+  const pixels = usePixels(item, zoomed);
   const showsVideo = item !== undefined && isVideo(item);
-  const photoPixels = hasPicture && !showsVideo ? pixels : null;
+  const photoPixels = item && hasPicture(item) && !showsVideo ? (pixels ?? frame) : null;
 
   const [barsHidden, setBarsHidden] = useState(false);
   const [topHeight, setTopHeight] = useState(0);
   const [bottomHeight, setBottomHeight] = useState(0);
-  const [zoomed, setZoomed] = useState(false);
   const [infoOpen, setInfoOpen] = useState(false);
   const [clip, setClip] = useState<{ key?: string; motion: Motion }>({ motion: 'still' });
   if (clip.key !== openKey) setClip({ key: openKey, motion: 'still' });

@@ -18,6 +18,10 @@ export function pixelsOf(asset: Asset | null | undefined): Size | null {
   return asset?.width && asset.height ? { width: asset.width, height: asset.height } : null;
 }
 
+export function hasPicture({ asset, local }: TimelineItem): boolean {
+  return asset?.pictureState === 'ready' || (local !== null && asset?.pictureState !== 'failed');
+}
+
 /** Whether to show the file itself, since it may move. A camera's WebP is a still. */
 export function mayBeAnimated(asset: Asset): boolean {
   const { mimeType, exif, width, height } = asset;
