@@ -84,7 +84,7 @@ export function Toasts() {
   return (
     <View style={styles.stage}>
       <View style={[styles.space, { marginBottom }]}>
-        <Toast config={config} position="bottom" bottomOffset={spacing.gap} />
+        <Toast type="card" config={config} position="bottom" bottomOffset={spacing.gap} />
       </View>
     </View>
   );
