@@ -267,6 +267,11 @@ test('plays video, Live Photos and GIFs from the device, and explains what it ca
   await expect
     .poll(async () => (await phone.savedFiles()).map(({ bytes }) => bytes))
     .toEqual([live.content, clip.content]);
+  await button('Info').click();
+  await button('Save IMG_1.mp4 to phone').click();
+  await expect
+    .poll(async () => (await phone.savedFiles()).filter(({ bytes }) => bytes.equals(clip.content)))
+    .toHaveLength(2);
 });
 
 test('deletes with Undo, restores, and what is deleted for good is never backed up again', async ({

@@ -1,4 +1,4 @@
-import { hasErrorCode, HearthrollError, type Asset } from '@hearthroll/contracts';
+import { hasErrorCode, HearthrollError, type Asset, type AssetPart } from '@hearthroll/contracts';
 import { sumBy } from 'es-toolkit';
 import { showError, showToast } from '../../components';
 import { describeError, i18n } from '../../i18n';
@@ -15,7 +15,8 @@ type Action<More extends unknown[] = []> = (assets: Asset[], ...more: More) => P
 
 export interface AssetActions {
   share: Action;
-  saveToPhone: Action;
+  /** With a part of the one asset, such as the RAW beside a JPEG, it saves that instead. */
+  saveToPhone: Action<[part?: AssetPart]>;
   setFavourite: Action<[on: boolean]>;
   /** To Recently deleted, with Undo. */
   remove: Action;
@@ -86,17 +87,17 @@ export function createAssetActions(
     return true;
   });
 
-  const saveToPhone = action(async (assets) => {
+  const saveToPhone = action(async (assets, part?: AssetPart) => {
     if (transferProgress.getState()) return false;
-    const items = assets.map(filesToSave);
+    const items = assets.map((asset) => filesToSave(asset, part));
     const count = items.length;
-    const totalBytes = sumBy(items, (item) => item.original.byteSize + (item.clip?.byteSize ?? 0));
+    const totalBytes = sumBy(items, (item) => item.file.byteSize + (item.clip?.byteSize ?? 0));
     const transfer = beginTransfer({ ...source, purpose: 'save', count, totalBytes });
     let saved = 0;
     try {
       // One at a time, so that the phone needs spare room for only one copy.
-      for (const { kind, original, clip } of items) {
-        const uri = await transfer.download(original);
+      for (const { kind, file, clip } of items) {
+        const uri = await transfer.download(file);
         await photos.save({ uri, kind, motionUri: clip && (await transfer.download(clip)) });
         saved += 1;
         await transfer.removeCopies();

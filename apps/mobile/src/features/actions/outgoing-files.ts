@@ -36,16 +36,18 @@ function originalOf(asset: Asset): OutgoingFile {
 }
 
 /** Named after its asset, since iOS calls every edit FullSizeRender. */
+function partFile(asset: Asset, part: AssetPart): OutgoingFile {
+  return {
+    name: safeFileName(asset.fileName, extensionOf(part.fileName)),
+    mimeType: part.mimeType,
+    byteSize: part.byteSize,
+    locate: (media) => media.getPart(asset.id, part.id),
+  };
+}
+
 function partOf(asset: Asset, role: AssetPart['role']): OutgoingFile | undefined {
   const part = asset.parts.filter((candidate) => candidate.role === role).at(-1);
-  return (
-    part && {
-      name: safeFileName(asset.fileName, extensionOf(part.fileName)),
-      mimeType: part.mimeType,
-      byteSize: part.byteSize,
-      locate: (media) => media.getPart(asset.id, part.id),
-    }
-  );
+  return part && partFile(asset, part);
 }
 
 /** The original; but of an edited photo the edit, so that what was cropped away stays private. */
@@ -54,8 +56,12 @@ export function fileToShare(asset: Asset): OutgoingFile {
   return (edited ? partOf(asset, 'edit') : undefined) ?? originalOf(asset);
 }
 
-/** The original and its Live clip. A motion photo carries its clip inside the original. */
-export function filesToSave(asset: Asset) {
-  const kind = asset.kind === 'video' ? 'video' : 'photo';
-  return { kind, original: originalOf(asset), clip: partOf(asset, 'motion') } as const;
+/** The given part alone, or else the original and its Live clip. */
+export function filesToSave(asset: Asset, part?: AssetPart) {
+  const isVideo = part ? part.mimeType.startsWith('video/') : asset.kind === 'video';
+  return {
+    kind: isVideo ? 'video' : 'photo',
+    file: part ? partFile(asset, part) : originalOf(asset),
+    clip: part ? undefined : partOf(asset, 'motion'),
+  } as const;
 }

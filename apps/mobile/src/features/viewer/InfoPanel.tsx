@@ -1,5 +1,7 @@
 import type { TimelineItem } from '@hearthroll/client';
+import type { Asset } from '@hearthroll/contracts';
 import { radii, spacing } from '@hearthroll/design-tokens';
+import Download from 'lucide-react-native/icons/download';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -11,6 +13,7 @@ import { Button, IconButton, IconTile, Text } from '../../components';
 import { COLUMN_WIDTH } from '../../components/Screen';
 import { useAccountServices } from '../../services';
 import { makeStyles } from '../../theme';
+import { useAssetActions } from '../actions/use-asset-actions';
 import { factsOf, type Fact } from './facts';
 import { pullDirection } from './geometry';
 import type { Stage } from './stage';
@@ -71,7 +74,10 @@ export function InfoPanel({ stage, item, height, isOpen, onOpenChange }: InfoPan
       <ScrollView
         contentContainerStyle={[styles.facts, { paddingBottom: bottom + spacing.gutter }]}
       >
-        {item && factsOf(item).map((fact, position) => <FactRow key={position} {...fact} />)}
+        {item &&
+          factsOf(item).map((fact, position) => (
+            <FactRow key={position} {...fact} asset={item.asset} />
+          ))}
         {faulted && (
           <Button
             label={t('viewer.backup.retry')}
@@ -85,13 +91,16 @@ export function InfoPanel({ stage, item, height, isOpen, onOpenChange }: InfoPan
   );
 }
 
-function FactRow({ icon, tone, title, detail, figures = [] }: Fact) {
+function FactRow(props: Fact & { asset: Asset | null }) {
+  const { icon, tone, title, detail, figures = [], part, asset } = props;
+  const { t } = useTranslation();
+  const { saveToPhone } = useAssetActions();
   const styles = useStyles();
   return (
     <View style={styles.fact}>
-      <View accessible style={styles.row}>
+      <View style={styles.row}>
         <IconTile icon={icon} tone={tone} />
-        <View style={styles.fill}>
+        <View accessible style={styles.fill}>
           <Text variant="row" selectable>
             {title}
           </Text>
@@ -101,6 +110,15 @@ function FactRow({ icon, tone, title, detail, figures = [] }: Fact) {
             </Text>
           )}
         </View>
+        {asset && part && (
+          <IconButton
+            icon={Download}
+            label={t('viewer.info.savePart', { name: part.fileName })}
+            variant="plain"
+            tone="info"
+            onPress={() => void saveToPhone([asset], part)}
+          />
+        )}
       </View>
       {figures.length > 0 && (
         <View style={styles.figures}>

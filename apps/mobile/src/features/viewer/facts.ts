@@ -1,6 +1,6 @@
 /** What the info panel says of an item. Whatever the file does not state is left out. */
 import type { TimelineItem } from '@hearthroll/client';
-import type { Asset, Exif } from '@hearthroll/contracts';
+import type { Asset, AssetPart, Exif } from '@hearthroll/contracts';
 import { compact, round } from 'es-toolkit';
 import type { LucideIcon } from 'lucide-react-native';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -25,6 +25,8 @@ export interface Fact {
   title: string;
   detail: string;
   figures?: { label: string; value: string }[];
+  /** The file that this tells of, where it is kept beside the original. */
+  part?: AssetPart;
 }
 
 const joined = (...pieces: (string | 0 | false | null)[]) => compact(pieces).join(' · ');
@@ -100,10 +102,11 @@ function placeFact({ lat, lon, placeName }: Asset): Fact | null {
 }
 
 function partFacts({ parts }: Asset): Fact[] {
-  return parts.map(({ role, fileName, byteSize }) => ({
+  return parts.map((part) => ({
     icon: Layers,
-    title: fileName,
-    detail: joined(i18n.t(`viewer.info.part.${role}`), formatBytes(byteSize)),
+    title: part.fileName,
+    detail: joined(i18n.t(`viewer.info.part.${part.role}`), formatBytes(part.byteSize)),
+    part,
   }));
 }
 

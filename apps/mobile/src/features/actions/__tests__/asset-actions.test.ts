@@ -112,6 +112,18 @@ describe('Save to phone', () => {
     expect(toasts).toEqual([{ message: '3 items saved to this phone' }]);
   });
 
+  it('saves the RAW beside a JPEG, or a Live clip, by itself when asked for that part', async () => {
+    const parts = [
+      part('alternate', 'a.CR3', 'image/x-canon-cr3'),
+      part('motion', 'a.MOV', 'video/quicktime'),
+    ];
+    for (const one of parts) await actions.saveToPhone([sampleAsset('a', { parts })], one);
+    expect(saved).toEqual([
+      ['photo', 'a.CR3 ← alternate', undefined],
+      ['video', 'a.MOV ← motion', undefined],
+    ]);
+  });
+
   it('says how far it got when the device goes away', async () => {
     cache.refuses = (url) => url === 'c-1';
     expect(await actions.saveToPhone([a, b, c])).toBe(false);
