@@ -12,6 +12,8 @@ import { useTabBarInset } from './use-tab-bar-inset';
 
 /** On a tablet, or a phone held sideways, text and cards keep to a column this wide. */
 export const COLUMN_WIDTH = 640;
+/** The header does not scroll away, so its title grows less than the content does. */
+const MAX_TITLE_SCALE = 1.4;
 
 interface ScreenProps {
   title?: string;
@@ -45,7 +47,12 @@ export function Screen({ title, onBack, actions, scroll = true, footer, children
         {title !== undefined && (
           <View style={[styles.header, scroll && styles.column]}>
             {onBack && <IconButton icon={ChevronLeft} label={t('common.back')} onPress={onBack} />}
-            <Text role="heading" variant={onBack ? 'section' : 'title'} style={styles.fill}>
+            <Text
+              role="heading"
+              variant={onBack ? 'section' : 'title'}
+              maxFontSizeMultiplier={MAX_TITLE_SCALE}
+              style={styles.fill}
+            >
               {title}
             </Text>
             {actions}

@@ -93,7 +93,7 @@ const useStyles = makeStyles(({ colors }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.snug,
-    paddingHorizontal: spacing.card,
+    paddingHorizontal: spacing.gutter,
     paddingTop: spacing.gap,
     borderTopWidth: 1,
     borderColor: colors.divider,

@@ -47,7 +47,7 @@ export const DeletedTile = memo(function DeletedTile(props: DeletedTileProps) {
       <View style={isChosen && styles.shrunk}>
         <Thumbnail item={item} size={size - spacing.hair} />
         <View style={[styles.mark, styles.days, daysLeft <= URGENT_DAYS && styles.urgent]}>
-          <Text variant="label" maxFontSizeMultiplier={1.2} style={styles.words}>
+          <Text variant="tab" maxFontSizeMultiplier={1.2} style={styles.words}>
             {left}
           </Text>
         </View>

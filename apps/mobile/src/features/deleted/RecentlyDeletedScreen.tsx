@@ -137,7 +137,7 @@ export function RecentlyDeletedScreen({ navigation }: RootScreenProps<'RecentlyD
 
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
-  grid: { flex: 1, marginHorizontal: spacing.card },
-  header: { paddingHorizontal: spacing.tight, paddingBottom: spacing.gap },
-  footer: { paddingHorizontal: spacing.tight, paddingVertical: spacing.snug },
+  grid: { flex: 1, marginHorizontal: spacing.gutter },
+  header: { paddingBottom: spacing.gap },
+  footer: { paddingVertical: spacing.snug },
 });

@@ -51,7 +51,13 @@ export function SelectionBar({ selection }: { selection: Selection }) {
     <View style={[styles.dock, { paddingBottom: bottom }]}>
       <View role="toolbar" style={styles.bar}>
         {leftOut > 0 && (
-          <Text variant="label" tone="warning" centered style={styles.note}>
+          <Text
+            variant="label"
+            tone="warning"
+            centered
+            maxFontSizeMultiplier={1.3}
+            style={styles.note}
+          >
             {t('library.leftOut', { count: leftOut })}
           </Text>
         )}
@@ -69,7 +75,7 @@ export function SelectionBar({ selection }: { selection: Selection }) {
               ]}
             >
               <Icon size={22} color={tones[tone].ink} />
-              <Text variant="label" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
+              <Text variant="tab" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
                 {t(`actions.${name}`)}
               </Text>
             </Pressable>
