@@ -23,11 +23,18 @@ import { SelectionBar } from './SelectionBar';
 import { useZoom } from './use-zoom';
 import { createViewport } from './viewport';
 
+/** The status line alone. Assumed until it is measured, so that the grid does not jump then. */
+const USUAL_HEADER_POINTS = spacing.tight + sizes.touchTarget;
+
 export function LibraryScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation<TabScreenProps<'Library'>['navigation']>();
   const { library } = useAccountServices();
-  const viewport = useMemo(() => createViewport(library, Dimensions.get('window')), [library]);
+  const viewport = useMemo(
+    () =>
+      createViewport(library, { ...Dimensions.get('window'), headerHeight: USUAL_HEADER_POINTS }),
+    [library],
+  );
   const selection = useMemo(() => createSelection(library), [library]);
   const hasItems = useStore(library.state, ({ count }) => count > 0);
   const isSelecting = useStore(selection.state, ({ isActive }) => isActive);

@@ -45,13 +45,16 @@ export interface ViewportState extends GridWindow {
 export type Viewport = ReturnType<typeof createViewport>;
 
 /** What the grid draws and loads at its scroll offset, and where that offset goes when things shift. */
-export function createViewport(library: Library, size: Pick<Frame, 'width' | 'height'>) {
+export function createViewport(
+  library: Library,
+  first: Pick<Frame, 'width' | 'height'> & Partial<Frame>,
+) {
   let frame: Frame = {
-    ...size,
     fontScale: 1,
     headerHeight: 0,
     bottomInset: 0,
     wantedTileSize: USUAL_TILE_SIZE,
+    ...first,
   };
   let { days } = library.state.getState();
   let layout = currentLayout();
