@@ -1,5 +1,5 @@
 import type { TimelineItem } from '@hearthroll/client';
-import { spacing } from '@hearthroll/design-tokens';
+import { sizes, spacing } from '@hearthroll/design-tokens';
 import { useFocusEffect, useIsFocused, useNavigation } from '@react-navigation/native';
 import Images from 'lucide-react-native/icons/images';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -25,17 +25,25 @@ import { SelectionBar } from './SelectionBar';
 import { useZoom } from './use-zoom';
 import { createViewport } from './viewport';
 
+/** The status line alone. Assumed until it is measured, so that the grid does not jump then. */
+const USUAL_HEADER_POINTS = spacing.tight + sizes.touchTarget;
+
 export function LibraryScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation<TabScreenProps<'Library'>['navigation']>();
   const { library } = useAccountServices();
   const isAway = useIsAway();
-  const viewport = useMemo(() => createViewport(library, Dimensions.get('window')), [library]);
+  const viewport = useMemo(
+    () =>
+      createViewport(library, { ...Dimensions.get('window'), headerHeight: USUAL_HEADER_POINTS }),
+    [library],
+  );
   const selection = useMemo(() => createSelection(library), [library]);
   const hasItems = useStore(library.state, ({ count }) => count > 0);
   const isSelecting = useStore(selection.state, ({ isActive }) => isActive);
   const chosenCount = useStore(selection.state, ({ chosen }) => chosen.size);
-  const bottomInset = useTabBarInset() + spacing.gap;
+  // The selection bar may carry a note above its buttons.
+  const bottomInset = useTabBarInset() + (isSelecting ? sizes.touchTarget : spacing.gap);
   const { fontScale } = useWindowDimensions();
   const zoom = useZoom(viewport);
 

@@ -17,6 +17,8 @@ const DRAWN_SCREENS = 0.75;
 const LOADED_SCREENS = 2;
 /** The scrubber loads a month only once it has rested there this long. */
 const SCRUB_REST_MS = 250;
+/** At launch only the screen itself is drawn, for this long or until someone scrolls. */
+const WARM_UP_MS = 1000;
 
 export interface Frame {
   width: number;
@@ -43,25 +45,33 @@ export interface ViewportState extends GridWindow {
 export type Viewport = ReturnType<typeof createViewport>;
 
 /** What the grid draws and loads at its scroll offset, and where that offset goes when things shift. */
-export function createViewport(library: Library, size: Pick<Frame, 'width' | 'height'>) {
+export function createViewport(
+  library: Library,
+  first: Pick<Frame, 'width' | 'height'> & Partial<Frame>,
+) {
   let frame: Frame = {
-    ...size,
     fontScale: 1,
     headerHeight: 0,
     bottomInset: 0,
     wantedTileSize: USUAL_TILE_SIZE,
+    ...first,
   };
   let { days } = library.state.getState();
   let layout = currentLayout();
   let anchors: Anchor[] = [];
   let jump: object | null = null;
   let drawnAt = 0;
+  let drawnScreens = 0;
   let isScrubbing = false;
   let isFollowing = false;
 
   const offset = createStore(() => 0);
   const state = createStore(draw);
   const loadAtRest = debounce(load, SCRUB_REST_MS);
+  const warmUp = debounce(() => {
+    drawnScreens = DRAWN_SCREENS;
+    show();
+  }, WARM_UP_MS);
 
   function currentLayout(): GridLayout {
     return layOut(days, { ...frame, columns: columnsFor(frame.width, frame.wantedTileSize) });
@@ -74,7 +84,7 @@ export function createViewport(library: Library, size: Pick<Frame, 'width' | 'he
 
   function draw(): ViewportState {
     drawnAt = offset.getState();
-    const drawn = around(DRAWN_SCREENS);
+    const drawn = around(drawnScreens);
     const items = drawn.tiles.map(({ index }) => library.itemAt(index));
     return {
       ...drawn,
@@ -136,9 +146,11 @@ export function createViewport(library: Library, size: Pick<Frame, 'width' | 'he
       isFollowing = true;
       jump = {};
       catchUp();
+      if (drawnScreens === 0) warmUp();
       const unsubscribe = library.state.subscribe(catchUp);
       return () => {
         isFollowing = false;
+        warmUp.cancel();
         loadAtRest.cancel();
         unsubscribe();
       };
@@ -160,6 +172,7 @@ export function createViewport(library: Library, size: Pick<Frame, 'width' | 'he
       if (!isFollowing || isScrubbing || Math.abs(y - offset.getState()) < 1) return;
       offset.setState(y);
       dropAnchors();
+      warmUp.flush();
       if (Math.abs(y - drawnAt) >= layout.pitch) show();
     },
 
