@@ -20,6 +20,8 @@ export type Member = z.infer<typeof memberSchema>;
 export const memberListSchema = z.object({ members: z.array(memberSchema) });
 export const memberParamsSchema = memberSchema.pick({ id: true });
 export const newMemberSchema = z.object({ username: usernameSchema });
+/** A device that has been off and offline has a slow clock, which would cut a member's days short. */
+export const removalSchema = z.object({ phoneTime: z.iso.datetime() }).nullish();
 
 export const erasureRequestSchema = z.object({ password: passwordSchema });
 /** It has a `delete` ticket, unless the account stays: an owner's does while members remain. */

@@ -32,7 +32,8 @@ export function createFamily(ports: Pick<ClientPorts, 'functions'>, session: Ses
     add: (username: string) => pair('/members', { username }),
     /** Ends the member's password for signing in. It opens nothing of their library. */
     reset: (id: string) => pair(`/members/${id}/reset`),
-    remove: (id: string) => session.call('POST', `/members/${id}/remove`),
+    remove: (id: string) =>
+      session.call('POST', `/members/${id}/remove`, { phoneTime: new Date().toISOString() }),
     restore: (id: string) => session.call('POST', `/members/${id}/restore`),
 
     /** Resolves once the device is bound to finish. Every phone of the account is signed out. */

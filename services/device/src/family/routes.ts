@@ -4,15 +4,11 @@ import {
   memberListSchema,
   memberParamsSchema as params,
   newMemberSchema,
+  removalSchema,
   ticketReplySchema,
 } from '@hearthroll/contracts';
 import { type Api, NO_CONTENT, noContent } from '../http/api';
 import type { FamilyService } from './service';
-
-const ACTIONS = [
-  ['remove', 'Disable a member now, and erase their account in 30 days (owner)'],
-  ['restore', "Undo a member's removal (owner)"],
-] as const;
 
 export function familyRoutes(api: Api, family: FamilyService): void {
   const response = { 200: ticketReplySchema };
@@ -46,13 +42,25 @@ export function familyRoutes(api: Api, family: FamilyService): void {
     (request) => family.reset(request.caller, request.params.id),
   );
 
-  for (const [action, summary] of ACTIONS) {
-    api.post(
-      `/members/:id/${action}`,
-      { schema: { summary, params, response: NO_CONTENT } },
-      (request, reply) => noContent(reply, family[action](request.caller, request.params.id)),
-    );
-  }
+  api.post(
+    '/members/:id/remove',
+    {
+      schema: {
+        summary: 'Disable a member now, and erase their account in 30 days (owner)',
+        params,
+        body: removalSchema,
+        response: NO_CONTENT,
+      },
+    },
+    ({ caller, params: { id }, body }, reply) =>
+      noContent(reply, family.remove(caller, id, body?.phoneTime)),
+  );
+
+  api.post(
+    '/members/:id/restore',
+    { schema: { summary: "Undo a member's removal (owner)", params, response: NO_CONTENT } },
+    (request, reply) => noContent(reply, family.restore(request.caller, request.params.id)),
+  );
 
   api.post(
     '/account/erase',

@@ -28,12 +28,12 @@ export function createFamilyService(
   /** So that nobody is added to a device that its owner is just leaving. */
   const inTurn = pLimit(1);
 
-  function asOwner<Result>(action: (subject: string) => Promise<Result>) {
-    return (caller: Caller, subject: string) =>
+  function asOwner<Args extends unknown[], Result>(action: (...args: Args) => Promise<Result>) {
+    return (caller: Caller, ...args: Args) =>
       inTurn(async () => {
         assertOwner(caller);
         await getActiveAccount(db, caller.accountId);
-        return action(subject);
+        return action(...args);
       });
   }
 
@@ -44,11 +44,11 @@ export function createFamilyService(
     return { ticket: await vault.signTicket({ purpose: 'pair', accountId, username }) };
   }
 
-  const setRemoved = (id: string, isRemoved: boolean) =>
+  const setRemoved = (id: string, at: Date | null) =>
     catalog.commit(id, async (tx) => {
       // Removing twice does not start the days again.
-      const since = (await getMember(tx, id)).disabled_at ?? new Date(now());
-      await updateAccount(tx, id, { disabled_at: isRemoved ? since : null });
+      const since = (await getMember(tx, id)).disabled_at ?? at;
+      await updateAccount(tx, id, { disabled_at: at && since });
       await enqueueTelling(tx, id);
     });
 
@@ -68,7 +68,7 @@ export function createFamilyService(
     },
 
     /** Until its person has joined, a name can be added again: Firebase may have missed it. */
-    add: asOwner(async (username) => {
+    add: asOwner(async (username: string) => {
       const earlier = await findByUsername(db, username);
       if (earlier?.key_id || earlier?.disabled_at) {
         throw new HearthrollError('USERNAME_TAKEN', 'Someone on this device has that username.');
@@ -80,14 +80,15 @@ export function createFamilyService(
 
     reset: asOwner(pairingTicket),
 
-    remove: asOwner(async (id) => {
+    remove: asOwner(async (id: string, phoneTime?: string) => {
       await getMember(db, id);
-      await setRemoved(id, true).finally(() => auth.shutOut(id));
+      const at = new Date(Math.max(now(), phoneTime ? Date.parse(phoneTime) : 0));
+      await setRemoved(id, at).finally(() => auth.shutOut(id));
       // Someone who never joined has nothing that is worth the wait.
       await erasure.begin(id, async (tx) => ((await getMember(tx, id)).key_id ? null : 'account'));
     }),
 
-    restore: asOwner((id) => setRemoved(id, false)),
+    restore: asOwner((id: string) => setRemoved(id, null)),
 
     async eraseOwnData(caller: Caller, password: string): Promise<{ ticket?: string }> {
       const { accountId, role } = caller;

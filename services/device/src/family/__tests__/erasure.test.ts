@@ -59,12 +59,12 @@ test('an erasure that was cut short ends after a restart, and Firebase hears whe
   await query(`
     insert into files select gen_random_uuid(), '${id}', n::text::bytea, 1, ''
     from generate_series(1, ${MAX_BATCH_SIZE}) n;
-    alter table tombstones add constraint power_cut check (kind <> 'file') not valid`);
+    alter table storage_use add constraint power_cut check (bytes > 0) not valid`);
   cloud.isDown = true;
   expect(await erase(cy)).toBe('200');
   await expect.poll(() => home.log.join()).toContain('power_cut');
 
-  await home.device.restart(() => query('alter table tombstones drop constraint power_cut'));
+  await home.device.restart(() => query('alter table storage_use drop constraint power_cut'));
   await expect.poll(() => cloud.refusals).toBeGreaterThan(0);
   cloud.isDown = false;
   await cloud.heard(id, 'delete');

@@ -99,6 +99,16 @@ test('a removed member is refused at once, and has everything back if that is un
   await cloud.heard(ben.account.id, 'enable');
 });
 
+test('the 30 days start by the later clock, so neither a slow device nor a phone shortens them', async () => {
+  for (const phoneDays of [daysAhead - 40, daysAhead + 40]) {
+    const phoneTime = new Date(Date.now() + phoneDays * DAY_MS).toISOString();
+    await home.api.post(`/members/${ben.account.id}/remove`, { phoneTime });
+    const daysLeft = (Date.parse((await listed(ben.account)).erasesAt) - Date.now()) / DAY_MS;
+    expect(Math.round(daysLeft)).toBe(Math.max(daysAhead, phoneDays) + 30);
+    await act('restore', ben.account);
+  }
+});
+
 test('the night after 30 days, a removed member is erased', async () => {
   await act('remove', ben.account);
   daysAhead += 30;
