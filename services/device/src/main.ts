@@ -31,7 +31,7 @@ try {
     databaseUrl: settings.DATABASE_URL,
     stateDir: settings.STATE_DIR,
     diskDirs,
-    name: settings.DEVICE_NAME,
+    name: 'Hearthroll',
     host: settings.HOST,
     port: settings.PORT,
     relayUrl: settings.RELAY_URL,

@@ -15,7 +15,6 @@ const settingsSchema = z.object({
   DISK_B: required('the folder where the second disk is mounted'),
   DISK_HELPER: required("the disk helper's socket").optional(),
   DBUS_SYSTEM_BUS_ADDRESS: required('the bus of BlueZ and NetworkManager').optional(),
-  DEVICE_NAME: required('the name that the app shows').default('Hearthroll'),
   HOST: required('the address to listen on').default('0.0.0.0'),
   PORT: port(0).default(DEFAULT_DEVICE_PORT),
   TUNNEL_PORT: port(1).default(DEFAULT_TUNNEL_PORT),

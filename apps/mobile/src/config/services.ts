@@ -10,7 +10,6 @@ const settingsSchema = z.strictObject({
       .refine((id) => !id.startsWith('demo-'), 'A demo project exists only in the emulators'),
     apiKey: z.string().trim().min(1, "Give that project's web API key"),
   }),
-  relayUrl: z.url({ protocol: /^https$/, error: 'Give an https address, or null' }).nullable(),
 });
 
 /** The hosted services that this build talks to. Throws, saying what is missing, if any is. */
