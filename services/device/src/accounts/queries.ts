@@ -48,13 +48,6 @@ export async function listAccountIds(db: Database): Promise<string[]> {
   return (await db.selectFrom('accounts').select('id').execute()).map(({ id }) => id);
 }
 
-/** Until a phone has been signed in, nothing can have been stored under the account's key. */
-export async function hasEverHadPhone(db: Database, id: string): Promise<boolean> {
-  const idsIn = (table: 'phones' | 'tombstones') =>
-    db.selectFrom(table).select('account_id').where('account_id', '=', id);
-  return Boolean(await idsIn('phones').unionAll(idsIn('tombstones')).limit(1).executeTakeFirst());
-}
-
 export async function getAccount(db: Database, id: string): Promise<Account> {
   return toAccount(await byId(db, id).executeTakeFirstOrThrow());
 }

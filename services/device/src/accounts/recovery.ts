@@ -13,16 +13,18 @@ import { getActiveAccount, listAccountIds } from './queries';
 export function createRecovery({ db, vault }: Context) {
   const guess = createGuessLimit();
 
-  async function holderOfCode(code: string): Promise<string | undefined> {
+  async function holderOfCode(address: string, code: string): Promise<string> {
     for (const id of await listAccountIds(db)) {
       if ((await vault.statusOf(id, 'recovery', recoveryIdOf(code))) !== 'unknown') return id;
     }
+    // Only misses are refused: all callers from away share an address, and a code cannot be guessed.
+    return guess<string>(address, 'recovery', async () => undefined);
   }
 
   return async (address: string, { proof, secret }: RecoveryRequest) => {
     const accountId =
       proof === 'recovery'
-        ? await guess(address, proof, () => holderOfCode(secret))
+        ? await holderOfCode(address, secret)
         : (await findPhone(db, phoneIdOf(secret)))?.account_id;
     if (!accountId) throw signedOut();
     const { username } = await getActiveAccount(db, accountId);

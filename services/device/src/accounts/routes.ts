@@ -135,6 +135,6 @@ export function accountRoutes(api: Api, accounts: AccountService, auth: AuthServ
         response: NO_CONTENT,
       },
     },
-    ({ caller, params }, reply) => noContent(reply, auth.signOut(caller, params.id)),
+    ({ caller, params }, reply) => noContent(reply, accounts.signOutPhone(caller, params.id)),
   );
 }

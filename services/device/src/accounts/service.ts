@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   type Account,
   accountIdSchema,
@@ -17,6 +16,7 @@ import type { AuthService } from '../auth/service';
 import type { Caller, Context, Visitor } from '../context';
 import type { PassphraseKind } from '../disks/paths';
 import { enqueueSnapshot } from '../jobs/queue';
+import { notFound } from '../not-found';
 import { recoveryIdOf } from '../vault/vault';
 import { createGuessLimit } from './guesses';
 import {
@@ -24,7 +24,6 @@ import {
   findOwner,
   findSealedRecoveryCode,
   getAccount,
-  hasEverHadPhone,
   insertAccount,
   updateAccount,
 } from './queries';
@@ -40,7 +39,6 @@ export function createAccountService(context: Context, auth: AuthService) {
   const { db, vault, catalog, profile, log, now } = context;
   /** Whatever reads or writes an account's wraps takes its turn. */
   const turnsOf = memoize<(accountId: string) => ReturnType<typeof pLimit>>(() => pLimit(1));
-  const oneOwnerAtATime = pLimit(1);
   const guess = createGuessLimit();
 
   function inTurn<Who extends { accountId: string }, Rest extends unknown[], Result>(
@@ -80,14 +78,14 @@ export function createAccountService(context: Context, auth: AuthService) {
     await assertStrong(visitor.username, password);
   }
 
-  async function giveKey({ id: accountId, username, role }: NewAccount, password: string) {
+  async function giveKey({ id: accountId, role }: NewAccount, password: string) {
     // Nothing is encrypted to a key until it is committed, so a crash here loses nothing.
     const key = await vault.makeKey(accountId, password);
     const recoveryCode = await vault.makeRecoveryCode({ accountId, key }, 'kept');
     if (role === 'owner') await vault.backUpDeviceKey(key.recipient, profile.get());
     const sealed = key.seal('accounts', accountId, { recoveryCode });
     const account = await catalog.commit(accountId, (tx) =>
-      updateAccount(tx, accountId, { username, key_id: key.recipient, sealed }),
+      updateAccount(tx, accountId, { key_id: key.recipient, sealed }),
     );
     return { key, account, recoveryCode };
   }
@@ -99,33 +97,14 @@ export function createAccountService(context: Context, auth: AuthService) {
     return { ...made, phoneKey: await auth.addPhone({ accountId, key }, token, request.phoneName) };
   }
 
-  async function createOwner(login: { username: string; password: string }): Promise<Account> {
-    const username = usernameSchema.parse(login.username);
-    const password = newPasswordSchema.parse(login.password);
-    const earlier = await findOwner(db);
-    if (earlier && (await hasEverHadPhone(db, earlier.id))) {
-      if (earlier.username !== username) throw keyAlreadyMade();
-      await open(earlier.id, earlier.id, 'password', password);
-      return earlier;
-    }
-    await assertStrong(username, password);
-    const owner = { id: earlier?.id ?? randomUUID(), username, role: 'owner' } as const;
-    await add(owner);
-    // The row must never name one key while the disks wrap another.
-    await catalog.commit(owner.id, (tx) => updateAccount(tx, owner.id, { key_id: null }));
-    return (await giveKey(owner, password)).account;
-  }
-
-  /** A phone's guesses are counted apart, so that a token alone cannot use them up. */
-  const open = (guesser: string, accountId: string, kind: PassphraseKind, secret: string) =>
-    guess(guesser, kind, () => vault.openByPassphrase(accountId, kind, secret));
-
   async function addPhone(visitor: Visitor, request: AddPhoneRequest): Promise<PhoneGrant> {
     const { accountId } = visitor;
     if (!visitor.hasKey) {
       throw new HearthrollError('KEY_NOT_MADE', 'Choose a password for this account first.');
     }
-    const { key, status } = await open(accountId, accountId, request.proof, request.secret);
+    const { key, status } = await guess(accountId, request.proof, () =>
+      vault.openByPassphrase(accountId, request.proof, request.secret, ['kept', 'waiting']),
+    );
     // Firebase has just taken this password, so the change is done but for its last step.
     if (request.proof === 'password' && status === 'waiting') {
       await vault.keepWaiting(accountId, 'password');
@@ -134,8 +113,11 @@ export function createAccountService(context: Context, auth: AuthService) {
     return { account: await getAccount(db, accountId), phoneKey };
   }
 
+  /** A phone's guesses are counted apart, so that a token alone cannot use them up. */
   async function confirmPassword({ accountId, phoneId }: Caller, password: string): Promise<void> {
-    await open(phoneId, accountId, 'password', password);
+    await guess(phoneId, 'password', () =>
+      vault.openByPassphrase(accountId, 'password', password, ['kept']),
+    );
   }
 
   async function keep({ accountId }: Caller, kind: PassphraseKind, id: string): Promise<void> {
@@ -162,11 +144,22 @@ export function createAccountService(context: Context, auth: AuthService) {
     confirmPassword: inTurn(confirmPassword),
     recover: createRecovery(context),
 
-    /**
-     * Makes the owner's account and key. A repeat keeps the id, and replaces the login until a
-     * phone has signed in; from then on it only checks the login.
-     */
-    createOwner: (login: Parameters<typeof createOwner>[0]) => oneOwnerAtATime(createOwner, login),
+    /** Makes the key of the owner that `add` has added, with no token. A key that exists stays. */
+    async createOwner(login: { username: string; password: string }): Promise<void> {
+      const password = newPasswordSchema.parse(login.password);
+      const owner = (await findOwner(db)) ?? notFound('owner');
+      await turnsOf(owner.id)(async () => {
+        if ((await getAccount(db, owner.id)).keyId) return;
+        await assertStrong(login.username, password);
+        await giveKey(owner, password);
+      });
+    },
+
+    /** Whoever held that phone may have made a recovery code and left it unconfirmed. */
+    signOutPhone: async (caller: Caller, phoneId: string) => {
+      await auth.signOut(caller, phoneId);
+      await turnsOf(caller.accountId)(() => vault.dropWaiting(caller.accountId, 'recovery'));
+    },
 
     offerPassword: inTurn(async (caller: Caller, id: string, change: PasswordChangeRequest) => {
       if (change.currentPassword) await confirmPassword(caller, change.currentPassword);

@@ -69,6 +69,9 @@ export function createVault(mirror: Mirror, deviceKey: DeviceKey, now: () => num
     keepWaiting: (accountId: string, kind: PassphraseKind) =>
       filesOf(accountId, kind).keepWaiting(),
 
+    dropWaiting: (accountId: string, kind: PassphraseKind) =>
+      filesOf(accountId, kind).dropWaiting(),
+
     async makePhoneKey(accountId: string, key: AccountKey): Promise<string> {
       const [random, salt] = [randomBytes(PHONE_KEY_BYTES).toString('base64url'), randomUUID()];
       const phoneKey = `${random}.${salt}.${key.unlockSecretFor(salt)}`;
@@ -80,9 +83,14 @@ export function createVault(mirror: Mirror, deviceKey: DeviceKey, now: () => num
     removePhoneKey: (accountId: string, phoneId: string) =>
       mirror.remove([paths.phoneWrap(accountId, phoneId)]),
 
-    async openByPassphrase(accountId: string, kind: PassphraseKind, passphrase: string) {
+    async openByPassphrase(
+      accountId: string,
+      kind: PassphraseKind,
+      passphrase: string,
+      among: WrapStatus[],
+    ) {
       let isReadable = false;
-      for (const status of ['kept', 'waiting'] as const) {
+      for (const status of among) {
         const copies = await filesOf(accountId, kind).copies(status);
         for (const base64 of new Set(copies.map((copy) => copy.toString('base64')))) {
           isReadable = true;

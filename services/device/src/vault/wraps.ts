@@ -39,6 +39,7 @@ export function wrapFiles(mirror: Mirror, accountId: string, kind: PassphraseKin
   return {
     statusOf,
     keepWaiting,
+    dropWaiting,
     copies: (status: WrapStatus) => mirror.currentCopies({ kept, waiting }[status].wrap),
 
     async write(status: WrapStatus, id: string, wrap: Buffer): Promise<void> {

@@ -58,6 +58,8 @@ test('a phone is listed, and signing it out ends its upload, its download and it
   const { assetId } = await home.api.upload(randomBytes(24 * 1024 * 1024));
   const { phoneKey } = await (await tryTo('password', home.api.password)).json();
   const [tablet, id] = [showing(phoneKey), phoneIdOf(phoneKey)];
+  const made = await tablet.post('/account/recovery-code/new', { password: home.api.password });
+  const { recoveryCode: unconfirmed } = await made.json();
   aheadMs += 10 * 60_000;
   const download = await tablet.call('GET', pathOf(await tablet.get(`/assets/${assetId}`)));
   const bytes = randomBytes(100 * BLOCK);
@@ -93,6 +95,7 @@ test('a phone is listed, and signing it out ends its upload, its download and it
   ]) {
     expect(await outcomeOf(refused)).toBe('401 PHONE_KEY_INVALID');
   }
+  expect(await outcomeOf(recover('recovery', unconfirmed))).toBe('403 WRONG_RECOVERY_CODE');
   expect((await home.api.upload(bytes)).assetId).toBeTruthy();
 });
 
@@ -130,6 +133,7 @@ test('the old recovery code works until the new one is kept', async () => {
   expect(await outcomeOf(tryTo('recovery', old))).toBe('200');
 
   await home.api.post('/account/recovery-code/keep', { recoveryCode });
+  home.api.recoveryCode = recoveryCode;
   expect(await outcomeOf(recover('recovery', old))).toBe('403 WRONG_RECOVERY_CODE');
   expect(await outcomeOf(tryTo('recovery', old))).toBe('403 WRONG_RECOVERY_CODE');
   expect(await outcomeOf(tryTo('recovery', recoveryCode))).toBe('200');
@@ -147,7 +151,8 @@ test('a recovery code fits its device alone, and not with any character changed'
   }
 });
 
-test('guessing at recovery is cut off, and a phone can still restore its sign-in', async () => {
+test('guessing at recovery is cut off, and shuts out no right code or phone', async () => {
+  await home.device.restart();
   const guess = () =>
     outcomeOf(recover('recovery', recoveryCodeOf(randomBytes(16), home.device.id)));
   const outcomes = await Promise.all(Array.from({ length: MAX_SECRET_GUESSES + 1 }, guess));
@@ -156,4 +161,5 @@ test('guessing at recovery is cut off, and a phone can still restore its sign-in
     '429 TOO_MANY_GUESSES',
   ]);
   expect(await outcomeOf(recover('phonePass', phonePassOf(home.api.phoneKey)))).toBe('200');
+  expect(await outcomeOf(recover('recovery', home.api.recoveryCode))).toBe('200');
 });
