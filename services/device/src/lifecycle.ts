@@ -3,11 +3,11 @@ import { asyncNoop, once } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { type DeviceOptions, startDevice } from './device';
 import { Folder } from './disks/folder';
-import { paths } from './disks/paths';
 import { createLog } from './log';
 import { loadProfile } from './profile';
 import { serveBluetooth } from './setup/bluetooth';
 import type { Board } from './setup/board';
+import { isInUse } from './setup/in-use';
 import { loadSetupRecord, unconfigured } from './setup/record';
 import { createResponder, type SetupHandlers } from './setup/responder';
 import { startUnconfigured } from './setup/unconfigured';
@@ -66,11 +66,8 @@ export async function runDevice({ board, announce, ...options }: LifecycleOption
   }
 
   async function awaitOwner(ownerId: string): Promise<Stage> {
-    // What an earlier owner left.
+    // An earlier owner's choices end here.
     await resetProfile(label.name);
-    await Promise.allSettled(
-      options.diskDirs.map((dir) => new Folder(dir).remove([paths.deviceKey])),
-    );
 
     const waiting: Stage = await startUnconfigured({
       ...options,
@@ -110,6 +107,7 @@ export async function runDevice({ board, announce, ...options }: LifecycleOption
 
   /** The password is in hand only straight after setup. */
   async function enter(password?: string): Promise<void> {
+    if (!isSetUp() && (await isInUse(options, id, log))) await record.save({ stage: 'claimed' });
     const standing = record.standing();
     stage = await (standing.stage === 'unconfigured'
       ? awaitOwner(standing.ownerId)

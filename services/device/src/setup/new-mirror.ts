@@ -2,6 +2,7 @@ import { HearthrollError, type SetupDisk } from '@hearthroll/contracts';
 import { isEqual } from 'es-toolkit';
 import { Folder } from '../disks/folder';
 import { forgetSoleDisk, inspectDisks, labelNewDisks } from '../disks/labels';
+import { paths } from '../disks/paths';
 import type { Log } from '../log';
 import type { DiskTools } from './board';
 
@@ -46,6 +47,12 @@ export function createNewMirror({ tools, diskDirs, bootMedium, deviceId, log }: 
 
   return {
     isBuilt,
+
+    /** Removes an earlier owner's copy of the device key, from this device's own disks only. */
+    async dropKeyBackup(): Promise<void> {
+      const own = (await inspectDisks(bootMedium, folders, deviceId)).filter((disk) => disk.diskId);
+      await Promise.allSettled(own.map(({ folder }) => folder.remove([paths.deviceKey])));
+    },
 
     async toErase(): Promise<SetupDisk[]> {
       if (await isBuilt()) return [];

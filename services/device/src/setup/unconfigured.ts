@@ -5,11 +5,8 @@ import {
   PROTOCOL_VERSION,
   setupEnvelopeSchema,
 } from '@hearthroll/contracts';
-import { checkDatabase } from '../catalog/check';
-import { connect, migrate } from '../database/connect';
 import type { DeviceOptions } from '../device';
 import type { Folder } from '../disks/folder';
-import { Mirror } from '../disks/mirror';
 import { listen } from '../http/listener';
 import type { Log } from '../log';
 import type { DeviceKey } from '../vault/device-key';
@@ -30,28 +27,12 @@ interface UnconfiguredOptions extends DeviceOptions {
   onClaimed: (owner: OwnerDetails) => Promise<void>;
 }
 
-/** A database that would stop the device later must stop it before any disk is erased. */
-async function assertDatabaseFits({
-  databaseUrl,
-  bootMedium,
-  deviceKey,
-  log,
-}: UnconfiguredOptions) {
-  const { db } = connect(databaseUrl, log);
-  try {
-    await migrate(db);
-    await checkDatabase(db, new Mirror([], bootMedium, log), deviceKey.deviceId);
-  } finally {
-    await db.destroy();
-  }
-}
-
 /** A device with no owner. It says who it is, and runs nothing but setup. */
 export async function startUnconfigured(options: UnconfiguredOptions) {
   const { board, deviceKey, name, host, port, log } = options;
   const { deviceId, tls } = deviceKey;
-  await assertDatabaseFits(options);
   const mirror = createNewMirror({ ...options, tools: board.disks, deviceId });
+  await mirror.dropKeyBackup();
   const worker = createPassphraseWorker();
   let ticketHolder: string | undefined;
 
