@@ -327,7 +327,8 @@ test('offline, shows what it has kept and what is only on the phone, and refuses
   await expect.poll(() => pictureWidth(figure)).toBe(400);
 
   await phone.setNetwork('none');
-  await phone.roll.add([await photo(2, { width: 640 })]);
+  const waiting = await photo(2, { width: 640 });
+  await phone.roll.add([waiting]);
   await phone.launch();
   await expect.poll(() => pictureWidth(tileOf(phone, 'IMG_1.jpg'))).toBeGreaterThan(0);
   await open(phone, 'IMG_1.jpg');
@@ -345,6 +346,10 @@ test('offline, shows what it has kept and what is only on the phone, and refuses
   await screen.getByText('Waiting to back up').first().waitFor();
   await expect.poll(() => pictureWidth(figure)).toBeGreaterThan(0);
   expect(await button('Delete').count()).toBe(0);
+  await button('Share').click();
+  await expect
+    .poll(phone.sharedFiles)
+    .toMatchObject([{ name: 'IMG_2.jpg', bytes: waiting.content }]);
 
   await phone.setNetwork('wifi');
   await button('Delete').waitFor();

@@ -24,6 +24,13 @@ export function cachedFileAt(uri: string): File {
   return found.file;
 }
 
+export async function keepInCache(bytes: Blob, path: string, signal?: AbortSignal) {
+  const file = new File([bytes], path.slice(path.lastIndexOf('/') + 1), { type: bytes.type });
+  await failingAs('PHONE_FULL', signal, () => idb.set(path, { path, file }, entries));
+  located.delete(path);
+  return file.size;
+}
+
 export const cache: FileCache = {
   async download(from, path, signal, onProgress) {
     const reply = await failingAs('DEVICE_UNREACHABLE', signal, () =>
@@ -45,10 +52,7 @@ export const cache: FileCache = {
         body: await bytes.text(),
       });
     }
-    const file = new File([bytes], path.slice(path.lastIndexOf('/') + 1), { type: bytes.type });
-    await failingAs('PHONE_FULL', signal, () => idb.set(path, { path, file }, entries));
-    located.delete(path);
-    return file.size;
+    return keepInCache(bytes, path, signal);
   },
 
   async locate(path) {

@@ -2,8 +2,8 @@ import { HearthrollError } from '@hearthroll/contracts';
 import type { PhotoAccess, PhotoLibrary } from '@hearthroll/mobile/src/platform/types';
 import { isEqual } from 'es-toolkit';
 import { PHONE_API, SAVED_ALBUM } from '../../preview/protocol';
-import { cachedFileAt } from './file-cache';
-import { askPhone, phoneState, setConditions, tellPhone } from './phone-state';
+import { cachedFileAt, keepInCache } from './file-cache';
+import { askPhone, failingAs, phoneState, setConditions, tellPhone } from './phone-state';
 
 const ANSWERS = {
   full: 'Allow full access',
@@ -87,6 +87,13 @@ export const photos: PhotoLibrary = {
   onChange: (listener) =>
     phoneState.subscribe((now, before) => {
       if (now.rollRevision !== before.rollRevision) listener();
+    }),
+
+  copyToCache: (ref, path, signal) =>
+    failingAs('FILE_MISSING', signal, async () => {
+      const response = await fetch(`${PHONE_API}/roll/${ref}`, { signal });
+      if (!response.ok) throw new Error('The file is no longer there.');
+      await keepInCache(await response.blob(), path, signal);
     }),
 
   save: async ({ uri, motionUri }) =>

@@ -3,6 +3,7 @@ import { HearthrollError } from '@hearthroll/contracts';
 import pLimit from 'p-limit';
 import {
   CachesDirectoryPath,
+  copyFile,
   downloadFile,
   exists,
   mkdir,
@@ -26,7 +27,7 @@ const PROGRESS_INTERVAL_MS = 200;
 const inTurn = pLimit(1);
 let downloadCount = 0;
 
-const absolute = (path: string) => `${CachesDirectoryPath}/${path}`;
+export const absolute = (path: string) => `${CachesDirectoryPath}/${path}`;
 
 /** Android finds no file type in a URI with the marks that `encodeURIComponent` leaves. */
 const encodeName = (name: string) =>
@@ -56,9 +57,17 @@ function startDownload(options: DownloadFileOptions) {
   return { result, stop: () => stopDownload(jobId) };
 }
 
+const folderOf = (file: string) => file.slice(0, file.lastIndexOf('/'));
+
+/** `source` is a whole path, or on Android a content:// URI. */
+export async function copyIn(source: string, path: string): Promise<void> {
+  await mkdir(folderOf(absolute(path)));
+  await copyFile(source, absolute(path));
+}
+
 async function putInPlace(partial: string, path: string): Promise<void> {
   const target = absolute(path);
-  await mkdir(target.slice(0, target.lastIndexOf('/')));
+  await mkdir(folderOf(target));
   // iOS refuses to move one file onto another.
   if (await exists(target)) await unlink(target);
   await moveFile(absolute(partial), target);

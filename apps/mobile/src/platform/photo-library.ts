@@ -1,7 +1,10 @@
 import { CameraRoll } from '@react-native-camera-roll/camera-roll';
-import { Linking } from 'react-native';
+import { noop } from 'es-toolkit';
+import { Linking, Platform } from 'react-native';
 import { NativeHearthroll } from '../../specs/NativeHearthroll';
 import { callNative } from './faults';
+import { files, STAGING_FOLDER } from './file-access';
+import { absolute, copyIn } from './file-cache';
 import {
   askForAccess,
   readAccess,
@@ -34,6 +37,16 @@ export const photos: PhotoLibrary = {
   onChange(listener) {
     const subscription = NativeHearthroll.onLibraryChange(() => listener());
     return () => subscription.remove();
+  },
+
+  async copyToCache(ref, path, signal) {
+    let source = ref;
+    if (Platform.OS === 'ios') {
+      // The staged copy stays, as backup may be sending from it. Backup or the sweep removes it.
+      const { handle } = await files.prepare(ref, { allowNetwork: true, signal, onProgress: noop });
+      source = absolute(`${STAGING_FOLDER}/${handle}`);
+    }
+    await callNative('FILE_UNREADABLE', () => copyIn(source, path));
   },
 
   save: ({ uri, kind, motionUri }) =>

@@ -35,6 +35,8 @@ export interface PhotoLibrary extends LocalSource {
   /** A URI that the video player can play. */
   videoUri(localId: string): string;
   onChange(listener: () => void): Unsubscribe;
+  /** Copies one of an item's files (`LocalPart.ref`) to a path in the cache, from iCloud if need be. */
+  copyToCache(ref: string, path: string, signal: AbortSignal): Promise<void>;
   /** Adds a downloaded file to the phone's library, unchanged, with its Live clip if it has one. */
   save(file: { uri: string; kind: 'photo' | 'video'; motionUri?: string }): Promise<void>;
 }

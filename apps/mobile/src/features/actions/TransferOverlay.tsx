@@ -56,9 +56,14 @@ function TransferCard({ purpose, count, doneBytes, totalBytes, cancel }: Transfe
           <IconTile icon={purpose === 'share' ? Share : Download} size={44} />
           <View style={styles.words}>
             <Text variant="heading">{title}</Text>
-            <Text tone="neutral" style={styles.figures}>
-              {t('actions.bytes', { done: formatBytes(doneBytes), total: formatBytes(totalBytes) })}
-            </Text>
+            {totalBytes > 0 && (
+              <Text tone="neutral" style={styles.figures}>
+                {t('actions.bytes', {
+                  done: formatBytes(doneBytes),
+                  total: formatBytes(totalBytes),
+                })}
+              </Text>
+            )}
           </View>
         </View>
         <ProgressBar fraction={doneBytes / totalBytes} label={title} />

@@ -1,20 +1,25 @@
+import type { LocalItem, TimelineItem } from '@hearthroll/client';
 import { hasErrorCode, HearthrollError, type Asset, type AssetPart } from '@hearthroll/contracts';
 import { sumBy } from 'es-toolkit';
 import { showError, showToast } from '../../components';
 import { describeError, i18n } from '../../i18n';
 import type { Platform } from '../../platform/types';
 import type { AccountServices } from '../../services/account-services';
-import { filesToSave, fileToShare } from './outgoing-files';
-import { beginTransfer, transferProgress } from './transfer';
+import { filesToSave, fileToShare, safeFileName } from './outgoing-files';
+import { beginTransfer, transferProgress, type Transfer } from './transfer';
 
 /** Android's sheet closes before the chosen app has read its files, so they stay a while. */
 export const SHARED_COPY_LIFETIME_MS = 15 * 60_000;
 
 /** Says itself how it went, and never rejects. Resolves to whether all of it was done. */
-type Action<More extends unknown[] = []> = (assets: Asset[], ...more: More) => Promise<boolean>;
+type Action<More extends unknown[] = [], Item = Asset> = (
+  items: Item[],
+  ...more: More
+) => Promise<boolean>;
 
 export interface AssetActions {
-  share: Action;
+  /** From this phone's own copy, where the device has none or is out of reach. */
+  share: Action<[], Pick<TimelineItem, 'asset' | 'local'>>;
   /** With a part of the one asset, such as the RAW beside a JPEG, it saves that instead. */
   saveToPhone: Action<[part?: AssetPart]>;
   setFavourite: Action<[on: boolean]>;
@@ -27,22 +32,27 @@ export interface AssetActions {
 }
 
 export function createAssetActions(
-  { cache, photos, sharing }: Pick<Platform, 'cache' | 'photos' | 'sharing'>,
+  { cache, files, photos, sharing }: Pick<Platform, 'cache' | 'files' | 'photos' | 'sharing'>,
   { session, library }: Pick<AccountServices, 'session' | 'library'>,
 ): AssetActions {
   const { media } = session;
   const source = { cache, media, accountId: session.account.id };
 
-  function action<More extends unknown[] = []>(work: Action<More>): Action<More> {
-    return async (assets, ...more) => {
-      if (assets.length === 0) return false;
+  const isOffline = () => session.live.getState().connection === 'offline';
+
+  function action<More extends unknown[] = [], Item = Asset>(
+    work: Action<More, Item>,
+    needsDevice: (item: Item) => boolean = () => true,
+  ): Action<More, Item> {
+    return async (items, ...more) => {
+      if (items.length === 0) return false;
       try {
         // Refused here, since a request that timed out could still take effect later.
-        if (session.live.getState().connection === 'offline') {
+        if (isOffline() && items.some(needsDevice)) {
           session.reconnect();
           throw new HearthrollError('DEVICE_UNREACHABLE', 'Device unreachable');
         }
-        return await work(assets, ...more);
+        return await work(items, ...more);
       } catch (error) {
         showError(error);
         return false;
@@ -61,20 +71,38 @@ export function createAssetActions(
     await library.refresh();
   }
 
-  const share = action(async (assets) => {
+  async function copyFromPhone(transfer: Transfer, { localId, kind, byteSize }: LocalItem) {
+    const parts = await files.listParts(localId);
+    // As of an asset, the edit is shared rather than what it cropped away.
+    const part = parts.find(({ role }) => role === 'edit') ?? parts[0];
+    if (!part) throw new HearthrollError('FILE_MISSING', 'It has no file behind it.');
+    const file = { name: safeFileName(part.fileName), byteSize: byteSize ?? 0 };
+    const uri = await transfer.copy(file, (path, signal) =>
+      photos.copyToCache(part.ref, path, signal),
+    );
+    return { uri, mimeType: kind === 'video' ? 'video/*' : 'image/*' };
+  }
+
+  const shareItems: AssetActions['share'] = async (items) => {
     if (transferProgress.getState()) return false;
-    const files = assets.map(fileToShare);
-    const totalBytes = sumBy(files, ({ byteSize }) => byteSize);
+    const outgoing = items.flatMap(({ asset, local }) =>
+      asset && !isOffline() ? fileToShare(asset) : (local ?? []),
+    );
+    const totalBytes = sumBy(outgoing, ({ byteSize }) => byteSize ?? 0);
     const transfer = beginTransfer({
       ...source,
       purpose: 'share',
-      count: files.length,
+      count: items.length,
       totalBytes,
     });
     try {
       const copies = [];
-      for (const file of files) {
-        copies.push({ uri: await transfer.download(file), mimeType: file.mimeType });
+      for (const file of outgoing) {
+        copies.push(
+          'localId' in file
+            ? await copyFromPhone(transfer, file)
+            : { uri: await transfer.download(file), mimeType: file.mimeType },
+        );
       }
       transfer.hideProgress();
       await sharing.shareFiles(copies);
@@ -85,7 +113,8 @@ export function createAssetActions(
     }
     setTimeout(() => void transfer.removeCopies(), SHARED_COPY_LIFETIME_MS);
     return true;
-  });
+  };
+  const share = action(shareItems, ({ local }) => !local);
 
   const saveToPhone = action(async (assets, part?: AssetPart) => {
     if (transferProgress.getState()) return false;

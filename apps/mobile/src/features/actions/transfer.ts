@@ -17,10 +17,15 @@ export interface TransferProgress {
 /** The one download of originals that is under way, for `TransferOverlay` to show. */
 export const transferProgress = createStore<TransferProgress | null>(() => null);
 
-/** Brings originals from the device into temporary copies. */
+/** Brings originals into temporary copies. */
 export interface Transfer {
   /** Gives the copy's URI. */
   download(file: OutgoingFile): Promise<string>;
+  /** The same for a file that `write` puts at that path in the cache. */
+  copy(
+    file: Pick<OutgoingFile, 'name' | 'byteSize'>,
+    write: (path: string, signal: AbortSignal) => Promise<void>,
+  ): Promise<string>;
   removeCopies: () => Promise<void>;
   hideProgress(): void;
 }
@@ -38,6 +43,8 @@ export function sweepCopies(cache: FileCache, accountId: string): Promise<void> 
   return cache.remove(copiesFolder(accountId)).catch(noop);
 }
 
+const notWhole = () => new HearthrollError('UNEXPECTED_REPLY', 'The file did not arrive whole.');
+
 let transferCount = 0;
 
 export function beginTransfer({ cache, media, accountId, ...shown }: TransferOptions): Transfer {
@@ -53,20 +60,25 @@ export function beginTransfer({ cache, media, accountId, ...shown }: TransferOpt
   }
   report(0);
 
+  const copy: Transfer['copy'] = async (file, write) => {
+    // Each has a folder of its own, since two cameras can give the same name.
+    const path = `${folder}/${++fileCount}/${file.name}`;
+    await write(path, abort.signal);
+    const uri = await cache.locate(path);
+    if (abort.signal.aborted) throw new HearthrollError('CANCELLED', 'Cancelled.');
+    if (!uri) throw notWhole();
+    finishedBytes += file.byteSize;
+    report(0);
+    return uri;
+  };
+
   return {
-    async download(file) {
-      // Each has a folder of its own, since two cameras can give the same name.
-      const path = `${folder}/${++fileCount}/${file.name}`;
-      const byteSize = await cache.download(await file.locate(media), path, abort.signal, report);
-      const uri = await cache.locate(path);
-      if (abort.signal.aborted) throw new HearthrollError('CANCELLED', 'Cancelled.');
-      if (!uri || byteSize !== file.byteSize) {
-        throw new HearthrollError('UNEXPECTED_REPLY', 'The file did not arrive whole.');
-      }
-      finishedBytes += byteSize;
-      report(0);
-      return uri;
-    },
+    copy,
+    download: (file) =>
+      copy(file, async (path, signal) => {
+        const byteSize = await cache.download(await file.locate(media), path, signal, report);
+        if (byteSize !== file.byteSize && !signal.aborted) throw notWhole();
+      }),
 
     // What cannot be removed now goes with the next sweep.
     removeCopies: () => cache.remove(folder).catch(noop),

@@ -14,7 +14,7 @@ import { makeStyles, touchStyles, useTheme } from '../../theme';
 import { useAssetActions } from '../actions/use-asset-actions';
 import type { Selection } from './selection';
 
-/** Takes the tab bar's place while selecting. It acts on what is on the home device. */
+/** Takes the tab bar's place while selecting. All but Share act on the home device's copies. */
 export function SelectionBar({ selection }: { selection: Selection }) {
   const { t } = useTranslation();
   const { tones } = useTheme();
@@ -27,10 +27,11 @@ export function SelectionBar({ selection }: { selection: Selection }) {
 
   const assets = compact([...chosen.values()].map(({ asset }) => asset));
   const leftOut = chosen.size - assets.length;
-  const disabled = assets.length === 0 || isBusy;
+  const isDisabled = (name: string) =>
+    isBusy || (name === 'share' ? chosen.size : assets.length) === 0;
   const areFavourites = assets.length > 0 && assets.every(({ favourite }) => favourite);
   const buttons = [
-    { name: 'share', icon: Share, tone: 'info', run: () => actions.share(assets) },
+    { name: 'share', icon: Share, tone: 'info', run: () => actions.share([...chosen.values()]) },
     {
       name: areFavourites ? 'unfavourite' : 'favourite',
       icon: areFavourites ? HeartOff : Heart,
@@ -67,11 +68,11 @@ export function SelectionBar({ selection }: { selection: Selection }) {
               key={name}
               role="button"
               aria-label={t(`actions.${name}`)}
-              disabled={disabled}
+              disabled={isDisabled(name)}
               onPress={() => perform(run)}
               style={({ pressed }) => [
                 styles.button,
-                disabled ? touchStyles.disabled : pressed && touchStyles.pressed,
+                isDisabled(name) ? touchStyles.disabled : pressed && touchStyles.pressed,
               ]}
             >
               <Icon size={22} color={tones[tone].ink} />

@@ -23,9 +23,11 @@ interface ToolbarProps {
 
 export function Toolbar({ item, onInfo }: ToolbarProps) {
   const { t } = useTranslation();
+  const { share } = useAssetActions();
   const info = <Tool icon={Info} label={t('viewer.info.title')} onPress={onInfo} />;
   return (
     <View style={styles.row}>
+      {item && <Tool icon={Share} label={t('actions.share')} onPress={() => void share([item])} />}
       {item?.asset ? (
         <AssetTools asset={item.asset} info={info} />
       ) : (
@@ -37,7 +39,7 @@ export function Toolbar({ item, onInfo }: ToolbarProps) {
 
 function AssetTools({ asset, info }: { asset: Asset; info: ReactNode }) {
   const { t } = useTranslation();
-  const { share, saveToPhone, setFavourite, remove } = useAssetActions();
+  const { saveToPhone, setFavourite, remove } = useAssetActions();
   const [isRemoving, startRemoving] = useTransition();
   // The heart answers the tap at once, and goes back if the device refuses.
   const [wish, setWish] = useOptimistic<Pick<Asset, 'id' | 'favourite'>>(asset);
@@ -51,7 +53,6 @@ function AssetTools({ asset, info }: { asset: Asset; info: ReactNode }) {
 
   return (
     <>
-      <Tool icon={Share} label={t('actions.share')} onPress={() => void share([asset])} />
       <Tool
         icon={Download}
         label={t('actions.save')}
@@ -141,13 +142,13 @@ const styles = StyleSheet.create({
   },
   tool: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.tight },
   state: {
-    flex: 4,
+    flex: 3,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.gap,
-    paddingLeft: spacing.gutter,
+    justifyContent: 'center',
+    gap: spacing.snug,
   },
-  words: { flex: 1 },
+  words: { flexShrink: 1 },
   label: { color: onPhoto.text },
   detail: { color: onPhoto.textSecondary },
 });

@@ -37,6 +37,16 @@ test("a trimmed video's edit is the video, not its poster", async () => {
   ]);
 });
 
+test('an original is copied to the cache for sharing, also from iCloud', async () => {
+  const phone = createPhone('ios');
+  const ref = `${addItem(phone, 'IMG_3.HEIC', { isInCloud: true }).uri}#photo`;
+  const { files, photos, cache } = launch(phone).platform;
+
+  await photos.copyToCache(ref, 'outgoing/1/IMG_3.HEIC', neverAborted);
+  const { size } = await files.prepare(ref, options);
+  expect(await cache.list('outgoing/1')).toMatchObject([{ name: 'IMG_3.HEIC', byteSize: size }]);
+});
+
 test('an original in iCloud is downloaded as a step of its own, and only when allowed', async () => {
   const phone = createPhone('ios');
   const inCloud = `${addItem(phone, 'IMG_3.HEIC', { isInCloud: true }).uri}#photo`;

@@ -11,6 +11,7 @@ const part = (role, fileName, mimeType) => ({ id: role, role, fileName, mimeType
 const settle = () => jest.advanceTimersByTimeAsync(0);
 
 let cache, media, session, library, actions, shared, saved, toasts;
+const share = (assets) => actions.share(assets.map((asset) => ({ asset, local: null })));
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -36,15 +37,22 @@ beforeEach(() => {
   };
   const photos = {
     save: async ({ uri, kind, motionUri }) => saved.push([kind, read(uri), read(motionUri)]),
+    copyToCache: async (ref, path) => cache.files.set(path, { url: ref }),
   };
-  actions = createAssetActions({ cache, sharing, photos }, { session, library });
+  const files = {
+    listParts: async (id) => [
+      { role: 'original', ref: `phone ${id}`, fileName: `${id}.heic` },
+      ...(id === 'cropped' ? [{ role: 'edit', ref: 'phone edit', fileName: 'edit.jpg' }] : []),
+    ],
+  };
+  actions = createAssetActions({ cache, files, sharing, photos }, { session, library });
 });
 afterEach(() => jest.useRealTimers());
 
 describe('Share', () => {
   it('hands over originals under their own names, also where two have the same', async () => {
     const twins = ['a', 'b'].map((id) => sampleAsset(id, { fileName: 'IMG_0007.JPG' }));
-    expect(await actions.share(twins)).toBe(true);
+    expect(await share(twins)).toBe(true);
     expect(shared).toEqual([
       ['IMG_0007.JPG ← a-1', 'image/jpeg'],
       ['IMG_0007.JPG ← b-1', 'image/jpeg'],
@@ -53,26 +61,39 @@ describe('Share', () => {
 
   it('hands over an edited photo as it is shown, without what was cropped away', async () => {
     const parts = [part('edit', 'FullSizeRender.heic', 'image/heic')];
-    await actions.share([sampleAsset('a', { parts, currentVersionId: 'a-2' })]);
+    await share([sampleAsset('a', { parts, currentVersionId: 'a-2' })]);
     expect(shared).toEqual([['a.heic ← edit', 'image/heic']]);
   });
 
+  it("hands over the phone's own files with the device out of reach, backed up or not", async () => {
+    const local = (localId) => ({ localId, kind: 'photo', byteSize: null });
+    session.live.setState({ connection: 'offline' });
+    await actions.share([
+      { asset: null, local: local('cropped') },
+      { asset: a, local: local('a') },
+    ]);
+    expect(shared).toEqual([
+      ['edit.jpg ← phone edit', 'image/*'],
+      ['a.heic ← phone a', 'image/*'],
+    ]);
+  });
+
   it('leaves the copies for the other app to read, then removes them', async () => {
-    await actions.share([a]);
+    await share([a]);
     expect(cache.files.size).toBe(1);
     await jest.advanceTimersByTimeAsync(SHARED_COPY_LIFETIME_MS);
     expect(cache.files.size).toBe(0);
   });
 
   it('has its copies swept where the app stopped before that', async () => {
-    await actions.share([a]);
+    await share([a]);
     await sweepCopies(cache, session.account.id);
     expect(cache.files.size).toBe(0);
   });
 
   it('shows progress over all files, and leaves nothing behind when cancelled', async () => {
     cache.holding = true;
-    const sharing = actions.share([a, b, c]);
+    const sharing = share([a, b, c]);
     await settle();
     cache.releaseOne();
     await settle();
@@ -90,7 +111,7 @@ describe('Share', () => {
 
   it('hands over no file that arrived short', async () => {
     cache.byteSize = 999;
-    expect(await actions.share([a])).toBe(false);
+    expect(await share([a])).toBe(false);
     expect([shared, cache.files.size]).toEqual([[], 0]);
     expect(toasts).toMatchObject([{ tone: 'danger' }]);
   });

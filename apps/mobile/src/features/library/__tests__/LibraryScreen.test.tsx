@@ -48,7 +48,7 @@ test('an action leaves out what is not backed up, and a refusal keeps the select
   await press('Select');
   expect(screen.getByRole('button', { name: 'Favourite' })).toBeDisabled();
   await press('All of Saturday, December 9, 2023', 'checkbox');
-  expect(screen.getByText('Skipping 1 not backed up yet')).toBeOnTheScreen();
+  expect(screen.getByText('1 not backed up yet can only be shared')).toBeOnTheScreen();
 
   await press('Favourite');
   expect(screen.getByText('2 selected')).toBeOnTheScreen();

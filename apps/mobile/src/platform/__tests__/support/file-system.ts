@@ -36,6 +36,8 @@ export function fileSystemModule(phone: Phone, emit: (name: string, event: unkno
       fs.rmSync(file, { recursive: true });
     },
 
+    copyFile: async (from: string, to: string) => fs.copyFileSync(from, to),
+
     async moveFile(from: string, to: string) {
       if (isIos && fs.existsSync(to)) {
         throw nativeError('ENSCOCOAERRORDOMAIN516', 'An item with the same name already exists.');
