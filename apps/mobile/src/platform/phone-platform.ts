@@ -1,3 +1,5 @@
+// Keys and nonces come from `crypto.getRandomValues`, which Hermes lacks.
+import 'react-native-get-random-values';
 import { noop } from 'es-toolkit';
 import type { FirebaseOptions } from 'firebase/app';
 import { getFunctions } from 'firebase/functions';

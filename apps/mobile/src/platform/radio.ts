@@ -1,5 +1,3 @@
-// Setup's keys come from `crypto.getRandomValues`, which Hermes lacks.
-import 'react-native-get-random-values';
 import { linkLost, type PhoneRadio } from '@hearthroll/client';
 import {
   HearthrollError,

@@ -65,13 +65,8 @@ export function createAccountService(context: Context, auth: AuthService) {
     );
   }
 
-  async function assertStrong(username: string, password: string): Promise<void> {
-    if (await vault.isStrong(password, [username, profile.get().name, 'hearthroll'])) return;
-    throw new HearthrollError(
-      'WEAK_PASSWORD',
-      'That password is easy to guess. A few unrelated words make a strong one.',
-    );
-  }
+  const assertStrong = (username: string, password: string) =>
+    vault.assertStrong(password, username, profile.get().name);
 
   async function checkNewPassword(visitor: Visitor, password: string): Promise<void> {
     if ((await getAccount(db, visitor.accountId)).keyId) throw keyAlreadyMade();

@@ -36,11 +36,8 @@ export async function startUnconfigured(options: UnconfiguredOptions) {
   const worker = createPassphraseWorker();
   let ticketHolder: string | undefined;
 
-  async function checkOwner({ deviceName, username, password }: OwnerDetails) {
-    const knownWords = [username, deviceName, 'hearthroll'];
-    if (await worker.run('isStrong', { password, knownWords })) return;
-    throw new HearthrollError('WEAK_PASSWORD', 'That password is easy to guess.');
-  }
+  const checkOwner = ({ deviceName, username, password }: OwnerDetails) =>
+    worker.assertStrong(password, username, deviceName);
 
   async function assertMirrorBuilt() {
     if (await mirror.isBuilt()) return;

@@ -1,4 +1,5 @@
 import { createRequire } from 'node:module';
+import { HearthrollError } from '@hearthroll/contracts';
 import { Tinypool } from 'tinypool';
 import type * as worker from '../workers/passphrase';
 
@@ -15,9 +16,19 @@ export function createPassphraseWorker() {
     maxThreads: 1,
     idleTimeout: IDLE_MS,
   });
+  const run = <Name extends keyof Tasks>(name: Name, task: Parameters<Tasks[Name]>[0]) =>
+    pool.run(task, { name }) as ReturnType<Tasks[Name]>;
+
   return {
-    run: <Name extends keyof Tasks>(name: Name, task: Parameters<Tasks[Name]>[0]) =>
-      pool.run(task, { name }) as ReturnType<Tasks[Name]>,
+    run,
+    /** A password that leans on `names`, such as the person's and the device's, counts as weak. */
+    assertStrong: async (password: string, ...names: string[]): Promise<void> => {
+      if (await run('isStrong', { password, knownWords: [...names, 'hearthroll'] })) return;
+      throw new HearthrollError(
+        'WEAK_PASSWORD',
+        'That password is easy to guess. A few unrelated words make a strong one.',
+      );
+    },
     close: () => pool.destroy(),
   };
 }

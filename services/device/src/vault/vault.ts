@@ -42,8 +42,7 @@ export function createVault(mirror: Mirror, deviceKey: DeviceKey, now: () => num
   const filesOf = (accountId: string, kind: PassphraseKind) => wrapFiles(mirror, accountId, kind);
 
   return {
-    isStrong: (password: string, knownWords: string[]) =>
-      worker.run('isStrong', { password, knownWords }),
+    assertStrong: worker.assertStrong,
 
     async makeKey(accountId: string, password: string): Promise<AccountKey> {
       const key = await AccountKey.generate();

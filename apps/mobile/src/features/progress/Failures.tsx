@@ -69,6 +69,6 @@ export function Failures() {
 }
 
 const styles = StyleSheet.create({
-  next: { flexDirection: 'row', alignItems: 'center', gap: spacing.snug },
-  when: { flex: 1 },
+  next: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.snug },
+  when: { flexGrow: 1, flexShrink: 1 },
 });
