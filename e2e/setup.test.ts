@@ -56,7 +56,7 @@ test('a new device is set up over Bluetooth, as far as an empty library, and lat
 
   await phone.press('Continue');
   await phone.page.getByRole('checkbox', { name: 'I have saved my recovery code' }).click();
-  await phone.press('Open my library');
+  await phone.press('Continue');
   await see('Home only');
   await phone.press('Open my library');
   await see('No photos backed up yet');

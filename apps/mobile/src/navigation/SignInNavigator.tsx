@@ -7,6 +7,7 @@ import { PairingCodeScreen } from '../features/onboarding/PairingCodeScreen';
 import { RecoveryCodeScreen } from '../features/onboarding/RecoveryCodeScreen';
 import { WelcomeScreen } from '../features/onboarding/WelcomeScreen';
 import { SetupScreen } from '../features/setup/SetupScreen';
+import { justSetUp } from '../features/setup/first-screens';
 import { RootStack, Stack } from './RootStack';
 
 /** Only the current step's routes exist, so Back never returns to a step that is over. */
@@ -32,7 +33,12 @@ export function SignInNavigator({ state }: { state: SignInState }) {
       )}
       {state.step === 'saveRecoveryCode' && (
         <Stack.Screen name="RecoveryCode">
-          {() => <RecoveryCodeScreen recoveryCode={state.recoveryCode} />}
+          {() => (
+            <RecoveryCodeScreen
+              recoveryCode={state.recoveryCode}
+              continues={justSetUp.has(state.session.device.id)}
+            />
+          )}
         </Stack.Screen>
       )}
     </RootStack>

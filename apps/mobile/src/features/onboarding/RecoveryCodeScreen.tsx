@@ -21,11 +21,17 @@ import { Intro } from './Intro';
 
 interface RecoveryCodeScreenProps {
   recoveryCode: string;
+  /** Another step comes before the library. */
+  continues?: boolean;
   /** For a code that is to replace an earlier one. */
   replacing?: { title: string; submitLabel: string; onSaved(): Promise<void>; onBack: () => void };
 }
 
-export function RecoveryCodeScreen({ recoveryCode, replacing }: RecoveryCodeScreenProps) {
+export function RecoveryCodeScreen({
+  recoveryCode,
+  continues,
+  replacing,
+}: RecoveryCodeScreenProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const client = useClient();
@@ -59,7 +65,10 @@ export function RecoveryCodeScreen({ recoveryCode, replacing }: RecoveryCodeScre
           </Section>
           {failure && !isConfirming && <Notice tone="danger" message={failure} />}
           <Button
-            label={replacing?.submitLabel ?? t('onboarding.recovery.submit')}
+            label={
+              replacing?.submitLabel ??
+              t(continues ? 'setup.continue' : 'onboarding.recovery.submit')
+            }
             disabled={!isSaved}
             busy={isConfirming}
             onPress={() => startTransition(confirm)}
