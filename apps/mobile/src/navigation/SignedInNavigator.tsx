@@ -1,6 +1,6 @@
 import type { StackNavigationOptions } from '@react-navigation/stack';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { ChangePasswordScreen } from '../features/account/ChangePasswordScreen';
 import { NewRecoveryCodeScreen } from '../features/account/NewRecoveryCodeScreen';
 import { SignedInPhonesScreen } from '../features/account/SignedInPhonesScreen';
@@ -18,7 +18,8 @@ import { ChangeWifiScreen } from '../features/setup/ChangeWifiScreen';
 import { useFirstScreens } from '../features/setup/first-screens';
 import { DeviceUpdateScreen } from '../features/update/DeviceUpdateScreen';
 import { ViewerScreen } from '../features/viewer/ViewerScreen';
-import { createQueryClient } from '../services/query-client';
+import { useAccountServices } from '../services';
+import { createQueryClient, refetchOnReturn } from '../services/query-client';
 import { RootStack, Stack } from './RootStack';
 import { Tabs } from './Tabs';
 
@@ -33,6 +34,8 @@ const OVER_THE_GRID: StackNavigationOptions = {
 export function SignedInNavigator() {
   // Made here, so that nothing that one account has loaded outlives its sign-in.
   const [queries] = useState(createQueryClient);
+  const { live } = useAccountServices().session;
+  useEffect(() => refetchOnReturn(queries, live), [queries, live]);
   const firstScreens = useFirstScreens();
 
   return (

@@ -1,3 +1,4 @@
+import type { Session } from '@hearthroll/client';
 import { QueryClient } from '@tanstack/react-query';
 
 /**
@@ -7,4 +8,12 @@ import { QueryClient } from '@tanstack/react-query';
 export function createQueryClient(): QueryClient {
   const options = { networkMode: 'always', retry: false } as const;
   return new QueryClient({ defaultOptions: { queries: options, mutations: options } });
+}
+
+/** When the device is back in reach, whatever is on screen is asked for again. */
+export function refetchOnReturn(queries: QueryClient, live: Session['live']): () => void {
+  return live.subscribe(({ connection }, before) => {
+    if (connection !== 'online' || before.connection !== 'offline') return;
+    void queries.refetchQueries({ type: 'active', stale: true });
+  });
 }

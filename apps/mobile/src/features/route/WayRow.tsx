@@ -14,7 +14,11 @@ const ICONS = { searching: RefreshCw, home: House, relay: RadioTower, tunnel: Gl
 /** Says which way this phone reaches the device now. */
 export function WayRow(props: { title: string; onPress?: () => void }) {
   const { t } = useTranslation();
-  const way = useStore(useAccountServices().session.routes.state, (state) => state.way);
+  const { routes, live } = useAccountServices().session;
+  const isOffline = useStore(live, (state) => state.connection === 'offline');
+  const way = useStore(routes.state, (state) =>
+    isOffline && !state.isLocked ? 'none' : state.way,
+  );
   const tone = way === 'none' ? 'warning' : undefined;
   return <Row {...props} icon={ICONS[way]} tone={tone} subtitle={t(`route.way.${way}`)} />;
 }

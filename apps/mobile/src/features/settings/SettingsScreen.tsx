@@ -54,7 +54,7 @@ export function SettingsScreen() {
         />
       )}
       <BackupSection />
-      <Section>
+      <Section title={t('settings.sections.device')}>
         {session.account.role === 'owner' && <FamilyRow />}
         <RouteRow />
         {session.account.role === 'owner' && <ChangeWifiRow />}
