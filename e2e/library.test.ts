@@ -91,7 +91,7 @@ test('after a reinstall each of 200 photos has one tile, and none is sent again'
   await expect.poll(states).toEqual(Array(200).fill('Backed up'));
   expect(new Set(await labels(phone)).size).toBe(200);
   expect(phone.link.uploadedBytes()).toBe(sentBytes);
-}, 300_000);
+});
 
 test('the scrubber reaches a far month without loading those between', async ({ newPhone }) => {
   const phone = await newPhone({ height: 640 });

@@ -61,4 +61,4 @@ test('the owner updates the device after a rollback, while a member looks on', a
     const launcher = launch();
     await updateTwice().finally(() => Promise.all([launcher.stop(), source.stop()]));
   });
-}, 300_000);
+});
