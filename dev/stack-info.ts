@@ -1,12 +1,13 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { DeviceAddress } from '@hearthroll/client';
+import dotenv from 'dotenv';
 
 export const REPO_ROOT = path.resolve(import.meta.dirname, '..');
 
 // Read on import, since `.env` may set DEV_DIR. What the environment already has wins.
-const envFile = path.join(REPO_ROOT, '.env');
-if (existsSync(envFile)) process.loadEnvFile(envFile);
+// Node 20's own reader loses the setting after a line of spaces.
+dotenv.config({ path: path.join(REPO_ROOT, '.env'), quiet: true });
 
 export const DEV_DIR = path.resolve(REPO_ROOT, process.env.DEV_DIR || '.dev');
 

@@ -58,7 +58,7 @@ function fail(code: ErrorCode, params?: ErrorParams): never {
 
 const statusOf = ({ uploadId, offset, assetId }: Upload) => ({ uploadId, offset, assetId });
 
-/** The spec's fake: it keeps files in memory, and decodes none of them. */
+/** A `MediaStore` that keeps files in memory, and decodes none of them. */
 export function createMemoryMediaStore(files: {
   readRange(range: FileRange): Promise<Uint8Array>;
 }): MemoryMediaStore {
