@@ -6,7 +6,7 @@ import './dev/stack-info.ts';
 export const shared = {
   // The device's worker threads and processes are TypeScript too, and inherit this.
   execArgv: ['--import', 'tsx'],
-  env: { METADATA_SERVER_DETECTION: 'none', TZ: 'UTC' },
+  env: { METADATA_SERVER_DETECTION: 'none', ORT_DISABLE_TELEMETRY: '1', TZ: 'UTC' },
   testTimeout: 300_000,
   hookTimeout: 240_000,
   expect: { poll: { timeout: 60_000, interval: 200 } },

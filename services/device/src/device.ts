@@ -24,6 +24,7 @@ import { createEventService } from './events/service';
 import { createErasure, type ErasureOptions } from './family/erasure';
 import { familyRoutes } from './family/routes';
 import { createFamilyService } from './family/service';
+import { createFeatures } from './features';
 import { listen } from './http/listener';
 import { enqueueSnapshot } from './jobs/queue';
 import { startJobs } from './jobs/runner';
@@ -124,8 +125,13 @@ async function assemble(options: DeviceOptions, onClose: OnClose) {
   const deletion = createDeletionService(context);
   const erasure = createErasure(context, { auth, uploads }, options);
   const processing = createProcessingService(context, media);
+  const remote = createRemoteService(context, tls, options);
+  const { activity } = erasure;
+  const parts = { options, activity, auth, media, processing, remote, uploads };
+  const features = createFeatures(context, parts);
 
   const handlers = trial.holdJobs({
+    ...features.jobs,
     ...erasure.jobs,
     analyse: (job) => erasure.activity.track(job.accountId, processing.analyse(job)),
     erase: deletion.erase,
@@ -133,6 +139,7 @@ async function assemble(options: DeviceOptions, onClose: OnClose) {
     async tidy() {
       await erasure.beginOverdue();
       await uploads.clearAbandoned();
+      for (const feature of features.all) await feature.tidy?.();
       for (const accountId of await catalog.accountIds()) {
         await deletion.purgeExpired(accountId);
         await enqueueSnapshot(db, accountId);
@@ -141,18 +148,28 @@ async function assemble(options: DeviceOptions, onClose: OnClose) {
   });
   const jobs = await startJobs(pool, log, BACKGROUND_JOBS, handlers);
   // Closing the decoders cuts short the jobs that the queue waits for.
-  onClose(() => Promise.all([jobs.stop(), media.close()]));
+  onClose(() =>
+    Promise.all([
+      jobs.stop(),
+      media.close(),
+      ...features.all.map(async (feature) => feature.close?.()),
+    ]),
+  );
   onClose(trial.close);
   if (options.newOwner) await addNewOwner(accounts, options.newOwner);
   await trial.holdStep(() => erasure.catchUp());
+  for (const feature of features.all) await trial.holdStep(async () => feature.start?.());
   for (const accountId of migrated ? await catalog.accountIds() : []) {
     await enqueueSnapshot(db, accountId);
   }
 
   const updates = createUpdateService(context, options);
   onClose(updates.close);
-  const tasks = allTasks(processing, updates);
-  const remote = createRemoteService(context, tls, options);
+  const tasks = allTasks([
+    { tasksOf: async () => updates.tasks(), onTasksChange: updates.onChange },
+    processing,
+    ...features.all,
+  ]);
   const home = await listen({ tls, host: options.host, port: options.port, log }, (api) => {
     trial.holdRequests(api);
     requireSignIn(api, auth);
@@ -166,6 +183,7 @@ async function assemble(options: DeviceOptions, onClose: OnClose) {
     assetRoutes(api, createAssetService(context));
     deletionRoutes(api, deletion);
     downloadRoutes(api, createDownloadService(context, media, processing));
+    for (const feature of features.all) feature.routes?.(api);
     eventRoutes(api, createEventService(context, auth, tasks));
   });
   onClose(() => home.close());

@@ -5,6 +5,9 @@ import type { StackScreenProps } from '@react-navigation/stack';
 
 export type TabRoutes = {
   Library: undefined;
+  Search: undefined;
+  Albums: undefined;
+  Feed: undefined;
   Settings: undefined;
 };
 

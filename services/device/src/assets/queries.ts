@@ -1,5 +1,5 @@
 import type { PartRole } from '@hearthroll/contracts';
-import { type InferResult, sql } from 'kysely';
+import { type Expression, type InferResult, sql, type SqlBool } from 'kysely';
 import type { Database } from '../database/tables';
 import { anyOf } from './writes';
 
@@ -11,7 +11,7 @@ interface PartRow {
 }
 
 /** One statement, so that an asset is never seen between two of its changes. */
-function wholeAssets(db: Database, accountId: string) {
+export function wholeAssets(db: Database, accountId: string) {
   return db
     .selectFrom('assets')
     .innerJoin('asset_versions as shown', 'shown.id', 'assets.current_version_id')
@@ -47,15 +47,22 @@ interface PageRequest {
   limit: number;
   from?: string;
   to?: string;
+  /** Narrows the timeline, to an album for example. */
+  only?: Expression<SqlBool>;
 }
 
 export function findAsset(db: Database, accountId: string, assetId: string) {
   return wholeAssets(db, accountId).where('assets.id', '=', assetId).executeTakeFirst();
 }
 
+export function findAssets(db: Database, accountId: string, ids: string[]) {
+  return wholeAssets(db, accountId).where('assets.id', '=', anyOf(ids)).execute();
+}
+
 export function timelinePage(db: Database, accountId: string, page: PageRequest) {
-  const { after, from, to } = page;
+  const { after, from, to, only } = page;
   let query = wholeAssets(db, accountId).where('deleted_at', 'is', null);
+  if (only) query = query.where(only);
   if (from) query = query.where('day', '>=', from);
   // With both bounds PostgreSQL would start each page at `to` and walk down to the cursor.
   if (to && !(after && after.day <= to)) query = query.where('day', '<=', to);

@@ -38,7 +38,7 @@ export function toAsset(key: AccountKey, row: AssetRow): Asset {
     lat,
     lon,
     placeName: null,
-    folderId: null,
+    folderId: row.folder_id,
     originalVersionId: row.original_version_id,
     currentVersionId: row.current_version_id,
     uploadState: 'done',

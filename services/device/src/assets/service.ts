@@ -1,15 +1,8 @@
-import type {
-  Asset,
-  AssetPage,
-  AssetQuery,
-  Delta,
-  DeltaQuery,
-  Timeline,
-} from '@hearthroll/contracts';
+import type { Asset, AssetQuery, Delta, DeltaQuery, Timeline } from '@hearthroll/contracts';
 import type { Caller, Context } from '../context';
 import type { Database } from '../database/tables';
 import { notFound } from '../not-found';
-import { decodeCursor, encodeCursor } from './cursor';
+import { listAssets, listDeletedAssets } from './pages';
 import * as queries from './queries';
 import { toAsset } from './record';
 import { setFavourite } from './writes';
@@ -35,24 +28,9 @@ export function changeAssets(
 export function createAssetService(context: Context) {
   const { db, catalog } = context;
 
-  const pageOf =
-    (select: typeof queries.timelinePage) =>
-    async (
-      { accountId, key }: Caller,
-      { cursor, limit, ...days }: AssetQuery,
-    ): Promise<AssetPage> => {
-      const after = cursor ? decodeCursor(cursor) : undefined;
-      const rows = await select(db, accountId, { ...days, after, limit: limit + 1 });
-      const last = rows.length > limit ? rows[limit - 1] : undefined;
-      return {
-        assets: rows.slice(0, limit).map((row) => toAsset(key, row)),
-        nextCursor: last ? encodeCursor({ ...last, at: last.deleted_at ?? last.taken_at }) : null,
-      };
-    };
-
   return {
-    list: pageOf(queries.timelinePage),
-    listDeleted: pageOf(queries.deletedPage),
+    list: (caller: Caller, query: AssetQuery) => listAssets(db, caller, query),
+    listDeleted: (caller: Caller, query: AssetQuery) => listDeletedAssets(db, caller, query),
 
     async get({ accountId, key }: Caller, assetId: string): Promise<Asset> {
       return toAsset(key, (await queries.findAsset(db, accountId, assetId)) ?? notFound('asset'));

@@ -9,18 +9,25 @@ import { writeSnapshot } from './snapshot';
 
 export type Catalog = ReturnType<typeof createCatalog>;
 
+/** The assets that the transaction changed are those whose `change` is this one. */
+type LastStep = (tx: Database, accountId: string, change: number) => Promise<void>;
+
 /** The way to change an account's rows, so that the disks alone could rebuild the database. */
 export function createCatalog(db: Database, mirror: Mirror, epoch: string) {
   const journalOf = memoize((accountId: string) => createJournal(db, mirror, accountId));
   const oneSnapshotAtATime = pLimit(1);
   const listeners: ((accountId: string) => void)[] = [];
+  const lastSteps: LastStep[] = [];
 
   return {
     /** Runs `work` as one change, and resolves once that is in the journal on the disks. */
     async commit<T>(accountId: string, work: (tx: Database) => Promise<T>): Promise<T> {
-      const [change, result] = await db
-        .transaction()
-        .execute(async (tx) => [await takeChangeNumber(tx, accountId), await work(tx)] as const);
+      const [change, result] = await db.transaction().execute(async (tx) => {
+        const number = await takeChangeNumber(tx, accountId);
+        const value = await work(tx);
+        for (const step of lastSteps) await step(tx, accountId, number);
+        return [number, value] as const;
+      });
       try {
         await journalOf(accountId).flush(change);
       } finally {
@@ -38,6 +45,9 @@ export function createCatalog(db: Database, mirror: Mirror, epoch: string) {
     async markOf(accountId: string, asSeenBy = db): Promise<LibraryMark> {
       return { epoch, change: await lastChange(asSeenBy, accountId) };
     },
+
+    /** For what must follow from any change, in the same transaction. */
+    beforeEveryCommit: (step: LastStep) => void lastSteps.push(step),
 
     accountIds: () => cataloguedAccounts(db),
     onChange: (listener: (accountId: string) => void) => void listeners.push(listener),

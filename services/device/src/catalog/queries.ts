@@ -1,19 +1,9 @@
 import { sql } from 'kysely';
 import type { Database } from '../database/tables';
 import type { CatalogEntry, JournalLine } from './format';
+import { CATALOGUED_TABLES } from './tables';
 
 const SNAPSHOT_PAGE_ROWS = 500;
-
-/** Every table with the `record_change` trigger, each after those that it refers to. */
-export const CATALOGUED_TABLES = [
-  'accounts',
-  'phones',
-  'files',
-  'assets',
-  'asset_versions',
-  'asset_parts',
-  'tombstones',
-] as const;
 
 /** Also locks the account's counter, so that its transactions run one after another. */
 export async function takeChangeNumber(tx: Database, accountId: string): Promise<number> {

@@ -6,13 +6,16 @@ import type {
   Role,
 } from '@hearthroll/contracts';
 import type { Generated, Kysely } from 'kysely';
+import type { AlbumTables } from '../albums/tables';
+import type { FeedTables } from '../feed/tables';
+import type { SharingTables } from '../grants/tables';
+import type { HealthTables } from '../health/tables';
+import type { SearchTables } from '../search/tables';
+import type { VisionTables } from '../vision/tables';
+import type { Owned } from './owned';
 
-interface Owned {
-  id: string;
-  account_id: string;
-}
-
-export interface Tables {
+export interface Tables
+  extends AlbumTables, FeedTables, SharingTables, HealthTables, SearchTables, VisionTables {
   device: { id: string; epoch: Generated<string> };
   change_counters: { account_id: string; change: number };
   catalog_outbox: {
@@ -47,6 +50,7 @@ export interface Tables {
     day: Generated<string>;
     original_version_id: string;
     current_version_id: string;
+    folder_id: string | null;
     favourite: Generated<boolean>;
     deleted_at: Date | null;
     sealed: Buffer;

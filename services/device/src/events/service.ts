@@ -50,7 +50,7 @@ export function createEventService({ catalog, log }: Context, auth: AuthService,
   }
 
   catalog.onChange((accountId) => void publish(accountId));
-  work.onChange?.(() => {
+  work.onChange(() => {
     for (const { accountId } of subscribers.values()) void publish(accountId);
   });
   auth.onSignOut((phoneId) => {

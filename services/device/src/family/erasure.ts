@@ -71,7 +71,7 @@ export function createErasure(
     const commit = <T>(work: (tx: Database) => Promise<T>) => catalog.commit(accountId, work);
 
     await activity.close(accountId);
-    await catalog.settle(accountId);
+    await commit((tx) => queries.deleteBelongings(tx, accountId));
     await clearAccount(mirror, accountId, scope === 'account' ? ['catalog'] : ['catalog', 'keys']);
     for (const { id } of await queries.listUploads(db, accountId)) {
       await uploads.cancel({ accountId }, id);

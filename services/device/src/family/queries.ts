@@ -55,11 +55,37 @@ export async function burySome(
   return rows.length > 0;
 }
 
+/** These have steps of their own in an erasure, or outlast it. */
+const ERASED_APART = [
+  'asset_parts',
+  'asset_versions',
+  'assets',
+  'catalog_outbox',
+  'change_counters',
+  'files',
+  'phones',
+  'tombstones',
+  'uploads',
+];
+
+/**
+ * Deletes the account's rows from every other table that has any: grants, albums, friends, the
+ * search index. The schema names those tables, so one that is added later cannot be forgotten.
+ */
+export async function deleteBelongings(tx: Database, accountId: string): Promise<void> {
+  const { rows } = await sql<{ name: string }>`
+    select table_name as name from information_schema.columns
+    join information_schema.tables using (table_schema, table_name)
+    where table_schema = current_schema() and table_type = 'BASE TABLE'
+      and column_name = 'account_id' and table_name <> all(${ERASED_APART})`.execute(tx);
+  for (const { name } of rows) {
+    await sql`delete from ${sql.table(name)} where account_id = ${accountId}`.execute(tx);
+  }
+}
+
 /** What still tells of a library once its assets and files are tombstones. */
 export async function deleteTraces(tx: Database, accountId: string): Promise<void> {
-  for (const table of ['storage_use', 'timeline_days'] as const) {
-    await tx.deleteFrom(table).where('account_id', '=', accountId).execute();
-  }
+  await deleteBelongings(tx, accountId);
   await tx
     .updateTable('tombstones')
     .set({ hash_key: null })

@@ -3,6 +3,7 @@ import { attempt } from 'es-toolkit';
 import type { Context, KeyHolder } from '../context';
 import { JOURNAL_RESERVE_BYTES } from '../disks/mirror';
 import { paths, type PictureName } from '../disks/paths';
+import type { FileKey } from '../vault/file-key';
 import { decryptRange } from './chunks';
 
 export const PICTURE_NAMES: PictureName[] = ['thumbnail', 'preview'];
@@ -17,11 +18,28 @@ export function picturePaths(accountId: string, fileId: string): string[] {
   return PICTURE_NAMES.map((name) => paths.picture(accountId, fileId, name));
 }
 
+/** All that it takes to read a file. A grant holds this too, so it needs no account key. */
+export interface FileAccess {
+  accountId: string;
+  fileId: string;
+  size: number;
+  key: FileKey;
+}
+
+export type StoredFile = ReturnType<typeof openFile>;
+
+export function openStoredFile(context: Context, { accountId, key }: KeyHolder, row: FileRow) {
+  return openFile(context, {
+    accountId,
+    fileId: row.id,
+    size: row.byte_size,
+    key: key.openFileKey(row),
+  });
+}
+
 /** One original on the mirror, with the pictures that were made from it. */
-export function openStoredFile({ mirror, log }: Context, holder: KeyHolder, row: FileRow) {
-  const key = holder.key.openFileKey(row);
-  const size = row.byte_size;
-  const pathOf = (name: PictureName) => paths.picture(holder.accountId, row.id, name);
+export function openFile({ mirror, log }: Context, { accountId, fileId, size, key }: FileAccess) {
+  const pathOf = (name: PictureName) => paths.picture(accountId, fileId, name);
 
   return {
     size,
@@ -34,14 +52,14 @@ export function openStoredFile({ mirror, log }: Context, holder: KeyHolder, row:
         for (const folder of mirror.readable()) {
           let file;
           try {
-            file = await folder.open(paths.original(holder.accountId, row.id), 'r');
+            file = await folder.open(paths.original(accountId, fileId), 'r');
             for await (const plain of decryptRange(file, key, size, position, end)) {
               position += plain.length;
               yield plain;
             }
             return;
           } catch (error) {
-            log.fault('A copy could not be read', error, { disk: folder.root, fileId: row.id });
+            log.fault('A copy could not be read', error, { disk: folder.root, fileId });
           } finally {
             await file?.close();
           }

@@ -16,10 +16,15 @@ const UNLOCK_JOBS = `
   select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
   from graphile_worker.jobs where locked_by is not null`;
 
-type Handlers = { [Kind in keyof Jobs]: (payload: Jobs[Kind]) => Promise<void> };
+export type JobHandlers = { [Kind in keyof Jobs]: (payload: Jobs[Kind]) => Promise<void> };
 
 /** Works through the queue until it is stopped, also across a restart of PostgreSQL. */
-export async function startJobs(pgPool: Pool, log: Log, concurrency: number, handlers: Handlers) {
+export async function startJobs(
+  pgPool: Pool,
+  log: Log,
+  concurrency: number,
+  handlers: JobHandlers,
+) {
   const stopping = new AbortController();
   const { signal } = stopping;
   const stopped = once(signal, 'abort');

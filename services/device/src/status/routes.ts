@@ -42,7 +42,7 @@ export function statusRoutes(api: Api, { deviceId: id, profile, mirror }: Contex
       ...profile.get(),
       localAddress: request.atHome ? localAddressOf(request.socket) : null,
       serverVersion: SERVER_VERSION,
-      editingSupported: false,
+      editingSupported: true,
       diskStates: await mirror.states(),
     }),
   );

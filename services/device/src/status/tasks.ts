@@ -1,15 +1,16 @@
-import type { ProcessingService } from '../processing/service';
-import type { UpdateService } from '../updates/service';
+import type { Feature } from '../feature';
 
-export interface Tasks extends Pick<ProcessingService, 'tasksOf'> {
-  /** For work that every account sees. An account's own is told by its catalog. */
-  onChange?(listener: () => void): void;
-}
+export type Tasks = ReturnType<typeof allTasks>;
 
-/** What In progress shows of the device: its work for everyone, then for the one account. */
-export function allTasks(processing: ProcessingService, updates: UpdateService): Tasks {
+/** What In progress shows of the device: its work for everyone, and for the one account. */
+export function allTasks(features: Feature[]) {
   return {
-    tasksOf: async (account) => [...updates.tasks(), ...(await processing.tasksOf(account))],
-    onChange: updates.onChange,
+    async tasksOf(account: { accountId: string }) {
+      const lists = await Promise.all(features.map(async (feature) => feature.tasksOf?.(account)));
+      return lists.flatMap((tasks) => tasks ?? []);
+    },
+    onChange(listener: () => void): void {
+      for (const feature of features) feature.onTasksChange?.(listener);
+    },
   };
 }

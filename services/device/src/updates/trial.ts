@@ -1,9 +1,8 @@
 import { mapValues, noop } from 'es-toolkit';
 import type { Api } from '../http/api';
-import type { startJobs } from '../jobs/runner';
+import type { JobHandlers } from '../jobs/runner';
 import type { LauncherLink } from './launcher-link';
 
-type JobHandlers = Parameters<typeof startJobs>[3];
 type Step = () => Promise<void>;
 
 /**

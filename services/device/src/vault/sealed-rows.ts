@@ -1,7 +1,14 @@
 import type { AssetPart, DateHints, Exif, UploadMetadata } from '@hearthroll/contracts';
+import type { AlbumSealed } from '../albums/tables';
+import type { FeedSealed } from '../feed/tables';
+import type { SharingSealed } from '../grants/tables';
+import type { HealthSealed } from '../health/tables';
+import type { SearchSealed } from '../search/tables';
+import type { VisionSealed } from '../vision/tables';
 
 /** What the `sealed` column of each table holds, as JSON. That of `files` holds the file key. */
-export interface SealedRows {
+export interface SealedRows
+  extends AlbumSealed, FeedSealed, SharingSealed, HealthSealed, SearchSealed, VisionSealed {
   /** Kept only until its person has saved it, so that all their phones show the same one. */
   accounts: { recoveryCode: string };
   phones: { name: string };

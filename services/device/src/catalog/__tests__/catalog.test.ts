@@ -6,7 +6,7 @@ import { expect, test, vi } from 'vitest';
 import { filesUnder, PATIENTLY, sha256, useHome } from '../../__tests__/support';
 import { SCHEMA_VERSION } from '../../database/migrations';
 import { encodeLine, isCatalogName, soundLines } from '../format';
-import { CATALOGUED_TABLES } from '../queries';
+import { CATALOGUED_TABLES } from '../tables';
 
 const home = useHome();
 const query = (statement) => queryOnce(home.device.databaseUrl, statement);

@@ -1,4 +1,5 @@
-const recordChangesOf = (table: string, accountColumn = 'account_id') => /* sql */ `
+/** Puts a table in the catalog. It must also be named in `CATALOGUED_TABLES`. */
+export const recordChangesOf = (table: string, accountColumn = 'account_id') => /* sql */ `
 create trigger record_change after insert or update or delete on ${table}
 for each row execute function record_change('${accountColumn}');`;
 

@@ -1,0 +1,19 @@
+import type { DeviceTask } from '@hearthroll/contracts';
+import type { Api } from './http/api';
+import type { JobHandlers } from './jobs/runner';
+
+/** What one concern of the device adds to it. */
+export interface Feature {
+  routes?(api: Api): void;
+  jobs?: Partial<JobHandlers>;
+  /** Its work, as In progress shows it to one account. */
+  tasksOf?(account: { accountId: string }): Promise<DeviceTask[]>;
+  /** For tasks that move on without a commit, which tells an account's phones by itself. */
+  onTasksChange?(listener: () => void): void;
+  /** Before the device answers anyone, so it must be quick. It may write to the disks. */
+  start?(): Promise<void>;
+  /** Once a night. */
+  tidy?(): Promise<void>;
+  /** Cuts short whatever its jobs are waiting for. */
+  close?(): Promise<void>;
+}

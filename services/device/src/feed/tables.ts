@@ -1,0 +1,3 @@
+export interface FeedTables {}
+
+export interface FeedSealed {}

@@ -1,0 +1,3 @@
+export interface SharingTables {}
+
+export interface SharingSealed {}

@@ -1,0 +1,3 @@
+export interface HealthTables {}
+
+export interface HealthSealed {}

@@ -1,0 +1,6 @@
+import type { Context } from '../context';
+import type { Feature } from '../feature';
+
+export function linksFeature(_context: Context, _parts: object) {
+  return { jobs: {} } satisfies Feature;
+}

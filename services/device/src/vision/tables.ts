@@ -1,0 +1,3 @@
+export interface VisionTables {}
+
+export interface VisionSealed {}
