@@ -6,12 +6,13 @@ interface OverlayProps {
   visible: boolean;
   label: string;
   onClose: () => void;
+  onGone?: () => void;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** A scrim over the whole app, which a tap on it, Back or the escape gesture closes. */
-export function Overlay({ visible, label, onClose, style, children }: OverlayProps) {
+export function Overlay({ visible, label, onClose, onGone, style, children }: OverlayProps) {
   const styles = useStyles();
   return (
     <Modal
@@ -22,6 +23,7 @@ export function Overlay({ visible, label, onClose, style, children }: OverlayPro
       navigationBarTranslucent
       animationType="fade"
       supportedOrientations={['portrait', 'landscape']}
+      onDismiss={onGone}
       onRequestClose={() => onClose()}
     >
       <View style={[styles.scrim, style]} onAccessibilityEscape={onClose}>

@@ -14,16 +14,18 @@ interface SheetProps {
   visible: boolean;
   title: string;
   onClose: () => void;
+  /** iOS alone calls this, once the sheet has faded. */
+  onGone?: () => void;
   children: ReactNode;
 }
 
 /** A panel at the lower edge, as tall as its content, which scrolls where it must. */
-export function Sheet({ visible, title, onClose, children }: SheetProps) {
+export function Sheet({ visible, title, onClose, onGone, children }: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
-    <Overlay visible={visible} label={title} onClose={onClose} style={styles.place}>
+    <Overlay visible={visible} label={title} onClose={onClose} onGone={onGone} style={styles.place}>
       <View style={styles.sheet}>
         <View style={styles.header}>
           <Text role="heading" variant="dialog" style={styles.title}>
@@ -32,6 +34,7 @@ export function Sheet({ visible, title, onClose, children }: SheetProps) {
           <IconButton icon={X} label={t('common.close')} onPress={onClose} />
         </View>
         <ScrollView
+          keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={false}
           contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.gutter }]}
         >

@@ -8,6 +8,7 @@ export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { Loading } from './Loading';
 export { Logo } from './Logo';
+export { Menu, type MenuItem } from './Menu';
 export { Notice } from './Notice';
 export { ProgressBar } from './ProgressBar';
 export { Row } from './Row';

@@ -12,6 +12,7 @@ import { DeleteDataScreen } from '../features/family/DeleteDataScreen';
 import { FamilyScreen } from '../features/family/FamilyScreen';
 import { MemberCodeScreen } from '../features/family/MemberCodeScreen';
 import { MemberScreen } from '../features/family/MemberScreen';
+import { PickAssetsScreen } from '../features/grid/PickAssetsScreen';
 import { InProgressScreen } from '../features/progress/InProgressScreen';
 import { ConnectionRouteScreen } from '../features/route/ConnectionRouteScreen';
 import { ChangeWifiScreen } from '../features/setup/ChangeWifiScreen';
@@ -19,7 +20,7 @@ import { useFirstScreens } from '../features/setup/first-screens';
 import { DeviceUpdateScreen } from '../features/update/DeviceUpdateScreen';
 import { ViewerScreen } from '../features/viewer/ViewerScreen';
 import { useAccountServices } from '../services';
-import { createQueryClient, refetchOnReturn } from '../services/query-client';
+import { createQueryClient, refetchOnChange, refetchOnReturn } from '../services/query-client';
 import { RootStack, Stack } from './RootStack';
 import { Tabs } from './Tabs';
 
@@ -36,6 +37,7 @@ export function SignedInNavigator() {
   const [queries] = useState(createQueryClient);
   const { live } = useAccountServices().session;
   useEffect(() => refetchOnReturn(queries, live), [queries, live]);
+  useEffect(() => refetchOnChange(queries, live), [queries, live]);
   const firstScreens = useFirstScreens();
 
   return (
@@ -43,6 +45,7 @@ export function SignedInNavigator() {
       <RootStack initialState={firstScreens}>
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Viewer" component={ViewerScreen} options={OVER_THE_GRID} />
+        <Stack.Screen name="PickAssets" component={PickAssetsScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="ChangeWifi" component={ChangeWifiScreen} />
         <Stack.Screen name="ConnectionRoute" component={ConnectionRouteScreen} />

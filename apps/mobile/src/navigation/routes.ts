@@ -2,6 +2,7 @@ import type { FoundDevice, Pairing } from '@hearthroll/client';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { PickOptions } from '../features/grid/use-pick-assets';
 
 export type TabRoutes = {
   Library: undefined;
@@ -21,7 +22,9 @@ export type RootRoutes = {
   ChoosePassword: undefined;
   RecoveryCode: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  Viewer: { itemKey: string };
+  /** With no list it moves through the whole library. */
+  Viewer: { itemKey: string; listId?: string };
+  PickAssets: PickOptions;
   Backup: undefined;
   ChangeWifi: undefined;
   ConnectionRoute: { isFirstRun?: boolean } | undefined;

@@ -5,6 +5,7 @@ import { showError, showToast } from '../../components';
 import { describeError, i18n } from '../../i18n';
 import type { Platform } from '../../platform/types';
 import type { AccountServices } from '../../services/account-services';
+import { assertReachable } from '../../services/assert-reachable';
 import { filesToSave, fileToShare, safeFileName } from './outgoing-files';
 import { beginTransfer, transferProgress, type Transfer } from './transfer';
 
@@ -34,6 +35,7 @@ export interface AssetActions {
 export function createAssetActions(
   { cache, files, photos, sharing }: Pick<Platform, 'cache' | 'files' | 'photos' | 'sharing'>,
   { session, library }: Pick<AccountServices, 'session' | 'library'>,
+  refresh = () => library.refresh(),
 ): AssetActions {
   const { media } = session;
   const source = { cache, media, accountId: session.account.id };
@@ -47,11 +49,7 @@ export function createAssetActions(
     return async (items, ...more) => {
       if (items.length === 0) return false;
       try {
-        // Refused here, since a request that timed out could still take effect later.
-        if (isOffline() && items.some(needsDevice)) {
-          session.reconnect();
-          throw new HearthrollError('DEVICE_UNREACHABLE', 'Device unreachable');
-        }
+        if (items.some(needsDevice)) assertReachable(session);
         return await work(items, ...more);
       } catch (error) {
         showError(error);
@@ -65,10 +63,10 @@ export function createAssetActions(
       await send(assets.map(({ id }) => id));
     } catch (error) {
       // A long list goes in batches, of which the first may have landed.
-      void library.refresh();
+      void refresh();
       throw error;
     }
-    await library.refresh();
+    await refresh();
   }
 
   async function copyFromPhone(transfer: Transfer, { localId, kind, byteSize }: LocalItem) {

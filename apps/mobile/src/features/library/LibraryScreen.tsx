@@ -1,65 +1,43 @@
 import type { TimelineItem } from '@hearthroll/client';
 import { sizes, spacing } from '@hearthroll/design-tokens';
-import { useFocusEffect, useIsFocused, useNavigation } from '@react-navigation/native';
-import Images from 'lucide-react-native/icons/images';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
-import X from 'lucide-react-native/icons/x';
-import { useCallback, useEffect, useLayoutEffect, useMemo, useTransition } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dimensions, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { EmptyState, IconButton, Loading, Screen, useTabBarInset } from '../../components';
-import type { TabScreenProps } from '../../navigation/routes';
+import { Screen, useTabBarInset } from '../../components';
 import { useAccountServices } from '../../services';
-import { useAndroidBack } from '../actions/use-android-back';
 import { AwayBanner, useIsAway } from '../backup/AwayBanner';
 import { BackupNotices } from '../backup/BackupNotices';
 import { BackupStatusLine } from '../backup/BackupStatusLine';
+import { useSelectionHeader } from '../grid/SelectButton';
 import { RestartNotice } from '../route/RestartNotice';
 import { GridControls } from './GridControls';
 import { GRID_GUTTER } from './layout';
+import { NoPhotos } from './NoPhotos';
 import { OfflineNotice } from './OfflineNotice';
 import { PhotoGrid } from './PhotoGrid';
 import { createSelection } from './selection';
 import { SelectionBar } from './SelectionBar';
+import { useViewport } from './use-viewport';
 import { useZoom } from './use-zoom';
-import { createViewport } from './viewport';
 
-/** The status line alone. Assumed until it is measured, so that the grid does not jump then. */
+/** The status line alone. */
 const USUAL_HEADER_POINTS = spacing.tight + sizes.touchTarget;
 
 export function LibraryScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation<TabScreenProps<'Library'>['navigation']>();
+  const navigation = useNavigation();
   const { library } = useAccountServices();
   const isAway = useIsAway();
-  const viewport = useMemo(
-    () =>
-      createViewport(library, { ...Dimensions.get('window'), headerHeight: USUAL_HEADER_POINTS }),
-    [library],
-  );
   const selection = useMemo(() => createSelection(library), [library]);
   const hasItems = useStore(library.state, ({ count }) => count > 0);
   const isSelecting = useStore(selection.state, ({ isActive }) => isActive);
-  const chosenCount = useStore(selection.state, ({ chosen }) => chosen.size);
+  const selectionHeader = useSelectionHeader(selection);
   // The selection bar may carry a note above its buttons.
   const bottomInset = useTabBarInset() + (isSelecting ? sizes.touchTarget : spacing.gap);
-  const { fontScale } = useWindowDimensions();
+  const viewport = useViewport({ headerHeight: USUAL_HEADER_POINTS, bottomInset });
   const zoom = useZoom(viewport);
-
-  useLayoutEffect(
-    () => viewport.reshape({ bottomInset, fontScale }),
-    [viewport, bottomInset, fontScale],
-  );
-  useEffect(() => void library.refresh(), [library]);
-  useFocusEffect(useCallback(() => viewport.follow(), [viewport]));
-
-  useEffect(() => {
-    navigation.setOptions({ tabBarStyle: isSelecting ? { display: 'none' } : undefined });
-    return isSelecting ? selection.follow() : undefined;
-  }, [navigation, selection, isSelecting]);
-
-  useAndroidBack(useIsFocused() && isSelecting ? selection.end : undefined);
 
   const open = useCallback(
     ({ key }: TimelineItem) => navigation.navigate('Viewer', { itemKey: key }),
@@ -79,14 +57,11 @@ export function LibraryScreen() {
   return (
     <Screen
       scroll={false}
-      title={isSelecting ? t('library.selected', { count: chosenCount }) : t('common.tabs.Library')}
+      title={t('common.tabs.Library')}
       actions={
-        isSelecting ? (
-          <IconButton icon={X} label={t('library.stopSelecting')} onPress={selection.end} />
-        ) : (
-          hasItems && <GridControls viewport={viewport} onZoom={zoom} onSelect={selection.begin} />
-        )
+        hasItems && <GridControls viewport={viewport} onZoom={zoom} onSelect={selection.begin} />
       }
+      {...selectionHeader}
     >
       {hasItems ? (
         <PhotoGrid
@@ -104,31 +79,6 @@ export function LibraryScreen() {
       )}
       <SelectionBar selection={selection} />
     </Screen>
-  );
-}
-
-function NoPhotos() {
-  const { t } = useTranslation();
-  const { library, session } = useAccountServices();
-  const phase = useStore(library.state, (state) => state.phase);
-  const [isRetrying, startRetry] = useTransition();
-
-  if (phase === 'loading' || isRetrying) return <Loading label={t('library.loading')} />;
-  if (phase === 'ready') {
-    return <EmptyState icon={Images} title={t('library.empty')} message={t('library.emptyHint')} />;
-  }
-  const retry = () => {
-    session.reconnect();
-    startRetry(() => library.refresh());
-  };
-  return (
-    <EmptyState
-      icon={WifiOff}
-      tone="warning"
-      title={t('library.unavailable')}
-      message={t('library.unavailableHint')}
-      action={{ label: t('common.tryAgain'), onPress: retry }}
-    />
   );
 }
 

@@ -1,52 +1,107 @@
 import { radii, sizes, spacing } from '@hearthroll/design-tokens';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
-import Download from 'lucide-react-native/icons/download';
+import type { LucideIcon } from 'lucide-react-native';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Heart from 'lucide-react-native/icons/heart';
 import HeartOff from 'lucide-react-native/icons/heart-off';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
-import { useTransition } from 'react';
+import { useEffect, useState, useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
-import { TAB_BAR_PADDING, Text, useTabBarOffset } from '../../components';
-import { makeStyles, touchStyles, useTheme } from '../../theme';
+import { Menu, TAB_BAR_PADDING, Text, useTabBarOffset } from '../../components';
+import { useAccountServices } from '../../services';
+import { makeStyles, touchStyles, useTheme, type Tone } from '../../theme';
+import { useAndroidBack } from '../actions/use-android-back';
 import { useAssetActions } from '../actions/use-asset-actions';
+import { useMoreActions, type AssetAction } from '../actions/use-more-actions';
 import type { Selection } from './selection';
 
+interface SelectionBarProps {
+  selection: Selection;
+  extraAction?: AssetAction;
+}
+
+interface BarButton {
+  label: string;
+  icon: LucideIcon;
+  tone?: Tone;
+  isEnabled: boolean;
+  onPress: () => void;
+}
+
 /** Takes the tab bar's place while selecting. All but Share act on the home device's copies. */
-export function SelectionBar({ selection }: { selection: Selection }) {
+export function SelectionBar(props: SelectionBarProps) {
+  const isActive = useStore(props.selection.state, (state) => state.isActive);
+  return isActive && <ActiveBar {...props} />;
+}
+
+function ActiveBar({ selection, extraAction }: SelectionBarProps) {
   const { t } = useTranslation();
   const { tones } = useTheme();
   const styles = useStyles();
+  const navigation = useNavigation();
   const bottom = useTabBarOffset();
+  const { account } = useAccountServices().session;
   const actions = useAssetActions();
   const [isBusy, startAction] = useTransition();
-  const { isActive, chosen } = useStore(selection.state);
-  if (!isActive) return null;
+  const [isMenuOpen, setMenuOpen] = useState(false);
+  const { chosen } = useStore(selection.state);
+
+  useEffect(() => selection.follow(), [selection]);
+  useEffect(() => {
+    navigation.setOptions({ tabBarStyle: { display: 'none' } });
+    return () => navigation.setOptions({ tabBarStyle: undefined });
+  }, [navigation]);
+  useAndroidBack(useIsFocused() ? selection.end : undefined);
 
   const assets = compact([...chosen.values()].map(({ asset }) => asset));
+  const more = useMoreActions(assets);
   const leftOut = chosen.size - assets.length;
-  const isDisabled = (name: string) =>
-    isBusy || (name === 'share' ? chosen.size : assets.length) === 0;
-  const areFavourites = assets.length > 0 && assets.every(({ favourite }) => favourite);
-  const buttons = [
-    { name: 'share', icon: Share, tone: 'info', run: () => actions.share([...chosen.values()]) },
-    {
-      name: areFavourites ? 'unfavourite' : 'favourite',
-      icon: areFavourites ? HeartOff : Heart,
-      tone: 'info',
-      run: () => actions.setFavourite(assets, !areFavourites),
-    },
-    { name: 'save', icon: Download, tone: 'info', run: () => actions.saveToPhone(assets) },
-    { name: 'delete', icon: Trash, tone: 'danger', run: () => actions.remove(assets) },
-  ] as const;
+  const areOwn = assets.length > 0 && assets.every(({ accountId }) => accountId === account.id);
+  const areFavourites = areOwn && assets.every(({ favourite }) => favourite);
 
   // The selection outlasts a refusal, so that it need not be made again.
-  const perform = (run: () => Promise<boolean>) =>
+  const perform = (run: () => Promise<boolean>) => () =>
     startAction(async () => {
       if (await run()) selection.end();
     });
+
+  const onChosen = ({ run, ...look }: AssetAction) => ({
+    ...look,
+    isEnabled: assets.length > 0,
+    onPress: perform(() => run(assets)),
+  });
+  const buttons: BarButton[] = compact([
+    {
+      label: t('actions.share'),
+      icon: Share,
+      isEnabled: chosen.size > 0,
+      onPress: perform(() => actions.share([...chosen.values()])),
+    },
+    {
+      label: t(areFavourites ? 'actions.unfavourite' : 'actions.favourite'),
+      icon: areFavourites ? HeartOff : Heart,
+      isEnabled: areOwn,
+      onPress: perform(() => actions.setFavourite(assets, !areFavourites)),
+    },
+    extraAction && onChosen(extraAction),
+    {
+      label: t('actions.delete'),
+      icon: Trash,
+      tone: 'danger',
+      isEnabled: areOwn,
+      onPress: perform(() => actions.remove(assets)),
+    },
+    {
+      label: t('actions.more'),
+      icon: Ellipsis,
+      isEnabled: assets.length > 0,
+      onPress: () => setMenuOpen(true),
+    },
+  ]);
 
   return (
     <View style={[styles.dock, { paddingBottom: bottom }]}>
@@ -63,26 +118,33 @@ export function SelectionBar({ selection }: { selection: Selection }) {
           </Text>
         )}
         <View style={styles.buttons}>
-          {buttons.map(({ name, icon: Icon, tone, run }) => (
+          {buttons.map(({ label, icon: Icon, tone = 'info', isEnabled, onPress }) => (
             <Pressable
-              key={name}
+              key={label}
               role="button"
-              aria-label={t(`actions.${name}`)}
-              disabled={isDisabled(name)}
-              onPress={() => perform(run)}
+              aria-label={label}
+              disabled={isBusy || !isEnabled}
+              onPress={onPress}
               style={({ pressed }) => [
                 styles.button,
-                isDisabled(name) ? touchStyles.disabled : pressed && touchStyles.pressed,
+                isBusy || !isEnabled ? touchStyles.disabled : pressed && touchStyles.pressed,
               ]}
             >
               <Icon size={22} color={tones[tone].ink} />
               <Text variant="tab" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
-                {t(`actions.${name}`)}
+                {label}
               </Text>
             </Pressable>
           ))}
         </View>
       </View>
+      <Menu
+        visible={isMenuOpen}
+        title={t('library.selected', { count: assets.length })}
+        items={more.actions.map(onChosen)}
+        onClose={() => setMenuOpen(false)}
+      />
+      {more.sheets}
     </View>
   );
 }

@@ -18,9 +18,12 @@ interface TileProps extends Point {
   size: number;
   selection: Selection;
   onPress: (item: TimelineItem) => void;
+  /** The library's own grid has a gesture for this, which goes on into a sweep. */
+  selectsOnHold?: boolean;
 }
 
-export const Tile = memo(function Tile({ item, x, y, size, selection, onPress }: TileProps) {
+export const Tile = memo(function Tile(props: TileProps) {
+  const { item, x, y, size, selection, onPress, selectsOnHold } = props;
   const { t } = useTranslation();
   const styles = useStyles();
   const isChosen = useStore(selection.state, ({ isActive, chosen }) =>
@@ -37,6 +40,7 @@ export const Tile = memo(function Tile({ item, x, y, size, selection, onPress }:
       accessibilityActions={[{ name: 'longpress', label: t('library.select') }]}
       onAccessibilityAction={() => selection.toggle(item)}
       onPress={() => onPress(item)}
+      onLongPress={selectsOnHold ? () => selection.toggle(item) : undefined}
       style={({ pressed }) => [
         styles.tile,
         frame,

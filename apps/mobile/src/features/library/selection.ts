@@ -1,7 +1,8 @@
-import type { Library, TimelineDay, TimelineItem } from '@hearthroll/client';
+import type { TimelineDay, TimelineItem } from '@hearthroll/client';
 import { dayOf } from '@hearthroll/contracts';
 import { compact, countBy, range } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
+import type { Items } from '../grid/asset-list';
 
 type Chosen = ReadonlyMap<string, TimelineItem>;
 
@@ -14,7 +15,7 @@ export interface SelectionState {
 
 export type Selection = ReturnType<typeof createSelection>;
 
-export function createSelection(library: Library) {
+export function createSelection(library: Items) {
   const state = createStore<SelectionState>(() => ({
     isActive: false,
     chosen: new Map(),

@@ -13,6 +13,7 @@ import { useAnnouncement } from '../../components/use-announcement';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAccountServices } from '../../services';
 import { useAndroidBack } from '../actions/use-android-back';
+import { shownLists, type Items } from '../grid/asset-list';
 import { isVideo, spokenName } from '../pictures/item-facts';
 import { Bar } from './Bar';
 import { createCursor } from './cursor';
@@ -37,19 +38,26 @@ const SHORT_SCREEN_POINTS = 500;
 const SEEK_BAR_POINTS = 96;
 
 export function ViewerScreen({ route, navigation }: RootScreenProps<'Viewer'>) {
-  const { itemKey } = route.params;
+  const { itemKey, listId = '' } = route.params;
+  const { library } = useAccountServices();
+  const items = useMemo(() => shownLists.get(listId) ?? library, [listId, library]);
   const close = useCallback(() => navigation.isFocused() && navigation.goBack(), [navigation]);
-  return <Viewer key={itemKey} itemKey={itemKey} onClose={close} />;
+  return <Viewer key={itemKey} items={items} itemKey={itemKey} onClose={close} />;
 }
 
-function Viewer({ itemKey, onClose }: { itemKey: string; onClose: () => void }) {
+interface ViewerProps {
+  items: Items;
+  itemKey: string;
+  onClose: () => void;
+}
+
+function Viewer({ items, itemKey, onClose }: ViewerProps) {
   const { t } = useTranslation();
-  const { library } = useAccountServices();
   const isFocused = useIsFocused();
   const frame = useSafeAreaFrame();
   const stage = useStage();
 
-  const cursor = useMemo(() => createCursor(library, itemKey), [library, itemKey]);
+  const cursor = useMemo(() => createCursor(items, itemKey), [items, itemKey]);
   useEffect(() => cursor.follow(), [cursor]);
   const { slot, index, count, item, nearby } = useStore(cursor.state);
   const openKey = item?.key;

@@ -1,6 +1,7 @@
-import type { Library, Observable, TimelineItem } from '@hearthroll/client';
+import type { Observable, TimelineItem } from '@hearthroll/client';
 import { clamp, range } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
+import type { Items } from '../grid/asset-list';
 
 /** Enough that the next part of the timeline is there before a quick thumb reaches it. */
 const LOAD_AROUND = 16;
@@ -26,7 +27,7 @@ export interface Cursor {
 }
 
 /** The viewer's place in a timeline that loads lazily, and that others change meanwhile. */
-export function createCursor(library: Library, firstKey: string): Cursor {
+export function createCursor(library: Items, firstKey: string): Cursor {
   /**
    * The photo that the person chose, then each that stepped in when the one before it left.
    * The first still in the timeline is shown, which is how Undo brings a photo back into view.

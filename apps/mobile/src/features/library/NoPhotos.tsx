@@ -1,0 +1,32 @@
+import Images from 'lucide-react-native/icons/images';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useTransition } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { EmptyState, Loading } from '../../components';
+import { useAccountServices } from '../../services';
+
+export function NoPhotos() {
+  const { t } = useTranslation();
+  const { library, session } = useAccountServices();
+  const phase = useStore(library.state, (state) => state.phase);
+  const [isRetrying, startRetry] = useTransition();
+
+  if (phase === 'loading' || isRetrying) return <Loading label={t('library.loading')} />;
+  if (phase === 'ready') {
+    return <EmptyState icon={Images} title={t('library.empty')} message={t('library.emptyHint')} />;
+  }
+  const retry = () => {
+    session.reconnect();
+    startRetry(() => library.refresh());
+  };
+  return (
+    <EmptyState
+      icon={WifiOff}
+      tone="warning"
+      title={t('library.unavailable')}
+      message={t('library.unavailableHint')}
+      action={{ label: t('common.tryAgain'), onPress: retry }}
+    />
+  );
+}
