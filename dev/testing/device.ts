@@ -22,27 +22,15 @@ import { mintEmulatorToken, verifyEmulatorToken } from '../stand-ins/emulator-to
 
 const HOST = '127.0.0.1';
 const PASSWORD = 'walnut-lantern-orbit-92';
+/** At its real cost, each account would take two seconds to make. */
+const QUICK_SCRYPT_LOG_N = 10;
 
 export type TestDevice = Awaited<ReturnType<typeof startTestDevice>>;
 export type TestLogin = Awaited<ReturnType<TestDevice['signUp']>>;
 
 /** The real server, on a database and two disk folders of its own. It needs no Firebase. */
 export async function startTestDevice(
-  overrides: Partial<
-    Pick<
-      DeviceOptions,
-      | 'name'
-      | 'functionsUrl'
-      | 'onAbandoned'
-      | 'relayUrl'
-      | 'tunnelPort'
-      | 'updateSource'
-      | 'launcher'
-      | 'now'
-      | 'logger'
-      | 'verifyToken'
-    >
-  > = {},
+  overrides: Partial<Omit<DeviceOptions, 'databaseUrl' | 'diskDirs' | 'host' | 'port'>> = {},
   start: (
     options: DeviceOptions,
   ) => Promise<Pick<RunningDevice, 'id' | 'port' | 'addAccount' | 'close'>> = startDevice,
@@ -60,6 +48,7 @@ export async function startTestDevice(
     port: 0,
     tunnelPort: 0,
     verifyToken: verifyEmulatorToken,
+    scryptLogN: QUICK_SCRYPT_LOG_N,
     now: () => Date.now(),
     logger: pino({ level: 'error' }, process.stderr),
     ...overrides,

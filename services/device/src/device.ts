@@ -44,12 +44,12 @@ import { createTrial } from './updates/trial';
 import { uploadRoutes } from './uploads/routes';
 import { createUploadService } from './uploads/service';
 import { loadDeviceKey } from './vault/device-key';
-import { createVault } from './vault/vault';
+import { createVault, type VaultOptions } from './vault/vault';
 
 /** One core is left for uploads and browsing. */
 const BACKGROUND_JOBS = clamp(availableParallelism() - 1, 1, 3);
 
-export interface DeviceOptions extends ErasureOptions, RemoteOptions, UpdateOptions {
+export interface DeviceOptions extends ErasureOptions, RemoteOptions, UpdateOptions, VaultOptions {
   databaseUrl: string;
   /** On the boot medium. It holds the device key. */
   stateDir: string;
@@ -60,7 +60,6 @@ export interface DeviceOptions extends ErasureOptions, RemoteOptions, UpdateOpti
   /** 0 takes any free port. */
   port: number;
   verifyToken: TokenVerifier;
-  now: () => number;
   logger: Logger;
   /** Straight after setup. Their account is made before the device answers anyone. */
   newOwner?: NewOwner;
@@ -91,7 +90,7 @@ async function openStorage(options: DeviceOptions, onClose: OnClose) {
 
   const catalog = createCatalog(db, mirror, await checkDatabase(db, mirror, deviceId));
 
-  const vault = createVault(mirror, deviceKey, options.now);
+  const vault = createVault(mirror, deviceKey, options);
   onClose(vault.close);
   const context: Context = {
     deviceId,

@@ -1,4 +1,6 @@
-import type { DeviceTask } from '@hearthroll/contracts';
+import type { DeviceTask, Rendition } from '@hearthroll/contracts';
+import type { Caller } from './context';
+import type { Download } from './downloads/service';
 import type { Api } from './http/api';
 import type { JobHandlers } from './jobs/runner';
 
@@ -6,6 +8,13 @@ import type { JobHandlers } from './jobs/runner';
 export interface Feature {
   routes?(api: Api): void;
   jobs?: Partial<JobHandlers>;
+  /** A rendition of someone else's photo, if it is shared with the caller. */
+  findShared?(
+    caller: Caller,
+    assetId: string,
+    versionId: string,
+    rendition: Rendition,
+  ): Promise<Download | undefined>;
   /** Its work, as In progress shows it to one account. */
   tasksOf?(account: { accountId: string }): Promise<DeviceTask[]>;
   /** For tasks that move on without a commit, which tells an account's phones by itself. */

@@ -23,6 +23,12 @@ const PHONE_KEY_BYTES = 32;
 
 export type Vault = ReturnType<typeof createVault>;
 
+export interface VaultOptions {
+  now: () => number;
+  /** The cost of a new password or recovery wrap. No setting changes it. */
+  scryptLogN?: number;
+}
+
 const wrappingKeyOf = (phoneKey: string) => deriveKey(phoneKey, 'hearthroll/phone-wrap');
 
 /** A code is 128 random bits, so a fast hash gives nothing away. */
@@ -30,14 +36,21 @@ export const recoveryIdOf = (code: string) =>
   createHash('sha256').update(`hearthroll/recovery-id/${code}`).digest('hex');
 
 /** Keeps account keys: wrapped three ways on the disks, and open in memory once unlocked. */
-export function createVault(mirror: Mirror, deviceKey: DeviceKey, now: () => number) {
+export function createVault(
+  mirror: Mirror,
+  deviceKey: DeviceKey,
+  { now, scryptLogN: logN }: VaultOptions,
+) {
   const worker = createPassphraseWorker();
   const unlocked = new Map<string, AccountKey>();
   const unlockListeners: ((accountId: string) => void)[] = [];
 
   /** What is wrapped is an age identity file, so `age -d -i password.age` reads originals. */
   const wrap = async (key: AccountKey, passphrase: string) =>
-    Buffer.from(await worker.run('wrap', { passphrase, text: `${key[IDENTITY]}\n` }), 'base64');
+    Buffer.from(
+      await worker.run('wrap', { passphrase, text: `${key[IDENTITY]}\n`, logN }),
+      'base64',
+    );
 
   const filesOf = (accountId: string, kind: PassphraseKind) => wrapFiles(mirror, accountId, kind);
 

@@ -6,10 +6,14 @@ const SCRYPT_LOG_N = 17;
 /** zxcvbn's "safely unguessable": at least 10^8 guesses. */
 const MIN_STRENGTH = 3;
 
-export async function wrap(task: { passphrase: string; text: string }): Promise<string> {
+export async function wrap(task: {
+  passphrase: string;
+  text: string;
+  logN?: number;
+}): Promise<string> {
   const encrypter = new Encrypter();
   encrypter.setPassphrase(task.passphrase);
-  encrypter.setScryptWorkFactor(SCRYPT_LOG_N);
+  encrypter.setScryptWorkFactor(task.logN ?? SCRYPT_LOG_N);
   return Buffer.from(await encrypter.encrypt(task.text)).toString('base64');
 }
 
