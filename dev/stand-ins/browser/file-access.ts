@@ -1,4 +1,4 @@
-import type { FileAccess, PreparedFile } from '@hearthroll/client';
+import type { FileAccess, PreparedFile, Resource, SendOptions } from '@hearthroll/client';
 import { HearthrollError } from '@hearthroll/contracts';
 import { delay } from 'es-toolkit';
 import { PHONE_API, SLOW_BYTES_PER_MS, type RollItemDetails } from '../../preview/protocol';
@@ -31,6 +31,20 @@ function watchUpload(request: XMLHttpRequest, onProgress: (bytes: number) => voi
     SLOW_PROGRESS_MS,
   );
   request.addEventListener('loadend', () => clearInterval(pace));
+}
+
+export function sendBytes(body: Blob, to: Resource, options: SendOptions) {
+  const { signal } = options;
+  return failingAs('DEVICE_UNREACHABLE', signal, async () => {
+    const reply = await exchange({
+      ...to,
+      method: 'PATCH',
+      body,
+      signal,
+      watch: (request) => watchUpload(request, (bytes) => options.onProgress?.(bytes)),
+    });
+    return { status: reply.status, headers: headersOf(reply), body: reply.responseText };
+  });
 }
 
 /** A part's `ref` and `handle` are both its path under the roll: `<localId>/parts/<index>`. */
@@ -84,16 +98,7 @@ export const files: FileAccess = {
       const bytes = await response.blob();
       return response.status === 206 ? bytes : bytes.slice(offset, offset + length);
     });
-    return failingAs('DEVICE_UNREACHABLE', signal, async () => {
-      const reply = await exchange({
-        ...to,
-        method: 'PATCH',
-        body,
-        signal,
-        watch: (request) => watchUpload(request, (bytes) => options.onProgress?.(bytes)),
-      });
-      return { status: reply.status, headers: headersOf(reply), body: reply.responseText };
-    });
+    return sendBytes(body, to, options);
   },
 
   // Files are read where they lie, so there is no copy to remove.

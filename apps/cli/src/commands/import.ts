@@ -1,7 +1,9 @@
 import type { UploadJob } from '@hearthroll/client';
 import type { PictureProblem } from '@hearthroll/contracts';
 import { partition, sortBy } from 'es-toolkit';
+import { awaitIndex } from '../await-index';
 import type { CommandContext, ExitCode } from '../context';
+import { readFolderName, sendToFolder } from '../import/folder';
 import { scan, type LeftOut } from '../import/scan';
 import { send } from '../import/send';
 import { waitForDevice } from '../import/wait';
@@ -15,6 +17,8 @@ const PICTURE_PROBLEMS: Record<PictureProblem, string> = {
   TOO_SLOW: 'Decoding it took too long.',
   DECODER_MISSING: 'The device lacks the decoder for its format.',
 };
+
+const NO_LONGER_KEPT = 'It is an earlier version, which the folder no longer keeps.';
 
 async function report({ terminal }: CommandContext, leftOut: LeftOut[]): Promise<void> {
   for (const { path, reason, isFailure } of sortBy(leftOut, ['path'])) {
@@ -41,9 +45,10 @@ async function awaitPictures({ session, terminal }: CommandContext, jobs: Upload
 export async function importPaths(
   context: CommandContext,
   paths: string[],
-  { wait }: { wait?: boolean },
+  { wait, folder }: { wait?: boolean | 'previews'; folder?: string },
 ): Promise<ExitCode> {
   const { terminal } = context;
+  const folderName = folder === undefined ? undefined : readFolderName(folder);
   // Before a long scan, so that a device that is away is reported at once.
   await context.session.media.describe();
 
@@ -53,18 +58,24 @@ export async function importPaths(
   const [refused, skipped] = partition(leftOut, (entry) => entry.isFailure);
   await report(context, skipped);
 
-  const { done, failed } = await withProgress(terminal, 'Importing', (show) =>
-    send(context, items, show),
+  const { done: ended, failed } = await withProgress(terminal, 'Importing', (show) =>
+    folderName ? sendToFolder(context, items, show, folderName) : send(context, items, show),
+  );
+  const [pruned, done] = partition(ended, (job) => job.outcome === 'deleted');
+  await report(
+    context,
+    pruned.map(({ localId }) => ({ path: localId, reason: NO_LONGER_KEPT, isFailure: false })),
   );
   const failures = [...refused, ...failed];
   await report(context, failures);
   if (wait) await awaitPictures(context, done);
+  if (wait === true && done.length > 0) await awaitIndex(context);
 
   const sentCount = done.filter((job) => job.outcome === 'sent').length;
   const summary = summarise({
     imported: sentCount,
     'already on the device': done.length - sentCount,
-    skipped: skipped.length,
+    skipped: skipped.length + pruned.length,
     'not imported': failures.length,
   });
   await printLine(terminal.stdout, summary);

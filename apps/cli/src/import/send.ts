@@ -30,7 +30,12 @@ const NO_STORAGE: KeyValueStore = {
 };
 
 /** Runs the backup engine once over `items`, with short retries in place of a phone's long waits. */
-export async function send(context: CommandContext, items: LocalItem[], show: ShowProgress) {
+export async function send(
+  context: CommandContext,
+  items: LocalItem[],
+  show: ShowProgress,
+  folderId?: string,
+) {
   const { media } = context.session;
   const engine = createBackupEngine({
     media,
@@ -38,6 +43,7 @@ export async function send(context: CommandContext, items: LocalItem[], show: Sh
     source: { list: async () => ({ items, nextCursor: null }) },
     storage: NO_STORAGE,
     intent: 'import',
+    folderOf: () => folderId,
     timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
   });
 

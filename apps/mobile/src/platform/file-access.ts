@@ -45,29 +45,38 @@ function partsOf(found: ItemFile[]): LocalPart[] {
   return parts;
 }
 
+/** Hashes and sends whatever our module can open: the library's files, and picked ones. */
+export const nativeFiles: Pick<FileAccess, 'prepare' | 'sendRange'> = {
+  prepare: (ref, options) =>
+    runJob(
+      options.signal,
+      (job) => NativeHearthroll.prepare(job, ref, options.allowNetwork),
+      ({ step, fraction }) =>
+        options.onProgress(step === 'downloading' ? step : 'hashing', fraction),
+    ),
+
+  sendRange: ({ handle, offset, length }, { url, headers }, options) =>
+    runJob(
+      options.signal,
+      (job) => NativeHearthroll.sendRange(job, handle, offset, length, url, headers),
+      ({ fraction }) => options.onProgress?.(Math.round(fraction * length)),
+    ),
+};
+
 export const files: FileAccess = {
   async listParts(localId) {
     await requireOriginals();
     return partsOf(await callNative('FILE_UNREADABLE', () => NativeHearthroll.listFiles(localId)));
   },
 
-  async prepare(ref, options) {
+  async prepare(...args) {
     await requireOriginals();
-    return runJob(
-      options.signal,
-      (job) => NativeHearthroll.prepare(job, ref, options.allowNetwork),
-      ({ step, fraction }) =>
-        options.onProgress(step === 'downloading' ? step : 'hashing', fraction),
-    );
+    return nativeFiles.prepare(...args);
   },
 
-  async sendRange({ handle, offset, length }, { url, headers }, options) {
+  async sendRange(...args) {
     await requireOriginals();
-    return runJob(
-      options.signal,
-      (job) => NativeHearthroll.sendRange(job, handle, offset, length, url, headers),
-      ({ fraction }) => options.onProgress?.(Math.round(fraction * length)),
-    );
+    return nativeFiles.sendRange(...args);
   },
 
   async discard(handle) {

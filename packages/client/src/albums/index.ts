@@ -1,1 +1,1 @@
-export {};
+export { createAlbums, type Albums } from './albums';

@@ -2,9 +2,11 @@ import { isEqual, throttle } from 'es-toolkit';
 import { createNanoEvents } from 'nanoevents';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
+import type { LocalItem } from '../ports';
 import { Chore } from './chore';
 import { canList, networkPauseOf, refusalOf } from './conditions';
 import { interrupted, pauseReasonOf } from './faults';
+import { newJob } from './job';
 import { createPreferences, scopeOf } from './preferences';
 import { createQueue } from './queue';
 import { recheck } from './recheck';
@@ -13,6 +15,7 @@ import type {
   BackupEngine,
   BackupOptions,
   BackupStatus,
+  ManualQueue,
   NetworkKind,
   PauseReason,
   SourceAccess,
@@ -24,7 +27,7 @@ const PUBLISH_EVERY_MS = 250;
 /** Timers stand still while a phone sleeps, so a long wait is checked against the clock. */
 const LONGEST_TIMER_MS = 60_000;
 
-export function createBackupEngine(options: BackupOptions): BackupEngine {
+export function createBackupEngine(options: BackupOptions): BackupEngine & ManualQueue {
   const { media, source, storage } = options;
   let network: NetworkKind = options.intent === 'import' ? 'wifi' : 'none';
   let access: SourceAccess = { level: 'full', keepsLocation: true };
@@ -64,7 +67,7 @@ export function createBackupEngine(options: BackupOptions): BackupEngine {
 
   async function scanSource(signal: AbortSignal) {
     await untilAborted(signal, load);
-    if (!canList(access)) return;
+    if (!source || !canList(access)) return;
     const scope = scopeOf(preferences.get().settings);
     const seesEverything = () => access.level === 'full';
     await scan({ source, queue, scope, seesEverything, release, onPage: advance, signal });
@@ -173,6 +176,18 @@ export function createBackupEngine(options: BackupOptions): BackupEngine {
     scanning.request();
   }
 
+  async function replaceJobs(localIds: string[], items: LocalItem[]) {
+    await load();
+    for (const localId of localIds) {
+      release(localId);
+      queue.remove(localId);
+    }
+    const queuedAtMs = Date.now();
+    for (const item of items) queue.put(newJob(item, queuedAtMs));
+    tryNow();
+    await settle();
+  }
+
   // The library shows saved jobs before any run. The first scan reports a failure here.
   const firstLoad = load().catch(() => undefined);
 
@@ -180,6 +195,12 @@ export function createBackupEngine(options: BackupOptions): BackupEngine {
     status,
     jobs: () => queue.jobs,
     onJobsChanged: (listener) => events.on('jobsChanged', listener),
+    add: (items) =>
+      replaceJobs(
+        items.map(({ localId }) => localId),
+        items,
+      ),
+    remove: (localIds) => replaceJobs(localIds, []),
 
     async run(signal) {
       if (signal?.aborted) return;

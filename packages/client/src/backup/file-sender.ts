@@ -91,7 +91,9 @@ export function createFileSender(media: MediaStore) {
         throw refusal ?? new HearthrollError('UNEXPECTED_REPLY', 'The device stored nothing.');
       }
     }
-    return { assetId: status.assetId, sent };
+    // Two senders of the same bytes share one upload, which ends up where the later one said.
+    const placed = sent && details.folderId ? await open() : status;
+    return { assetId: placed.assetId ?? status.assetId, sent };
   }
 
   return {

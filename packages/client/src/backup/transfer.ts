@@ -23,7 +23,10 @@ const readTimedOut = () =>
 const downloadStalled = () =>
   new HearthrollError('FILE_IN_CLOUD', 'The original could not be downloaded from iCloud.');
 
-export interface TransferContext extends Pick<BackupOptions, 'files' | 'intent' | 'timeZone'> {
+export interface TransferContext extends Pick<
+  BackupOptions,
+  'files' | 'folderOf' | 'intent' | 'timeZone'
+> {
   sender: FileSender;
   put(job: Job): void;
   save(): Promise<unknown>;
@@ -169,10 +172,12 @@ export class Transfer implements ActiveUpload {
 
   private detailsOf({ role, fileName }: LocalPart): UploadDetails {
     const { libraryTimeMs, modifiedMs, contentHash } = this.job;
+    const folderId = this.context.folderOf?.(this.job.localId);
     return {
       filename: fileName,
       intent: this.context.intent,
       timeZone: this.context.timeZone(),
+      ...(folderId && { folderId }),
       ...(libraryTimeMs !== null && { libraryTimeMs }),
       ...(modifiedMs > 0 && { fileTimeMs: modifiedMs }),
       ...(role !== 'original' && contentHash !== null && { partOf: contentHash, role }),

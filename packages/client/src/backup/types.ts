@@ -102,13 +102,23 @@ export interface BackupStatus {
 export interface BackupOptions {
   media: MediaStore;
   files: FileAccess;
-  source: LocalSource;
+  /** Without one, the queue holds what `add` has given it. */
+  source?: LocalSource;
   /** Belongs to one account. The engine's keys start with `backup/`. */
   storage: KeyValueStore;
   intent: UploadIntent;
   /** With no settings saved, backup is off until its person turns it on. */
   startsOff?: boolean;
   timeZone(): string;
+  /** The camera folder that an item goes into. */
+  folderOf?(localId: string): string | undefined;
+}
+
+/** For an engine with no source. Both resolve once the queue is saved. */
+export interface ManualQueue {
+  /** An item that is in the queue already starts again. */
+  add(items: LocalItem[]): Promise<void>;
+  remove(localIds: string[]): Promise<void>;
 }
 
 export interface BackupEngine {

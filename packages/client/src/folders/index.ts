@@ -1,1 +1,3 @@
-export {};
+export { createFolders, type Folders } from './folders';
+export { createCameraImports } from './imports';
+export type { CameraImports, FilePicker, FolderImport, PickedFile } from './imports';

@@ -1,13 +1,48 @@
+import type { AssetKind } from '@hearthroll/contracts';
 import type { Generated } from 'kysely';
 import type { Owned } from '../database/owned';
+import type { TakenAt } from '../media';
+import type { SealedRows } from '../vault/sealed-rows';
 
 export interface AlbumTables {
-  albums: Owned & { created_at: Date; sealed: Buffer };
+  /**
+   * A row holds only its own account's assets. A family album is therefore several rows: its
+   * maker's, whose id it goes by, and one for each member who has added something.
+   */
+  albums: Owned & {
+    created_at: Date;
+    /** It counts only while that asset, which may be a member's, is in the album. */
+    cover_asset_id: string | null;
+    /** In a member's row, the maker's. */
+    shared_album_id: string | null;
+    /** The grant through which the others in a family album see this row's assets. */
+    grant_id: string | null;
+    /** That grant's token, under the album's key. */
+    offering: Buffer | null;
+    sealed: Buffer;
+  };
   album_assets: { id: Generated<string>; account_id: string; album_id: string; asset_id: string };
+  /**
+   * A person's place in a family album, the maker's too. It is the maker's row, and has the id
+   * that the person's row in `albums` has or will have.
+   */
+  album_members: Owned & { album_id: string; member_id: string; wrapped_key: Buffer };
   camera_folders: Owned & { keep_versions: number; sealed: Buffer };
+  /** A file that came into a camera folder. It has its version's id, and outlasts its pruning. */
+  folder_files: Owned & {
+    asset_id: string;
+    hash_key: Buffer;
+    /** Of folder, name, capture time and camera. Null while unread, or with no capture time. */
+    shot_key: Buffer | null;
+    /** The change in which it arrived, or was last restored. */
+    turn: number;
+    sealed: Buffer | null;
+  };
 }
 
 export interface AlbumSealed {
   albums: { title: string };
   camera_folders: { name: string };
+  /** What its asset says of itself while this file is the original. */
+  folder_files: { kind: AssetKind; takenAt: TakenAt; details: SealedRows['assets'] };
 }

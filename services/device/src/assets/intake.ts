@@ -2,9 +2,12 @@
 import { randomUUID } from 'node:crypto';
 import { type AssetKind, type DateHints, EMPTY_EXIF, type PartRole } from '@hearthroll/contracts';
 import { pick } from 'es-toolkit';
+import { passAlbumsOn } from '../albums/writes';
 import type { KeyHolder } from '../context';
 import type { Database } from '../database/tables';
 import { findFileByHash, findPartFiles } from '../files/queries';
+import { noteArrival } from '../folders/history';
+import { findFolder, moveIntoFolder } from '../folders/queries';
 import { enqueueAnalysis } from '../jobs/queue';
 import { guessTakenAt, type TakenAt } from '../media';
 import { notFound } from '../not-found';
@@ -67,20 +70,29 @@ function newPart(
   });
 }
 
-/** Its date is the sender's best guess until the file has been read. */
+/**
+ * Its date is the sender's best guess until the file has been read. If its folder was deleted
+ * during the upload, it is kept without one.
+ */
 export async function addAsset(
   tx: Database,
   holder: KeyHolder,
-  arrival: Omit<Placement, 'assetId'> & { kind: AssetKind; hints: DateHints },
+  arrival: Omit<Placement, 'assetId'> & {
+    kind: AssetKind;
+    hints: DateHints & { folderId?: string };
+  },
   details: FileDetails,
 ): Promise<string> {
   const assetId = randomUUID();
   const versionId = randomUUID();
   const hints = pick(arrival.hints, ['filename', 'timeZone', 'libraryTimeMs', 'fileTimeMs']);
   const unread = { hints, exif: EMPTY_EXIF, lat: null, lon: null, embeddedClip: null };
+  const { folderId } = arrival.hints;
+  const folder = folderId ? await findFolder(tx, holder.accountId, folderId) : undefined;
   await insertAsset(tx, {
     id: assetId,
     account_id: holder.accountId,
+    folder_id: folder?.id,
     kind: arrival.kind,
     ...takenAtColumns(guessTakenAt(hints, arrival.now.getTime())),
     original_version_id: versionId,
@@ -89,12 +101,28 @@ export async function addAsset(
   });
   await newPart(tx, holder, { ...arrival, assetId, role: 'original' }, details);
   await newVersion(tx, holder.accountId, versionId, { ...arrival, assetId });
+  if (folder) await noteArrival(tx, assetId);
   return assetId;
+}
+
+/** Removes assets that have become one with `heirId`, which gets their albums and favourite mark. */
+export async function replaceAssets(
+  tx: Database,
+  accountId: string,
+  assets: { id: string; favourite: boolean }[],
+  heirId: string,
+): Promise<void> {
+  const ids = assets.map((asset) => asset.id);
+  if (ids.length > 0) {
+    await passAlbumsOn(tx, ids, heirId);
+    await removeAssets(tx, accountId, ids);
+  }
+  await updateAsset(tx, heirId, assets.some((asset) => asset.favourite) ? { favourite: true } : {});
 }
 
 /**
  * Gives an asset a further file. An edit becomes the version that shows. A clip or RAW that had
- * a tile of its own loses it, and passes its favourite mark on.
+ * a tile of its own loses it, and passes its albums, folder and favourite mark on.
  */
 export async function addPart(
   tx: Database,
@@ -110,17 +138,16 @@ export async function addPart(
     const versionId = await newVersion(tx, accountId, randomUUID(), place);
     return updateAsset(tx, assetId, { current_version_id: versionId });
   }
-  const absorbed = await findLoneHolders(tx, fileId, assetId);
-  await removeAssets(
-    tx,
-    accountId,
-    absorbed.map((asset) => asset.id),
-  );
-  await updateAsset(
-    tx,
-    assetId,
-    absorbed.some((asset) => asset.favourite) ? { favourite: true } : {},
-  );
+  const lone = await findLoneHolders(tx, fileId, assetId);
+  const folderId = lone.find((asset) => asset.folder_id)?.folder_id;
+  const absorbed = lone.filter((asset) => !asset.folder_id || asset.folder_id === folderId);
+  await replaceAssets(tx, accountId, absorbed, assetId);
+
+  const moved = folderId && (await moveIntoFolder(tx, assetId, folderId));
+  if (!moved) return;
+  await noteArrival(tx, assetId);
+  // The folder learns which shot it is by reading it again.
+  await enqueueAnalysis(tx, accountId, moved.original_version_id);
 }
 
 /** Some RAW files pass for TIFF until they have been read whole. */

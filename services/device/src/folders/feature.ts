@@ -1,6 +1,8 @@
 import type { Context } from '../context';
 import type { Feature } from '../feature';
+import { folderRoutes } from './routes';
+import { createFolderService } from './service';
 
-export function foldersFeature(_context: Context, _parts: object) {
-  return { jobs: {} } satisfies Feature;
+export function foldersFeature(context: Context) {
+  return { routes: (api) => folderRoutes(api, createFolderService(context)) } satisfies Feature;
 }

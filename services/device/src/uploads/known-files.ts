@@ -1,11 +1,12 @@
 /** Answers for files that need no upload, since the account has them or has deleted them. */
 import {
   HearthrollError,
+  kindOfName,
   type KnownFile,
   type UploadMetadata,
   type UploadStatus,
 } from '@hearthroll/contracts';
-import { addPart, hostOf } from '../assets/intake';
+import { addAsset, addPart, hostOf } from '../assets/intake';
 import { setDeletedAt } from '../assets/writes';
 import type { Context, KeyHolder } from '../context';
 import type { Database } from '../database/tables';
@@ -16,6 +17,8 @@ import {
   findPurgedHashes,
   type HeldFile,
 } from '../files/queries';
+import { wasPrunedFrom } from '../folders/history';
+import { findFolder, findHolderIn } from '../folders/queries';
 import { notFound } from '../not-found';
 
 const deletedOnDevice = () =>
@@ -35,31 +38,60 @@ export function statusOfStored(file: HeldFile): Progress {
   };
 }
 
+/** The file as the folder holds it, if it does. With no folder, any asset that holds it will do. */
+async function heldIn(db: Database, file: HeldFile, folderId?: string) {
+  if (!folderId) return file;
+  const holder = await findHolderIn(db, folderId, file.id);
+  return holder && { ...file, ...holder };
+}
+
+async function detailsOf(db: Database, holder: KeyHolder, file: HeldFile, fileName: string) {
+  const parts = await findPartFiles(db, holder, file.asset_id);
+  const { details } = parts.find(({ id }) => id === file.id) ?? notFound('file');
+  return { ...details, fileName };
+}
+
 /** Does with stored bytes what uploading them would have done. Resolves to their asset. */
 export async function reuseFile(
   tx: Database,
   holder: KeyHolder,
   file: HeldFile,
-  { partOf, role, intent, filename }: UploadMetadata,
+  metadata: UploadMetadata,
   now: Date,
 ): Promise<string> {
+  const { partOf, role, intent, filename, folderId } = metadata;
+  const arrival = { fileId: file.id, now };
   if (partOf && role) {
-    const parts = await findPartFiles(tx, holder, file.asset_id);
-    const { details } = parts.find(({ id }) => id === file.id) ?? notFound('file');
+    const details = await detailsOf(tx, holder, file, filename);
     const assetId = await hostOf(tx, holder, partOf);
-    await addPart(
-      tx,
-      holder,
-      { assetId, role, fileId: file.id, now },
-      { ...details, fileName: filename },
-    );
+    await addPart(tx, holder, { ...arrival, assetId, role }, details);
     return assetId;
   }
-  if (file.deleted_at) {
-    if (intent === 'backup') throw deletedOnDevice();
-    await setDeletedAt(tx, holder.accountId, [file.asset_id], null);
+
+  const held = await heldIn(tx, file, folderId);
+  if (!held) {
+    const details = await detailsOf(tx, holder, file, filename);
+    const kind = kindOfName(filename) ?? 'photo';
+    return addAsset(tx, holder, { ...arrival, kind, hints: metadata }, details);
   }
-  return file.asset_id;
+  if (held.deleted_at) {
+    if (intent === 'backup') throw deletedOnDevice();
+    await setDeletedAt(tx, holder.accountId, [held.asset_id], null);
+  }
+  return held.asset_id;
+}
+
+/** For bytes that the folder lacks. A pruned version would otherwise come back as the newest. */
+async function assertWanted(db: Database, accountId: string, folderId: string, hashKey: Buffer) {
+  if (!(await findFolder(db, accountId, folderId))) {
+    throw new HearthrollError('FOLDER_MISSING', 'There is no such camera folder.');
+  }
+  if (await wasPrunedFrom(db, folderId, hashKey)) {
+    throw new HearthrollError(
+      'DELETED_ON_DEVICE',
+      'This is an earlier version of a file, and its folder no longer keeps it.',
+    );
+  }
 }
 
 /** Resolves to undefined where the bytes have to be sent. */
@@ -72,7 +104,10 @@ export async function skipIfKnown(
   const { accountId } = holder;
   const hashKey = holder.key.keyedHash('content', metadata.sha256);
   const hostId = metadata.partOf && (await hostOf(db, holder, metadata.partOf));
+  const folderId = hostId ? undefined : metadata.folderId;
   const seen = await findFileByHash(db, accountId, hashKey);
+  const held = seen && (await heldIn(db, seen, folderId));
+  if (folderId && !held) await assertWanted(db, accountId, folderId, hashKey);
 
   if (!seen) {
     const staysDeleted = metadata.intent === 'backup' && !hostId;
@@ -87,9 +122,9 @@ export async function skipIfKnown(
       `The file with that SHA-256 is not ${size} bytes long.`,
     );
   }
-  if (hostId ? hostId === seen.asset_id : !seen.deleted_at) {
+  if (held && (hostId ? hostId === held.asset_id : !held.deleted_at)) {
     await catalog.settle(accountId);
-    return statusOfStored(seen);
+    return statusOfStored(held);
   }
   return catalog.commit(accountId, async (tx) => {
     // Looked up again under the account's lock, as a purge may have come between.

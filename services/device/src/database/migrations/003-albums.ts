@@ -5,6 +5,10 @@ create table albums (
   id uuid primary key,
   account_id text not null,
   created_at timestamptz not null,
+  cover_asset_id uuid,
+  shared_album_id uuid,
+  grant_id uuid,
+  offering bytea,
   sealed bytea not null
 );
 create index on albums (account_id);
@@ -18,6 +22,16 @@ create table album_assets (
 );
 create index on album_assets (asset_id);
 
+create table album_members (
+  id uuid primary key,
+  account_id text not null,
+  album_id uuid not null references albums on delete cascade,
+  member_id text not null,
+  wrapped_key bytea not null,
+  unique (album_id, member_id)
+);
+create index on album_members (member_id);
+
 create table camera_folders (
   id uuid primary key,
   account_id text not null,
@@ -25,8 +39,25 @@ create table camera_folders (
   sealed bytea not null
 );
 alter table assets add column folder_id uuid references camera_folders on delete set null;
-create index assets_in_folder on assets (folder_id, day, taken_at, id) where folder_id is not null;
-${recordChangesOf('albums')}
-${recordChangesOf('album_assets')}
-${recordChangesOf('camera_folders')}
+create index assets_in_folder on assets (folder_id, day, taken_at, id) include (deleted_at)
+where folder_id is not null;
+
+alter table asset_parts drop constraint asset_parts_role_check,
+add check (role in ('original', 'motion', 'alternate', 'edit', 'earlier'));
+
+create table folder_files (
+  id uuid primary key,
+  account_id text not null,
+  asset_id uuid not null references assets on delete cascade,
+  hash_key bytea not null,
+  shot_key bytea,
+  turn bigint not null,
+  sealed bytea
+);
+create index on folder_files (asset_id);
+create index on folder_files (hash_key);
+create index on folder_files (shot_key);
+${['albums', 'album_assets', 'album_members', 'camera_folders', 'folder_files']
+  .map((table) => recordChangesOf(table))
+  .join('')}
 `;

@@ -100,5 +100,10 @@ export const systemModules = (phone: Phone) => ({
     isBase64File: async () => false,
     open: jest.fn(async () => ({ success: false, message: '' })),
   },
+  RNDocumentPicker: {
+    pick: jest.fn(),
+    releaseSecureAccess: jest.fn(async () => null),
+    releaseLongTermAccess: jest.fn(async () => []),
+  },
   RNCClipboard: { ...emitting, setString: jest.fn() },
 });

@@ -1,0 +1,81 @@
+/**
+ * A camera folder's version history. A re-saved file becomes its asset's original, and the file
+ * before it an earlier version. Each function runs inside `catalog.commit`.
+ */
+import { maxBy } from 'es-toolkit';
+import { replaceAssets, takenAtColumns } from '../assets/intake';
+import { findAsset } from '../assets/queries';
+import { updateAsset } from '../assets/writes';
+import type { KeyHolder } from '../context';
+import type { Database } from '../database/tables';
+import { dropVersions } from '../edits/drop-versions';
+import { enqueueAnalysis } from '../jobs/queue';
+import type { MediaReport } from '../media';
+import { notFound } from '../not-found';
+import * as history from './history';
+
+async function makeOriginal(
+  tx: Database,
+  { key }: KeyHolder,
+  assetId: string,
+  file: history.Arrival,
+) {
+  const { kind, takenAt, details } = key.open('folder_files', file);
+  await history.setOriginalPart(tx, assetId, file.part_id);
+  await updateAsset(tx, assetId, {
+    original_version_id: file.id,
+    kind,
+    ...takenAtColumns(takenAt),
+    sealed: key.seal('assets', assetId, details),
+  });
+}
+
+/** For a version that is being restored. It does nothing unless that is an earlier file. */
+export async function adoptAsOriginal(
+  tx: Database,
+  holder: KeyHolder,
+  assetId: string,
+  versionId: string,
+): Promise<void> {
+  const file = await history.findArrival(tx, assetId, versionId);
+  if (file?.role !== 'earlier') return;
+  await makeOriginal(tx, holder, assetId, file);
+  await history.renewTurn(tx, versionId);
+}
+
+/**
+ * Makes one asset of all in a folder that have the same name and shot. The first to arrive lives
+ * on and the last to arrive shows, whichever was read first. Resolves to the asset that lives on.
+ */
+export async function joinVersions(
+  tx: Database,
+  holder: KeyHolder,
+  { id: assetId, folder_id: folderId }: { id: string; folder_id: string | null },
+  { shot, kind, takenAt }: Pick<MediaReport, 'shot' | 'kind' | 'takenAt'>,
+): Promise<string> {
+  if (!folderId || !shot) return assetId;
+  const { accountId, key } = holder;
+  const asset = (await findAsset(tx, accountId, assetId)) ?? notFound('asset');
+  const versionId = asset.original_version_id;
+  const shotKey = key.keyedHash('pairing', `${folderId}/${shot}`);
+  const details = key.open('assets', asset);
+  const sealed = key.seal('folder_files', versionId, { kind, takenAt, details });
+  const hasArrived = await history.describeFile(tx, versionId, { shot_key: shotKey, sealed });
+  if (!hasArrived || asset.deleted_at) return assetId;
+
+  const all = await history.findAssetsOfShot(tx, shotKey);
+  const [first, ...later] = all;
+  const last = maxBy(all, (each) => each.last_turn);
+  if (!first || !last || later.length === 0) return assetId;
+
+  for (const { id } of later) {
+    const unread = await history.moveHistory(tx, id, first.id);
+    for (const unreadId of unread) await enqueueAnalysis(tx, accountId, unreadId);
+  }
+  await replaceAssets(tx, accountId, later, first.id);
+  const shown = await history.findArrival(tx, first.id, last.original_version_id);
+  await makeOriginal(tx, holder, first.id, shown ?? notFound('version'));
+  await updateAsset(tx, first.id, { current_version_id: last.current_version_id });
+  await dropVersions(tx, accountId, await history.findSurplus(tx, folderId, [first.id]));
+  return first.id;
+}
