@@ -8,7 +8,9 @@ interface Config {
   dependencies: Record<string, { platforms: Record<System, object | null> }>;
 }
 
-/** Every dependency that has native code must be found for both systems. */
+const IOS_ONLY = ['react-native-maps'];
+
+/** Every dependency that has native code must be found for each system that uses it. */
 export async function checkAutolinking(): Promise<string> {
   const { project, dependencies: linked } = JSON.parse(
     (await reactNative('config')).stdout,
@@ -23,8 +25,10 @@ export async function checkAutolinking(): Promise<string> {
   assert(native.length > 0, 'No native library was found.');
   for (const name of native) {
     for (const system of SYSTEMS) {
-      assert(linked[name]?.platforms[system], `${name} is not linked for ${system}.`);
+      const isWanted = system === 'ios' || !IOS_ONLY.includes(name);
+      const isLinked = Boolean(linked[name]?.platforms[system]);
+      assert.equal(isLinked, isWanted, `${name} is${isLinked ? '' : ' not'} linked for ${system}.`);
     }
   }
-  return `${native.length} libraries linked for both systems`;
+  return `${native.length} libraries linked`;
 }

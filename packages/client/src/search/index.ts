@@ -1,1 +1,38 @@
-export {};
+import {
+  assetPageSchema,
+  type DeviceTask,
+  placePageSchema,
+  type PlaceQuery,
+  type SearchQuery,
+  suggestionListSchema,
+  type SuggestionQuery,
+  taskListSchema,
+  townListSchema,
+} from '@hearthroll/contracts';
+import type { z } from 'zod';
+import { type Query, withQuery } from '../connection/query-string';
+import { readReply } from '../connection/replies';
+import type { Session } from '../session/types';
+
+/** How many assets cannot yet be found by everything that is in them. */
+export function countUnindexed(tasks: DeviceTask[]): number {
+  const indexing = tasks.filter(
+    ({ kind, state }) => state === 'running' && (kind === 'index' || kind === 'faces'),
+  );
+  return Math.max(0, ...indexing.map((task) => task.remaining));
+}
+
+/** Search in the account's own library, all of it on the home device. */
+export function librarySearch(session: Pick<Session, 'call'>) {
+  const read = async <Value>(schema: z.ZodType<Value>, route: string, query: Query = {}) =>
+    readReply(schema, await session.call('GET', withQuery(route, query)));
+  return {
+    assets: (query: Partial<SearchQuery>) => read(assetPageSchema, '/search', query),
+    suggestions: async (query: Partial<SuggestionQuery>) =>
+      (await read(suggestionListSchema, '/search/suggestions', query)).suggestions,
+    places: (query: Partial<PlaceQuery>) => read(placePageSchema, '/places', query),
+    /** Any town of the bundled list, whether or not a photo was taken there. */
+    towns: async (q: string) => (await read(townListSchema, '/towns', { q })).towns,
+    countUnindexed: async () => countUnindexed((await read(taskListSchema, '/tasks')).tasks),
+  };
+}

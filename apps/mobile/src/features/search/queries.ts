@@ -1,0 +1,74 @@
+import { countUnindexed, librarySearch } from '@hearthroll/client';
+import type { PlaceQuery, Search } from '@hearthroll/contracts';
+import { useIsFocused } from '@react-navigation/native';
+import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import type { Language } from '../../i18n';
+import { FOLLOWS_LIBRARY, useAccountServices } from '../../services';
+import { usePagedAssets } from '../grid';
+
+const MS_PER_MINUTE = 60_000;
+
+const useLibrarySearch = () => librarySearch(useAccountServices().session);
+const useLanguage = () => useTranslation().i18n.language as Language;
+
+function today(): string {
+  const now = new Date();
+  return new Date(now.getTime() - now.getTimezoneOffset() * MS_PER_MINUTE)
+    .toISOString()
+    .slice(0, 10);
+}
+
+export function useResults(search: Search, options: { enabled: boolean }) {
+  const { assets } = useLibrarySearch();
+  return usePagedAssets(
+    ['search', 'assets', search],
+    (cursor) => assets({ ...search, today: today(), cursor }),
+    options,
+  );
+}
+
+export function useSuggestions(search: Search, { enabled = true } = {}) {
+  const { suggestions } = useLibrarySearch();
+  const lang = useLanguage();
+  return useQuery({
+    queryKey: ['search', 'suggestions', search, lang] as const,
+    queryFn: () => suggestions({ ...search, today: today(), lang }),
+    // The last ones stay while the next letter's are fetched, but not those of an empty field.
+    placeholderData: (last, lastQuery) => (lastQuery?.queryKey[2].q ? last : undefined),
+    meta: FOLLOWS_LIBRARY,
+    subscribed: useIsFocused(),
+    enabled,
+  });
+}
+
+export function usePlaces(query: Partial<PlaceQuery>) {
+  const { places } = useLibrarySearch();
+  const lang = useLanguage();
+  return useInfiniteQuery({
+    queryKey: ['search', 'places', query, lang],
+    queryFn: ({ pageParam }) => places({ ...query, lang, cursor: pageParam }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.places),
+    meta: FOLLOWS_LIBRARY,
+    subscribed: useIsFocused(),
+  });
+}
+
+/** Indexing changes what a search finds without changing the library, so its end is watched for. */
+export function useUnindexedCount(): number {
+  const { live } = useAccountServices().session;
+  const queries = useQueryClient();
+  useEffect(
+    () =>
+      live.subscribe(({ tasks }, before) => {
+        if (countUnindexed(tasks) > 0 || countUnindexed(before.tasks) === 0) return;
+        void queries.invalidateQueries({ queryKey: ['search'] });
+      }),
+    [live, queries],
+  );
+  return useStore(live, ({ tasks }) => countUnindexed(tasks));
+}

@@ -1,0 +1,58 @@
+import { createRequire } from 'node:module';
+import type { Town } from '@hearthroll/contracts';
+import { pick } from 'es-toolkit';
+import { Tinypool } from 'tinypool';
+import type { Log } from '../log';
+import type * as worker from '../workers/places';
+import { countryName, placeName, type Point, townId } from './place';
+
+const IDLE_MS = 10_000;
+
+type Tasks = typeof worker;
+export type Places = ReturnType<typeof createPlaces>;
+
+export const hasPoint = <Subject extends { lat: number | null; lon: number | null }>(
+  subject: Subject,
+): subject is Subject & Point => subject.lat !== null && subject.lon !== null;
+
+/** Names places from the bundled list, in one process that is started on demand. */
+export function createPlaces(log: Log) {
+  const pool = new Tinypool({
+    filename: createRequire(import.meta.url).resolve('#workers/places'),
+    runtime: 'child_process',
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout: IDLE_MS,
+  });
+  pool.on('error', (error) => log.fault('The worker that names places ended', error));
+  const run = <Name extends keyof Tasks>(name: Name, task: Parameters<Tasks[Name]>[0]) =>
+    pool.run(task, { name }) as Promise<ReturnType<Tasks[Name]>>;
+
+  const at = async (points: Point[]) =>
+    points.length > 0
+      ? run(
+          'placesAt',
+          points.map((point) => pick(point, ['lat', 'lon'])),
+        )
+      : [];
+
+  return {
+    at,
+
+    /** An asset's `placeName`. Null without coordinates, and on the open sea. */
+    async nameAt(subject: { lat: number | null; lon: number | null }): Promise<string | null> {
+      const [place] = await at([subject].filter(hasPoint));
+      return place ? placeName(place) : null;
+    },
+
+    async findTowns(text: string): Promise<Town[]> {
+      return (await run('townsNamed', text)).map((town) => ({
+        ...pick(town, ['name', 'region', 'lat', 'lon']),
+        id: townId(town),
+        country: countryName(town.countryCode),
+      }));
+    },
+
+    close: () => pool.destroy(),
+  };
+}

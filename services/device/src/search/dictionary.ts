@@ -1,0 +1,111 @@
+import { once } from 'es-toolkit';
+import { LRUCache } from 'lru-cache';
+import type { KeyHolder } from '../context';
+import type { Database } from '../database/tables';
+import { countryName } from '../places/place';
+import { albumsIn, foldersIn } from './collections';
+import { facetCounts, sealedFacets } from './queries';
+import type { Facet } from './tables';
+import { type Topic, withNames } from './topic';
+import type { Collections } from './types';
+import { vocabulary } from './vocabulary';
+
+/** An account's names stay open for this long after its last search. */
+const KEPT_MS = 5 * 60_000;
+const MAX_ACCOUNTS_KEPT = 16;
+
+/** Those that the vocabulary lacks. */
+const TOPIC_KINDS: Partial<Record<string, Topic['kind']>> = {
+  country: 'place',
+  region: 'place',
+  town: 'place',
+  district: 'place',
+  camera: 'camera',
+  lens: 'camera',
+  year: 'date',
+};
+
+export type Dictionary = ReturnType<typeof createDictionary>;
+
+export interface CountedFacet extends Facet {
+  count: number;
+  coverId: string | null;
+}
+
+function topicOf({ id, name, aliases = [], countryCode }: Facet): Topic[] {
+  const [prefix = '', value = ''] = id.split('/');
+  const kind = TOPIC_KINDS[prefix];
+  if (!kind) return [];
+  const label = name ?? value;
+  return [
+    {
+      kind,
+      ...withNames([label, ...aliases], name),
+      labelIn: (language) =>
+        prefix === 'country' && countryCode ? countryName(countryCode, language) : label,
+      meanings: [{ facets: [id] }],
+    },
+  ];
+}
+
+/** Knows what each account's library has in it, and by what names. */
+export function createDictionary(db: Database) {
+  const collections = new Map<Topic['kind'], Collections>([
+    ['album', albumsIn(db)],
+    ['folder', foldersIn(db)],
+  ]);
+  /** A term always stands for the same facet, so nothing here goes stale. */
+  const openedByAccount = new LRUCache<
+    string,
+    Map<number, { facet: Facet; topics: () => Topic[] }>
+  >({
+    max: MAX_ACCOUNTS_KEPT,
+    ttl: KEPT_MS,
+    ttlAutopurge: true,
+    updateAgeOnGet: true,
+    memoMethod: () => new Map(),
+  });
+
+  async function openFacets({ accountId, key }: KeyHolder) {
+    const opened = openedByAccount.memo(accountId);
+    const rows = await facetCounts(db, accountId);
+    const unopened = rows.map((row) => row.term).filter((term) => !opened.has(term));
+    for (const { term, sealed } of await sealedFacets(db, accountId, unopened)) {
+      const facet = key.open('search_facets', { id: String(term), sealed });
+      opened.set(term, { facet, topics: once(() => topicOf(facet)) });
+    }
+    return rows.flatMap(({ term, count, cover_id: coverId }) => {
+      const known = opened.get(term);
+      return known ? { topics: known.topics, facet: { ...known.facet, count, coverId } } : [];
+    });
+  }
+
+  async function collectionTopics(holder: KeyHolder): Promise<Topic[]> {
+    const lists = [...collections].map(async ([kind, source]) =>
+      (await source.named(holder)).map(({ id, name }) => ({
+        kind,
+        ...withNames([name], name),
+        labelIn: () => name,
+        meanings: [{ among: source.assetIdsOf(holder.accountId, id) }],
+      })),
+    );
+    return (await Promise.all(lists)).flat();
+  }
+
+  return {
+    usePeople: (people: Collections) => void collections.set('person', people),
+    people: () => collections.get('person'),
+
+    async facetsOf(holder: KeyHolder): Promise<CountedFacet[]> {
+      return (await openFacets(holder)).map(({ facet }) => facet);
+    },
+
+    async read(holder: KeyHolder) {
+      const [opened, named] = await Promise.all([openFacets(holder), collectionTopics(holder)]);
+      return {
+        facets: new Map<string, CountedFacet>(opened.map(({ facet }) => [facet.id, facet])),
+        topics: [...vocabulary(), ...opened.flatMap(({ topics }) => topics()), ...named],
+      };
+    },
+  };
+}

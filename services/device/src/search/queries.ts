@@ -1,0 +1,158 @@
+/** Statements that read the index. */
+import { partition } from 'es-toolkit';
+import { type RawBuilder, sql } from 'kysely';
+import type { PagePosition } from '../assets/queries';
+import { anyOf } from '../assets/writes';
+import type { KeyHolder } from '../context';
+import type { Database } from '../database/tables';
+import type { AccountKey } from '../vault/account-key';
+import { termOf } from './terms';
+import type { Clause } from './topic';
+
+/** A page is first looked for among this many of the next entries for each one that it holds. */
+const NEARBY_ENTRIES_PER_RESULT = 15;
+/** Suggestions are checked against at most this many of the results so far. */
+const SAMPLE_SIZE = 2000;
+
+type Condition = RawBuilder<boolean>;
+
+const NEWEST_FIRST = sql`order by day desc, taken_at desc, id desc`;
+const every = (conditions: Condition[]) =>
+  sql<boolean>`(${sql.join([sql`true`, ...conditions], sql` and `)})`;
+const some = (conditions: Condition[]) =>
+  sql<boolean>`(${sql.join([sql`false`, ...conditions], sql` or `)})`;
+
+const collectionsOf = (clause: Clause) =>
+  clause.flatMap((meaning) => ('among' in meaning ? meaning.among : []));
+
+function hasTerms(key: AccountKey, clause: Clause): Condition {
+  const holds = (column: 'facets' | 'words', sets: string[][]) => {
+    const terms = (texts: string[]) => sql`${texts.map((text) => termOf(key, text))}::bigint[]`;
+    const [singles, several] = partition(sets, (set) => set.length === 1);
+    return [
+      ...(singles.length > 0 ? [sql<boolean>`${sql.ref(column)} && ${terms(singles.flat())}`] : []),
+      ...several.map((set) => sql<boolean>`${sql.ref(column)} @> ${terms(set)}`),
+    ];
+  };
+  return some([
+    ...holds(
+      'facets',
+      clause.flatMap((meaning) => ('facets' in meaning ? [meaning.facets] : [])),
+    ),
+    ...holds(
+      'words',
+      clause.flatMap((meaning) => ('words' in meaning ? [meaning.words] : [])),
+    ),
+  ]);
+}
+
+/** For testing entries that are at hand. */
+function passes(key: AccountKey, clause: Clause): Condition {
+  const collections = collectionsOf(clause);
+  if (collections.length === 0) return hasTerms(key, clause);
+  return sql`(${hasTerms(key, clause)} or id in (${sql.join(collections, sql` union all `)}))`;
+}
+
+/** The same condition, in the form that PostgreSQL can answer from its indexes. */
+function selects(key: AccountKey, clause: Clause): Condition {
+  const collections = collectionsOf(clause);
+  if (collections.length === 0) return hasTerms(key, clause);
+  const byTerms = sql`(select id from search_entries where ${hasTerms(key, clause)})`;
+  return sql`id in (${sql.join([...collections, byTerms], sql` union all `)})`;
+}
+
+/**
+ * Planned by itself, and with no word of the account, which the terms imply: PostgreSQL would
+ * otherwise walk the account's whole timeline in the hope of meeting enough matches early.
+ */
+const withMatches = ({ accountId, key }: KeyHolder, clauses: Clause[]) => sql`
+  with found as materialized (
+    select * from search_entries where ${every(clauses.map((clause) => selects(key, clause)))}
+  ), matches as (select * from found where account_id = ${accountId})`;
+
+/** In timeline order. Common words fill a page from the next entries; rare ones need the indexes. */
+export async function findMatches(
+  db: Database,
+  holder: KeyHolder,
+  clauses: Clause[],
+  { after, limit }: { after: PagePosition | undefined; limit: number },
+): Promise<PagePosition[]> {
+  const isAhead = after
+    ? sql`(day, taken_at, id) < (${after.day}, ${after.at}, ${after.id})`
+    : sql`true`;
+  const { rows: nearby } = await sql<PagePosition>`
+    select id, day, taken_at as at from (
+      select * from search_entries where account_id = ${holder.accountId} and ${isAhead}
+      ${NEWEST_FIRST} limit ${limit * NEARBY_ENTRIES_PER_RESULT}
+    ) next
+    where ${every(clauses.map((clause) => passes(holder.key, clause)))}
+    ${NEWEST_FIRST} limit ${limit}`.execute(db);
+  if (nearby.length === limit) return nearby;
+
+  const { rows } = await sql<PagePosition>`
+    ${withMatches(holder, clauses)}
+    select id, day, taken_at as at from matches where ${isAhead} ${NEWEST_FIRST} limit ${limit}
+  `.execute(db);
+  return rows;
+}
+
+/** Those of these assets that match all the filters, but not all the clauses. */
+export async function findFurtherMatches(
+  db: Database,
+  { accountId, key }: KeyHolder,
+  ids: string[],
+  { filters, clauses }: { filters: Clause[]; clauses: Clause[] },
+): Promise<Set<string>> {
+  const passesAll = (all: Clause[]) => every(all.map((clause) => passes(key, clause)));
+  const { rows } = await sql<{ id: string }>`
+    with ranked as materialized (select * from search_entries where id = ${anyOf(ids)})
+    select id from ranked
+    where account_id = ${accountId} and ${passesAll(filters)} and not ${passesAll(clauses)}
+  `.execute(db);
+  return new Set(rows.map((row) => row.id));
+}
+
+/** For each candidate, an asset that matches both it and the clauses, if one turns up. */
+export async function findExamples(
+  db: Database,
+  holder: KeyHolder,
+  clauses: Clause[],
+  candidates: Clause[],
+): Promise<(string | null)[]> {
+  if (candidates.length === 0) return [];
+  const examples = candidates.map(
+    (clause) => sql`(select id from sample where ${passes(holder.key, clause)} limit 1)`,
+  );
+  const { rows } = await sql<{ ids: (string | null)[] }>`
+    ${withMatches(holder, [...clauses, candidates.flat()])},
+    sample as materialized (select * from matches limit ${SAMPLE_SIZE})
+    select array[${sql.join(examples)}] as ids`.execute(db);
+  return rows[0]?.ids ?? [];
+}
+
+export function facetCounts(db: Database, accountId: string) {
+  return db
+    .selectFrom('search_facets')
+    .select(['term', 'count', 'cover_id'])
+    .where('account_id', '=', accountId)
+    .execute();
+}
+
+export async function sealedFacets(db: Database, accountId: string, terms: number[]) {
+  if (terms.length === 0) return [];
+  return db
+    .selectFrom('search_facets')
+    .select(['term', 'sealed'])
+    .where('account_id', '=', accountId)
+    .where('term', '=', sql<number>`any(${terms}::bigint[])`)
+    .execute();
+}
+
+export function findSightings(db: Database, accountId: string, versionIds: string[]) {
+  return db
+    .selectFrom('search_sightings')
+    .select(['id', 'sealed'])
+    .where('account_id', '=', accountId)
+    .where('id', '=', anyOf(versionIds))
+    .execute();
+}

@@ -1,0 +1,7 @@
+/** Runs in a process of its own, so that the list of towns leaves memory when it is not needed. */
+import { placeAt } from '../places/gazetteer';
+import type { Point } from '../places/place';
+
+export { townsNamed } from '../places/gazetteer';
+
+export const placesAt = (points: Point[]) => points.map(placeAt);
