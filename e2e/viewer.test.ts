@@ -237,7 +237,8 @@ test('plays video, Live Photos and GIFs from the device, and explains what it ca
   await close();
 
   await open(phone, 'camcorder.avi');
-  await figure.getByText('This video cannot be played here').waitFor();
+  await figure.locator('video[src*="playback"]').waitFor();
+  await expect.poll(position).toBeGreaterThan(0);
   await expect.poll(() => pictureWidth(figure)).toBe(400);
   await close();
 
