@@ -16,7 +16,7 @@ const home = useHome();
 const start = (env) =>
   execa(process.execPath, ['dist/main.js'], {
     cwd: root,
-    env: { PATH: process.env.PATH, HOST: '127.0.0.1', ...env },
+    env: { PATH: process.env.PATH, HOST: '127.0.0.1', LINK_PORT: '0', ...env },
     extendEnv: false,
     reject: false,
   });
