@@ -34,3 +34,13 @@ export const TEST_LOGINS = {
     startsWithKey: false,
   },
 } as const satisfies Record<string, TestLogin>;
+
+/** The owner of a second home, to try the feed with. */
+export const FRIEND_LOGIN: TestLogin = {
+  uid: 'dev-friend',
+  username: 'friend',
+  password: 'copper-kettle-seaside',
+  role: 'owner',
+  startsWithKey: true,
+};
+export const FRIEND_HOME_NAME = 'Friend’s home';

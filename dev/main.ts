@@ -3,19 +3,21 @@ import { once } from 'node:events';
 import { formatAddress } from '@hearthroll/client';
 import { createCleanup } from './cleanup';
 import { databaseServerUrl } from './database';
-import { TEST_LOGINS } from './logins';
+import { FRIEND_LOGIN, TEST_LOGINS } from './logins';
 import { DEV_DIR, type StackInfo } from './stack-info';
 import { missingPrerequisites } from './stack/prerequisites';
 
 const PARENT_CHECK_MS = 250;
 
-function announce({ previewUrl, relayUrl, deviceAddress }: StackInfo) {
+function announce({ previewUrl, relayUrl, deviceAddress, friendHomeAddress }: StackInfo) {
   const rows = [
     ['Device address', formatAddress(deviceAddress)],
     ...Object.values(TEST_LOGINS).map((login) => [
       'Test login',
       `${login.username} / ${login.password}`,
     ]),
+    ['Second home', formatAddress(friendHomeAddress)],
+    ['Its test login', `${FRIEND_LOGIN.username} / ${FRIEND_LOGIN.password}`],
     ['Relay', relayUrl],
     ['Data', DEV_DIR],
   ];

@@ -19,8 +19,11 @@ export interface StackInfo {
   deviceAddress: DeviceAddress;
   /** The device's own process, for measuring its memory. */
   devicePid: number;
+  /** The second home starts just after the ready line. */
+  friendHomeAddress: DeviceAddress;
   databaseName: string;
   authEmulatorUrl: string;
+  firestoreEmulatorUrl: string;
   functionsUrl: string;
   relayUrl: string;
   previewUrl: string;

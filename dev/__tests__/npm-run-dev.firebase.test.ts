@@ -32,6 +32,7 @@ const cleanup = createCleanup();
 cleanup.add(() => rm(scratch, { recursive: true }));
 cleanup.add(() => stack && dropDatabase(stack.databaseName));
 cleanup.add(() => stack && dropDatabase(`${stack.databaseName}_second`));
+cleanup.add(() => stack && dropDatabase(`${stack.databaseName}_friend`));
 afterAll(cleanup.run);
 
 async function livingProcesses() {
@@ -129,6 +130,7 @@ test('the panel signs the newcomer in, who chooses a password', async ({ onTestF
   expect(await page.getByRole('heading', { name: 'Camera roll' }).textContent()).toContain(
     ': 0 items',
   );
+  await page.getByRole('button', { name: 'Sign in as friend' }).waitFor();
   tokenBeforeRestart = await (await signInToFirebase('newcomer', CHOSEN_PASSWORD)).getIdToken();
 });
 

@@ -162,6 +162,7 @@ function urlOf(name: keyof Ports): string {
 }
 
 export const authEmulatorUrl = () => urlOf('auth');
+export const firestoreEmulatorUrl = () => urlOf('firestore');
 
 /** What `getFunctions` takes as a custom domain, and the device as `functionsUrl`. */
 export const functionsEmulatorUrl = (origin = urlOf('functions')) =>

@@ -20,11 +20,13 @@ async function reverseToAndroid(ports: (string | number)[]): Promise<boolean> {
 
 async function start() {
   const { via } = parseArgs({ options: { via: { type: 'string', default: LOOPBACK } } }).values;
-  const { authEmulatorUrl, functionsUrl, deviceAddress } = readStackInfo();
+  const { authEmulatorUrl, firestoreEmulatorUrl, functionsUrl, deviceAddress } = readStackInfo();
   const authPort = new URL(authEmulatorUrl).port;
+  const firestore = { host: via, port: Number(new URL(firestoreEmulatorUrl).port) };
   const functions = { host: via, port: Number(new URL(functionsUrl).port) };
   const stack = {
     projectId: DEMO_PROJECT_ID,
+    firestore,
     functions,
     authEmulatorUrl: `http://${via}:${authPort}`,
   };
@@ -33,7 +35,7 @@ async function start() {
     `${JSON.stringify(stack, null, 2)}\n`,
   );
 
-  const ports = [METRO_PORT, authPort, functions.port, deviceAddress.port];
+  const ports = [METRO_PORT, authPort, firestore.port, functions.port, deviceAddress.port];
   const android = (await reverseToAndroid(ports)) ? 'adb passes them on' : 'adb found no phone';
   console.log(`The app needs the ports ${ports.join(', ')}; ${android}.`);
   console.log(`In the app, connect to ${via}:${deviceAddress.port}.`);

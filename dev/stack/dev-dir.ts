@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, realpath } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { DEFAULT_DEVICE_PORT, DEFAULT_TUNNEL_PORT } from '@hearthroll/contracts';
+import { DEFAULT_DEVICE_PORT, DEFAULT_LINK_PORT, DEFAULT_TUNNEL_PORT } from '@hearthroll/contracts';
 import { noop } from 'es-toolkit';
 import getPort from 'get-port';
 import { lock } from 'proper-lockfile';
@@ -19,7 +19,9 @@ const CONVENTIONAL_PORTS = {
   device: DEFAULT_DEVICE_PORT,
   relay: 8463,
   tunnel: DEFAULT_TUNNEL_PORT,
+  links: DEFAULT_LINK_PORT,
   secondDevice: 8453,
+  friendHome: 8473,
   auth: firebaseJson.emulators.auth.port,
   firestore: firebaseJson.emulators.firestore.port,
   functions: firebaseJson.emulators.functions.port,
@@ -34,6 +36,14 @@ interface Remembered {
 }
 
 export const inDevDir = (name: string) => path.join(DEV_DIR, name);
+
+/** For a further device, in a folder of its own. Deleting the folder empties its database too. */
+export async function storageIn(folder: string, databaseName: string) {
+  const stateDir = inDevDir(`${folder}/device`);
+  if (!existsSync(stateDir)) await dropDatabase(databaseName);
+  const diskDirs: [string, string] = [inDevDir(`${folder}/mount-a`), inDevDir(`${folder}/mount-b`)];
+  return { stateDir, diskDirs, databaseUrl: await ensureDatabase(databaseName) };
+}
 
 /** Gives the way to release it, or null while another stack holds it. */
 function tryLock(file: string, waitMs: number) {

@@ -12,6 +12,7 @@ export interface DeviceSettings {
   relayUrl: string;
   functionsUrl: string;
   tunnelPort?: number;
+  linkPort?: number;
   updateSource?: { url: string; publicKey: string };
 }
 

@@ -1,10 +1,8 @@
-import { existsSync } from 'node:fs';
 import pLimit from 'p-limit';
-import { dropDatabase, ensureDatabase } from '../database';
 import { LOOPBACK } from '../loopback';
 import type { NearbyBoard } from '../preview/server/nearby';
 import type { Air, AirReply } from '../stand-ins/radio';
-import { inDevDir } from './dev-dir';
+import { storageIn } from './dev-dir';
 import { startDeviceProcess, type DeviceSettings } from './device-process';
 
 interface Answer extends Pick<NearbyBoard, 'label'> {
@@ -17,18 +15,8 @@ export async function startSecondDevice(
   databaseName: string,
   place: (board: NearbyBoard) => void,
 ) {
-  const inBox = (name: string) => inDevDir(`second-device/${name}`);
-  const stateDir = inBox('device');
-  if (!existsSync(stateDir)) await dropDatabase(databaseName);
-  const device = await startDeviceProcess(
-    {
-      ...settings,
-      databaseUrl: await ensureDatabase(databaseName),
-      stateDir,
-      diskDirs: [inBox('mount-a'), inBox('mount-b')],
-    },
-    ['--unconfigured'],
-  );
+  const storage = await storageIn('second-device', databaseName);
+  const device = await startDeviceProcess({ ...settings, ...storage }, ['--unconfigured']);
 
   const inTurn = pLimit(1);
   const ask = (request: Parameters<Air>[0]) => inTurn(device.ask, request) as Promise<Answer>;

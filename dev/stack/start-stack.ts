@@ -11,6 +11,8 @@ import { startUpdateSource } from '../testing/update-source';
 import { ensureKeys, ensureLogins } from './accounts';
 import { claimDevDir, inDevDir } from './dev-dir';
 import { startDeviceProcess } from './device-process';
+import { startFriendHome } from './friend-home';
+import { ensureSamplePosts } from './sample-posts';
 import { startSecondDevice } from './second-device';
 import { vitePages } from './vite-pages';
 
@@ -21,6 +23,7 @@ export async function startStack(cleanup: Cleanup, signal: AbortSignal) {
   await removeInfo();
   const deviceAddress = { host: LOOPBACK, port: ports.device };
   const authEmulatorUrl = `http://${LOOPBACK}:${ports.auth}`;
+  const firestoreEmulatorUrl = `http://${LOOPBACK}:${ports.firestore}`;
   const functionsUrl = functionsEmulatorUrl(`http://${LOOPBACK}:${ports.functions}`);
   const relay = await startTestRelay({ PORT: ports.relay });
   cleanup.add(relay.stop);
@@ -42,11 +45,12 @@ export async function startStack(cleanup: Cleanup, signal: AbortSignal) {
       port: ports.device,
       relayUrl: relay.url,
       tunnelPort: ports.tunnel,
+      linkPort: ports.links,
       updateSource: updateSource.setting,
       functionsUrl,
     });
     cleanup.add(() => device.stop());
-    await ensureKeys(device.id, deviceAddress);
+    await ensureKeys({ id: device.id, address: deviceAddress });
     return device;
   }
 
@@ -56,6 +60,7 @@ export async function startStack(cleanup: Cleanup, signal: AbortSignal) {
       rollDir: inDevDir('camera-roll'),
       installId,
       authEmulatorUrl,
+      firestoreEmulatorUrl,
       functionsUrl,
       deviceAddress,
       pages: (server) => vitePages(server, cleanup),
@@ -79,8 +84,10 @@ export async function startStack(cleanup: Cleanup, signal: AbortSignal) {
     deviceId: device.id,
     deviceAddress,
     devicePid: device.pid,
+    friendHomeAddress: { host: LOOPBACK, port: ports.friendHome },
     databaseName,
     authEmulatorUrl,
+    firestoreEmulatorUrl,
     functionsUrl,
     relayUrl: relay.url,
     previewUrl: preview.url,
@@ -90,8 +97,9 @@ export async function startStack(cleanup: Cleanup, signal: AbortSignal) {
 
   const announced = [{ id: device.id, name: 'Living room', address: deviceAddress }];
   preview.state.setState({ announced });
+  preview.wireDisks(device.ask);
 
-  // The ready line does not wait for it.
+  // The ready line waits for neither of the other two devices.
   const second = startSecondDevice(
     {
       port: ports.secondDevice,
@@ -104,7 +112,24 @@ export async function startStack(cleanup: Cleanup, signal: AbortSignal) {
   ).catch(() => undefined);
   cleanup.add(async () => (await second)?.stop());
 
+  const friendHome = startFriendHome(
+    { port: ports.friendHome, relayUrl: relay.url, functionsUrl },
+    `${databaseName}_friend`,
+  ).catch(() => undefined);
+  const samplesPosted = friendHome
+    .then(async (friends) => {
+      if (!friends) return;
+      const { id, name, address } = friends;
+      preview.state.setState({ announced: [...announced, { id, name, address }] });
+      if (process.env.DEV_SAMPLES === '0') return;
+      const own = { id: device.id, address: deviceAddress };
+      await ensureSamplePosts({ own, friends }, preview.roll, signal);
+    })
+    .catch(({ message }: Error) => signal.aborted || console.error(`No sample posts: ${message}`));
+  cleanup.add(async () => samplesPosted.then(async () => (await friendHome)?.stop()));
+
   const failure = Promise.race([
+    friendHome.then((started) => started?.ended).then(() => 'The second home has stopped.'),
     second.then((started) => started?.ended).then(() => 'The second device has stopped.'),
     device.ended.then(() => 'The device has stopped.'),
     emulators.ended.then((output) => `Firebase's emulators have stopped:\n${output}`),

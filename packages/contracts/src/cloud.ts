@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { usernameSchema } from './accounts';
+import { idSchema } from './assets';
 import { homeDeviceSchema } from './device';
 import { errorBodySchema } from './errors';
+import { cardBoxSchema, cloudInvitationSchema, MAX_FRIENDS, pairSideSchema } from './feed';
 import { ticketReplySchema as ticketed } from './tickets';
 import { typedCodeSchema } from './typed-code';
 
@@ -19,6 +21,7 @@ const whereaboutsSchema = homeDeviceSchema.pick({
 });
 
 const customTokenSchema = z.object({ customToken: z.string() });
+const greetingSchema = z.object({ pairId: idSchema, hello: cardBoxSchema });
 
 /** Every Cloud Function, by name. All are callable functions in Firebase's default region. */
 export const cloudFunctions = {
@@ -44,6 +47,20 @@ export const cloudFunctions = {
   recoverSignIn: { request: ticketed, reply: customTokenSchema },
   /** Takes a `disable`, `enable` or `delete` ticket. */
   changeStanding: { request: ticketed, reply: z.object({}) },
+  /** Opens a pair with the caller alone in it, and gives the cloud's half of its code. */
+  inviteFriend: { request: greetingSchema, reply: cloudInvitationSchema },
+  /** Joins the caller to a pair, and gives the inviter's side. Only they are answered again. */
+  acceptFriend: {
+    request: greetingSchema.extend({ cloudHalf: cloudInvitationSchema.shape.cloudHalf }),
+    reply: pairSideSchema,
+  },
+  /** Takes a `card` ticket, or an `unpair` ticket, which deletes the pair and its whole feed. */
+  changePair: { request: ticketed, reply: z.object({}) },
+  /** Deletes the caller's post with its comments and likes, which the rules keep from them. */
+  deletePost: {
+    request: z.object({ postId: idSchema, pairIds: z.array(idSchema).max(MAX_FRIENDS) }),
+    reply: z.object({}),
+  },
 };
 
 export type CloudName = keyof typeof cloudFunctions;
@@ -56,10 +73,15 @@ export type CloudReply<Name extends CloudName> = z.infer<(typeof cloudFunctions)
 export const cloudRefusalSchema = errorBodySchema.extend({
   code: z.enum([
     'ACCOUNT_DISABLED',
+    'ALREADY_FRIENDS',
     'BAD_REQUEST',
+    'FRIEND_CODE_INVALID',
+    'FRIEND_CODE_OWN',
     'OWNER_ONLY',
     'PAIRING_CODE_INVALID',
     'TICKET_INVALID',
+    'TOKEN_INVALID',
+    'TOO_MANY_FRIENDS',
     'TOO_MANY_GUESSES',
   ]),
 });

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { accountIdSchema, usernameSchema } from './accounts';
+import { idSchema } from './assets';
+import { cardBoxSchema } from './feed';
 
 /**
  * A ticket is the device's word to the Cloud Functions. It is an ES256 JWT whose `x5c` header
@@ -18,6 +20,13 @@ export const ticketClaimsSchema = z.discriminatedUnion('purpose', [
   }),
   // The device delivers these itself, and tries until they arrive.
   z.object({ purpose: z.enum(['disable', 'enable', 'delete']), accountId: accountIdSchema }),
+  z.object({ purpose: z.literal('unpair'), accountId: accountIdSchema, pairId: idSchema }),
+  z.object({
+    purpose: z.literal('card'),
+    accountId: accountIdSchema,
+    pairId: idSchema,
+    card: cardBoxSchema,
+  }),
 ]);
 export type TicketClaims = z.infer<typeof ticketClaimsSchema>;
 

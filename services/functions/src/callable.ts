@@ -18,10 +18,15 @@ const MAX_INSTANCES = 3;
 
 const STATUS: Record<CloudRefusal['code'], FunctionsErrorCode> = {
   ACCOUNT_DISABLED: 'failed-precondition',
+  ALREADY_FRIENDS: 'already-exists',
   BAD_REQUEST: 'invalid-argument',
+  FRIEND_CODE_INVALID: 'not-found',
+  FRIEND_CODE_OWN: 'failed-precondition',
   OWNER_ONLY: 'permission-denied',
   PAIRING_CODE_INVALID: 'not-found',
   TICKET_INVALID: 'permission-denied',
+  TOKEN_INVALID: 'unauthenticated',
+  TOO_MANY_FRIENDS: 'resource-exhausted',
   TOO_MANY_GUESSES: 'resource-exhausted',
 };
 

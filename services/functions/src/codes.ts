@@ -35,7 +35,7 @@ export async function issueCode(
 }
 
 /** Refuses once `subject` has had its wrong guesses. Otherwise gives the way to count one more. */
-async function checkGuesses(tx: Transaction, subject: string, limit: number) {
+export async function checkGuesses(tx: Transaction, subject: string, limit: number) {
   const ref = guesses.doc(sha256(subject));
   const saved = (await tx.get(ref)).data();
   const { count, expiresAt } =

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import type { CloudReply, Role } from '@hearthroll/contracts';
+import type { CloudReply, PairSide, Role } from '@hearthroll/contracts';
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { type CollectionReference, getFirestore, type Timestamp } from 'firebase-admin/firestore';
@@ -19,6 +19,15 @@ interface Code extends Expiring, Omit<CloudReply<'redeemCode'>, 'customToken'> {
   attemptHash?: string;
 }
 
+/** The inviter comes first. Until a second has joined, it has a code and expires. */
+interface Pair extends Partial<Expiring> {
+  /** Its own. The rules refuse a query by a document's name where there is no such document. */
+  id: string;
+  members: string[];
+  sides: PairSide[];
+  codeHash?: string;
+}
+
 const collection = <Fields>(name: string) => store.collection(name) as CollectionReference<Fields>;
 
 /** By device id. */
@@ -27,6 +36,10 @@ export const devices = collection<{ ownerId: string }>('devices');
 export const members = collection<{ deviceId: string; role: Role }>('members');
 /** By the hash of the code. */
 export const codes = collection<Code>('codes');
+/** By an id that both devices derive from the friend code. */
+export const pairs = collection<Pair>('pairs');
+/** By account id: each of its pairs, with the other member. The rules read only this. */
+export const friendLists = collection<{ pairs: Record<string, string> }>('friendLists');
 /** Wrong codes, by the hash of what they are counted against. */
 export const guesses = collection<Expiring & { count: number }>('guesses');
 /** By the hash of the device's and the ticket's id. */

@@ -2,8 +2,16 @@ import type { CallableRequest } from 'firebase-functions/https';
 import { callable, refusal } from './callable';
 import { issueCode, spendCode, voidCodes } from './codes';
 import { auth } from './firebase';
+import { deleteOwnPost, endPair, joinPair, openPair, putCard } from './pairs';
 import { spendTicket } from './tickets';
-import { eraseUser, grantOwnership, grantSignIn, lookUp, reclaimSignIn } from './users';
+import {
+  activeCaller,
+  eraseUser,
+  grantOwnership,
+  grantSignIn,
+  lookUp,
+  reclaimSignIn,
+} from './users';
 
 const ownerOnly = () => refusal('OWNER_ONLY', "Only the device's owner can do that.");
 
@@ -44,5 +52,27 @@ export const changeStanding = callable('changeStanding', async ({ ticket }) => {
   if (purpose === 'delete') await eraseUser(subject.accountId);
   else if (user) await auth.updateUser(user.uid, { disabled: purpose === 'disable' });
   if (purpose === 'disable') await voidCodes(subject.accountId);
+  return {};
+});
+
+export const inviteFriend = callable('inviteFriend', async (request, call) =>
+  openPair(await activeCaller(call), request),
+);
+
+export const acceptFriend = callable('acceptFriend', async (request, call) =>
+  joinPair(await activeCaller(call), request),
+);
+
+export const changePair = callable('changePair', async ({ ticket }) => {
+  const claims = await spendTicket(ticket, 'card', 'unpair');
+  await lookUp(claims);
+  if (claims.purpose === 'card') await putCard(claims.accountId, claims.pairId, claims.card);
+  else await endPair(claims.accountId, claims.pairId);
+  return {};
+});
+
+export const deletePost = callable('deletePost', async ({ postId, pairIds }, call) => {
+  const accountId = await activeCaller(call);
+  await Promise.all(pairIds.map((pairId) => deleteOwnPost(accountId, pairId, postId)));
   return {};
 });

@@ -1,9 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { type Role, signInEmail } from '@hearthroll/contracts';
 import type { FirebaseAuthError, UserIdentifier } from 'firebase-admin/auth';
+import type { CallableRequest } from 'firebase-functions/https';
 import { refusal } from './callable';
 import { voidCodes } from './codes';
 import { auth, devices, members } from './firebase';
+import { endAllPairs } from './pairs';
 import { invalidTicket } from './tickets';
 
 /** An account, as a device names it in a ticket. */
@@ -14,6 +16,7 @@ interface Subject {
 type Named = Subject & { username: string };
 
 const unknownPassword = () => randomBytes(32).toString('hex');
+const accountDisabled = () => refusal('ACCOUNT_DISABLED', 'This account has been removed.');
 const findUser = async (by: UserIdentifier) => (await auth.getUsers([by])).users[0];
 
 /** What Firebase holds of an account. It refuses an account of another device. */
@@ -27,12 +30,21 @@ export async function lookUp({ deviceId, accountId }: Subject) {
   return { user, role: grant.role };
 }
 
+/** The id of the family member who calls. A token outlives its account, so that is looked up. */
+export async function activeCaller(call: CallableRequest<unknown>): Promise<string> {
+  const user = call.auth && (await findUser({ uid: call.auth.uid }));
+  if (!user?.customClaims?.deviceId) throw refusal('TOKEN_INVALID', 'Sign in first.');
+  if (user.disabled) throw accountDisabled();
+  return user.uid;
+}
+
 /** `members/` goes last: until then the account id stays its device's, and a repeat finishes. */
 export async function eraseUser(accountId: string): Promise<void> {
   await voidCodes(accountId);
   await auth.deleteUser(accountId).catch((error: FirebaseAuthError) => {
     if (error.code !== 'auth/user-not-found') throw error;
   });
+  await endAllPairs(accountId);
   const owned = await devices.where('ownerId', '==', accountId).get();
   await Promise.all(owned.docs.map(({ ref }) => ref.delete()));
   await members.doc(accountId).delete();
@@ -82,7 +94,7 @@ export async function grantOwnership(subject: Named, secret: string): Promise<vo
 /** Readies a sign-in for its person, who has proved to the device that they hold its key. */
 export async function reclaimSignIn(subject: Named): Promise<void> {
   const { user, role } = await lookUp(subject);
-  if (!role || user?.disabled) throw refusal('ACCOUNT_DISABLED', 'This account has been removed.');
+  if (!role || user?.disabled) throw accountDisabled();
   // Whoever was signed in after a reset could have deleted the user, or changed its address.
   await ensureUser(subject, role);
 }

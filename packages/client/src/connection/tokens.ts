@@ -51,6 +51,7 @@ export function createTokenKeeper({ tokens, fetchToken, save }: TokenKeeperOptio
 
   return {
     inHand,
+    renewNow: () => renew(SIGN_IN_TIMEOUT_MS),
 
     async current(): Promise<string> {
       const isDue = isOlderThan(RENEW_AFTER_MS, tokens.receivedAtMs);

@@ -1,1 +1,13 @@
-export {};
+export type { FeedPorts } from './context';
+export { createFeed, EMPTY_FEED, type Feed } from './feed';
+export { NO_REACTIONS } from './reactions';
+export type { FeedStore } from './store';
+export type {
+  FeedComment,
+  FeedFriend,
+  FeedPost,
+  FeedState,
+  Reactions,
+  ShownPictures,
+} from './types';
+export * from './views';

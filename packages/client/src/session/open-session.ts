@@ -57,6 +57,7 @@ export function openSession({ transport, files, discovery, saved, ...options }: 
       if (!isClosed) router.searchAgain();
       events.reconnect();
     },
+    renewSignIn: tokens.renewNow,
     call: link.call,
     exchange: link.exchange,
   };

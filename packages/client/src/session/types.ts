@@ -1,4 +1,4 @@
-import type { Account, DeviceTask, ErrorCode, LibraryMark } from '@hearthroll/contracts';
+import type { Account, DeviceTask, DiskNews, ErrorCode, LibraryMark } from '@hearthroll/contracts';
 import type { PinnedDevice } from '../connection/request';
 import type { Routes } from '../connection/types';
 import type { MediaStore } from '../media-store/types';
@@ -14,6 +14,7 @@ export interface LiveState {
   connection: 'connecting' | 'online' | 'offline';
   mark: LibraryMark | null;
   tasks: DeviceTask[];
+  disks: DiskNews | null;
 }
 
 /** One signed-in account on one device. The object stays the same until it signs out. */
@@ -27,6 +28,8 @@ export interface Session {
   listen(): () => void;
   /** Checks the link now, without waiting out a delay: for a change of network, or a wake. */
   reconnect(): void;
+  /** Fetches a token now, signing in to Firebase again if need be. It never rejects. */
+  renewSignIn(): Promise<void>;
   /** A JSON call to a route after `/api/v1`. It rejects unless the device accepts it. */
   call(method: string, route: string, body?: object): Promise<HttpReply>;
   /**

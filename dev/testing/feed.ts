@@ -1,0 +1,119 @@
+import { randomUUID } from 'node:crypto';
+import { createNodeFiles, createNodeTransport } from '@hearthroll/cli';
+import {
+  createFeed,
+  openSession,
+  type DeviceAddress,
+  type FeedState,
+  type FeedStore,
+  type KeyValueStore,
+} from '@hearthroll/client';
+import { createFeedStore } from '@hearthroll/client/firestore';
+import { findFriendCode, type PhoneGrant } from '@hearthroll/contracts';
+import { asyncNoop, invariant, once } from 'es-toolkit';
+import { deleteApp, initializeApp } from 'firebase/app';
+import { connectAuthEmulator, initializeAuth, signInWithCustomToken } from 'firebase/auth';
+import { getFunctions } from 'firebase/functions';
+import { adminAuth, hasLogin } from '../firebase/admin';
+import { authEmulatorUrl, firestoreEmulatorUrl, functionsEmulatorUrl } from '../firebase/emulators';
+import { emulatedFirestore } from '../firebase/firestore';
+import { DEMO_PROJECT_ID, mintEmulatorToken } from '../stand-ins/emulator-token-verifier';
+
+const PATIENCE_MS = 90_000;
+
+interface FeedPhoneOptions {
+  /** An earlier phone's, for the same app started again. */
+  saved?: Map<string, string>;
+  /** Stands between the feed and Firestore, to count or to hold what passes. */
+  through?: (store: FeedStore) => FeedStore;
+}
+
+const storageOver = (saved: Map<string, string>): KeyValueStore => ({
+  getMany: async (keys) => Object.fromEntries(keys.map((key) => [key, saved.get(key) ?? null])),
+  setMany: async (entries) => Object.entries(entries).forEach((entry) => saved.set(...entry)),
+  removeMany: async (keys) => keys.forEach((key) => saved.delete(key)),
+  getAllKeys: async () => [...saved.keys()],
+});
+
+export type FeedPhone = Awaited<ReturnType<typeof openFeedPhone>>;
+
+/** The app's feed with no screens, signed in to a real device and to the emulators. */
+export async function openFeedPhone(
+  device: { id: string; address: DeviceAddress },
+  { account, phoneKey }: PhoneGrant,
+  { saved = new Map<string, string>(), through = (store) => store }: FeedPhoneOptions = {},
+) {
+  const uid = account.id;
+  if (!(await hasLogin(uid))) {
+    await adminAuth().createUser({ uid });
+    await adminAuth().setCustomUserClaims(uid, { deviceId: device.id, role: account.role });
+  }
+  const app = initializeApp({ projectId: DEMO_PROJECT_ID, apiKey: 'emulator' }, randomUUID());
+  const auth = initializeAuth(app);
+  connectAuthEmulator(auth, authEmulatorUrl(), { disableWarnings: true });
+  await signInWithCustomToken(auth, await adminAuth().createCustomToken(uid));
+  const functions = getFunctions(app, functionsEmulatorUrl());
+  const store = createFeedStore(emulatedFirestore(app, firestoreEmulatorUrl()));
+
+  const transport = createNodeTransport();
+  const files = createNodeFiles(transport);
+  const token = mintEmulatorToken({ uid, deviceId: device.id });
+  const opened = openSession({
+    transport,
+    files,
+    saved: {
+      device: { id: device.id, name: 'Home', address: device.address },
+      account,
+      phoneKey,
+      tokens: { newest: token, accepted: token, receivedAtMs: Date.now() },
+    },
+    save: asyncNoop,
+    fetchToken: async () => token,
+    onRevoked: asyncNoop,
+  });
+  const { session } = opened;
+  const ports = { auth, functions, openFeedStore: () => through(store) };
+  const feed = createFeed(ports, session, storageOver(saved));
+  const stops = [session.listen(), feed.follow(), () => opened.close()];
+
+  return {
+    ...{ feed, session, files, store, functions, saved },
+
+    /** Resolves to what `find` first finds in the feed's state. */
+    until: <Found>(find: (state: FeedState) => Found | false | undefined) =>
+      new Promise<Found>((resolve, reject) => {
+        const late = new Error(`The feed never showed ${find.toString()}`);
+        const timer = setTimeout(reject, PATIENCE_MS, late);
+        const stop = feed.state.subscribe(look);
+        function look(state: FeedState) {
+          const found = find(state);
+          if (!found) return;
+          stop();
+          clearTimeout(timer);
+          resolve(found);
+        }
+        look(feed.state.getState());
+      }),
+
+    close: once(async () => {
+      for (const stop of stops) stop();
+      await Promise.all([transport.close(), deleteApp(app)]);
+    }),
+  };
+}
+
+export async function inviteFriend({ feed }: FeedPhone, ownName: string) {
+  const id = await feed.friends.invite(ownName);
+  const invited = feed.state.getState().friends.find((friend) => friend.id === id);
+  const code = findFriendCode(invited?.invitation?.code ?? '');
+  invariant(code, 'The invitation has no code.');
+  return { id, code };
+}
+
+/** Resolves to the pair's id, once both sides have its key. */
+export async function pairFriends(inviter: FeedPhone, invited: FeedPhone, names: [string, string]) {
+  const { id, code } = await inviteFriend(inviter, names[0]);
+  await invited.feed.friends.accept(code, names[1]);
+  await inviter.until(({ friends }) => friends.some((f) => f.id === id && f.state === 'paired'));
+  return id;
+}
