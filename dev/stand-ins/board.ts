@@ -82,10 +82,10 @@ export async function createStandInBoard(dir: string) {
     },
     disks: {
       list: () => Promise.all(DISKS.filter(({ id }) => existsSync(diskDir(id))).map(inspect)),
-      async prepare({ id }, mountPoint) {
-        for (const path of [mountPoint, diskDir(id)])
+      async prepare({ id }, mountPoint, { keep } = {}) {
+        for (const path of keep ? [mountPoint] : [mountPoint, diskDir(id)])
           await rm(path, { recursive: true, force: true });
-        await mkdir(diskDir(id));
+        await mkdir(diskDir(id), { recursive: true });
         await symlink(diskDir(id), mountPoint);
       },
     },

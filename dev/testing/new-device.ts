@@ -1,4 +1,4 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { runDevice } from '@hearthroll/device';
@@ -21,6 +21,8 @@ export async function startNewTestDevice(overrides?: Parameters<typeof startTest
     ...device,
     ...standIn,
     label,
+    /** Puts a copy of another device's disk in the place of one of its own. */
+    plugIn: (id: string, from: string) => cp(from, standIn.diskDir(id), { recursive: true }),
     async stop() {
       await device.stop();
       await rm(boardDir, { recursive: true, force: true });

@@ -1,6 +1,6 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
-import { newPasswordSchema, usernameSchema } from './accounts';
+import { newPasswordSchema, passwordSchema, recoveryCodeSchema, usernameSchema } from './accounts';
 import { deviceIdSchema } from './device';
 import { ticketReplySchema } from './tickets';
 import { typedCodeSchema } from './typed-code';
@@ -53,6 +53,21 @@ export const ownerDetailsSchema = z.object({
 });
 export type OwnerDetails = z.infer<typeof ownerDetailsSchema>;
 
+/** Either one opens the disks' copy of the old device's key. */
+export const ownerSecretSchema = z.discriminatedUnion('proof', [
+  z.object({ proof: z.literal('password'), secret: passwordSchema }),
+  z.object({ proof: z.literal('recovery'), secret: recoveryCodeSchema }),
+]);
+export type OwnerSecret = z.infer<typeof ownerSecretSchema>;
+
+const oldDeviceSchema = z.object({
+  id: deviceIdSchema,
+  name: z.string(),
+  username: z.string(),
+  /** How many of its two disks are attached and can be read. */
+  diskCount: z.int(),
+});
+
 const nothing = z.void();
 const disksSchema = z.array(setupDiskSchema).max(2);
 
@@ -73,6 +88,12 @@ export const setupCalls = {
   buildMirror: { request: z.object({ confirmed: disksSchema }), reply: nothing },
   issueTicket: { request: z.object({ username: usernameSchema }), reply: ticketReplySchema },
   finish: { request: ownerDetailsSchema, reply: nothing },
+  /** The disks that another Hearthroll has used. */
+  findUsedDisks: { request: z.object({}), reply: z.object({ disks: disksSchema }) },
+  /** Mounts them, and says what restoring would bring back. */
+  openUsedDisks: { request: ownerSecretSchema, reply: oldDeviceSchema },
+  /** The device falls silent, and then answers as the old one. */
+  restore: { request: ownerSecretSchema, reply: nothing },
   /** The only change that a claimed device accepts. */
   changeWifi: {
     request: z.object({ wifi: wifiDetailsSchema, phoneProof: z.string() }),

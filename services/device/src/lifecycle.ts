@@ -2,16 +2,19 @@ import { HearthrollError, phoneIdOfProof, SETUP_ADVERTISED_UUIDS } from '@hearth
 import { asyncNoop, once } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { type DeviceOptions, startDevice } from './device';
-import { Folder } from './disks/folder';
+import { forgetSoleDisk } from './disks/labels';
+import { openFolders } from './disks/open';
 import { createLog } from './log';
-import { loadProfile } from './profile';
+import { type Choices, loadProfile } from './profile';
+import { releaseDatabase } from './restore/queries';
 import { serveBluetooth } from './setup/bluetooth';
 import type { Board } from './setup/board';
-import { isInUse } from './setup/in-use';
+import { isInUse, withDatabase } from './setup/in-use';
 import { loadSetupRecord, unconfigured } from './setup/record';
 import { createResponder, type SetupHandlers } from './setup/responder';
 import { startUnconfigured } from './setup/unconfigured';
-import { loadDeviceKey } from './vault/device-key';
+import type { OldDevice } from './setup/used-disks';
+import { loadDeviceKey, saveDeviceKey } from './vault/device-key';
 
 /** The device as it runs without an owner, or with one. */
 interface Stage {
@@ -20,7 +23,10 @@ interface Stage {
   close(): Promise<void>;
 }
 
-interface LifecycleOptions extends Omit<DeviceOptions, 'newOwner' | 'onAbandoned'> {
+interface LifecycleOptions extends Omit<
+  DeviceOptions,
+  'newOwner' | 'onAbandoned' | 'onDatabaseUnfit'
+> {
   board: Board;
   /** Called whenever the device has begun to listen. */
   announce?: (device: { id: string; name: string; port: number }) => void;
@@ -29,11 +35,10 @@ interface LifecycleOptions extends Omit<DeviceOptions, 'newOwner' | 'onAbandoned
 /** Runs a device from its first start: in setup until it is claimed, and again once abandoned. */
 export async function runDevice({ board, announce, ...options }: LifecycleOptions) {
   const log = createLog(options.logger);
-  const bootMedium = new Folder(options.stateDir);
+  const { bootMedium, folders } = openFolders(options);
   const record = await loadSetupRecord(bootMedium);
-  const deviceKey = await loadDeviceKey(bootMedium, asyncNoop);
-  const id = deviceKey.deviceId;
-  const label = { name: `Hearthroll ${id.slice(0, 4).toUpperCase()}`, code: record.code };
+  let deviceKey = await loadDeviceKey(bootMedium, asyncNoop);
+  const labelName = () => `Hearthroll ${deviceKey.deviceId.slice(0, 4).toUpperCase()}`;
   /** Setup's steps and changes of stage never overlap. */
   const inTurn = pLimit(1);
   const isSetUp = () => record.standing().stage !== 'unconfigured';
@@ -43,7 +48,8 @@ export async function runDevice({ board, announce, ...options }: LifecycleOption
 
   async function describe() {
     const hosts = await board.network.addresses();
-    return { id, isSetUp: isSetUp(), addresses: hosts.slice(0, 8).map((host) => ({ host, port })) };
+    const addresses = hosts.slice(0, 8).map((host) => ({ host, port }));
+    return { id: deviceKey.deviceId, isSetUp: isSetUp(), addresses };
   }
 
   const respond = createResponder({
@@ -61,26 +67,40 @@ export async function runDevice({ board, announce, ...options }: LifecycleOption
       }),
   });
 
-  async function resetProfile(name: string): Promise<void> {
-    await (await loadProfile(bootMedium, name)).update({ name, route: 'home', routeUrl: null });
+  const saveProfile = async (choices: Choices) =>
+    (await loadProfile(bootMedium, choices.name)).update(choices);
+  const resetProfile = (name: string) => saveProfile({ name, route: 'home', routeUrl: null });
+
+  /** The key goes last. With it the disks are this device's, and any start rebuilds from them. */
+  async function becomeOld(old: OldDevice): Promise<void> {
+    await withDatabase(options, releaseDatabase);
+    await forgetSoleDisk(bootMedium);
+    await saveProfile(old.choices);
+    await saveDeviceKey(bootMedium, old.deviceKey);
+    ({ deviceKey } = old);
   }
 
   async function awaitOwner(ownerId: string): Promise<Stage> {
     // An earlier owner's choices end here.
-    await resetProfile(label.name);
+    await resetProfile(labelName());
 
     const waiting: Stage = await startUnconfigured({
       ...options,
-      ...{ board, bootMedium, deviceKey, log, ownerId, port, respond },
-      name: label.name,
+      ...{ board, bootMedium, folders, deviceKey, log, ownerId, port, respond },
+      name: labelName(),
       async onClaimed({ deviceName, username, password }) {
         await resetProfile(deviceName);
         await record.save({ stage: 'claiming', ownerId, username });
         waiting.handlers = {};
         changeStage(() => enter(password));
       },
+      async onRestore(old) {
+        await becomeOld(old);
+        waiting.handlers = {};
+        changeStage(() => enter());
+      },
     });
-    options.logger.info(`${label.name} is not set up yet. Its setup code is ${label.code}`);
+    options.logger.info(`${labelName()} is not set up yet. Its setup code is ${record.code}`);
     return waiting;
   }
 
@@ -93,7 +113,8 @@ export async function runDevice({ board, announce, ...options }: LifecycleOption
     const onAbandoned = once(() =>
       changeStage(() => record.save(unconfigured()).then(() => enter())),
     );
-    const device = await startDevice({ ...options, port, newOwner, onAbandoned });
+    const onDatabaseUnfit = () => changeStage(() => enter());
+    const device = await startDevice({ ...options, port, newOwner, onAbandoned, onDatabaseUnfit });
     if (newOwner) await record.save({ stage: 'claimed' });
 
     const changeWifi: SetupHandlers['changeWifi'] = async ({ wifi, phoneProof }) => {
@@ -107,7 +128,8 @@ export async function runDevice({ board, announce, ...options }: LifecycleOption
 
   /** The password is in hand only straight after setup. */
   async function enter(password?: string): Promise<void> {
-    if (!isSetUp() && (await isInUse(options, id, log))) await record.save({ stage: 'claimed' });
+    const id = deviceKey.deviceId;
+    if (!isSetUp() && (await isInUse(options, id))) await record.save({ stage: 'claimed' });
     const standing = record.standing();
     stage = await (standing.stage === 'unconfigured'
       ? awaitOwner(standing.ownerId)
@@ -117,7 +139,7 @@ export async function runDevice({ board, announce, ...options }: LifecycleOption
     // Only now, so that the phone has had time to read the last step's answer.
     await stopBluetooth();
     const uuid = SETUP_ADVERTISED_UUIDS[isSetUp() ? 'claimed' : 'unconfigured'];
-    stopBluetooth = serveBluetooth(board.radio, { name: label.name, uuid }, respond, log);
+    stopBluetooth = serveBluetooth(board.radio, { name: labelName(), uuid }, respond, log);
   }
 
   /** A failure ends the process, as at any start. The next start goes on from the record. */
@@ -127,10 +149,10 @@ export async function runDevice({ board, announce, ...options }: LifecycleOption
 
   await inTurn(enter);
   return {
-    id,
+    id: deviceKey.deviceId,
     port,
     /** What is printed on the device. */
-    label,
+    label: { name: labelName(), code: record.code },
     close: () =>
       inTurn(async () => {
         await stopBluetooth();

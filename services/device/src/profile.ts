@@ -5,7 +5,7 @@ import type { Folder } from './disks/folder';
 
 const FILE_NAME = 'profile.json';
 
-const choicesSchema = homeDeviceSchema.pick({ name: true, route: true, routeUrl: true });
+export const choicesSchema = homeDeviceSchema.pick({ name: true, route: true, routeUrl: true });
 export type Choices = z.infer<typeof choicesSchema>;
 
 export type Profile = Awaited<ReturnType<typeof loadProfile>>;

@@ -4,6 +4,7 @@ import {
   createFrameJoiner,
   deviceGreetingSchema,
   deviceIdOfPin,
+  hasErrorCode,
   HearthrollError,
   setupEnvelopeSchema,
   splitIntoFrames,
@@ -27,6 +28,12 @@ export const linkLost = () =>
   new HearthrollError('SETUP_LINK_LOST', 'The connection to the device was lost.');
 export const alreadySetUp = () =>
   new HearthrollError('ALREADY_SET_UP', 'This device has an owner.');
+
+/** Gives back a failure after which the last step may have worked, and throws any other. */
+export function mayHideSuccess(error: unknown): HearthrollError {
+  if (hasErrorCode(error, 'SETUP_LINK_LOST', 'DEVICE_UNREACHABLE', 'ALREADY_SET_UP')) return error;
+  throw error;
+}
 
 export async function byBluetooth(radio: PhoneRadio, radioId: string): Promise<Carrier> {
   await radio.ready();

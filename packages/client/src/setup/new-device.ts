@@ -1,28 +1,24 @@
 import {
   hasErrorCode,
-  HearthrollError,
-  HOME_PROBE_TIMEOUT_MS,
   ownerDetailsSchema,
   signInEmail,
   type OwnerDetails,
   type SetupDisk,
   type WifiDetails,
 } from '@hearthroll/contracts';
-import { delay, isEqual, noop, retry } from 'es-toolkit';
+import { isEqual, noop, retry } from 'es-toolkit';
 import { callCloud } from '../cloud';
-import { parseAddress } from '../connection/address';
-import { withDeadline } from '../connection/deadline';
 import type { DeviceAddress } from '../ports';
 import { signInSecret } from '../session/sign-in-secret';
 import type { FoundDevice } from '../session/types';
-import { alreadySetUp, greet, linkLost } from './carriers';
+import { alreadySetUp, linkLost, mayHideSuccess } from './carriers';
 import { converse, type Conversation } from './conversation';
-import type { SetupPorts, SetupTarget } from './types';
+import { createSetupNetwork } from './network';
+import { createRestore } from './restore';
+import type { RunOptions, SetupPorts, SetupTarget } from './types';
 
-const REACH_TRIES = 4;
 const CLAIM_RETRIES = 2;
 const START_TIMEOUT_MS = 90_000;
-const GREET_AGAIN_MS = 500;
 
 export const SETUP_STEPS = [
   'joiningWifi',
@@ -47,50 +43,26 @@ export interface ReadyDevice {
 }
 export type SetupOutcome = ReadyDevice | { toErase: SetupDisk[] };
 
-interface RunOptions {
-  onStep?: (step: SetupStep) => void;
-  signal?: AbortSignal;
-}
-
 export type NewDevice = Awaited<ReturnType<typeof meetNewDevice>>;
 
 /** Checks the setup code with an unconfigured device, and gives the ways to set it up. */
 export async function meetNewDevice(ports: SetupPorts, target: SetupTarget) {
-  const { id, isSetUp, addresses } = await converse(ports, target, ({ device }) => device);
-  if (isSetUp) throw alreadySetUp();
-  let joined: WifiDetails | undefined;
+  const { id, addresses, disks } = await converse(ports, target, async ({ ask, device }) => {
+    if (device.isSetUp) throw alreadySetUp();
+    return { ...device, ...(await ask('findUsedDisks', {})) };
+  });
+  const network = createSetupNetwork(ports, target);
   /** What the device was last told to finish with. It may have, whether or not it said so. */
   let offered: ReadyDevice | undefined;
-
-  const greetingAt = (address: DeviceAddress) =>
-    withDeadline({ timeoutMs: HOME_PROBE_TIMEOUT_MS }, (signal) =>
-      greet(ports.transport, { id, address }, signal),
-    ).catch(noop);
-
-  async function findOnNetwork({ ask }: Conversation): Promise<DeviceAddress> {
-    const typed = 'address' in target ? [parseAddress(target.address)] : [];
-    for (let tries = 0; tries < REACH_TRIES; tries += 1) {
-      for (const address of [...typed, ...(await ask('describe', {})).addresses]) {
-        if (await greetingAt(address)) return address;
-      }
-      await delay(GREET_AGAIN_MS);
-    }
-    throw new HearthrollError('PHONE_ON_OTHER_NETWORK', 'The device is not on this network.');
-  }
 
   async function takeSteps(
     conversation: Conversation,
     { wifi, confirmed, ...plan }: SetupPlan,
-    { onStep = noop, signal }: RunOptions,
+    { onStep = noop, signal }: RunOptions<SetupStep>,
   ): Promise<SetupOutcome> {
-    const { ask, device } = conversation;
+    const { ask } = conversation;
     const owner = ownerDetailsSchema.parse(plan.owner);
-    if (device.isSetUp) throw alreadySetUp();
-    if (wifi && !(isEqual(wifi, joined) && device.addresses.length > 0)) {
-      await ask('joinWifi', wifi);
-      joined = wifi;
-    }
-    const address = await findOnNetwork(conversation);
+    const address = await network.join(conversation, wifi);
 
     onStep('checkingDisks');
     const { toErase } = await ask('checkDisks', {});
@@ -120,29 +92,19 @@ export async function meetNewDevice(ports: SetupPorts, target: SetupTarget) {
     return offered;
   }
 
-  /** A device that is starting for its owner is silent for a while, and then set up. */
-  const hasStarted = ({ device }: ReadyDevice, signal?: AbortSignal) =>
-    withDeadline(
-      { timeoutMs: START_TIMEOUT_MS, signal, timeoutError: linkLost },
-      async (inTime) => {
-        while (!inTime.aborted) {
-          await delay(GREET_AGAIN_MS);
-          const greeting = await greetingAt(device.address);
-          if (greeting) return greeting.isSetUp;
-        }
-        return false;
-      },
-    );
-
   return {
     /** By cable, or from an earlier attempt. It then needs no Wi-Fi details. */
     isOnNetwork: 'address' in target || addresses.length > 0,
+
+    /** Those that another Hearthroll has used, from which that one can be restored. */
+    usedDisks: disks,
+    ...createRestore(ports, target, network, id),
 
     checkOwner: (owner: OwnerDetails) =>
       converse(ports, target, ({ ask }) => ask('checkOwner', owner)),
 
     /** Run it again after any failure, and once the owner has confirmed the disks `toErase`. */
-    async run(plan: SetupPlan, options: RunOptions = {}): Promise<SetupOutcome> {
+    async run(plan: SetupPlan, options: RunOptions<SetupStep> = {}): Promise<SetupOutcome> {
       const { signal } = options;
       options.onStep?.('joiningWifi');
       let failure = linkLost();
@@ -151,12 +113,11 @@ export async function meetNewDevice(ports: SetupPorts, target: SetupTarget) {
         const outcome = await converse(ports, target, steps, signal);
         if ('toErase' in outcome) return outcome;
       } catch (error) {
-        if (!hasErrorCode(error, 'SETUP_LINK_LOST', 'DEVICE_UNREACHABLE', 'ALREADY_SET_UP')) {
-          throw error;
-        }
-        failure = error;
+        failure = mayHideSuccess(error);
       }
-      if (offered && (await hasStarted(offered, signal))) return offered;
+      if (!offered) throw failure;
+      if (await network.hasStarted([id], offered.device.address, START_TIMEOUT_MS, signal))
+        return offered;
       throw failure;
     },
   };

@@ -34,3 +34,8 @@ export interface SetupPorts extends Pick<
 
 /** A device that Bluetooth found, or an address as it was typed, with the code on its label. */
 export type SetupTarget = ({ radioId: string } | { address: string }) & { code: string };
+
+export interface RunOptions<Step> {
+  onStep?: (step: Step) => void;
+  signal?: AbortSignal;
+}

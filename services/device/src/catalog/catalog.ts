@@ -3,7 +3,7 @@ import { memoize } from 'es-toolkit';
 import pLimit from 'p-limit';
 import type { Database } from '../database/tables';
 import type { Mirror } from '../disks/mirror';
-import { createJournal } from './journal';
+import { createJournal, type Outset } from './journal';
 import { cataloguedAccounts, lastChange, takeChangeNumber } from './queries';
 import { writeSnapshot } from './snapshot';
 
@@ -13,8 +13,8 @@ export type Catalog = ReturnType<typeof createCatalog>;
 type LastStep = (tx: Database, accountId: string, change: number) => Promise<void>;
 
 /** The way to change an account's rows, so that the disks alone could rebuild the database. */
-export function createCatalog(db: Database, mirror: Mirror, epoch: string) {
-  const journalOf = memoize((accountId: string) => createJournal(db, mirror, accountId));
+export function createCatalog(db: Database, mirror: Mirror, outset: Outset) {
+  const journalOf = memoize((accountId: string) => createJournal(db, mirror, accountId, outset));
   const oneSnapshotAtATime = pLimit(1);
   const listeners: ((accountId: string) => void)[] = [];
   const lastSteps: LastStep[] = [];
@@ -43,7 +43,7 @@ export function createCatalog(db: Database, mirror: Mirror, epoch: string) {
       oneSnapshotAtATime(() => writeSnapshot(db, mirror, accountId, journalOf(accountId))),
 
     async markOf(accountId: string, asSeenBy = db): Promise<LibraryMark> {
-      return { epoch, change: await lastChange(asSeenBy, accountId) };
+      return { epoch: outset.epoch, change: await lastChange(asSeenBy, accountId) };
     },
 
     /** For what must follow from any change, in the same transaction. */

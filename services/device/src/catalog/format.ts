@@ -1,44 +1,88 @@
 /** A catalog file is a run of lines: a CRC-32 in hex, a space, and the JSON that it covers. */
 import { crc32 } from 'node:zlib';
+import { attempt } from 'es-toolkit';
+import { z } from 'zod';
 
 const CHECKSUM_CHARS = 8;
 const CHANGE_DIGITS = 16;
 
-export type CatalogEntry = { table: string; put: object } | { table: string; remove: string };
+/** A row as PostgreSQL writes it in JSON. */
+export type Row = { id: string } & Record<string, unknown>;
+export type CatalogEntry = { table: string; put: Row } | { table: string; remove: string };
 
-/** One committed transaction. */
-export interface JournalLine {
-  change: number;
-  entries: CatalogEntry[];
-}
+/** By epoch: the last change of an account that something holds. */
+export type Reach = Record<string, number>;
 
-export type SnapshotLine =
-  { schemaVersion: number; change: number } | { entries: CatalogEntry[] } | { entryCount: number };
+const stampedEntries = z.object({
+  schemaVersion: z.int(),
+  epoch: z.string(),
+  change: z.int(),
+  /** Milliseconds since 1970. It rises with each line of an account, whatever the clock does. */
+  at: z.number(),
+  entries: z.custom<CatalogEntry[]>(Array.isArray),
+});
 
-const checksumOf = (json: string) => crc32(json).toString(16).padStart(CHECKSUM_CHARS, '0');
+export const LINE_SCHEMAS = {
+  /** One committed transaction. Some change nothing, so `after` names the epoch's line before. */
+  journal: stampedEntries.extend({ after: z.int() }),
+  /** One page. Each says all about its snapshot, so that no line is needed to read another. */
+  snapshot: stampedEntries.extend({
+    past: z.record(z.string(), z.int()),
+    /** Whatever no trail names has been as it is here, or absent, since then. */
+    asOf: z.number(),
+    page: z.int(),
+    isLast: z.boolean(),
+  }),
+  /** What is kept of a journal's line while a disk is away: when which rows changed. */
+  trail: z.object({ at: z.number(), keys: z.array(z.string()) }),
+};
 
-export function encodeLine(line: JournalLine | SnapshotLine): Buffer {
+export type CatalogKind = keyof typeof LINE_SCHEMAS;
+export type Line<Kind extends CatalogKind> = z.infer<(typeof LINE_SCHEMAS)[Kind]>;
+/** What a journal's line and a snapshot's page have in common. */
+export type Batch = Pick<z.infer<typeof stampedEntries>, 'schemaVersion' | 'entries'>;
+
+export const idOf = (entry: CatalogEntry) => ('put' in entry ? entry.put.id : entry.remove);
+export const keyOf = (entry: CatalogEntry) => `${entry.table}/${idOf(entry)}`;
+
+const prefixOf = (json: string | Buffer) =>
+  `${crc32(json).toString(16).padStart(CHECKSUM_CHARS, '0')} `;
+
+export function encodeLine(line: Line<CatalogKind>): Buffer {
   const json = JSON.stringify(line);
-  return Buffer.from(`${checksumOf(json)} ${json}\n`);
+  return Buffer.from(`${prefixOf(json)}${json}\n`);
 }
 
-/** The lines before the first one that is torn or damaged. */
-export function* soundLines<Line extends JournalLine | SnapshotLine>(
-  file: Buffer,
-): Generator<Line> {
-  for (let start = 0, end; (end = file.indexOf('\n', start)) !== -1; start = end + 1) {
-    const line = file.toString('utf8', start, end);
-    const json = line.slice(CHECKSUM_CHARS + 1);
-    if (!json || !line.startsWith(`${checksumOf(json)} `)) return;
-    yield JSON.parse(json) as Line;
+/** Every line that is neither torn nor damaged. */
+export function* soundLines(bytes: Buffer): Generator<unknown> {
+  for (let start = 0, end; (end = bytes.indexOf('\n', start)) !== -1; start = end + 1) {
+    const jsonStart = start + CHECKSUM_CHARS + 1;
+    const json = bytes.subarray(jsonStart, end);
+    if (bytes.toString('latin1', start, jsonStart) !== prefixOf(json)) continue;
+    const [, line] = attempt<unknown, Error>(() => JSON.parse(json.toString()));
+    if (line) yield line;
   }
 }
 
-/** A journal is named for its first change, a snapshot for its last; names sort by age. */
-export function catalogName(change: number, kind: 'journal' | 'snapshot'): string {
+/** A snapshot is named for its last change, any other file for its first; names sort by age. */
+export function catalogName(change: number, kind: CatalogKind): string {
   return `${String(change).padStart(CHANGE_DIGITS, '0')}.${kind}`;
 }
 
-export function isCatalogName(name: string): boolean {
-  return /^\d+\.(journal|snapshot)$/.test(name);
+export const changeInName = (name: string) => Number.parseInt(name, 10);
+
+export function namesOfKind(names: string[], kind: CatalogKind): string[] {
+  return names.filter((name) => name === catalogName(changeInName(name), kind)).sort();
+}
+
+export function furthestOf(...reaches: (Reach | undefined)[]): Reach {
+  const furthest: Reach = {};
+  for (const [epoch, change] of reaches.flatMap((reach) => Object.entries(reach ?? {}))) {
+    furthest[epoch] = Math.max(change, furthest[epoch] ?? 0);
+  }
+  return furthest;
+}
+
+export function covers(reach: Reach, other: Reach): boolean {
+  return Object.entries(other).every(([epoch, change]) => change <= (reach[epoch] ?? 0));
 }

@@ -40,9 +40,10 @@ export interface DiskTools {
   list(): Promise<SetupDisk[]>;
   /**
    * Erases a disk that `list` has just given and mounts it at `mountPoint`, now and after every
-   * restart, in place of whatever was there. It can be run again after a power cut.
+   * restart, in place of whatever was there. It can be run again after a power cut. To `keep` one
+   * that a Hearthroll has used is to mount it as it is.
    */
-  prepare(disk: SetupDisk, mountPoint: string): Promise<void>;
+  prepare(disk: SetupDisk, mountPoint: string, options?: { keep?: boolean }): Promise<void>;
 }
 
 export interface Board {

@@ -1,23 +1,21 @@
 import { HearthrollError, type SetupDisk } from '@hearthroll/contracts';
 import { isEqual } from 'es-toolkit';
-import { Folder } from '../disks/folder';
+import type { Folder } from '../disks/folder';
 import { forgetSoleDisk, inspectDisks, labelNewDisks } from '../disks/labels';
 import { paths } from '../disks/paths';
 import type { Log } from '../log';
 import type { DiskTools } from './board';
 
-interface NewMirrorOptions {
+export interface SetupDisks {
   tools: DiskTools;
-  diskDirs: readonly string[];
+  folders: Folder[];
   bootMedium: Folder;
   deviceId: string;
   log: Log;
 }
 
 /** Turns the two attached disks into the mirror of a device that is being set up. */
-export function createNewMirror({ tools, diskDirs, bootMedium, deviceId, log }: NewMirrorOptions) {
-  const folders = diskDirs.map((root) => new Folder(root));
-
+export function createNewMirror({ tools, folders, bootMedium, deviceId, log }: SetupDisks) {
   async function isBuilt(): Promise<boolean> {
     const disks = await inspectDisks(bootMedium, folders, deviceId);
     return disks.every((disk) => disk.state === 'ok');

@@ -15,25 +15,31 @@ import { signTicket } from '../vault/tickets';
 import type { Board } from './board';
 import { createNewMirror } from './new-mirror';
 import type { Responder, SetupHandlers } from './responder';
+import { createUsedDisks, type OldDevice } from './used-disks';
 
 interface UnconfiguredOptions extends DeviceOptions {
   board: Board;
   bootMedium: Folder;
+  folders: Folder[];
   deviceKey: DeviceKey;
   ownerId: string;
   log: Log;
   respond: Responder;
   /** The point of no return. Until then, any step can be made again by anyone with the code. */
   onClaimed: (owner: OwnerDetails) => Promise<void>;
+  /** Likewise, for a device that takes the place of another. */
+  onRestore: (old: OldDevice) => Promise<void>;
 }
 
 /** A device with no owner. It says who it is, and runs nothing but setup. */
 export async function startUnconfigured(options: UnconfiguredOptions) {
   const { board, deviceKey, name, host, port, log } = options;
   const { deviceId, tls } = deviceKey;
-  const mirror = createNewMirror({ ...options, tools: board.disks, deviceId });
+  const disks = { ...options, tools: board.disks, deviceId };
+  const mirror = createNewMirror(disks);
   await mirror.dropKeyBackup();
   const worker = createPassphraseWorker();
+  const usedDisks = createUsedDisks(disks, (task) => worker.run('unwrap', task));
   let ticketHolder: string | undefined;
 
   const checkOwner = ({ deviceName, username, password }: OwnerDetails) =>
@@ -65,6 +71,15 @@ export async function startUnconfigured(options: UnconfiguredOptions) {
       await checkOwner(owner);
       await options.onClaimed(owner);
     },
+
+    findUsedDisks: async () => ({ disks: (await mirror.isBuilt()) ? [] : await usedDisks.list() }),
+
+    async openUsedDisks(secret) {
+      const { deviceKey, choices, username, diskCount } = await usedDisks.open(secret);
+      return { id: deviceKey.deviceId, name: choices.name, username, diskCount };
+    },
+
+    restore: async (secret) => options.onRestore(await usedDisks.open(secret)),
   };
 
   const listener = await listen({ tls, host, port, log }, (api) => {

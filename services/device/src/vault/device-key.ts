@@ -6,7 +6,7 @@ import type { Folder } from '../disks/folder';
 const FILE_NAME = 'device-key.json';
 const ALGORITHM = { name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256' };
 
-const tlsSchema = z.object({ key: z.string(), cert: z.string() });
+export const tlsSchema = z.object({ key: z.string(), cert: z.string() });
 type Tls = z.infer<typeof tlsSchema>;
 
 export interface DeviceKey {
@@ -14,7 +14,7 @@ export interface DeviceKey {
   tls: Tls;
 }
 
-function withId(tls: Tls): DeviceKey {
+export function withId(tls: Tls): DeviceKey {
   const pin = new X509Certificate(tls.cert).fingerprint256.replaceAll(':', '');
   return { deviceId: deviceIdOfPin(pin), tls };
 }
@@ -41,6 +41,10 @@ export async function hasDeviceKey(bootMedium: Folder): Promise<boolean> {
   return (await bootMedium.read(FILE_NAME)) !== undefined;
 }
 
+export function saveDeviceKey(bootMedium: Folder, { tls }: DeviceKey): Promise<void> {
+  return bootMedium.write(FILE_NAME, JSON.stringify(tls));
+}
+
 /**
  * Reads the device key from the boot medium. A new device makes one, and keeps it only once
  * `claim` has succeeded, so a first start that fails half-way can be made again.
@@ -53,6 +57,6 @@ export async function loadDeviceKey(
   if (saved) return withId(tlsSchema.parse(JSON.parse(saved.toString())));
   const made = withId(await generate());
   await claim(made.deviceId);
-  await bootMedium.write(FILE_NAME, JSON.stringify(made.tls));
+  await saveDeviceKey(bootMedium, made);
   return made;
 }

@@ -10,9 +10,10 @@ import { Intro } from '../onboarding/Intro';
 interface EraseStepProps {
   disks: SetupDisk[];
   onDecide: (confirmed: SetupDisk[]) => void;
+  onRestore: () => void;
 }
 
-export function EraseStep({ disks, onDecide }: EraseStepProps) {
+export function EraseStep({ disks, onDecide, onRestore }: EraseStepProps) {
   const { t } = useTranslation();
   const [ticked, setTicked] = useState<SetupDisk[]>([]);
   const count = disks.length;
@@ -28,6 +29,7 @@ export function EraseStep({ disks, onDecide }: EraseStepProps) {
           tone="danger"
           title={t('setup.erase.warningTitle')}
           message={t('setup.erase.warning')}
+          action={{ label: t('setup.erase.restore'), onPress: onRestore }}
         />
       )}
       <Section>

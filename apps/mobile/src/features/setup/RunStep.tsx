@@ -1,73 +1,65 @@
-import type { NewDevice, SetupOutcome, SetupPlan, SetupStep } from '@hearthroll/client';
-import { hasErrorCode, type SetupDisk } from '@hearthroll/contracts';
-import { useEffect, useEffectEvent, useState } from 'react';
+import {
+  SETUP_STEPS,
+  type NewDevice,
+  type RunOptions,
+  type SetupPlan,
+  type SetupStep,
+} from '@hearthroll/client';
+import type { SetupDisk } from '@hearthroll/contracts';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components';
-import { Intro } from '../onboarding/Intro';
+import { useClient } from '../../services';
 import { EraseStep } from './EraseStep';
+import { justSetUp } from './first-screens';
 import { ReadyStep } from './ReadyStep';
-import { describeSetupError } from './StepForm';
-import { StepList } from './StepList';
+import { RunProgress } from './RunProgress';
+import { useAttempt, type AttemptHandlers } from './use-attempt';
 
-interface Attempt {
-  /** An agreement to erase holds for one attempt only. */
-  confirmed: SetupDisk[];
-  step?: SetupStep;
-  outcome?: SetupOutcome;
-  error?: unknown;
-}
-
-interface RunStepProps extends Omit<SetupPlan, 'confirmed'> {
+interface RunStepProps extends Omit<SetupPlan, 'confirmed'>, AttemptHandlers {
   device: NewDevice;
-  onWifiRefused: (error: unknown) => void;
-  onReady: () => void;
+  onRestore: () => void;
 }
 
 /** Sets the device up for as long as it is shown. */
-export function RunStep({ device, wifi, owner, onWifiRefused, onReady }: RunStepProps) {
+export function RunStep({ device, wifi, owner, onRestore, ...handlers }: RunStepProps) {
   const { t } = useTranslation();
-  const [attempt, setAttempt] = useState<Attempt>({ confirmed: [] });
-  const { confirmed, step = 'joiningWifi', outcome, error } = attempt;
-  const tryWith = (disks: SetupDisk[]) => setAttempt({ confirmed: disks });
+  const client = useClient();
+  /** An agreement to erase holds for one attempt only. */
+  const erasing = (confirmed: SetupDisk[]) => (options: RunOptions<SetupStep>) =>
+    device.run({ wifi, owner, confirmed }, options);
+  const { step = 'joiningWifi', outcome, error, retry } = useAttempt(erasing([]), handlers);
+  const list = { steps: SETUP_STEPS, usesWifi: wifi !== null };
 
-  const onChange = useEffectEvent((change: Partial<Attempt>) => {
-    setAttempt((before) => ({ ...before, ...change }));
-    if (change.outcome && 'device' in change.outcome) onReady();
-    if (hasErrorCode(change.error, 'WIFI_PASSWORD_WRONG', 'WIFI_NOT_FOUND'))
-      onWifiRefused(change.error);
-  });
-
-  useEffect(() => {
-    const stop = new AbortController();
-    const tell = (change: Partial<Attempt>) => void (stop.signal.aborted || onChange(change));
-    device
-      .run({ wifi, owner, confirmed }, { signal: stop.signal, onStep: (step) => tell({ step }) })
-      .then(
-        (outcome) => tell({ outcome }),
-        (error: unknown) => tell({ error }),
-      );
-    return () => stop.abort();
-  }, [device, wifi, owner, confirmed]);
-
-  const usesWifi = wifi !== null;
-  const hasFailed = error !== undefined;
-  if (outcome && 'toErase' in outcome)
-    return <EraseStep disks={outcome.toErase} onDecide={tryWith} />;
-  if (outcome) return <ReadyStep {...outcome} usesWifi={usesWifi} />;
-  return (
-    <>
-      <Intro
+  if (!outcome) {
+    return (
+      <RunProgress
+        {...list}
         title={t('setup.run.title', { name: owner.deviceName })}
         message={t('setup.run.message')}
+        current={step}
+        error={error}
+        onRetry={retry}
       />
-      {hasFailed && (
-        <Notice
-          tone="danger"
-          message={describeSetupError(error)}
-          action={{ label: t('common.tryAgain'), onPress: () => tryWith([]) }}
-        />
-      )}
-      <StepList current={step} hasFailed={hasFailed} usesWifi={usesWifi} />
-    </>
+    );
+  }
+  if ('toErase' in outcome) {
+    return (
+      <EraseStep
+        disks={outcome.toErase}
+        onDecide={(disks) => retry(erasing(disks))}
+        onRestore={onRestore}
+      />
+    );
+  }
+  const { username, password } = outcome.owner;
+  return (
+    <ReadyStep
+      {...list}
+      title={t('setup.ready.title', { name: outcome.device.name })}
+      message={t('setup.ready.message', { username })}
+      onContinue={() => {
+        justSetUp.add(outcome.device.id);
+        return client.signIn(outcome.device, username, password);
+      }}
+    />
   );
 }

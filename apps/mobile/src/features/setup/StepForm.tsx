@@ -15,11 +15,15 @@ const FIELD_AT_FAULT: Partial<Record<ErrorCode, string>> = {
   WEAK_PASSWORD: 'password',
   WIFI_NOT_FOUND: 'ssid',
   WIFI_PASSWORD_WRONG: 'password',
+  WRONG_PASSWORD: 'secret',
+  WRONG_RECOVERY_CODE: 'secret',
 };
 
-/** The app's usual sentences for these two do not say what to do during setup. */
+/** The app's usual sentences for these do not say what to do during setup. */
 export function describeSetupError(error: unknown): string {
   if (hasErrorCode(error, 'DEVICE_UNREACHABLE')) return i18n.t('setup.unreachable');
+  if (hasErrorCode(error, 'WRONG_PASSWORD')) return i18n.t('setup.secret.password.wrong');
+  if (hasErrorCode(error, 'WRONG_RECOVERY_CODE')) return i18n.t('setup.secret.recovery.wrong');
   return hasErrorCode(error, 'DEVICE_MISMATCH') ? i18n.t('setup.notYours') : describeError(error);
 }
 

@@ -1,4 +1,4 @@
-import { SETUP_STEPS, type SetupStep } from '@hearthroll/client';
+import type { RestoreStep, SetupStep } from '@hearthroll/client';
 import { spacing } from '@hearthroll/design-tokens';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -8,35 +8,36 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Card, IconTile, Text, useAnnouncement } from '../../components';
 import { useTheme } from '../../theme';
 
-const STEPS = [...SETUP_STEPS, 'ready'] as const;
 const MARKS = {
   done: { icon: CircleCheck, tone: 'success' },
   failed: { icon: CircleAlert, tone: 'danger' },
   waiting: { icon: CircleDashed, tone: 'neutral' },
 } as const;
 
-interface StepListProps {
-  current: SetupStep | 'ready';
+export interface StepListProps {
+  steps: readonly (SetupStep | RestoreStep)[];
+  current: SetupStep | RestoreStep | 'ready';
   hasFailed?: boolean;
   usesWifi: boolean;
 }
 
-export function StepList({ current, hasFailed, usesWifi }: StepListProps) {
+export function StepList({ steps, current, hasFailed, usesWifi }: StepListProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const all = [...steps, 'ready' as const];
   const titleOf = (step: typeof current) =>
     t(`setup.steps.${step === 'joiningWifi' && !usesWifi ? 'checkingNetwork' : step}`);
   useAnnouncement(titleOf(current));
 
   function stateOf(step: typeof current) {
-    if (current === 'ready' || STEPS.indexOf(step) < STEPS.indexOf(current)) return 'done';
+    if (current === 'ready' || all.indexOf(step) < all.indexOf(current)) return 'done';
     if (step !== current) return 'waiting';
     return hasFailed ? 'failed' : 'running';
   }
 
   return (
     <Card variant="hero" role="list">
-      {STEPS.map((step) => {
+      {all.map((step) => {
         const state = stateOf(step);
         const spoken = t(`setup.states.${state}`, { step: titleOf(step) });
         return (

@@ -41,9 +41,10 @@ test("a lost state folder costs a family's disks nothing, and its key brings the
     expect(before.filter(([file]) => file.endsWith('device.age'))).toHaveLength(2);
     await expect(startsSetUp(home.databaseUrl)).rejects.toThrow('belongs to another device');
     expect(await startsSetUp(empty)).toBe(false);
+    expect(await disks()).toEqual(before);
 
     await copyFile(join(home.stateDir, 'device-key.json'), join(stateDir, 'device-key.json'));
-    await expect(startsSetUp(empty)).rejects.toThrow('behind the catalog');
+    await expect(startsSetUp(empty)).rejects.toThrow('belongs to another device');
     expect(await disks()).toEqual(before);
     expect(await startsSetUp(home.databaseUrl)).toBe(true);
   });

@@ -1,0 +1,97 @@
+import { createReadStream, existsSync } from 'node:fs';
+import { link, mkdir, stat } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import type { DiskFile, OfflineAccount } from '@hearthroll/device/recovery';
+import { noop } from 'es-toolkit';
+import prettyBytes from 'pretty-bytes';
+import { isOutOfRoom, saveFile } from '../export/save';
+import { reasonOf } from '../platform/files';
+import type { Place } from './places';
+
+const DAMAGED = 'Damaged';
+const UNNAMED = 'Unnamed';
+
+export type Writer = ReturnType<typeof createWriter>;
+type Source = Awaited<ReturnType<OfflineAccount['open']>>;
+
+/** Writes files from the disk under `root`, and keeps account of how each one fared. */
+export function createWriter(account: OfflineAccount, root: string, stagingDir: string) {
+  const counts = { recovered: 0, 'already there': 0, damaged: 0, 'not recovered': 0 };
+  const problems: string[] = [];
+
+  async function prepare(path: string): Promise<string> {
+    await mkdir(dirname(join(root, path)), { recursive: true });
+    return join(root, path);
+  }
+
+  function note(problem: string, error: unknown): false {
+    if (isOutOfRoom(error)) {
+      throw new Error(
+        `Cannot write to ${root}: ${reasonOf(error)} Run this again to get the rest.`,
+      );
+    }
+    problems.push(`${problem}: ${reasonOf(error)}`);
+    return false;
+  }
+
+  function fail(path: string, error: unknown): false {
+    counts['not recovered'] += 1;
+    return note(`Not recovered: ${path}`, error);
+  }
+
+  /** Resolves to whether it is whole. One with gaps is set apart, so that it passes for nothing more. */
+  async function save(source: Source, path: string, timeMs = source.writtenAtMs, hash?: string) {
+    let lostBytes = 0;
+    const apart = join(DAMAGED, path);
+    await saveFile(stagingDir, new Date(timeMs), async (receive) => {
+      const found = await receive(source.read((byteCount) => (lostBytes += byteCount)));
+      if (lostBytes > 0) return prepare(apart);
+      if (found === (hash ?? found)) return prepare(path);
+      throw new Error("It does not have the original's SHA-256.");
+    }).catch((error: NodeJS.ErrnoException) => {
+      if (lostBytes === 0 || error.code !== 'EEXIST') throw error;
+    });
+    counts[lostBytes > 0 ? 'damaged' : 'recovered'] += 1;
+    if (lostBytes > 0) problems.push(`Saved with ${prettyBytes(lostBytes)} missing: ${apart}`);
+    return lostBytes === 0;
+  }
+
+  async function saveUnnamed(id: string): Promise<void> {
+    const source = await account.open(id);
+    for await (const firstBytes of source.read(noop)) {
+      const path = join(UNNAMED, await account.nameFor(id, firstBytes));
+      if (existsSync(join(root, path))) counts['already there'] += 1;
+      else await save(source, path);
+      return;
+    }
+  }
+
+  return {
+    counts,
+    problems,
+
+    /** Resolves to whether the file is now whole in its place. */
+    async named({ file, path, isPresent }: Place<DiskFile>, takenAtMs?: number): Promise<boolean> {
+      if (isPresent) counts['already there'] += 1;
+      if (isPresent) return true;
+      return account
+        .open(file.id, file.row)
+        .then((source) => save(source, path, takenAtMs, file.contentHash))
+        .catch((error) => fail(path, error));
+    },
+
+    unnamed: (id: string) => saveUnnamed(id).catch((error) => fail(`${id}.age`, error)),
+
+    /** A link takes no room. Where there are none, the file is copied. */
+    async repeat(from: string, to: string): Promise<void> {
+      const [source, target] = [join(root, from), join(root, to)];
+      const copy = async () =>
+        saveFile(stagingDir, (await stat(source)).mtime, (receive) =>
+          receive(createReadStream(source)).then(() => target),
+        );
+      await link(source, target)
+        .catch(copy)
+        .catch((error) => note(`Not put in its album: ${to}`, error));
+    },
+  };
+}

@@ -1,0 +1,67 @@
+import { ownerSecretSchema, type OwnerSecret } from '@hearthroll/contracts';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components';
+import { FormField } from '../onboarding/FormField';
+import { StepForm, type StepProps } from './StepForm';
+
+const FIELDS = {
+  password: { secureTextEntry: true, autoComplete: 'current-password' },
+  recovery: {
+    autoCapitalize: 'characters',
+    autoComplete: 'off',
+    multiline: true,
+    submitBehavior: 'blurAndSubmit',
+  },
+} as const;
+
+export function useSecretForm() {
+  const { t } = useTranslation();
+  return useForm<OwnerSecret>({
+    defaultValues: { proof: 'password', secret: '' },
+    resolver(values, ...rest) {
+      const error = () =>
+        t(
+          values.proof === 'password' ? 'setup.secret.password.invalid' : 'onboarding.code.invalid',
+        );
+      return zodResolver(ownerSecretSchema, { error })(values, ...rest);
+    },
+  });
+}
+
+export function SecretStep(step: StepProps<OwnerSecret>) {
+  const { t } = useTranslation();
+  const { control, reset } = step.form;
+  const proof = useWatch({ control, name: 'proof' });
+  const other = proof === 'password' ? 'recovery' : 'password';
+
+  return (
+    <>
+      <StepForm
+        {...step}
+        title={t('setup.secret.title')}
+        message={t('setup.secret.message')}
+        submitLabel={t('setup.continue')}
+        busyMessage={t('setup.secret.checking')}
+      >
+        {(submit) => (
+          <FormField
+            key={proof}
+            {...FIELDS[proof]}
+            control={control}
+            name="secret"
+            label={t(`setup.secret.${proof}.label`)}
+            enterKeyHint="go"
+            onSubmitEditing={submit}
+          />
+        )}
+      </StepForm>
+      <Button
+        label={t(`setup.secret.${other}.use`)}
+        variant="plain"
+        onPress={() => reset({ proof: other, secret: '' })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+/** Makes one library of rows that come from a damaged catalog, or from two that differ. */
+import { sql } from 'kysely';
+import { CATALOGUED_TABLES } from '../catalog/tables';
+import type { Database } from '../database/tables';
+import type { Load } from './load';
+
+const buried = (kind: string) => /* sql */ `
+  delete from ${kind}s using tombstones
+  where tombstones.id = ${kind}s.id::text and tombstones.kind = '${kind}';`;
+
+/** An account's own tombstone is the one row that outlasts it. */
+const ownerless = (table: string) => /* sql */ `
+  delete from ${table} where account_id not in (select id from accounts)
+  ${table === 'tombstones' ? "and kind <> 'account'" : ''};`;
+
+const OBEY_TOMBSTONES = [
+  ...['account', 'phone', 'asset', 'file'].map(buried),
+  ...CATALOGUED_TABLES.filter((table) => table !== 'accounts').map(ownerless),
+].join('');
+
+/** Firebase knows the later account by that name. The earlier one must not be lost for it. */
+const PART_NAMESAKES = /* sql */ `
+  update accounts set username = rtrim(left(username, 27), '._-') || '-' || left(md5(id), 4)
+  where exists (
+    select from accounts later
+    where later.username = accounts.username
+      and (later.created_at, later.id) > (accounts.created_at, accounts.id)
+  )`;
+
+const DROP_EMPTY_ASSETS = /* sql */ `
+  delete from assets
+  where not exists (select from asset_parts where asset_id = assets.id and role = 'original')`;
+
+/** A version is read anew from its file, and a file that no asset holds is adopted later. */
+const COMPLETE_ASSETS = /* sql */ `
+  insert into asset_versions (id, account_id, asset_id, file_id, created_at)
+  select original_version_id, assets.account_id, assets.id, file_id, taken_at
+  from assets join asset_parts on asset_id = assets.id and role = 'original'
+  where not exists (select from asset_versions where id = original_version_id)
+  on conflict do nothing;
+
+  update assets set current_version_id = original_version_id
+  where not exists (select from asset_versions where id = current_version_id);
+
+  delete from files
+  where not exists (select from asset_parts where file_id = files.id)
+    and not exists (select from asset_versions where file_id = files.id);`;
+
+/** What the triggers would have counted. */
+const COUNT = /* sql */ `
+  insert into timeline_days (account_id, day, count, change)
+  select account_id, day, count(*), max(change) from assets where deleted_at is null
+  group by account_id, day;
+
+  insert into storage_use (account_id, bytes)
+  select account_id, sum(byte_size) from files group by account_id;
+
+  update accounts set emptied = false where emptied and id in (select account_id from storage_use);
+
+  insert into change_counters as counter (account_id, change, after_restore)
+  select account_id, max(change), 'start' from tombstones group by account_id
+  on conflict (account_id) do update set change = greatest(counter.change, excluded.change);
+
+  update change_counters set after_restore = 'unreadable'
+  where account_id not in (select id from accounts)
+    and not exists (select from tombstones where id = change_counters.account_id);`;
+
+export async function mend(tx: Database, load: Load): Promise<void> {
+  const run = (script: string) => sql.raw(script).execute(tx);
+  await run(`analyze ${CATALOGUED_TABLES.join()}`);
+  await run(OBEY_TOMBSTONES);
+  await run(PART_NAMESAKES);
+  await load.prune();
+  if ((await run(DROP_EMPTY_ASSETS)).numAffectedRows) await load.prune();
+  await run(COMPLETE_ASSETS);
+  await run(COUNT);
+}

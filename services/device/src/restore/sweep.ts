@@ -1,0 +1,101 @@
+/** Deals with the originals that no row names. None is erased for that reason alone. */
+import { createHash } from 'node:crypto';
+import { addAsset } from '../assets/intake';
+import type { Context, KeyHolder } from '../context';
+import { daysBefore } from '../days';
+import { paths } from '../disks/paths';
+import { findFileByHash, findPartFiles, findPurgedHashes, insertFile } from '../files/queries';
+import { openFile, openStoredFile, type StoredFile } from '../files/stored-file';
+import { enqueue } from '../jobs/queue';
+import { guessType } from '../media';
+import { isMadeFileId } from './made-files';
+import { buryFile, findUnnamed } from './queries';
+import { inspectOriginal, listOriginals, recoveredName } from './unnamed';
+
+type Found = Awaited<ReturnType<typeof inspectOriginal>>;
+
+export function createSweep(context: Context, signal: AbortSignal) {
+  const { db, mirror, vault, catalog, log, now } = context;
+  /** So that they are not read again every night. */
+  const passedOver = new Set<string>();
+
+  async function readWhole(file: StoredFile) {
+    const hash = createHash('sha256');
+    let firstBytes: Buffer | undefined;
+    for await (const bytes of file.read(0, file.size)) {
+      signal.throwIfAborted();
+      firstBytes ??= bytes;
+      hash.update(bytes);
+    }
+    return { contentHash: hash.digest('hex'), firstBytes: firstBytes as Buffer };
+  }
+
+  async function adopt(holder: KeyHolder, fileId: string, found: Found): Promise<void> {
+    const { accountId, key } = holder;
+    const access = await found.open(key);
+    const { contentHash, firstBytes } = await readWhole(openFile(context, access));
+    const hashKey = key.keyedHash('content', contentHash);
+    const fileName = await recoveredName(fileId, firstBytes);
+    const { kind, mimeType } = await guessType(firstBytes, fileName);
+
+    // A phone may have sent it again. This copy goes only if that one can be read.
+    const twin = await findFileByHash(db, accountId, hashKey);
+    for (const file of twin ? await findPartFiles(db, holder, twin.asset_id) : []) {
+      if (file.id === twin?.id) await readWhole(openStoredFile(context, holder, file));
+    }
+
+    await catalog.commit(accountId, async (tx) => {
+      const [unnamed] = await findUnnamed(tx, [fileId]);
+      if (!unnamed || unnamed.is_purged) return;
+      if ((await findFileByHash(tx, accountId, hashKey))?.id !== twin?.id) return;
+      if (twin) {
+        await buryFile(tx, accountId, fileId);
+        return enqueue(tx, 'erase', { accountId, fileIds: [fileId] });
+      }
+      if ((await findPurgedHashes(tx, accountId, [hashKey])).length > 0) {
+        return void passedOver.add(fileId);
+      }
+      await insertFile(tx, {
+        id: fileId,
+        account_id: accountId,
+        hash_key: hashKey,
+        byte_size: access.size,
+        sealed: key.sealFileKey(fileId, access.key),
+      });
+      // The digits of an id could pass for a date, so the hints leave it out.
+      const hints = { filename: fileName.replace(fileId, ''), fileTimeMs: found.writtenAtMs };
+      const details = { contentHash, fileName, mimeType, byteSize: access.size };
+      await addAsset(tx, holder, { fileId, kind, hints, now: new Date(now()) }, details);
+    });
+    mirror.doubt(paths.original(accountId, fileId));
+  }
+
+  async function settle(accountId: string, fileId: string): Promise<void> {
+    const key = vault.keyOf(accountId);
+    if (!key || passedOver.has(fileId)) return;
+    const failures: unknown[] = [];
+    for (const folder of mirror.readable()) {
+      try {
+        const found = await inspectOriginal(folder, accountId, fileId);
+        if (!isMadeFileId(fileId)) return await adopt({ accountId, key }, fileId, found);
+        if (found.writtenAtMs > daysBefore(now(), 1).getTime()) return;
+        return await enqueue(db, 'erase', { accountId, fileIds: [fileId] });
+      } catch (error) {
+        signal.throwIfAborted();
+        failures.push(error);
+      }
+    }
+    log.fault('An original with no row could not be adopted', failures[0], { fileId });
+  }
+
+  /** A purged file is erased also while its account is locked. The rest waits for the key. */
+  return async (accountId: string): Promise<void> => {
+    for await (const ids of listOriginals((path) => mirror.list(path), accountId)) {
+      signal.throwIfAborted();
+      const unnamed = await findUnnamed(db, ids);
+      const fileIds = unnamed.filter((file) => file.is_purged).map(({ id }) => id);
+      if (fileIds.length > 0) await enqueue(db, 'erase', { accountId, fileIds });
+      for (const { id, is_purged } of unnamed) if (!is_purged) await settle(accountId, id);
+    }
+  };
+}
