@@ -46,6 +46,7 @@ export interface PhoneState extends Conditions {
   installId: string;
   projectId: string;
   authEmulatorUrl: string;
+  firestoreEmulatorUrl: string;
   functionsUrl: string;
   deviceAddress: string;
   /** The device within the radio's reach, and the Wi-Fi networks that it can join. */
@@ -76,6 +77,7 @@ export interface SystemActivity {
   backgroundScheduled: boolean;
   screenKeptAwake: boolean;
   shared: SharedFile[];
+  sharedText: string | null;
   copiedText: string | null;
 }
 

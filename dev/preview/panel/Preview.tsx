@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { PHONE_STARTED_EVENT, type DevPhone } from '../protocol';
 import { Card, Choice } from './controls';
+import { DisksCard } from './DisksCard';
 import { LoginsCard } from './LoginsCard';
 import { NetworkCard } from './NetworkCard';
 import { PhoneFrame } from './PhoneFrame';
@@ -40,6 +41,7 @@ export function Preview() {
         <div className="column">
           <LoginsCard frame={frame} />
           <RollCard />
+          <DisksCard />
         </div>
         <div className="column">
           <SetupCard />

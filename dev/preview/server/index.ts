@@ -10,6 +10,7 @@ import { isLoopback, LOOPBACK } from '../../loopback';
 import { DEMO_PROJECT_ID } from '../../stand-ins/emulator-token-verifier';
 import { FORWARD_PREFIX, PHONE_API, STATE_SOCKET, type PhoneState } from '../protocol';
 import { openCameraRoll } from './camera-roll';
+import { createDiskPanel } from './disks';
 import { createForwarder, type ForwardedRequest } from './forwarder';
 import { createLink } from './link';
 import { createNearby } from './nearby';
@@ -17,7 +18,7 @@ import { phoneApi } from './phone-api';
 
 interface PreviewOptions extends Pick<
   PhoneState,
-  'installId' | 'authEmulatorUrl' | 'functionsUrl'
+  'installId' | 'authEmulatorUrl' | 'firestoreEmulatorUrl' | 'functionsUrl'
 > {
   port: number;
   rollDir: string;
@@ -43,6 +44,7 @@ export async function startPreview(options: PreviewOptions) {
     installId: options.installId,
     projectId: DEMO_PROJECT_ID,
     authEmulatorUrl: options.authEmulatorUrl,
+    firestoreEmulatorUrl: options.firestoreEmulatorUrl,
     functionsUrl: options.functionsUrl,
     deviceAddress: formatAddress(options.deviceAddress),
     wifi: true,
@@ -62,6 +64,7 @@ export async function startPreview(options: PreviewOptions) {
     })),
   );
   const nearby = createNearby(state);
+  const disks = createDiskPanel();
   const link = createLink(state);
   const forwarder = createForwarder(link, (request) => options.onRequest?.(request));
 
@@ -79,6 +82,7 @@ export async function startPreview(options: PreviewOptions) {
   app.use(
     PHONE_API,
     nearby.api,
+    disks.api,
     phoneApi({ state, roll, forwarder, onHash: (name) => options.onHash?.(name) }),
   );
   app.use(await options.pages(server));
@@ -101,6 +105,7 @@ export async function startPreview(options: PreviewOptions) {
     roll,
     link,
     placeNearby: nearby.place,
+    wireDisks: disks.wire,
     async close() {
       server.close();
       link.setFault('dropped');

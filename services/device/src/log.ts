@@ -1,4 +1,8 @@
+import type { DeviceDiagnostics } from '@hearthroll/contracts';
 import type { Logger } from 'pino';
+
+const MAX_RECENT_FAULTS = 100;
+const PLACE_IN_CODE = /^at .*\/([\w.-]+\.[cm]?[jt]s:\d+):\d+\)?$/;
 
 export type Log = ReturnType<typeof createLog>;
 
@@ -17,9 +21,17 @@ export function withoutPlaintext(error: unknown) {
 }
 
 export function createLog(logger: Logger) {
+  const recent: DeviceDiagnostics['faults'] = [];
   return {
     fault(what: string, error: unknown, ids: Record<string, string | undefined> = {}): void {
-      logger.error({ ...ids, fault: withoutPlaintext(error) }, what);
+      const fault = withoutPlaintext(error);
+      logger.error({ ...ids, fault }, what);
+      const frames = (fault.frames ?? []).flatMap((frame) => frame.match(PLACE_IN_CODE)?.[1] ?? []);
+      recent.push({ at: new Date().toISOString(), what, code: fault.code, frames });
+      if (recent.length > MAX_RECENT_FAULTS) recent.shift();
     },
+
+    /** Without their ids, messages and folders, so that they can be shown to anyone. */
+    recentFaults: () => [...recent],
   };
 }

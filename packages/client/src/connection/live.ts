@@ -1,5 +1,5 @@
 import { API_PREFIX, deviceEventSchema, EVENT_HEARTBEAT_MS } from '@hearthroll/contracts';
-import { noop, random } from 'es-toolkit';
+import { isEqual, noop, random } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 import type { Transport } from '../ports';
 import type { LiveState } from '../session/types';
@@ -19,7 +19,12 @@ export function createLiveEvents(
   link: DeviceLink,
   onHeard: (isFirst: boolean) => void,
 ) {
-  const state = createStore<LiveState>(() => ({ connection: 'connecting', mark: null, tasks: [] }));
+  const state = createStore<LiveState>(() => ({
+    connection: 'connecting',
+    mark: null,
+    tasks: [],
+    disks: null,
+  }));
   const listeners = new Set<symbol>();
   /** The one socket whose news counts. */
   let current: { close: () => void } | undefined;
@@ -64,6 +69,9 @@ export function createLiveEvents(
       setTimer(retryLater, SILENCE_TIMEOUT_MS);
       // An event that only a newer device knows still shows that the link is alive.
       const event = parseJson(deviceEventSchema, text);
+      if (event?.type === 'disks.changed' && !isEqual(event.payload, state.getState().disks)) {
+        state.setState({ disks: event.payload });
+      }
       if (event?.type === 'library.changed') state.setState({ mark: event.payload });
       if (event?.type === 'tasks.changed') state.setState({ tasks: event.payload.tasks });
       failures = 0;

@@ -1,5 +1,6 @@
 import { HearthrollError } from '@hearthroll/contracts';
 import { asyncNoop } from 'es-toolkit';
+import type { DiskCare } from '../disks/care';
 import { offerFolders } from '../disks/prepare-folders';
 import { reachDiskHelper } from '../disks/prepare-protocol';
 import type { Board } from '../setup/board';
@@ -15,7 +16,12 @@ interface BoardOptions {
 }
 
 /** The real machine. D-Bus is loaded only on one that uses it. */
-export function createBoard({ host, diskDirs, busAddress, diskHelper }: BoardOptions): Board {
+export function createBoard({
+  host,
+  diskDirs,
+  busAddress,
+  diskHelper,
+}: BoardOptions): Board & { disks: DiskCare } {
   return {
     radio: {
       async serve(advertisement, handlers) {

@@ -1,61 +1,76 @@
 import type { FileHandle } from 'node:fs/promises';
-import { sumBy } from 'es-toolkit';
-import type { Folder } from './folder';
+import { checksumOf, hasNote, noteOf, writeNote } from './checksums';
+import { type Folder, lengthOf, writeAll } from './folder';
 import { JOURNAL_RESERVE_BYTES, type Mirror } from './mirror';
+import type { Member, Pair } from './pair';
 
 const PIECES_PER_ROOM_CHECK = 32;
 
 type Batches = AsyncIterable<Buffer[]> | Iterable<Buffer[]>;
 
-const lengthOf = (buffers: Buffer[]) => sumBy(buffers, (buffer) => buffer.length);
-
-/** A disk that fills up first writes less than it was given; only the next write says why. */
-async function writeAll(file: FileHandle, buffers: Buffer[], position: number): Promise<void> {
-  const { bytesWritten } = await file.writev(buffers, position);
-  if (bytesWritten === lengthOf(buffers)) return;
-  await writeAll(file, [Buffer.concat(buffers).subarray(bytesWritten)], position + bytesWritten);
+/** One file, held open on each disk that works now and has all of it up to `start`. */
+function openOnEach(pair: Pair, path: string, start: number) {
+  const files = new Map<Member, FileHandle | undefined>();
+  for (const disk of pair.working) {
+    files.set(disk, undefined);
+    if (start === 0) disk.backlog?.inStep.add(path);
+    else if (!disk.backlog?.inStep.has(path)) disk.backlog?.miss([path]);
+  }
+  return {
+    each: (step: (file: FileHandle, folder: Folder) => Promise<void>) =>
+      pair.write([path], async (disk) => {
+        if (!files.has(disk) || disk.backlog?.inStep.has(path) === false) return;
+        const file = files.get(disk) ?? (await disk.folder.open(path, start === 0 ? 'w' : 'r+'));
+        files.set(disk, file);
+        await step(file, disk.folder);
+      }),
+    close: () => Promise.allSettled([...files.values()].map(async (file) => file?.close())),
+  };
 }
 
 /**
  * Writes batches to both disks from `start` on, and flushes them. A `start` of 0 makes the file
  * anew. One batch is written while the next is being made. Resolves to the new end.
+ *
+ * A new file's name is flushed too, unless the file `isMovedNext`, as moving does that.
  */
-export async function appendToMirror(
-  mirror: Mirror,
+export function appendToMirror(
+  { pair }: Mirror,
   path: string,
   start: number,
   batches: Batches,
+  isMovedNext = () => false,
 ): Promise<number> {
-  const files = new Map<Folder, FileHandle>();
-  const fileOn = async (folder: Folder) => {
-    const file = files.get(folder) ?? (await folder.open(path, start === 0 ? 'w' : 'r+'));
-    files.set(folder, file);
-    return file;
-  };
-
-  let end = start;
-  let writing = Promise.resolve();
-  try {
-    for await (const batch of batches) {
+  return pair.turns.write([path], async () => {
+    const files = openOnEach(pair, path, start);
+    const isNoted = hasNote(path);
+    let end = start;
+    let checksum = 0;
+    let writing = Promise.resolve();
+    try {
+      for await (const batch of batches) {
+        await writing;
+        const position = end;
+        end += lengthOf(batch);
+        if (isNoted) checksum = checksumOf(batch, checksum);
+        writing = files.each((file) => writeAll(file, batch, position));
+        // Awaited in the next turn; until then its failure must not count as unhandled.
+        writing.catch(() => {});
+      }
       await writing;
-      const position = end;
-      end += lengthOf(batch);
-      writing = mirror.each(async (folder) => writeAll(await fileOn(folder), batch, position));
-      // Awaited in the next turn; until then its failure must not count as unhandled.
-      writing.catch(() => {});
-    }
-    await writing;
-    if (end > start) {
-      await mirror.each(async (folder) => {
-        await (await fileOn(folder)).datasync();
-        if (start === 0) await folder.flushName(path);
+      if (end === start) return end;
+      await files.each(async (file, folder) => {
+        await file.datasync();
+        if (start === 0 && !isMovedNext()) await folder.flushName(path);
+        if (!isNoted) return;
+        await (start === 0 ? writeNote(folder, path, checksum) : folder.remove([noteOf(path)]));
       });
+      return end;
+    } finally {
+      await Promise.allSettled([writing]);
+      await files.close();
     }
-    return end;
-  } finally {
-    await Promise.allSettled([writing]);
-    await Promise.allSettled([...files.values()].map((file) => file.close()));
-  }
+  });
 }
 
 /** Stops a long write of the device's own before it takes the room that is kept for the journal. */

@@ -1,98 +1,165 @@
 import { randomUUID } from 'node:crypto';
-import * as fs from 'node:fs/promises';
+import type { FileHandle } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
-import pLimit from 'p-limit';
+import { noop, sumBy } from 'es-toolkit';
+import { type FileSystem, nodeFileSystem } from './file-system';
 
 const OWNER_ONLY_FILE = 0o600;
 const OWNER_ONLY_FOLDER = 0o700;
+
+export const DRAFT_ENDING = /\.[\da-f-]{36}\.tmp$/;
+export const draftOf = (path: string) => `${path}.${randomUUID()}.tmp`;
+
+export const lengthOf = (buffers: Buffer[]) => sumBy(buffers, (buffer) => buffer.length);
+
+/** A disk that fills up first writes less than it was given; only the next write says why. */
+export async function writeAll(file: FileHandle, buffers: Buffer[], at: number): Promise<void> {
+  const { bytesWritten } = await file.writev(buffers, at);
+  if (bytesWritten === lengthOf(buffers)) return;
+  await writeAll(file, [Buffer.concat(buffers).subarray(bytesWritten)], at + bytesWritten);
+}
 
 export function systemCode(error: unknown): string | undefined {
   return (error as NodeJS.ErrnoException | undefined)?.code;
 }
 
-async function unlessMissing<T>(work: Promise<T>): Promise<T | undefined> {
-  try {
-    return await work;
-  } catch (error) {
+function ifMissing<T, Else>(work: Promise<T>, otherwise: () => Else | Promise<Else>) {
+  return work.catch((error: unknown) => {
     if (systemCode(error) !== 'ENOENT') throw error;
-  }
+    return otherwise();
+  });
 }
 
-async function flushFolder(path: string): Promise<void> {
-  const handle = await fs.open(path, 'r');
-  await handle.sync().finally(() => handle.close());
-}
+const unlessMissing = <T>(work: Promise<T>) => ifMissing(work, () => undefined);
 
 /** One disk, or the boot medium: file operations that have reached it by the time they resolve. */
 export class Folder {
   readonly root: string;
-  readonly #oneAtATime = pLimit(1);
+  readonly #fs: FileSystem;
+  #marker: string | undefined;
+  /** Settles once every folder that has been made has its own name flushed. */
+  #foldersMade = Promise.resolve();
 
-  constructor(root: string) {
+  constructor(root: string, fileSystem = nodeFileSystem) {
     this.root = resolve(root);
+    this.#fs = fileSystem;
+  }
+
+  /**
+   * An unmounted disk leaves an empty folder on the boot medium. Without this file, no folder is
+   * made there and no file is taken to be removed. Other writes fail there by themselves.
+   */
+  insistOn(marker: string): void {
+    this.#marker = marker;
   }
 
   async assertHas(path: string): Promise<void> {
-    await fs.access(join(this.root, path));
+    await this.#fs.stat(this.#at(path));
+  }
+
+  async space(): Promise<{ usedBytes: number; freeBytes: number }> {
+    const { bsize, blocks, bfree, bavail } = await this.#fs.statfs(this.root);
+    return { usedBytes: (blocks - bfree) * bsize, freeBytes: bavail * bsize };
   }
 
   async freeBytes(): Promise<number> {
-    const { bavail, bsize } = await fs.statfs(this.root);
-    return bavail * bsize;
+    return (await this.space()).freeBytes;
+  }
+
+  async sizeOf(path: string): Promise<number | undefined> {
+    return (await unlessMissing(this.#fs.stat(this.#at(path))))?.size;
   }
 
   read(path: string): Promise<Buffer | undefined> {
-    return unlessMissing(fs.readFile(join(this.root, path)));
+    return unlessMissing(this.#fs.readFile(this.#at(path)));
   }
 
-  list(path: string): Promise<string[] | undefined> {
-    return unlessMissing(fs.readdir(join(this.root, path)));
+  entries(path: string) {
+    return unlessMissing(this.#fs.readdir(this.#at(path), { withFileTypes: true }));
   }
 
-  async open(path: string, mode: 'r' | 'w' | 'r+'): Promise<fs.FileHandle> {
-    if (mode === 'w') await this.#makeFolderFor(path);
-    return fs.open(join(this.root, path), mode, OWNER_ONLY_FILE);
+  async list(path: string): Promise<string[] | undefined> {
+    return (await this.entries(path))?.map((entry) => entry.name);
+  }
+
+  open(path: string, mode: 'r' | 'w' | 'r+'): Promise<FileHandle> {
+    const open = () => this.#fs.open(this.#at(path), mode, OWNER_ONLY_FILE);
+    return mode === 'w' ? this.#inItsFolder(path, open) : open();
   }
 
   /** Makes a new file's name last, as flushing the file does for its bytes. */
-  flushName(path: string): Promise<void> {
-    return flushFolder(dirname(join(this.root, path)));
+  async flushName(path: string): Promise<void> {
+    await this.#flushFolder(dirname(this.#at(path)));
+    await this.#foldersMade;
   }
 
   /** Replaces the file in one step. Without `flush`, a power cut may leave it cut short. */
   async write(path: string, bytes: Uint8Array | string, { flush = true } = {}): Promise<void> {
-    await this.#makeFolderFor(path);
-    const draft = join(this.root, `${path}.${randomUUID()}.tmp`);
+    const draft = this.#at(draftOf(path));
+    const options = { mode: OWNER_ONLY_FILE, flush };
     try {
-      await fs.writeFile(draft, bytes, { mode: OWNER_ONLY_FILE, flush });
-      await fs.rename(draft, join(this.root, path));
+      await this.#inItsFolder(path, () => this.#fs.writeFile(draft, bytes, options));
+      await this.#fs.rename(draft, this.#at(path));
     } catch (error) {
-      await fs.rm(draft, { force: true });
+      await this.#fs.unlink(draft).catch(noop);
       throw error;
     }
     if (flush) await this.flushName(path);
   }
 
-  async move(from: string, to: string): Promise<void> {
-    await this.#makeFolderFor(to);
-    await fs.rename(join(this.root, from), join(this.root, to));
-    await this.flushName(to);
+  /** Without `flush`, a power cut may undo it. */
+  async move(from: string, to: string, { flush = true } = {}): Promise<void> {
+    await this.#inItsFolder(to, () => this.#fs.rename(this.#at(from), this.#at(to)));
+    if (flush) await this.flushName(to);
   }
 
   async remove(paths: string[]): Promise<void> {
-    const targets = paths.map((path) => join(this.root, path));
-    for (const target of targets) await unlessMissing(fs.unlink(target));
-    for (const folder of new Set(targets.map(dirname))) await unlessMissing(flushFolder(folder));
+    const targets = paths.map((path) => this.#at(path));
+    for (const target of targets) await unlessMissing(this.#fs.unlink(target));
+    for (const folder of new Set(targets.map(dirname))) {
+      await ifMissing(this.#flushFolder(folder), () => this.#assertMounted());
+    }
   }
 
-  /** In turn, so that nobody finds a folder made whose own name is not yet flushed. */
-  #makeFolderFor(path: string): Promise<void> {
-    return this.#oneAtATime(async () => {
-      let folder = dirname(join(this.root, path));
-      const highest = await fs.mkdir(folder, { recursive: true, mode: OWNER_ONLY_FOLDER });
-      for (; highest && folder.length >= highest.length; folder = dirname(folder)) {
-        await flushFolder(dirname(folder));
-      }
+  /** One branch at a time, so that a large library does not hold up everyone else's reads. */
+  async removeTree(path: string): Promise<void> {
+    for (const branch of [...((await this.list(path).catch(() => [])) ?? []), '']) {
+      await this.#fs.rm(join(this.#at(path), branch), { recursive: true, force: true });
+    }
+    await this.flushName(path);
+  }
+
+  removeIfEmpty(path: string): Promise<void> {
+    return this.#fs.rmdir(this.#at(path)).catch(noop);
+  }
+
+  #at(path: string): string {
+    return join(this.root, path);
+  }
+
+  async #assertMounted(): Promise<void> {
+    if (this.#marker) await this.assertHas(this.#marker);
+  }
+
+  async #flushFolder(folder: string): Promise<void> {
+    const handle = await this.#fs.open(folder, 'r');
+    await handle.sync().finally(() => handle.close());
+  }
+
+  /** The folder is nearly always there, so it is made only once the step has missed it. */
+  #inItsFolder<T>(path: string, step: () => Promise<T>): Promise<T> {
+    return ifMissing(step(), () => {
+      const made = this.#foldersMade.then(() => this.#makeFolder(dirname(this.#at(path))));
+      this.#foldersMade = made.catch(noop);
+      return made.then(step);
     });
+  }
+
+  async #makeFolder(folder: string): Promise<void> {
+    await this.#assertMounted();
+    const highest = await this.#fs.mkdir(folder, { recursive: true, mode: OWNER_ONLY_FOLDER });
+    for (; highest && folder.length >= highest.length; folder = dirname(folder)) {
+      await this.#flushFolder(dirname(folder));
+    }
   }
 }

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { type DiskState, HearthrollError } from '@hearthroll/contracts';
+import { attempt, compact } from 'es-toolkit';
 import { z } from 'zod';
+import { checksumOf } from './checksums';
 import type { Folder } from './folder';
 import { paths } from './paths';
 
@@ -10,10 +12,15 @@ const labelSchema = z.object({
   diskId: z.string(),
   deviceId: z.string(),
   formatVersion: z.int(),
+  crc32: z.int(),
 });
-type Label = z.infer<typeof labelSchema>;
+type Label = Omit<z.infer<typeof labelSchema>, 'crc32'>;
 
-/** Names the one disk that has every write. It is on the boot medium, so either disk can be away. */
+const SPARE_LABEL = `${paths.label}.spare`;
+/**
+ * Names the one disk that has every write. It is on the boot medium, so either disk can be away,
+ * and on that disk, for a new board.
+ */
 const SOLE_DISK_FILE = 'sole-complete-disk';
 
 export interface Disk {
@@ -23,31 +30,60 @@ export interface Disk {
   state: DiskState;
 }
 
-async function readLabel(folder: Folder): Promise<Label | undefined> {
-  try {
-    return labelSchema.parse(JSON.parse(String(await folder.read(paths.label))));
-  } catch {
-    return undefined;
-  }
+const checksumOfLabel = ({ diskId, deviceId, formatVersion }: Label) =>
+  checksumOf([`${diskId} ${deviceId} ${formatVersion}`]);
+
+function parseLabel(bytes: Buffer | null | undefined): Label | undefined {
+  const [, label] = attempt(() => labelSchema.parse(JSON.parse(String(bytes))));
+  return label && label.crc32 === checksumOfLabel(label) ? label : undefined;
+}
+
+/** The spare stands in for a label that is damaged, never for one that is missing. */
+export async function readLabel(folder: Folder): Promise<Label | undefined> {
+  const read = (path: string) => folder.read(path).catch(() => null);
+  const bytes = await read(paths.label);
+  if (bytes === undefined) return undefined;
+  return parseLabel(bytes) ?? parseLabel(await read(SPARE_LABEL));
+}
+
+/** The id of the disk in the folder, if it is one that this server may write to. */
+export async function readOwnDiskId(folder: Folder, deviceId: string) {
+  const label = await readLabel(folder);
+  const isOwn = label?.deviceId === deviceId && label.formatVersion <= FORMAT_VERSION;
+  return isOwn ? label.diskId : undefined;
+}
+
+export async function writeLabel(folder: Folder, deviceId: string, diskId: string): Promise<void> {
+  const label: Label = { diskId, deviceId, formatVersion: FORMAT_VERSION };
+  const text = `${JSON.stringify({ ...label, crc32: checksumOfLabel(label) }, null, 2)}\n`;
+  for (const path of [SPARE_LABEL, paths.label]) await folder.write(path, text);
+}
+
+export async function assertEmpty(folder: Folder): Promise<void> {
+  const names = await folder.list('.');
+  if (!names) throw new Error(`${folder.root} does not exist. Mount the disk there first.`);
+  if (names.every((name) => name === 'lost+found' || name.startsWith(paths.label))) return;
+  throw new HearthrollError(
+    'DISK_NOT_EMPTY',
+    `${folder.root} is not empty. Use an empty disk, or the state folder that belongs to this one.`,
+  );
 }
 
 /** Claims two empty disks for a new device. A disk that holds anything is left untouched. */
 export async function labelNewDisks(folders: Folder[], deviceId: string): Promise<void> {
-  for (const folder of folders) {
-    const names = await folder.list('.');
-    if (!names) throw new Error(`${folder.root} does not exist. Mount the disk there first.`);
-    if (names.some((name) => name !== 'lost+found' && !name.startsWith(paths.label))) {
-      throw new HearthrollError(
-        'DISK_NOT_EMPTY',
-        `${folder.root} is not empty, and this device is new. ` +
-          'Use empty disks, or the state folder that belongs to these.',
-      );
-    }
-  }
-  for (const folder of folders) {
-    const label: Label = { diskId: randomUUID(), deviceId, formatVersion: FORMAT_VERSION };
-    await folder.write(paths.label, `${JSON.stringify(label, null, 2)}\n`);
-  }
+  for (const folder of folders) await assertEmpty(folder);
+  for (const folder of folders) await writeLabel(folder, deviceId, randomUUID());
+}
+
+export async function readSoleDisk(folder: Folder): Promise<string | undefined> {
+  return (await folder.read(SOLE_DISK_FILE))?.toString();
+}
+
+/** The disk that says that it went on without the other, unless both do. */
+async function findDiskAhead(folders: Folder[], labels: (Label | undefined)[]) {
+  const notes = await Promise.all(folders.map((folder) => readSoleDisk(folder).catch(() => '')));
+  const claims = notes.filter((note, index) => note && note === labels[index]?.diskId);
+  return claims.length === 1 ? claims[0] : undefined;
 }
 
 /** A folder without this device's label is a failed disk, never an empty one. */
@@ -56,9 +92,10 @@ export async function inspectDisks(
   folders: Folder[],
   deviceId: string,
 ): Promise<Disk[]> {
-  const soleDiskId = (await bootMedium.read(SOLE_DISK_FILE))?.toString();
-  const found = await Promise.all(folders.map(readLabel));
-  const ours = found.filter((label) => label !== undefined).filter((l) => l.deviceId === deviceId);
+  const labels = await Promise.all(folders.map(readLabel));
+  const found = labels.map((label) => (label?.deviceId === deviceId ? label : undefined));
+  const ours = compact(found);
+  const soleDiskId = (await readSoleDisk(bootMedium)) ?? (await findDiskAhead(folders, found));
   if (ours.some((label) => label.formatVersion > FORMAT_VERSION)) {
     throw new Error('These disks were written by a newer Hearthroll. Update the server.');
   }
@@ -67,18 +104,18 @@ export async function inspectDisks(
   }
   return folders.map((folder, index) => {
     const label = found[index];
-    if (label?.deviceId !== deviceId) return { folder, diskId: undefined, state: 'failed' };
+    if (!label) return { folder, diskId: undefined, state: 'failed' };
     const { diskId } = label;
     return { folder, diskId, state: (soleDiskId ?? diskId) === diskId ? 'ok' : 'degraded' };
   });
 }
 
 /** From now on, any other disk counts as degraded when it returns. */
-export function recordSoleDisk(bootMedium: Folder, diskId: string): Promise<void> {
-  return bootMedium.write(SOLE_DISK_FILE, diskId);
+export function recordSoleDisk(medium: Folder, diskId: string): Promise<void> {
+  return medium.write(SOLE_DISK_FILE, diskId);
 }
 
-/** For a new mirror, whose disks start out equal. */
-export function forgetSoleDisk(bootMedium: Folder): Promise<void> {
-  return bootMedium.remove([SOLE_DISK_FILE]);
+/** For disks that are equal. */
+export function forgetSoleDisk(medium: Folder): Promise<void> {
+  return medium.remove([SOLE_DISK_FILE]);
 }

@@ -1,134 +1,169 @@
-import { type DiskState, HearthrollError, MIN_FREE_BYTES } from '@hearthroll/contracts';
-import { asyncNoop, sortBy } from 'es-toolkit';
+import { type DiskState, MIN_FREE_BYTES } from '@hearthroll/contracts';
+import { compact, sortBy } from 'es-toolkit';
 import type { Log } from '../log';
-import { type Folder, systemCode } from './folder';
-import { type Disk, recordSoleDisk } from './labels';
-import { paths } from './paths';
+import {
+  checksumOf,
+  hasNote,
+  NOTE_ENDING,
+  noteOf,
+  readNote,
+  withNote,
+  writeNote,
+} from './checksums';
+import type { Folder } from './folder';
+import type { Disk } from './labels';
+import { deviceFull, type Member, noSoundDisk, Pair } from './pair';
+import type { Touched } from './turns';
 
-const FULL_CODES = new Set(['ENOSPC', 'EDQUOT']);
-/** The process ran short, or one file is missing: the disk is not to blame. */
-const BLAMELESS_CODES = new Set(['EMFILE', 'ENFILE', 'ENOMEM', 'ENOENT']);
 const BEST_FIRST: DiskState[] = ['ok', 'degraded', 'failed'];
+/** Past this many, all files are checked instead. */
+const MAX_DOUBTS = 10_000;
 
 /** What the device's own work leaves free, so that deletions can still be journalled. */
 export const JOURNAL_RESERVE_BYTES = 100 * 1024 * 1024;
 
-const deviceFull = () => new HearthrollError('DEVICE_FULL', 'The home device has no room left.');
+export const soundestFirst = (disks: readonly Member[]) =>
+  sortBy(disks, [(disk) => BEST_FIRST.indexOf(disk.state)]);
 
 /** Two disks written as one. */
 export class Mirror {
-  readonly #disks: Disk[];
-  readonly #bootMedium: Folder;
-  readonly #log: Log;
-  #isSoleDiskRecorded = false;
+  readonly pair: Pair;
+  /** The disks that have every write, but whose errors or own reports say not to rely on them. */
+  readonly wornDiskIds = new Set<string | undefined>();
+  /** What has been doubted and not yet looked at. */
+  readonly doubts = { paths: new Set<string>(), isAll: false };
+  readonly #doubtListeners: (() => void)[] = [];
 
   constructor(disks: Disk[], bootMedium: Folder, log: Log) {
-    this.#disks = disks;
-    this.#bootMedium = bootMedium;
-    this.#log = log;
+    this.pair = new Pair(disks, bootMedium, log);
+  }
+
+  stateOf({ state, diskId }: Member): DiskState {
+    return state === 'ok' && this.wornDiskIds.has(diskId) ? 'degraded' : state;
   }
 
   async states(): Promise<DiskState[]> {
-    await this.#onWorking(asyncNoop);
-    return this.#disks.map((disk) => disk.state);
+    await this.pair.checkLabels();
+    return this.pair.disks.map((disk) => this.stateOf(disk));
   }
 
   /**
-   * Resolves once the write is done on every working disk, one of them sound. A disk on which
-   * it fails is failed from then on.
+   * Resolves once the write is done on every working disk, one of them sound. A disk on which it
+   * fails is failed from then on. Every repair waits for it, so the methods below come first.
    */
-  async each(write: (folder: Folder) => Promise<unknown>): Promise<void> {
-    this.#soundDiskId();
-    await this.#onWorking(write);
-    const diskId = this.#soundDiskId();
-    if (!this.#isSoleDiskRecorded && this.#disks.some((disk) => disk.state === 'failed')) {
-      await recordSoleDisk(this.#bootMedium, diskId);
-      this.#isSoleDiskRecorded = true;
-    }
+  each(write: (folder: Folder) => Promise<unknown>): Promise<void> {
+    return this.#change(undefined, (disk) => write(disk.folder));
   }
 
   /** Rejects unless each working disk would still have `reserveBytes` free. */
   async assertRoomFor(bytes: number, reserveBytes = MIN_FREE_BYTES): Promise<void> {
-    const free: number[] = [];
-    await this.#onWorking(async (folder) => free.push(await folder.freeBytes()));
-    this.#soundDiskId();
-    if (Math.min(...free) - bytes < reserveBytes) throw deviceFull();
+    const { pair } = this;
+    const measure = async (disk: Member) => {
+      const free = await pair.attempt(disk, () => disk.folder.freeBytes()).catch(() => Infinity);
+      return free - bytes < reserveBytes && disk;
+    };
+    const full = compact(await Promise.all(pair.working.map(measure)));
+    // What was measured may be the boot medium, where the disk was mounted.
+    if (full.length > 0) await pair.checkLabels();
+    pair.assertSound();
+    if (full.some((disk) => disk.state !== 'failed')) throw deviceFull();
   }
 
-  write(...args: Parameters<Folder['write']>): Promise<void> {
-    return this.each((folder) => folder.write(...args));
+  /** A phone may forget what it has sent, so a worn disk alone is not given any more. */
+  async assertTakesUpload(bytes: number): Promise<void> {
+    await this.assertRoomFor(bytes);
+    if (!this.pair.disks.some((disk) => this.stateOf(disk) === 'ok')) throw noSoundDisk();
+  }
+
+  write(...[path, bytes, options]: Parameters<Folder['write']>): Promise<void> {
+    return this.#change([path], async ({ folder }) => {
+      await folder.write(path, bytes, options);
+      if (hasNote(path)) await writeNote(folder, path, checksumOf([bytes]));
+    });
   }
 
   move(from: string, to: string): Promise<void> {
-    return this.each((folder) => folder.move(from, to));
+    return this.#change([from, to], async ({ folder, backlog }) => {
+      if (backlog && !backlog.inStep.delete(from)) {
+        backlog.miss([to]);
+        return folder.remove(withNote(from));
+      }
+      await folder.move(from, to);
+      backlog?.inStep.add(to);
+      const checksum = hasNote(from) && hasNote(to) ? await readNote(folder, from) : undefined;
+      await folder.remove([from, to].filter(hasNote).map(noteOf));
+      if (checksum !== undefined) await writeNote(folder, to, checksum);
+    });
   }
 
   remove(targets: string[]): Promise<void> {
-    return this.each((folder) => folder.remove(targets));
+    return this.#change(targets, ({ folder }) => folder.remove(targets.flatMap(withNote)));
   }
 
   /** The disks to read from, the soundest first. Every read is authenticated, so any may be tried. */
   readable(): Folder[] {
-    return sortBy(this.#disks, [(disk) => BEST_FIRST.indexOf(disk.state)]).map((d) => d.folder);
+    return soundestFirst(this.pair.disks).map((disk) => disk.folder);
   }
 
-  /** Each copy of a small file, the soundest disk's first. */
+  /** Each copy of a small file, the soundest disk's first. To go past that one is to doubt it. */
   async *copies(path: string): AsyncGenerator<Buffer> {
-    for (const folder of this.readable()) {
+    for (const [index, folder] of this.readable().entries()) {
       const bytes = await folder.read(path).catch(() => undefined);
+      if (bytes && index > 0) this.doubt(path);
       if (bytes) yield bytes;
     }
   }
 
   /** The copies of a file that gets replaced, leaving out those that may be outdated. */
   async currentCopies(path: string): Promise<Buffer[]> {
-    const best = BEST_FIRST.find((state) => this.#disks.some((disk) => disk.state === state));
-    const reads = this.#disks
-      .filter((disk) => disk.state === best)
-      .map((disk) => disk.folder.read(path).catch(() => undefined));
-    return (await Promise.all(reads)).filter((bytes) => bytes !== undefined);
+    const reads = this.#current().map((folder) => folder.read(path).catch(() => undefined));
+    const found = await Promise.all(reads);
+    const copies = compact(found);
+    if (copies.some((copy) => found.some((other) => !other?.equals(copy)))) this.doubt(path);
+    return copies;
+  }
+
+  /** Those of the current copies that no checksum speaks against. */
+  async soundCopies(path: string): Promise<Buffer[]> {
+    const copies = await this.currentCopies(path);
+    const notes = await Promise.all(this.#current().map((folder) => readNote(folder, path)));
+    if (notes.every((note) => note === undefined)) return copies;
+    return copies.filter((copy) => notes.includes(checksumOf([copy])));
   }
 
   /** The names that either disk has in a folder, sorted. */
   async list(path: string): Promise<string[]> {
-    const lists = this.#disks
+    const lists = this.pair.disks
       .filter((disk) => disk.diskId)
       .map(async (disk) => (await disk.folder.list(path).catch(() => undefined)) ?? []);
-    return [...new Set((await Promise.all(lists)).flat())].sort();
+    const names = new Set((await Promise.all(lists)).flat());
+    return [...names].filter((name) => !NOTE_ENDING.test(name)).sort();
   }
 
-  #soundDiskId(): string {
-    const diskId = this.#disks.find((disk) => disk.state === 'ok')?.diskId;
-    if (diskId) return diskId;
-    throw new HearthrollError('NO_SOUND_DISK', 'Neither disk of the home device is sound.');
+  /** Has a file's copies compared and mended in the background; with no path, every file's. */
+  doubt(path?: string): void {
+    if (path === undefined || this.doubts.paths.size >= MAX_DOUBTS) this.doubts.isAll = true;
+    else this.doubts.paths.add(path);
+    for (const listener of this.#doubtListeners) listener();
   }
 
-  async #onWorking(step: (folder: Folder) => Promise<unknown>): Promise<void> {
-    const working = this.#disks.filter((disk) => disk.state !== 'failed');
-    const attempts = working.map((disk) => this.#attempt(disk, step));
-    // Nothing may still be writing when the caller hears of a failure.
-    await Promise.allSettled(attempts);
-    await Promise.all(attempts);
+  onDoubt(listener: () => void): void {
+    this.#doubtListeners.push(listener);
   }
 
-  async #attempt(disk: Disk, step: (folder: Folder) => Promise<unknown>): Promise<void> {
-    try {
-      // An unmounted disk leaves an empty folder on the boot medium, which must stay empty.
-      await disk.folder.assertHas(paths.label);
-    } catch (error) {
-      return this.#fail(disk, error);
-    }
-    await step(disk.folder).catch((error: Error) => {
-      const code = 'syscall' in error ? systemCode(error) : undefined;
-      if (code === undefined || BLAMELESS_CODES.has(code)) throw error;
-      if (FULL_CODES.has(code)) throw deviceFull();
-      this.#fail(disk, error);
+  /** The sound disks or, with none, those that had every write when they failed. */
+  #current(): Folder[] {
+    const { disks, sound } = this.pair;
+    const isCurrent = (disk: Member) =>
+      sound ? disk.state === 'ok' : disk.diskId && !disk.backlog;
+    return disks.filter(isCurrent).map((disk) => disk.folder);
+  }
+
+  #change(touched: Touched, step: (disk: Member) => Promise<unknown>): Promise<void> {
+    return this.pair.turns.write(touched, async () => {
+      // Only a write at the top could succeed in the empty folder that an unmounted disk leaves.
+      if (!touched?.every((path) => path.includes('/'))) await this.pair.checkLabels();
+      await this.pair.write(touched, step);
     });
-  }
-
-  #fail(disk: Disk, error: unknown): void {
-    if (disk.state !== 'failed')
-      this.#log.fault('A disk failed', error, { disk: disk.folder.root });
-    disk.state = 'failed';
   }
 }

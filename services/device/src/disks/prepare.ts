@@ -4,7 +4,7 @@ import { chmod, mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { HearthrollError, type SetupDisk } from '@hearthroll/contracts';
 import { compact, isEqual } from 'es-toolkit';
 import { execa } from 'execa';
-import type { DiskTools } from '../setup/board';
+import type { DiskCare } from './care';
 import {
   assertIdle,
   type AttachedDisk,
@@ -14,6 +14,7 @@ import {
   readContents,
   readFstabLine,
 } from './prepare-survey';
+import { readSmart } from './smart';
 
 /** The server waits for a slow disk, and the board starts without a missing one. */
 const MOUNT_OPTIONS =
@@ -35,17 +36,32 @@ interface Machine {
 
 type SpareDisk = ReturnType<typeof findSpareDisks>[number];
 
+async function isMounted(mountPoint: string): Promise<boolean> {
+  return !(await run({ reject: false })`findmnt --mountpoint ${mountPoint}`).failed;
+}
+
 async function describe(disk: SpareDisk): Promise<SetupDisk> {
   if (mountsOf(disk).length === 0) await assertIdle(disk);
   return { id: disk.id, name: disk.name, sizeBytes: disk.size, holds: await readContents(disk) };
 }
 
-export function createDiskTools(machine: Machine): DiskTools {
+/** It goes into fstab, so nothing but a UUID will do. */
+async function readUuid({ children }: SpareDisk): Promise<string> {
+  const { stdout } = await run`blkid --probe -s UUID -o value ${children?.[0]?.path ?? ''}`;
+  if (!/^[\da-f-]{36}$/.test(stdout)) throw new Error('The file system has no UUID.');
+  return stdout;
+}
+
+export function createDiskTools(machine: Machine): DiskCare {
   const { mountPoints, fstabPath } = machine;
   const readFstab = () => readFile(fstabPath, 'utf8');
   const findSpare = async () =>
     findSpareDisks(await machine.listDevices(), await readFstab(), mountPoints);
   const describeIfUsable = (disk: SpareDisk) => describe(disk).catch(() => undefined);
+
+  function assertOwn(mountPoint: string): void {
+    if (!mountPoints.includes(mountPoint)) throw new Error('No disk may be mounted there.');
+  }
 
   async function identify(wanted: SetupDisk): Promise<SpareDisk> {
     const disk = (await findSpare()).find(({ id }) => id === wanted.id);
@@ -58,8 +74,7 @@ export function createDiskTools(machine: Machine): DiskTools {
   async function vacate(disk: SpareDisk, mountPoint: string): Promise<void> {
     for (const mount of mountsOf(disk)) await run`umount ${mount}`;
     await mkdir(mountPoint, { recursive: true });
-    const occupant = await run({ reject: false })`findmnt --mountpoint ${mountPoint}`;
-    if (!occupant.failed) await run`umount ${mountPoint}`;
+    if (await isMounted(mountPoint)) await run`umount ${mountPoint}`;
   }
 
   async function format({ id, path }: SpareDisk, uuid: string): Promise<void> {
@@ -89,18 +104,37 @@ export function createDiskTools(machine: Machine): DiskTools {
   return {
     list: async () => compact(await Promise.all((await findSpare()).map(describeIfUsable))),
 
-    async prepare(wanted, mountPoint) {
-      if (!mountPoints.includes(mountPoint)) throw new Error('No disk may be mounted there.');
+    async examine(mountPoint) {
+      assertOwn(mountPoint);
+      const disk = (await findSpare()).find((spare) => mountsOf(spare).includes(mountPoint));
+      if (!disk) return null;
+      const { id, name, serial, size, path } = disk;
+      return { id, name, serial, sizeBytes: size, smart: await readSmart(path) };
+    },
+
+    async remount(mountPoint) {
+      assertOwn(mountPoint);
+      if (await isMounted(mountPoint)) return;
+      await run({ reject: false })`mount --fstab ${fstabPath} ${mountPoint}`;
+    },
+
+    async prepare(wanted, mountPoint, { keep = false } = {}) {
+      if (keep && wanted.holds !== 'hearthroll')
+        throw new Error('No other disk is mounted as it is.');
+      assertOwn(mountPoint);
       await vacate(await identify(wanted), mountPoint);
-      const uuid = randomUUID();
       // Unmounting can take a while, in which the disk may have been swapped.
-      await format(await identify(wanted), uuid);
+      const vacated = await identify(wanted);
+      const uuid = keep ? await readUuid(vacated) : randomUUID();
+      if (!keep) await format(vacated, uuid);
       await mountAtEachBoot(uuid, mountPoint);
       // systemd may be quicker to mount it, so what counts is what is there afterwards.
       const { stderr } = await run({ reject: false })`mount --fstab ${fstabPath} ${mountPoint}`;
       const disk = (await findSpare()).find(({ id }) => id === wanted.id);
       if (!disk || !mountsOf(disk).includes(mountPoint)) throw new Error(`Not mounted. ${stderr}`);
-      await run`chown ${`${machine.owner}:`} ${mountPoint}`;
+      // The server's user may have had another number on the old board. The top is changed last.
+      const { stdout: owner } = await run`stat --format %U ${mountPoint}`;
+      if (owner !== machine.owner) await run`chown -R -P ${`${machine.owner}:`} ${mountPoint}`;
       await chmod(mountPoint, 0o700);
     },
   };

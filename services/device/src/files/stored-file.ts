@@ -1,6 +1,7 @@
 import { HearthrollError } from '@hearthroll/contracts';
 import { attempt } from 'es-toolkit';
 import type { Context, KeyHolder } from '../context';
+import { withChecksum, withoutChecksum } from '../disks/checksums';
 import { JOURNAL_RESERVE_BYTES } from '../disks/mirror';
 import { paths, type PictureName } from '../disks/paths';
 import type { FileKey } from '../vault/file-key';
@@ -24,6 +25,8 @@ export interface FileAccess {
   fileId: string;
   size: number;
   key: FileKey;
+  /** Where it lies, unless it is an original. */
+  path?: string;
 }
 
 export type StoredFile = ReturnType<typeof openFile>;
@@ -38,21 +41,25 @@ export function openStoredFile(context: Context, { accountId, key }: KeyHolder, 
 }
 
 /** One original on the mirror, with the pictures that were made from it. */
-export function openFile({ mirror, log }: Context, { accountId, fileId, size, key }: FileAccess) {
+export function openFile({ mirror, log }: Pick<Context, 'mirror' | 'log'>, access: FileAccess) {
+  const { accountId, fileId, size, key, path = paths.original(accountId, fileId) } = access;
   const pathOf = (name: PictureName) => paths.picture(accountId, fileId, name);
 
   return {
     size,
 
-    /** Changes disks at each bad chunk, so it fails only where the same chunk is bad on both. */
-    async *read(start: number, end: number): AsyncGenerator<Buffer> {
+    /**
+     * Changes disks at each bad chunk, so it fails only where the same chunk is bad on both. A bad
+     * copy is then mended in the background, unless the caller sees to that.
+     */
+    async *read(start: number, end: number, { doubts = true } = {}): AsyncGenerator<Buffer> {
       let position = start;
       while (position < end) {
         const before = position;
         for (const folder of mirror.readable()) {
           let file;
           try {
-            file = await folder.open(paths.original(accountId, fileId), 'r');
+            file = await folder.open(path, 'r');
             for await (const plain of decryptRange(file, key, size, position, end)) {
               position += plain.length;
               yield plain;
@@ -60,6 +67,7 @@ export function openFile({ mirror, log }: Context, { accountId, fileId, size, ke
             return;
           } catch (error) {
             log.fault('A copy could not be read', error, { disk: folder.root, fileId });
+            if (doubts) mirror.doubt(path);
           } finally {
             await file?.close();
           }
@@ -72,7 +80,7 @@ export function openFile({ mirror, log }: Context, { accountId, fileId, size, ke
 
     async readPicture(name: PictureName): Promise<Buffer | undefined> {
       for await (const sealed of mirror.copies(pathOf(name))) {
-        const [, picture] = attempt(() => key.openPicture(name, sealed));
+        const [, picture] = attempt(() => key.openPicture(name, withoutChecksum(sealed)));
         if (picture) return picture;
       }
       return undefined;
@@ -82,7 +90,8 @@ export function openFile({ mirror, log }: Context, { accountId, fileId, size, ke
     async writePictures(pictures: Record<PictureName, Uint8Array>): Promise<void> {
       await mirror.assertRoomFor(pictures.preview.length, JOURNAL_RESERVE_BYTES);
       for (const name of PICTURE_NAMES) {
-        await mirror.write(pathOf(name), key.sealPicture(name, pictures[name]), { flush: false });
+        const sealed = withChecksum(key.sealPicture(name, pictures[name]));
+        await mirror.write(pathOf(name), sealed, { flush: false });
       }
     },
   };

@@ -44,6 +44,7 @@ export async function finishUpload(
       hash_key: hashKey,
       byte_size: file.size,
       sealed,
+      checksum: file.checksum,
     });
     // A part whose original was purged meanwhile is kept as an asset of its own.
     const host = partOf && (await findFileByHash(tx, accountId, key.keyedHash('content', partOf)));

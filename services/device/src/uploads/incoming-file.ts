@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { appendToMirror } from '../disks/append';
+import { checksumOf } from '../disks/checksums';
 import type { Mirror } from '../disks/mirror';
 import type { AccountKey } from '../vault/account-key';
 import { CHUNK_BYTES, type FileKey } from '../vault/file-key';
@@ -13,6 +14,8 @@ const CHUNKS_PER_WRITE = 16;
 export class IncomingFile {
   readonly size: number;
   readonly fileKey: FileKey;
+  /** Of the age file so far. */
+  checksum = 0;
   readonly #header: Buffer;
   readonly #hash = createHash('sha256');
   #chunkCount = 0;
@@ -29,6 +32,11 @@ export class IncomingFile {
     return new IncomingFile(size, header, fileKey);
   }
 
+  /** Only for the very bytes that `fileKey` has encrypted before, which give the same chunks. */
+  static again({ recipient }: AccountKey, size: number, fileKey: FileKey): IncomingFile {
+    return new IncomingFile(size, fileKey.remakeHeader(recipient), fileKey);
+  }
+
   /** How many bytes are flushed, whenever no `append` is under way. */
   get offset(): number {
     return Math.min(this.size, this.#chunkCount * CHUNK_BYTES);
@@ -43,10 +51,19 @@ export class IncomingFile {
     return this.#hash.copy().digest('hex');
   }
 
-  /** Stores and flushes the whole chunks in `plain`. Bytes that fill no chunk are dropped. */
+  /**
+   * Stores and flushes the whole chunks in `plain`. Bytes that fill no chunk are dropped.
+   * A file that is then whole must be moved before it is acknowledged.
+   */
   async append(mirror: Mirror, path: string, plain: AsyncIterable<Buffer>): Promise<void> {
     const start = this.#chunkCount === 0 ? 0 : this.fileKey.positionOfChunk(this.#chunkCount);
-    await appendToMirror(mirror, path, start, this.#batches(plain));
+    await appendToMirror(
+      mirror,
+      path,
+      start,
+      this.#batches(plain),
+      () => this.offset === this.size,
+    );
   }
 
   async *#batches(plain: AsyncIterable<Buffer>): AsyncGenerator<Buffer[]> {
@@ -75,8 +92,11 @@ export class IncomingFile {
     for (const piece of pieces) this.#hash.update(piece);
     const index = this.#chunkCount++;
     const stored = this.fileKey.encryptChunk(index, this.size, pieces);
-    if (index > 0) return stored;
-    this.#head = Buffer.concat(pieces);
-    return [this.#header, ...stored];
+    if (index === 0) {
+      this.#head = Buffer.concat(pieces);
+      stored.unshift(this.#header);
+    }
+    this.checksum = checksumOf(stored, this.checksum);
+    return stored;
   }
 }

@@ -26,7 +26,7 @@ export function upsertUpload(db: Database, upload: Insertable<Tables['uploads']>
     .onConflict((conflict) =>
       conflict
         .columns(['account_id', 'hash_key', 'byte_size'])
-        .doUpdateSet({ sealed: upload.sealed, touched_at: upload.touched_at }),
+        .doUpdateSet({ sealed: upload.sealed, touched_at: upload.touched_at, mends: upload.mends }),
     )
     .returning('id')
     .executeTakeFirstOrThrow();

@@ -12,11 +12,15 @@ import {
 import type { Caller, Context } from '../context';
 import { daysBefore } from '../days';
 import { paths } from '../disks/paths';
+import { rewriteOriginal } from '../files/mend';
 import { findFileById } from '../files/queries';
+import { openFile } from '../files/stored-file';
+import { isDamaged } from '../health/queries';
 import { notFound } from '../not-found';
 import { finishUpload } from './finish';
 import { IncomingFile } from './incoming-file';
-import { lookUpFiles, type Progress, skipIfKnown, statusOfStored } from './known-files';
+import { type Progress, skipIfKnown, statusOfStored } from './known-files';
+import { lookUp } from './look-up';
 import * as queries from './queries';
 import { reopenUpload } from './reopen';
 import { RequestBody } from './request-body';
@@ -65,7 +69,7 @@ export function createUploadService(context: Context) {
     const { offset, size } = file;
     if (chunk.offset !== offset) throw offsetMismatch(offset);
     if (offset + (chunk.length ?? 0) > size) throw sizeExceeded(size);
-    await mirror.assertRoomFor(chunk.length ?? size - offset);
+    await mirror.assertTakesUpload(chunk.length ?? size - offset);
     if (upload.touched_at < daysBefore(now(), 1)) {
       await queries.touchUpload(db, upload.id, new Date(now()));
     }
@@ -102,7 +106,16 @@ export function createUploadService(context: Context) {
       );
     }
     slot.file = undefined;
-    return finishUpload(context, caller, upload.id, file, metadata);
+    const { accountId } = caller;
+    const { id: fileId, byte_size: size } = upload;
+    if (upload.mends) {
+      const path = paths.incoming(accountId, fileId);
+      const sent = openFile(context, { accountId, fileId, size, key: file.fileKey, path });
+      await rewriteOriginal(context, caller, upload.mends, sent.read(0, size));
+      const known = await skipIfKnown(context, caller, size, metadata);
+      if (known) return discard(accountId, fileId, slot).then(() => known.assetId);
+    }
+    return finishUpload(context, caller, fileId, file, metadata);
   }
 
   /** Takes a chunk, if there is one, and finishes the upload if it is then whole. */
@@ -134,7 +147,7 @@ export function createUploadService(context: Context) {
     async begin(caller: Caller, size: number, metadata: UploadMetadata): Promise<UploadStatus> {
       checkSize(size);
       const known = await skipIfKnown(context, caller, size, metadata);
-      if (known) return known;
+      if (known && !(await isDamaged(db, known.uploadId))) return known;
 
       const { accountId, key } = caller;
       const hashKey = key.keyedHash('content', metadata.sha256);
@@ -153,11 +166,12 @@ export function createUploadService(context: Context) {
         // Bound to the hash, as the row's id is not known before the upsert.
         sealed: key.seal('uploads', hashKey.toString('hex'), metadata),
         touched_at: new Date(now()),
+        mends: known?.uploadId ?? null,
       });
       if (uploadId !== newId) return advance(caller, uploadId);
 
       return withSlot(accountId, uploadId, async (slot) => {
-        await mirror.assertRoomFor(size).catch(async (error: unknown) => {
+        await mirror.assertTakesUpload(size).catch(async (error: unknown) => {
           if (!slot.file) await queries.deleteUpload(db, uploadId);
           throw error;
         });
@@ -174,8 +188,7 @@ export function createUploadService(context: Context) {
         await discard(accountId, uploadId, slot);
       }),
 
-    lookUp: (caller: Caller, contentHashes: string[]) =>
-      lookUpFiles(context, caller, contentHashes),
+    lookUp: (caller: Caller, contentHashes: string[]) => lookUp(context, caller, contentHashes),
 
     async clearAbandoned(): Promise<void> {
       const since = daysBefore(now(), ABANDONED_UPLOAD_DAYS);

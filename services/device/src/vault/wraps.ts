@@ -16,11 +16,10 @@ export function wrapFiles(mirror: Mirror, accountId: string, kind: PassphraseKin
   const holds = async (path: string, id: string) =>
     (await mirror.currentCopies(path)).some((copy) => copy.toString() === id);
 
-  /** Disk by disk, so that damage on one does not spread to the other. */
   async function copy(from: string, to: string): Promise<void> {
-    const [spare] = await mirror.currentCopies(from);
-    if (!spare) throw new Error('A waiting wrap is on neither disk');
-    await mirror.each(async (folder) => folder.write(to, (await folder.read(from)) ?? spare));
+    const [sound] = await mirror.soundCopies(from);
+    if (!sound) throw new Error('A waiting wrap is sound on neither disk');
+    await mirror.write(to, sound);
   }
 
   const dropWaiting = () => mirror.remove([waiting.id, waiting.wrap]);

@@ -28,8 +28,9 @@ function createAttendant({ platform, session, backup }: BackupServices): Attenda
     if (networkChanges === changesBefore) backup.setNetwork(network);
   }
 
-  function followEpoch({ mark }: LiveState) {
-    if (mark) backup.setEpoch(mark.epoch);
+  /** Damage, like a restore, means that something marked done may have to be sent again. */
+  function followEpoch({ mark, disks }: LiveState) {
+    if (mark) backup.setEpoch(mark.epoch + (disks?.damageMark ?? ''));
   }
 
   followEpoch(session.live.getState());

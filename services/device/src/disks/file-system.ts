@@ -1,0 +1,25 @@
+import type { Dirent } from 'node:fs';
+import * as fs from 'node:fs/promises';
+
+/** All that the device asks of the system about its disks and boot medium, as Node names it. */
+export interface FileSystem {
+  open: (path: string, flags: 'r' | 'w' | 'r+', mode?: number) => Promise<fs.FileHandle>;
+  readFile: (path: string) => Promise<Buffer>;
+  writeFile: (
+    path: string,
+    bytes: Uint8Array | string,
+    options: { mode: number; flush: boolean },
+  ) => Promise<void>;
+  readdir: (path: string, options: { withFileTypes: true }) => Promise<Dirent[]>;
+  stat: (path: string) => Promise<{ size: number }>;
+  statfs: (
+    path: string,
+  ) => Promise<{ bsize: number; blocks: number; bfree: number; bavail: number }>;
+  mkdir: (path: string, options: { recursive: true; mode: number }) => Promise<string | undefined>;
+  rename: (from: string, to: string) => Promise<void>;
+  unlink: (path: string) => Promise<void>;
+  rmdir: (path: string) => Promise<void>;
+  rm: (path: string, options: { recursive: true; force: true }) => Promise<void>;
+}
+
+export const nodeFileSystem: FileSystem = fs;

@@ -1,0 +1,216 @@
+/** Makes the disks agree on one file. Healing, the check and the rebuild all come down to this. */
+import { noop } from 'es-toolkit';
+import { checksumOf, readNote, SELF_CHECKED, withNote, writeNote } from './checksums';
+import { draftOf, writeAll } from './folder';
+import { kindOf } from './kinds';
+import { JOURNAL_RESERVE_BYTES, soundestFirst } from './mirror';
+import { deviceFull, type Member, noSoundDisk, type Pair } from './pair';
+import { paths } from './paths';
+import type { RepairTurn } from './turns';
+
+const BLOCK_BYTES = 1024 * 1024;
+/** Keys are no larger. Such files are mended on full disks too, and are always read. */
+const SMALL_BYTES = 16 * 1024;
+
+export interface FileFacts {
+  /** From an original's row. */
+  checksum?: number | null;
+  /** The catalog says that it is deleted. */
+  isCondemned?: boolean;
+  /** The catalog needs it, so it stays even if only a disk that is behind has it. */
+  isPrecious?: boolean;
+}
+
+/** `unsettled`: no copy could be shown to be good, and none was harmed. */
+export type Outcome = 'same' | 'copied' | 'removed' | 'unsettled' | 'busy';
+
+interface Copy {
+  disk: Member;
+  isCurrent: boolean;
+  /** Undefined where there is no copy; NaN where the disk cannot say. */
+  size: number | undefined;
+  note: number | undefined;
+  /** Undefined unless it has been read to its end. */
+  checksum?: number;
+}
+
+interface Job {
+  pair: Pair;
+  path: string;
+  turn: RepairTurn;
+  copies: Copy[];
+  signal: AbortSignal;
+}
+
+async function find(pair: Pair, disk: Member, path: string): Promise<Copy> {
+  const isCurrent = disk.state === 'ok';
+  const size = await disk.folder.sizeOf(path).catch(async (error: unknown) => {
+    await pair.blame(disk, error);
+    return NaN;
+  });
+  const note = kindOf(path) === 'other' ? await readNote(disk.folder, path) : undefined;
+  return { disk, isCurrent, size, note };
+}
+
+/** As much of the copy as can be read. Its checksum is set if that is all of it. */
+async function* blocksOf({ pair, path, turn, signal }: Job, copy: Copy): AsyncGenerator<Buffer> {
+  const size = copy.size ?? NaN;
+  copy.checksum = undefined;
+  if (Number.isNaN(size)) return;
+  const buffer = Buffer.allocUnsafe(Math.min(size, BLOCK_BYTES));
+  let checksum = 0;
+  let file;
+  try {
+    file = await copy.disk.folder.open(path, 'r');
+    for (let at = 0; at < size;) {
+      signal.throwIfAborted();
+      turn.signal.throwIfAborted();
+      const { bytesRead } = await file.read(buffer, 0, buffer.length, at);
+      if (bytesRead === 0) return;
+      const block = buffer.subarray(0, bytesRead);
+      checksum = checksumOf([block], checksum);
+      at += bytesRead;
+      yield block;
+    }
+    copy.checksum = checksum;
+  } catch (error) {
+    if (!(await pair.blame(copy.disk, error))) throw error;
+  } finally {
+    await file?.close().catch(noop);
+  }
+}
+
+async function measure(job: Job, copy: Copy): Promise<void> {
+  for (const blocks = blocksOf(job, copy); !(await blocks.next()).done;);
+}
+
+/** A disk that has been unmounted seems to have no files, which must decide nothing. */
+async function land({ pair, turn, copies }: Job, { disk }: Copy, step: () => Promise<unknown>) {
+  await pair.checkLabels();
+  if (copies.some((copy) => copy.disk.state === 'failed')) throw noSoundDisk();
+  await turn.land(() => pair.attempt(disk, step));
+}
+
+async function removeFrom(job: Job, targets: Copy[]): Promise<void> {
+  for (const copy of targets) {
+    await land(job, copy, () => copy.disk.folder.remove(withNote(job.path)));
+  }
+}
+
+/** The target's copy is replaced in one step, and only by the very bytes that were judged. */
+async function copyOver(job: Job, source: Copy, target: Copy): Promise<void> {
+  const { pair, path, turn } = job;
+  const { folder } = target.disk;
+  const { size = 0, checksum: judged } = source;
+  // Outside the account's folder, which an erasure may be clearing.
+  const draft = draftOf('repair');
+  await pair.attempt(target.disk, async () => {
+    await folder.assertHas(paths.label);
+    if (size > SMALL_BYTES && (await folder.freeBytes()) - size < JOURNAL_RESERVE_BYTES) {
+      throw deviceFull();
+    }
+    const file = await folder.open(draft, 'w');
+    try {
+      let at = 0;
+      for await (const block of blocksOf(job, source)) {
+        await writeAll(file, [block], at);
+        at += block.length;
+      }
+      if (judged !== undefined && source.checksum !== judged) {
+        throw new Error('A copy read differently the second time');
+      }
+      if (kindOf(path) !== 'picture') await file.datasync();
+      await turn.land(() => folder.move(draft, path, { flush: false }));
+      target.checksum = source.checksum;
+    } catch (error) {
+      await folder.remove([draft]).catch(noop);
+      throw error;
+    } finally {
+      await file.close().catch(noop);
+    }
+  });
+}
+
+/** The checksums that would show this copy to be good. */
+function expectedOf({ path, copies }: Job, copy: Copy, facts: FileFacts) {
+  const kind = kindOf(path);
+  if (kind === 'original') return [facts.checksum];
+  if (kind === 'picture') return [SELF_CHECKED];
+  // A stale copy agrees with its own stale note. Only the device's key is still worth having then.
+  const mayUseAny = copy.isCurrent || path === paths.deviceKey;
+  return copies.filter((other) => mayUseAny || other.isCurrent).map((other) => other.note);
+}
+
+async function settle(job: Job, facts: FileFacts, isThorough: boolean): Promise<Outcome> {
+  const { path, copies } = job;
+  const kind = kindOf(path);
+  const held = copies.filter((copy) => copy.size !== undefined);
+  const current = held.filter((copy) => copy.isCurrent);
+  const currentNote = copies.find((copy) => copy.isCurrent && copy.note !== undefined)?.note;
+  const [first] = held;
+
+  if (!first || facts.isCondemned || (current.length === 0 && !facts.isPrecious)) {
+    if (facts.isPrecious && !facts.isCondemned) return 'unsettled';
+    const traces = copies.filter((copy) => (copy.size ?? copy.note) !== undefined);
+    await removeFrom(job, traces);
+    return first ? 'removed' : 'same';
+  }
+
+  const agreeOn = (field: 'size' | 'note' | 'checksum', among = copies) =>
+    among.every((copy) => copy[field] !== undefined && copy[field] === among[0]?.[field]);
+  const isNeverReplaced = kind === 'original' || kind === 'picture';
+  const isAlike = isNeverReplaced || (agreeOn('note') && (first.size ?? 0) > SMALL_BYTES);
+  if (!isThorough && isAlike && agreeOn('size')) return 'same';
+
+  // An only copy is better than none even if it is bad, so it is judged while it is copied.
+  const lacking = copies.find((copy) => copy.size === undefined);
+  const isCopiedUnseen = lacking && (first.isCurrent || currentNote === undefined);
+  if (isCopiedUnseen) await copyOver(job, first, lacking);
+  else await Promise.all(held.map((copy) => measure(job, copy)));
+
+  const readable = held.filter((copy) => copy.checksum !== undefined);
+  const good = readable.find((copy) => expectedOf(job, copy, facts).includes(copy.checksum));
+  // Between them, two bad copies of an original may still have every chunk.
+  if (!good && kind === 'original') return 'unsettled';
+  if (!good && kind === 'picture') {
+    await removeFrom(job, copies);
+    return 'removed';
+  }
+
+  const isUndisputed = isCopiedUnseen || (first.isCurrent && agreeOn('checksum', current));
+  const source = good ?? (isUndisputed ? first : undefined);
+  if (source?.checksum === undefined) {
+    // The note shows that these are outdated, such as the key under an old password.
+    const outdated = readable.filter((copy) => !copy.isCurrent && currentNote !== undefined);
+    await removeFrom(job, outdated);
+    return 'unsettled';
+  }
+  const targets = copies.filter((copy) => copy.checksum !== source.checksum);
+  for (const target of targets) await copyOver(job, source, target);
+
+  const note = good ? source.checksum : (currentNote ?? source.checksum);
+  for (const copy of kind === 'other' ? copies : []) {
+    if (copy.note !== note) await land(job, copy, () => writeNote(copy.disk.folder, path, note));
+  }
+  if (note !== source.checksum) return 'unsettled';
+  return isCopiedUnseen || targets.length > 0 ? 'copied' : 'same';
+}
+
+/**
+ * Unless it `isThorough`, copies that look alike are not read. The name of a copy that it makes is
+ * left for the caller to flush, once for a whole folder.
+ */
+export function reconcile(
+  pair: Pair,
+  path: string,
+  facts: FileFacts,
+  { isThorough, signal }: { isThorough: boolean; signal: AbortSignal },
+): Promise<Outcome> {
+  return pair.turns.repair(path, async (turn) => {
+    signal.throwIfAborted();
+    pair.assertSound();
+    const disks = soundestFirst(pair.working);
+    const copies = await Promise.all(disks.map((disk) => find(pair, disk, path)));
+    return settle({ pair, path, turn, copies, signal }, facts, isThorough);
+  });
+}
