@@ -87,6 +87,8 @@ export function createMemoryCatalog() {
         folderId: null,
         originalVersionId: versionId,
         currentVersionId: versionId,
+        currentPartId: null,
+        edit: null,
         uploadState: 'done',
         deletedAt: null,
         favourite: false,

@@ -1,20 +1,19 @@
 import type { FileRange, MediaStore, Resource, UploadDetails } from '@hearthroll/client';
 import {
   deviceIdOfPin,
-  HearthrollError,
   kindOfName,
   MAX_FILE_BYTES,
   UPLOAD_BLOCK_BYTES,
   type Asset,
   type AssetKind,
   type ErrorCode,
-  type ErrorParams,
   type KnownFile,
   type UploadStatus,
 } from '@hearthroll/contracts';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
 import { createMemoryCatalog } from './memory-media-store-catalog';
+import { createMemoryEdits, fail } from './memory-media-store-edits';
 
 export interface FaultScope {
   /** The calls that fail; all of them by default. */
@@ -52,10 +51,6 @@ const MIME_TYPES: Record<AssetKind, string> = {
   raw: 'application/octet-stream',
 };
 
-function fail(code: ErrorCode, params?: ErrorParams): never {
-  throw new HearthrollError(code, `The in-memory store answered ${code}.`, params);
-}
-
 const statusOf = ({ uploadId, offset, assetId }: Upload) => ({ uploadId, offset, assetId });
 
 /** A `MediaStore` that keeps files in memory, and decodes none of them. */
@@ -63,6 +58,7 @@ export function createMemoryMediaStore(files: {
   readRange(range: FileRange): Promise<Uint8Array>;
 }): MemoryMediaStore {
   const catalog = createMemoryCatalog();
+  const edits = createMemoryEdits(catalog);
   const uploads = new Map<string, Upload>();
   const unfinished = new Map<string, Upload>();
   const bytesByHash = new Map<string, Uint8Array>();
@@ -207,6 +203,13 @@ export function createMemoryMediaStore(files: {
     listDeleted: call('listDeleted', (query) => catalog.listDeleted(query)),
     timeline: call('timeline', () => catalog.timeline()),
     changes: call('changes', (since) => catalog.changes(since)),
+
+    edit: call('edit', (assetId, request) =>
+      isOld ? fail('DEVICE_TOO_OLD_TO_EDIT') : edits.edit(assetId, request),
+    ),
+    revert: call('revert', edits.revert),
+    listVersions: call('listVersions', edits.listVersions),
+    keyframes: call('keyframes', edits.keyframes),
 
     setFavourite: call('setFavourite', (ids, favourite) =>
       update(ids, { favourite }, (asset) => asset.favourite !== favourite),

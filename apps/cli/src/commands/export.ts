@@ -1,5 +1,3 @@
-import { rmSync } from 'node:fs';
-import { mkdir, mkdtemp } from 'node:fs/promises';
 import { join } from 'node:path';
 import { hasErrorCode, partPath, renditionPath, type Asset } from '@hearthroll/contracts';
 import { pick, sumBy } from 'es-toolkit';
@@ -8,6 +6,7 @@ import { allAssets } from '../all-assets';
 import type { CommandContext, ExitCode } from '../context';
 import { download, type RemoteFile } from '../export/download';
 import { createNamer, type Placement } from '../export/names';
+import { isOutOfRoom, withStagingDir } from '../export/save';
 import { printLine, summarise } from '../output';
 import { DeviceGoneError, ridingOutDrops } from '../patience';
 import { reasonOf } from '../platform/files';
@@ -27,15 +26,20 @@ function filesOf(asset: Asset): RemoteFile[] {
 const stopsEveryFile = (error: unknown) =>
   error instanceof DeviceGoneError ||
   hasErrorCode(error, 'SIGNED_OUT', 'DEVICE_MISMATCH') ||
-  ['ENOSPC', 'EDQUOT', 'EROFS'].includes((error as NodeJS.ErrnoException).code ?? '');
+  isOutOfRoom(error);
 
 async function plan({ session }: CommandContext, folder: string, show: ShowProgress) {
   const assets = (await allAssets(session.media)).map(filesOf);
   const nameFiles = await createNamer(folder);
   const placements: Placement<RemoteFile>[] = [];
+  const planned = new Set<string>();
+  const identityOf = (file: RemoteFile) => `${file.contentHash}/${file.fileName}`;
   // Oldest first, so that the first photo to bear a name keeps it.
   for (const [index, files] of assets.reverse().entries()) {
-    placements.push(...(await nameFiles(files)));
+    // An edited copy adds its edit, and not the same original once more.
+    const unseen = files.filter((file) => !planned.has(identityOf(file)));
+    for (const file of unseen) planned.add(identityOf(file));
+    placements.push(...(await nameFiles(unseen)));
     show(index / assets.length, '');
   }
   return placements;
@@ -70,21 +74,9 @@ async function downloadAll(
   return { writtenCount, failures };
 }
 
-async function makeStagingDir(folder: string): Promise<string> {
-  try {
-    await mkdir(folder, { recursive: true });
-    return await mkdtemp(join(folder, '.hearthroll-partial-'));
-  } catch (error) {
-    throw new Error(`Cannot export to the folder ${folder}: ${reasonOf(error)}`);
-  }
-}
-
-export async function exportLibrary(context: CommandContext, folder: string): Promise<ExitCode> {
+export function exportLibrary(context: CommandContext, folder: string): Promise<ExitCode> {
   const { terminal } = context;
-  const stagingDir = await makeStagingDir(folder);
-  const tidyUp = () => rmSync(stagingDir, { recursive: true, force: true, maxRetries: 3 });
-  process.once('exit', tidyUp);
-  try {
+  return withStagingDir(folder, async (stagingDir) => {
     const placements = await withProgress(terminal, 'Comparing', (show) =>
       plan(context, folder, show),
     );
@@ -101,8 +93,5 @@ export async function exportLibrary(context: CommandContext, folder: string): Pr
     });
     await printLine(terminal.stdout, summary);
     return failures.length > 0 ? 1 : 0;
-  } finally {
-    process.off('exit', tidyUp);
-    tidyUp();
-  }
+  });
 }

@@ -35,6 +35,9 @@ const themeOf = memoize((scheme: Scheme): Theme => {
   };
 });
 
+/** For screens that are dark in both themes. */
+export const DARK_THEME = themeOf('dark');
+
 export const ThemeContext = createContext(themeOf('light'));
 
 /** For the app's root, so that the whole tree changes at once and no tile has a listener. */

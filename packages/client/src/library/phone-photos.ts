@@ -56,6 +56,9 @@ export class PhonePhotos {
 
   /** The phone's copy of an asset. Of several, one that is done speaks for all. */
   copyOf(asset: Asset): UploadJob | null {
+    // After an edit or a revert on the device, the phone's file is no longer what the asset shows.
+    const isReverted = !asset.currentPartId && asset.parts.some(({ role }) => role === 'edit');
+    if (asset.edit || isReverted) return null;
     const copies = this.byHash.get(asset.contentHash);
     return (copies.find(({ job }) => job.state === 'done') ?? copies[0])?.job ?? null;
   }

@@ -15,19 +15,12 @@ import {
 import { chunk, uniq } from 'es-toolkit';
 import type { z } from 'zod';
 import type { DeviceLink } from '../connection/link';
+import { type Query, withQuery } from '../connection/query-string';
 import { readReply, unexpectedReply } from '../connection/replies';
 import type { FileAccess } from '../ports';
+import { createEdits } from './edits';
 import type { MediaStore } from './types';
 import { createUploads } from './uploads';
-
-type Query = Record<string, string | number | undefined>;
-
-function withQuery(route: string, query: Query): string {
-  const pairs = Object.entries(query).flatMap(([name, value]) =>
-    value === undefined ? [] : `${name}=${encodeURIComponent(value)}`,
-  );
-  return pairs.length > 0 ? `${route}?${pairs.join('&')}` : route;
-}
 
 /** The real store: the home device. */
 export function createDeviceMediaStore(link: DeviceLink, files: FileAccess): MediaStore {
@@ -50,9 +43,12 @@ export function createDeviceMediaStore(link: DeviceLink, files: FileAccess): Med
     }
   }
 
+  const describe = () => read(homeDeviceSchema, '/device');
+
   return {
     ...createUploads(link, files),
-    describe: () => read(homeDeviceSchema, '/device'),
+    ...createEdits(link, describe),
+    describe,
 
     async lookUp(allHashes) {
       const known: KnownFile[] = [];

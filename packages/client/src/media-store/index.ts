@@ -1,1 +1,2 @@
+export { newRequestId } from './edits';
 export type * from './types';

@@ -3,6 +3,7 @@ import type {
   AssetPage,
   AssetQuery,
   Delta,
+  EditRequest,
   HomeDevice,
   KnownFile,
   PageQuery,
@@ -10,6 +11,7 @@ import type {
   Timeline,
   UploadMetadata,
   UploadStatus,
+  VersionList,
 } from '@hearthroll/contracts';
 import type { FileRange, Resource, SendOptions } from '../ports';
 
@@ -42,6 +44,17 @@ export interface MediaStore {
   listDeleted(query?: Partial<PageQuery>): Promise<AssetPage>;
   timeline(): Promise<Timeline>;
   changes(since: number): Promise<Delta>;
+
+  /**
+   * Resolves to the edited asset, or to its new copy, however long that takes. A call that is
+   * repeated with its `requestId` changes nothing more.
+   */
+  edit(assetId: string, request: EditRequest): Promise<Asset>;
+  /** Makes a version current: the original, unless another is named. */
+  revert(assetId: string, versionId?: string): Promise<Asset>;
+  listVersions(assetId: string): Promise<VersionList>;
+  /** Where a trim of a video can start, in milliseconds. */
+  keyframes(assetId: string, versionId: string): Promise<number[]>;
 
   setFavourite(assetIds: string[], favourite: boolean): Promise<void>;
   /** Moves assets to Recently deleted. */

@@ -9,7 +9,7 @@ import type { Download } from './service';
 const UNSATISFIABLE = -1;
 
 /** `Readable.from` would throw a closed connection's error into the reader, as if a disk's. */
-function streamOf(pieces: AsyncIterable<Buffer>): Readable {
+export function streamOf(pieces: AsyncIterable<Buffer>): Readable {
   const relay = async function* () {
     for await (const piece of pieces) yield piece;
   };
@@ -25,6 +25,9 @@ function rangeOf(header = '', size: number) {
   if (ranges === UNSATISFIABLE) return UNSATISFIABLE;
   return Array.isArray(ranges) && ranges.length === 1 ? ranges[0] : undefined;
 }
+
+export const attachment = (fileName: string) =>
+  contentDisposition(fileName, { fallback: fileName.replace(/[^ -~]/g, '_') });
 
 export async function sendDownload(
   request: FastifyRequest,
@@ -49,9 +52,7 @@ export async function sendDownload(
   return reply
     .headers({
       'accept-ranges': 'bytes',
-      'content-disposition': contentDisposition(download.fileName, {
-        fallback: download.fileName.replace(/[^ -~]/g, '_'),
-      }),
+      'content-disposition': attachment(download.fileName),
       'content-length': end + 1 - start,
       'content-type': download.mimeType,
     })

@@ -7,10 +7,12 @@ import {
 import pLimit from 'p-limit';
 import { findAsset } from '../assets/queries';
 import type { Caller, Context } from '../context';
+import type { Feature } from '../feature';
 import { findPartFiles, findVersionFile } from '../files/queries';
 import { openStoredFile } from '../files/stored-file';
 import type { MediaProcessor, MediaSource } from '../media';
 import { notFound } from '../not-found';
+import { noPlayback, type Playback } from '../playback/service';
 import type { ProcessingService } from '../processing/service';
 
 export type Download =
@@ -31,6 +33,8 @@ export function createDownloadService(
   context: Context,
   media: MediaProcessor,
   processing: ProcessingService,
+  sharers: Pick<Feature, 'findShared'>[],
+  playback: Playback,
 ) {
   const { db } = context;
   const oneRenderAtATime = pLimit(1);
@@ -39,6 +43,19 @@ export function createDownloadService(
     const file = (await findPartFiles(db, caller, assetId)).find(matches);
     return file && { ...file.details, source: openStoredFile(context, caller, file) };
   }
+
+  async function findShared(...wanted: Parameters<NonNullable<Feature['findShared']>>) {
+    for (const sharer of sharers) {
+      const download = await sharer.findShared?.(...wanted);
+      if (download) return download;
+    }
+    return notFound('version');
+  }
+
+  const render = (file: MediaSource, name: 'full' | 'large' | 'filmstrip') =>
+    name === 'filmstrip'
+      ? media.renderFilmstrip(file)
+      : media.renderFull(file, name === 'large' ? LARGE_PICTURE_PIXELS : undefined);
 
   return {
     async rendition(
@@ -49,21 +66,24 @@ export function createDownloadService(
       isStillWanted: () => boolean,
     ): Promise<Download> {
       const row = await findVersionFile(db, caller.accountId, versionId);
-      if (row?.asset_id !== assetId) notFound('version');
+      if (row?.asset_id !== assetId) return findShared(caller, assetId, versionId, name);
       if (name === 'file') {
         return (await findPart(caller, assetId, ({ id }) => id === row.id)) ?? notFound('version');
+      }
+      if (name === 'playback') {
+        const { accountId } = caller;
+        if ((await findAsset(db, accountId, assetId))?.kind !== 'video') noPlayback();
+        const key = caller.key.openFileKey(row);
+        return playback.open({ accountId, fileId: row.id, size: row.byte_size, key });
       }
       if (row.picture_state !== 'ready') noPicture(row.picture_problem);
 
       const file = openStoredFile(context, caller, row);
-      const maxPixels = name === 'large' ? LARGE_PICTURE_PIXELS : undefined;
       const bytes =
-        name === 'full' || name === 'large'
-          ? await oneRenderAtATime(() =>
-              isStillWanted() ? media.renderFull(file, maxPixels) : null,
-            )
-          : ((await file.readPicture(name)) ??
-            (await processing.makePictures(caller, versionId))?.report.pictures?.[name]);
+        name === 'thumbnail' || name === 'preview'
+          ? ((await file.readPicture(name)) ??
+            (await processing.makePictures(caller, versionId))?.report.pictures?.[name])
+          : await oneRenderAtATime(() => (isStillWanted() ? render(file, name) : null));
       return {
         mimeType: name === 'thumbnail' ? 'image/webp' : 'image/jpeg',
         bytes: bytes ?? noPicture('UNKNOWN_FORMAT'),

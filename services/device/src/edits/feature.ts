@@ -1,6 +1,29 @@
 import type { Context } from '../context';
+import type { Erasure } from '../family/erasure';
 import type { Feature } from '../feature';
+import type { MediaProcessor } from '../media';
+import { createRenderer } from './render';
+import { editRoutes } from './routes';
+import { createEditService } from './service';
 
-export function editsFeature(_context: Context, _parts: object) {
-  return { jobs: {} } satisfies Feature;
+interface Parts {
+  activity: Erasure['activity'];
+  media: MediaProcessor;
+}
+
+export function editsFeature(context: Context, { activity, media }: Parts) {
+  const renderer = createRenderer(context, media);
+  const edits = createEditService(context, renderer, activity);
+  return {
+    jobs: {},
+    routes: (api) => editRoutes(api, edits),
+    tasksOf: edits.tasksOf,
+    onTasksChange: edits.onTasksChange,
+    // With no sound disk the device must still start.
+    start: () =>
+      renderer
+        .clearUnfinished()
+        .catch((error) => context.log.fault('Unfinished edits were not cleared', error)),
+    close: renderer.close,
+  } satisfies Feature;
 }

@@ -1,7 +1,8 @@
+import { buffer } from 'node:stream/consumers';
 import { kindOfName } from '@hearthroll/contracts';
 import { fileTypeFromBuffer } from 'file-type';
 import { readDirectory } from './tiff';
-import type { MediaType } from './types';
+import type { MediaSource, MediaType } from './types';
 
 /** How much of a file's start tells its format. */
 export const HEAD_BYTES = 64 * 1024;
@@ -132,6 +133,11 @@ export async function identify(head: Buffer, fileName: string): Promise<Format> 
       decoder: null,
     }
   );
+}
+
+export async function formatOf(source: MediaSource, fileName = ''): Promise<Format> {
+  const length = Math.min(source.size, HEAD_BYTES);
+  return identify(length ? await buffer(source.read(0, length)) : Buffer.alloc(0), fileName);
 }
 
 /** By content; the name counts only where the content says nothing. */

@@ -1,4 +1,4 @@
-import { EMPTY_EXIF, type PictureProblem } from '@hearthroll/contracts';
+import { type Edit, EMPTY_EXIF, type PictureProblem, type Trim } from '@hearthroll/contracts';
 import type { Format } from './format';
 import type { FileDates } from './taken-at';
 import type { MediaReport, MediaType, Pictures } from './types';
@@ -21,6 +21,8 @@ export interface Job {
   format: Format;
   /** For a full picture. */
   maxPixels?: number;
+  edit?: Edit;
+  trim?: Trim;
 }
 
 /** What a file says of itself. */
@@ -47,10 +49,21 @@ export const NO_FACTS: Facts = {
   contentId: null,
 };
 
+/** A new file, as some bytes of its own followed by stretches of its source. */
+export interface Splice {
+  head: Uint8Array;
+  ranges: { start: number; end: number }[];
+}
+
 /** What each of the worker's functions makes. */
 export interface Products {
   makePictures: Pictures;
   makeFull: Uint8Array;
+  makeFilmstrip: Uint8Array;
+  makeEdit: Uint8Array;
+  /** In milliseconds. Null where only ffmpeg can trim the file. */
+  findKeyframes: number[] | null;
+  planTrim: Splice;
 }
 
 export type Outcome<Product> =

@@ -5,11 +5,11 @@ import type { MediaSource, MediaType } from './types';
 const MAX_SCAN_BYTES = 64 * 1024 * 1024;
 
 /** These are read by their index and never searched, and a fragmented one takes long reads. */
-const INDEXED = /^video\/(mp4|quicktime|3gpp2?)$/;
+export const isIndexed = (mimeType: string) => /^video\/(mp4|quicktime|3gpp2?)$/.test(mimeType);
 
 /** In a broken video, ffmpeg would search for a frame right to the end, however far that is. */
 export function withScanLimit(source: MediaSource, { kind, mimeType }: MediaType): MediaSource {
-  if (kind !== 'video' || INDEXED.test(mimeType)) return source;
+  if (kind !== 'video' || isIndexed(mimeType)) return source;
   return {
     size: source.size,
     async *read(start, end) {

@@ -26,7 +26,7 @@ export interface FileDates {
   placeZone: string | null;
 }
 
-function isPlausible({ clockMs, clock }: Timestamp, nowMs: number): boolean {
+export function isPlausible({ clockMs, clock }: Timestamp, nowMs: number): boolean {
   // A zero that went through a zone is hours off. A local 1 January may be the date of a scan.
   const isZero =
     clock === 'utc'

@@ -7,6 +7,9 @@ export interface MediaSource {
   read(start: number, end: number): AsyncIterable<Buffer>;
 }
 
+/** Takes a file while it is being made. */
+export type Consume<Result> = (bytes: AsyncIterable<Uint8Array>) => Promise<Result>;
+
 export interface MediaType {
   kind: AssetKind;
   mimeType: string;
@@ -45,6 +48,8 @@ export interface MediaReport extends MediaType {
   /** Where a motion photo keeps its MP4. */
   embeddedClip: { offset: number; length: number } | null;
   pairing: PairingClue[];
+  /** The same for a re-saved file of the same name. Null where a file has no capture time. */
+  shot: string | null;
   /** Exactly one of these two is null. */
   pictures: Pictures | null;
   problem: PictureProblem | null;
@@ -61,5 +66,7 @@ export interface MediaProcessor {
    * none can be made.
    */
   renderFull(source: MediaSource, maxPixels?: number): Promise<Uint8Array | null>;
+  /** A JPEG of a video's frames side by side; null for anything else. */
+  renderFilmstrip(source: MediaSource): Promise<Uint8Array | null>;
   close(): Promise<void>;
 }

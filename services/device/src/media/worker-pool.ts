@@ -15,8 +15,12 @@ const IDLE_MS = 15_000;
 type Task = Omit<Job, 'url' | 'size'>;
 type Result<Product> = Outcome<Product> & { facts: Facts };
 
-interface WorkerPool<Product> {
-  run(source: MediaSource, task: Task): Promise<Result<Product>>;
+interface WorkerPool {
+  run<Name extends keyof Products>(
+    name: Name,
+    source: MediaSource,
+    task: Task,
+  ): Promise<Result<Products[Name]>>;
   close(): Promise<void>;
 }
 
@@ -42,13 +46,8 @@ function createSlot(): Tinypool {
   return slot;
 }
 
-/** Child processes for one of the worker's functions, started on demand and let go when idle. */
-export function createWorkerPool<Name extends keyof Products>(
-  name: Name,
-  concurrency: number,
-): WorkerPool<Products[Name]> {
-  type Product = Products[Name];
-
+/** Child processes for the worker's functions, started on demand and let go when idle. */
+export function createWorkerPool(concurrency: number): WorkerPool {
   const filename = createRequire(import.meta.url).resolve('#workers/media');
   const slots = Array.from({ length: concurrency }, createSlot);
   const busy = new Set<Tinypool>();
@@ -56,8 +55,9 @@ export function createWorkerPool<Name extends keyof Products>(
   const limit = pLimit(concurrency);
   const closing = new AbortController();
 
-  async function attempt(
+  async function attempt<Product>(
     slot: Tinypool,
+    name: keyof Products,
     source: MediaSource,
     task: Task,
     isLast: boolean,
@@ -103,11 +103,11 @@ export function createWorkerPool<Name extends keyof Products>(
     // The worker died. A shutdown's signal or another program's memory can do that to any file.
     return isLast
       ? { facts, product: null, problem: 'DAMAGED' }
-      : attempt(slot, source, task, true);
+      : attempt(slot, name, source, task, true);
   }
 
   return {
-    async run(source, task) {
+    async run(name, source, task) {
       closing.signal.throwIfAborted();
       if (!task.format.decoder)
         return { facts: NO_FACTS, product: null, problem: 'UNKNOWN_FORMAT' };
@@ -115,7 +115,8 @@ export function createWorkerPool<Name extends keyof Products>(
         const slot = slots.find((candidate) => !busy.has(candidate));
         invariant(slot, 'There is a slot for every file that the limit lets through');
         busy.add(slot);
-        return attempt(slot, source, task, false).finally(() => busy.delete(slot));
+        const running = attempt<Products[typeof name]>(slot, name, source, task, false);
+        return running.finally(() => busy.delete(slot));
       });
     },
     async close() {

@@ -1,5 +1,6 @@
 import { UPLOAD_BLOCK_BYTES } from '@hearthroll/contracts';
 import type { PictureName } from '../disks/paths';
+import { ageHeader } from './age-header';
 import { decrypt, deriveKey, encrypt, NONCE_BYTES, seal, TAG_BYTES, unseal } from './cipher';
 
 export const CHUNK_BYTES = UPLOAD_BLOCK_BYTES;
@@ -45,6 +46,18 @@ export class FileKey {
     const start = Buffer.alloc(2);
     start.writeUInt16BE(this.payloadStart);
     return seal(key, context, Buffer.concat([this.#secret, this.#salt, start]));
+  }
+
+  /** Everything before chunk 0, made anew, for writing the very same file again. */
+  remakeHeader(recipient: string): Buffer {
+    const header = Buffer.concat([ageHeader(this.#secret, recipient), this.#salt]);
+    if (header.length !== this.payloadStart) throw new Error('The header has another length');
+    return header;
+  }
+
+  /** The key of a headerless file that is made from this one. Each such file needs a new salt. */
+  withSalt(salt: Uint8Array): FileKey {
+    return new FileKey(this.#secret, salt, 0);
   }
 
   positionOfChunk(index: number): number {

@@ -1,11 +1,17 @@
-import { noop } from 'es-toolkit';
+import { invariant, noop } from 'es-toolkit';
 import type { Sharp } from 'sharp';
 import { encodeFull, encodePictures } from '../media/decode/encode';
+import { renderFilmstrip } from '../media/decode/filmstrip';
 import { open } from '../media/decode/open';
 import { problemOf } from '../media/decode/problem';
 import { fullTarget, PREVIEW, type Target } from '../media/decode/sizes';
+import { renderEdit } from '../media/edit/render';
 import { MEMORY_LIMIT_BYTES } from '../media/job';
 import type { Job, Notice, Outcome, Reply } from '../media/job';
+import { readMovieIndex } from '../media/metadata/video-tags';
+import { cutMovie, startsIn } from '../media/trim/cut-movie';
+import { readMovie } from '../media/trim/read-movie';
+import { writeMovie } from '../media/trim/write-movie';
 
 const MEMORY_CHECK_MS = 100;
 
@@ -14,20 +20,14 @@ Object.assign(console, { log: noop, warn: noop, error: noop });
 
 const notify = (notice: Notice) => process.send?.(notice);
 
-async function make<Product>(
-  job: Job,
-  target: Target,
-  encode: (image: Sharp) => Promise<Product>,
-): Promise<Reply<Product>> {
+async function make<Product>(work: () => Promise<Product>): Promise<Reply<Product>> {
   notify({ started: true });
   const watch = setInterval(() => {
     if (process.memoryUsage.rss() > MEMORY_LIMIT_BYTES) notify({ outOfMemory: true });
   }, MEMORY_CHECK_MS);
   let outcome: Outcome<Product>;
   try {
-    const file = await open(job);
-    notify({ facts: file.facts });
-    outcome = { product: await encode(await file.decode(target)), problem: null };
+    outcome = { product: await work(), problem: null };
   } catch (error) {
     outcome = { product: null, problem: problemOf(error) };
   }
@@ -35,5 +35,27 @@ async function make<Product>(
   return { outcome, memoryBytes: process.memoryUsage.rss() };
 }
 
-export const makePictures = (job: Job) => make(job, PREVIEW, encodePictures);
-export const makeFull = (job: Job) => make(job, fullTarget(job.maxPixels), encodeFull);
+async function decode(job: Job, target: Target): Promise<Sharp> {
+  const file = await open(job);
+  notify({ facts: file.facts });
+  return file.decode(target);
+}
+
+export const makePictures = (job: Job) => make(() => decode(job, PREVIEW).then(encodePictures));
+export const makeFull = (job: Job) =>
+  make(() => decode(job, fullTarget(job.maxPixels)).then(encodeFull));
+export const makeFilmstrip = (job: Job) => make(() => renderFilmstrip(job));
+export const makeEdit = (job: Job) => make(() => renderEdit(job, job.edit ?? {}));
+
+export const findKeyframes = (job: Job) =>
+  make(async () => {
+    const movie = readMovie(await readMovieIndex(job));
+    return movie && startsIn(movie).map(({ ms }) => ms);
+  });
+
+export const planTrim = (job: Job) =>
+  make(async () => {
+    const movie = readMovie(await readMovieIndex(job));
+    invariant(movie && job.trim, 'Only a movie with an index is trimmed here');
+    return writeMovie(movie, cutMovie(movie, job.trim), job.size);
+  });

@@ -1,4 +1,4 @@
-import { mapKeys } from 'es-toolkit';
+import { mapKeys, maxBy } from 'es-toolkit';
 import type { Job } from '../job';
 import type { Pixels } from './pixels';
 import { ProblemError } from './problem';
@@ -29,10 +29,16 @@ export interface Stream {
 
 interface ProbeOutput {
   streams?: Stream[];
-  format?: { format_name: string; duration?: string; tags?: Record<string, string> };
+  format?: {
+    format_name: string;
+    start_time?: string;
+    duration?: string;
+    tags?: Record<string, string>;
+  };
 }
 
-function inputOptions({ format, url }: Job): string[] {
+/** Opens the job's file, and lets ffmpeg open nothing else. Options for the input go before it. */
+export function inputOptions({ format, url }: Job): string[] {
   return [
     ...['-v', 'quiet', '-threads', '1', '-protocol_whitelist', 'http,tcp'],
     ...['-format_whitelist', format.decoder === 'frame' ? STILLS : CONTAINERS, '-i', url],
@@ -47,17 +53,31 @@ export async function probe(job: Job) {
   return {
     streams,
     isMovie: format.format_name.startsWith('mov'),
+    startSeconds: Number(format.start_time) || 0,
     seconds: Number(format.duration),
     tags: mapKeys(format.tags ?? {}, (_, key) => key.toLowerCase()),
   };
 }
 
-/** One upright frame in the stream's own colours, or null if none decodes there. */
+export const pixelsIn = ({ width = 0, height = 0 }: Stream) => width * height;
+
+export function mainFootage(streams: Stream[]): Stream | undefined {
+  const footage = streams.filter(
+    ({ codec_type, disposition }) => codec_type === 'video' && !disposition?.attached_pic,
+  );
+  return maxBy(footage, (stream) => (stream.codec_name ? pixelsIn(stream) : -1));
+}
+
+/**
+ * One upright frame in the stream's own colours, or null if none decodes there. A rough one is the
+ * keyframe before that time.
+ */
 export async function grabFrame(
   job: Job,
   stream: Stream,
   { width, height }: Size,
   atSeconds: number,
+  isRough = false,
 ): Promise<Pixels | null> {
   // Players take HD without a tag as BT.709; ffmpeg alone would take it as BT.601.
   const isUntaggedHd =
@@ -72,7 +92,9 @@ export async function grabFrame(
   const data = await runTool('ffmpeg', [
     ...['-nostdin', '-filter_threads', '1', '-t', String(SEARCH_SECONDS)],
     ...(atSeconds ? ['-ss', atSeconds.toFixed(3)] : []),
+    ...(isRough ? ['-noaccurate_seek'] : []),
     ...inputOptions(job),
+    ...(isRough ? ['-fps_mode', 'passthrough'] : []),
     ...['-map', `0:${stream.index}`, '-frames:v', '1', '-vf', filters.join(',')],
     ...['-threads', '1', '-pix_fmt', 'rgb24', '-f', 'rawvideo', 'pipe:1'],
   ]);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 // eslint-disable-next-line @typescript-eslint/no-restricted-imports -- this file is in memory, never on a disk.
-import { open, statfs, unlink } from 'node:fs/promises';
+import { type FileHandle, open, statfs, unlink } from 'node:fs/promises';
 import { ProblemError } from './problem';
 
 const MEMORY_FOLDER = '/dev/shm';
@@ -12,17 +12,17 @@ const TMPFS_MAGIC = 0x01021994;
  */
 export async function withMemoryFile<Result>(
   bytes: Buffer,
-  use: (path: string) => Promise<Result>,
+  use: (path: string, file: FileHandle) => Promise<Result>,
 ): Promise<Result> {
   const system = await statfs(MEMORY_FOLDER).catch(() => null);
   if (system?.type !== TMPFS_MAGIC) throw new ProblemError('DECODER_MISSING');
   if (system.bavail * system.bsize < bytes.length) throw new ProblemError('TOO_LARGE');
   const path = `${MEMORY_FOLDER}/${randomUUID()}`;
-  const file = await open(path, 'wx', 0o600);
+  const file = await open(path, 'wx+', 0o600);
   try {
     await unlink(path);
     await file.writeFile(bytes);
-    return await use(`/proc/${process.pid}/fd/${file.fd}`);
+    return await use(`/proc/${process.pid}/fd/${file.fd}`, file);
   } finally {
     await file.close();
   }

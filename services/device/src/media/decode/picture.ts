@@ -1,5 +1,5 @@
 import { MAX_PICTURE_PIXELS } from '@hearthroll/contracts';
-import sharp, { type Metadata, type Sharp } from 'sharp';
+import sharp, { type Metadata, type Sharp, type SharpOptions } from 'sharp';
 import { findEmbeddedClip } from '../metadata/motion-clip';
 import { readPictureTags } from '../metadata/picture-tags';
 import { positive } from '../metadata/values';
@@ -31,6 +31,13 @@ export function readHeader(bytes: Buffer): Promise<Metadata | null> {
     .catch(() => null);
 }
 
+export const loadOptions = (header: Metadata): SharpOptions => ({
+  autoOrient: true,
+  ...OWN_LIMITS,
+  // Many cameras' JPEGs have harmless flaws, and the start of a cut one is worth seeing.
+  failOn: header.format === 'jpeg' ? 'none' : 'error',
+});
+
 export interface Picture {
   bytes: Buffer;
   header: Metadata;
@@ -47,13 +54,7 @@ export async function decodePicture(
   const convertsLast = isHeic || (target === PREVIEW && header.space === 'srgb');
   const whole = isHeic
     ? await decodeHeic(bytes, header)
-    : sharp(bytes, {
-        autoOrient: true,
-        ignoreIcc: convertsLast,
-        ...OWN_LIMITS,
-        // Many cameras' JPEGs have harmless flaws, and the start of a cut one is worth seeing.
-        failOn: header.format === 'jpeg' ? 'none' : 'error',
-      });
+    : sharp(bytes, { ...loadOptions(header), ignoreIcc: convertsLast });
   const image = opaque(whole).resize(sizeFor(target, header.autoOrient));
 
   if (header.icc) return convertsLast ? applyProfile(image, header.icc) : image;

@@ -3,39 +3,76 @@ import { ProblemError } from './problem';
 
 const COMMAND_NOT_FOUND = 127;
 
-/** A core dump would put plaintext on a disk. The CPU limit ends a tool that lost its parent. */
-const UNDER_LIMITS = [
-  'ulimit -c 0',
-  `ulimit -d ${MEMORY_LIMIT_BYTES / 1024}`,
-  `ulimit -t ${(2 * TIME_LIMIT_MS) / 1000}`,
-  'exec "$@"',
-].join('; ');
+type Tool = 'ffmpeg' | 'ffprobe' | 'perl' | 'dcraw_emu';
+
+export interface ToolOptions {
+  input?: Buffer;
+  /** Otherwise the caller judges the output: these tools also fail over flaws that leave it usable. */
+  mustSucceed?: boolean;
+}
+
+/** A core dump would put plaintext on a disk. */
+const LIMITS = ['ulimit -c 0', `ulimit -d ${MEMORY_LIMIT_BYTES / 1024}`];
+/** Ends a tool that lost its parent. One that streams ends when its pipe breaks. */
+const CPU_LIMIT = `ulimit -t ${(2 * TIME_LIMIT_MS) / 1000}`;
+
+const script = (...lines: string[]) => ['-c', [...LIMITS, ...lines].join('; '), 'sh'];
+
+const options = () =>
+  ({
+    // With `http_proxy` in its environment, ffmpeg would send its reads there.
+    extendEnv: false,
+    env: { PATH: process.env.PATH, OMP_NUM_THREADS: '1' },
+    encoding: 'buffer',
+    stderr: 'ignore',
+    stripFinalNewline: false,
+    killSignal: 'SIGKILL',
+    reject: false,
+  }) as const;
 
 /** Runs a program under limits, and returns what it prints. */
 export async function runTool(
-  command: 'ffmpeg' | 'ffprobe' | 'perl' | 'dcraw_emu',
+  command: Tool,
   args: string[],
-  input?: Buffer,
+  { input, mustSucceed }: ToolOptions = {},
 ): Promise<Buffer> {
   const { execa } = await import('execa');
   const { stdout, exitCode, isMaxBuffer } = await execa(
     '/bin/sh',
-    ['-c', UNDER_LIMITS, 'sh', command, ...args],
-    {
-      input: input ?? '',
-      // With `http_proxy` in its environment, ffmpeg would send its reads there.
-      extendEnv: false,
-      env: { PATH: process.env.PATH, OMP_NUM_THREADS: '1' },
-      encoding: 'buffer',
-      stderr: 'ignore',
-      stripFinalNewline: false,
-      maxBuffer: MEMORY_LIMIT_BYTES / 4,
-      killSignal: 'SIGKILL',
-      reject: false,
-    },
+    [...script(CPU_LIMIT, 'exec "$@"'), command, ...args],
+    { ...options(), input: input ?? '', maxBuffer: MEMORY_LIMIT_BYTES / 4 },
   );
   if (exitCode === COMMAND_NOT_FOUND) throw new ProblemError('DECODER_MISSING');
   if (isMaxBuffer) throw new ProblemError('TOO_LARGE');
-  // Callers judge the output: these tools also fail over flaws that leave it usable.
+  if (mustSucceed && exitCode !== 0) throw new ProblemError('DAMAGED');
   return Buffer.from(stdout.buffer, stdout.byteOffset, stdout.length);
+}
+
+/**
+ * For long work, at a low priority: what a program prints, as fast as it is read. It throws at the
+ * end unless the program succeeded, and ends the program if the reader stops early.
+ */
+export async function* streamTool(
+  command: Tool,
+  args: string[],
+  signal: AbortSignal,
+): AsyncGenerator<Buffer> {
+  const { execa } = await import('execa');
+  signal.throwIfAborted();
+  const tool = execa('/bin/sh', [...script('exec nice "$@"'), command, ...args], {
+    ...options(),
+    stdin: 'ignore',
+    buffer: false,
+    cancelSignal: signal,
+  });
+  try {
+    for await (const piece of tool.stdout) yield piece as Buffer;
+    const { exitCode } = await tool;
+    signal.throwIfAborted();
+    if (exitCode === COMMAND_NOT_FOUND) throw new ProblemError('DECODER_MISSING');
+    if (exitCode !== 0) throw new ProblemError('DAMAGED');
+  } finally {
+    tool.kill();
+    await tool;
+  }
 }

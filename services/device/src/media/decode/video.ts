@@ -1,10 +1,9 @@
 import { MAX_PICTURE_PIXELS } from '@hearthroll/contracts';
-import { maxBy } from 'es-toolkit';
 import type { Job } from '../job';
 import { positive } from '../metadata/values';
 import { readVideoTags } from '../metadata/video-tags';
 import { colourSpaceOf, toSrgb } from './colour';
-import { grabFrame, probe, type Stream } from './ffmpeg';
+import { grabFrame, mainFootage, pixelsIn, probe, type Stream } from './ffmpeg';
 import type { OpenFile } from './open';
 import { fromPixels, type Pixels } from './pixels';
 import { ProblemError } from './problem';
@@ -14,15 +13,13 @@ import { sizeFor, turned, type Size } from './sizes';
 const AFTER_FADE_SECONDS = 2;
 const BLANK_SPREAD = 24;
 
-const pixelsIn = ({ width = 0, height = 0 }: Stream) => width * height;
-
 function isBlank({ data }: Pixels): boolean {
   const first = data.readUInt8();
   return data.every((level) => Math.abs(level - first) < BLANK_SPREAD);
 }
 
 /** Camcorders store pixels that are not square, and phones store upright video on its side. */
-function displayedSize(stream: Stream): Size | null {
+export function displayedSize(stream: Stream): Size | null {
   const [across = NaN, down = NaN] = (stream.sample_aspect_ratio ?? '').split(':').map(Number);
   const stretch = across / down >= 1 / 4 && across / down <= 4 ? across / down : 1;
   const [width, height] = [positive((stream.width ?? 0) * stretch), positive(stream.height)];
@@ -34,10 +31,7 @@ function displayedSize(stream: Stream): Size | null {
 /** Also opens the still formats that only ffmpeg reads. */
 export async function openVideo(job: Job): Promise<OpenFile> {
   const { streams, seconds, tags, isMovie } = await probe(job);
-  const footage = streams.filter(
-    ({ codec_type, disposition }) => codec_type === 'video' && !disposition?.attached_pic,
-  );
-  const stream = maxBy(footage, (candidate) => (candidate.codec_name ? pixelsIn(candidate) : -1));
+  const stream = mainFootage(streams);
   const size = stream && displayedSize(stream);
   const durationMs = job.format.kind === 'video' ? positive(seconds * 1000) : null;
 

@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit';
 import { withMemoryFile } from '../decode/memory-file';
-import { runTool } from '../decode/tool';
+import { runTool, type ToolOptions } from '../decode/tool';
 import { NO_FACTS, type Facts } from '../job';
 import { parseTimestamp } from '../timestamp';
 import { cameraDetails, cleanText, placeAt } from './values';
@@ -31,17 +31,21 @@ export interface ExiftoolReading {
   binaries: Buffer[];
 }
 
+export async function runExiftool(args: string[], options: ToolOptions): Promise<Buffer> {
+  const { exiftoolPath } = await import('exiftool-vendored');
+  return runTool('perl', [await exiftoolPath(), '-config', '', ...args], options);
+}
+
 /** For what only ExifTool knows: RAW files, cameras' videos and makers' own notes. */
 export async function readWithExiftool(
   bytes: Buffer,
   moreTags: string[] = [],
 ): Promise<ExiftoolReading> {
-  const { exiftoolPath } = await import('exiftool-vendored');
   const asked = [...FACT_TAGS, ...moreTags].map((name) => `-${name}`);
-  const args = [await exiftoolPath(), '-config', '', '-json', '-binary', '-duplicates', '-G4'];
-  const read = (path: string, input?: Buffer) => runTool('perl', [...args, ...asked, path], input);
+  const args = ['-json', '-binary', '-duplicates', '-G4', ...asked];
+  const read = (path: string, input?: Buffer) => runExiftool([...args, path], { input });
   // A pipe is second best: there, one wrong offset in a maker's notes asks for gigabytes.
-  const output = await withMemoryFile(bytes, read).catch(() => read('-', bytes));
+  const output = await withMemoryFile(bytes, (path) => read(path)).catch(() => read('-', bytes));
   const [tags = {}] = JSON.parse(output.toString()) as Record<string, unknown>[];
   const tag = (name: string) => tags[`:${name}`] ?? tags[name];
 

@@ -12,7 +12,7 @@ const STREAM_START_BYTES = 2 * 1024 * 1024;
 const DESCRIBING_BOXES = ['ftyp', 'moov', 'uuid', 'meta', 'udta'];
 
 /** An MP4 or QuickTime file without its footage, wherever in the file the rest is. */
-async function readMovieIndex(job: Job): Promise<Buffer> {
+export async function readMovieIndex(job: Job): Promise<Buffer> {
   const parts: Buffer[] = [];
   let room = MAX_MOVIE_INDEX_BYTES;
   for (let at = 0, count = 0; at < job.size && count < MAX_BOXES; count++) {

@@ -1,0 +1,126 @@
+import { extname } from 'node:path';
+import { type Edit, MAX_FILE_NAME_CHARS, type Trim } from '@hearthroll/contracts';
+import { pick } from 'es-toolkit';
+import pLimit from 'p-limit';
+import type { Context, KeyHolder } from '../context';
+import { paths } from '../disks/paths';
+import { openFile, openStoredFile, picturePaths } from '../files/stored-file';
+import { writeFile } from '../files/write-file';
+import type { MediaProcessor } from '../media';
+import { ProblemError } from '../media/decode/problem';
+import { createMediaEditor, type Trimmable } from '../media/editor';
+import { isMadeFileId, madeFileId } from '../restore/made-files';
+import type { FileKey } from '../vault/file-key';
+import type { History, Version } from './queries';
+
+/** Finding the keyframes of a video with no index takes a read of the whole file. */
+const REMEMBERED_VIDEOS = 8;
+
+/** An edited file that is on the disks with its pictures, but not yet in the library. */
+export interface Rendered extends Pick<Version, 'details' | 'width' | 'height' | 'duration_ms'> {
+  edit: Edit;
+  fileId: string;
+  fileKey: FileKey;
+  thumbHash: string;
+}
+
+type Bytes = Parameters<typeof writeFile>[3];
+export type OnProgress = (fraction: number) => void;
+
+/** Named after the original, since iOS calls each of its own edits FullSizeRender. */
+function editedName({ original, base }: History, mimeType: string): string {
+  const subtype = mimeType.slice(mimeType.indexOf('/') + 1).replace('jpeg', 'jpg');
+  const keepsFormat = mimeType === base.details.mimeType || !mimeType.startsWith('image/');
+  const ending = `-edited${keepsFormat ? extname(base.details.fileName) : `.${subtype}`}`;
+  const { fileName } = original.details;
+  const stem = [...fileName.slice(0, fileName.length - extname(fileName).length)];
+  return stem.slice(0, MAX_FILE_NAME_CHARS - ending.length).join('') + ending;
+}
+
+async function* reporting(bytes: Bytes, expectedBytes: number, onProgress: OnProgress) {
+  let count = 0;
+  for await (const piece of bytes) {
+    onProgress((count += piece.length) / expectedBytes);
+    yield piece;
+  }
+}
+
+export function createRenderer(context: Context, media: MediaProcessor) {
+  const { mirror, catalog } = context;
+  const editor = createMediaEditor();
+  const videos = new Map<string, Promise<Trimmable>>();
+  const oneTrimAtATime = pLimit(1);
+
+  const discard = (accountId: string, fileId: string) =>
+    mirror.remove([
+      paths.incoming(accountId, fileId),
+      paths.original(accountId, fileId),
+      ...picturePaths(accountId, fileId),
+    ]);
+
+  /** The file is read back and decoded, so that one which does not open never replaces anything. */
+  async function store(holder: KeyHolder, history: History, bytes: Bytes) {
+    const { accountId, key } = holder;
+    const fileId = madeFileId();
+    const path = paths.incoming(accountId, fileId);
+    const { fileKey, size, sha256 } = await writeFile(mirror, key, path, bytes);
+    try {
+      await mirror.move(path, paths.original(accountId, fileId));
+      const file = openFile(context, { accountId, fileId, size, key: fileKey });
+      const report = await media.analyse(file, { filename: '' });
+      const { pictures, problem, mimeType } = report;
+      if (!pictures) throw new ProblemError(problem ?? 'DAMAGED');
+      await file.writePictures(pictures);
+      const fileName = editedName(history, mimeType);
+      const details = { contentHash: sha256, fileName, mimeType, byteSize: size };
+      const { thumbHash } = pictures;
+      return { fileId, fileKey, details, thumbHash, ...pick(report, ['width', 'height']) };
+    } catch (error) {
+      await Promise.allSettled([discard(accountId, fileId)]);
+      throw error;
+    }
+  }
+
+  function openVideo(holder: KeyHolder, { file }: Version): Promise<Trimmable> {
+    const video = videos.get(file.id) ?? editor.openVideo(openStoredFile(context, holder, file));
+    videos.set(file.id, video);
+    video.catch(() => videos.delete(file.id));
+    for (const id of [...videos.keys()].slice(0, -REMEMBERED_VIDEOS)) videos.delete(id);
+    return video;
+  }
+
+  return {
+    openVideo,
+    discard,
+    close: editor.close,
+
+    async photo(holder: KeyHolder, history: History, edit: Edit): Promise<Rendered> {
+      const { file, details } = history.base;
+      const source = openStoredFile(context, holder, file);
+      const bytes = await editor.editPhoto(source, details.fileName, edit);
+      await mirror.assertRoomFor(bytes.length);
+      return { ...(await store(holder, history, [bytes])), edit, duration_ms: null };
+    },
+
+    video: (holder: KeyHolder, history: History, trim: Trim, onProgress: OnProgress) =>
+      oneTrimAtATime(async (): Promise<Rendered> => {
+        const { file, duration_ms: wholeMs } = history.base;
+        const duration_ms = trim.trimEndMs - trim.trimStartMs;
+        const expectedBytes = (file.byte_size * duration_ms) / (wholeMs ?? duration_ms);
+        await mirror.assertRoomFor(expectedBytes);
+        const video = await openVideo(holder, history.base);
+        const stored = await video.trim(openStoredFile(context, holder, file), trim, (bytes) =>
+          store(holder, history, reporting(bytes, expectedBytes, onProgress)),
+        );
+        return { ...stored, edit: { rotate: 0, ...trim }, duration_ms };
+      }),
+
+    /** Removes what a power cut left half written. Only for when nothing is being rendered. */
+    async clearUnfinished(): Promise<void> {
+      for (const accountId of await catalog.accountIds()) {
+        const ids = (await mirror.list(paths.incoming(accountId, ''))).filter(isMadeFileId);
+        if (ids.length > 0) await mirror.remove(ids.map((id) => paths.incoming(accountId, id)));
+      }
+    },
+  };
+}

@@ -1,0 +1,87 @@
+import type { Edit, Trim } from '@hearthroll/contracts';
+import pLimit from 'p-limit';
+import { ProblemError } from './decode/problem';
+import { formatOf } from './format';
+import { type Outcome, type Splice, TIME_LIMIT_MS } from './job';
+import { isIndexed } from './scan-limit';
+import { withToolJob } from './tool-job';
+import { remux, survey } from './trim/remux';
+import type { Consume, MediaSource } from './types';
+import { createWorkerPool } from './worker-pool';
+
+/** ffmpeg is taken to hang if it copies more slowly than this. */
+const SLOWEST_BYTES_PER_MS = 2000;
+
+/** A video whose keyframes are known. It holds no key, so it may be kept. */
+export interface Trimmable {
+  keyframesMs: number[];
+  /** The start must be one of `keyframesMs`. */
+  trim<Result>(source: MediaSource, trim: Trim, consume: Consume<Result>): Promise<Result>;
+}
+
+function productOf<Product>(outcome: Outcome<Product>): Product {
+  if (outcome.problem) throw new ProblemError(outcome.problem);
+  return outcome.product;
+}
+
+async function* spliced(source: MediaSource, { head, ranges }: Splice, signal: AbortSignal) {
+  yield head;
+  for (const { start, end } of ranges) {
+    for await (const piece of source.read(start, end)) {
+      signal.throwIfAborted();
+      yield piece;
+    }
+  }
+}
+
+/** Makes edited files. What is wrong with a source is thrown as a `ProblemError`. */
+export function createMediaEditor() {
+  const workers = createWorkerPool(1);
+  const closing = new AbortController();
+  const fewSurveysAtATime = pLimit(2);
+  const deadlineFor = ({ size }: MediaSource) =>
+    AbortSignal.any([
+      closing.signal,
+      AbortSignal.timeout(TIME_LIMIT_MS + Math.round(size / SLOWEST_BYTES_PER_MS)),
+    ]);
+
+  async function byIndex(source: MediaSource): Promise<Trimmable | null> {
+    const format = await formatOf(source);
+    if (!isIndexed(format.mimeType)) return null;
+    const keyframesMs = productOf(await workers.run('findKeyframes', source, { format }));
+    return (
+      keyframesMs && {
+        keyframesMs,
+        async trim(from, trim, consume) {
+          const splice = productOf(await workers.run('planTrim', from, { format, trim }));
+          return consume(spliced(from, splice, closing.signal));
+        },
+      }
+    );
+  }
+
+  async function byFfmpeg(source: MediaSource): Promise<Trimmable> {
+    const surveyed = await fewSurveysAtATime(() =>
+      withToolJob(source, deadlineFor(source), survey),
+    );
+    return {
+      keyframesMs: surveyed.starts.map(({ ms }) => ms),
+      trim: (from, trim, consume) =>
+        withToolJob(from, deadlineFor(from), (job, signal) =>
+          remux(job, surveyed, trim, signal, consume),
+        ),
+    };
+  }
+
+  return {
+    async editPhoto(source: MediaSource, fileName: string, edit: Edit): Promise<Uint8Array> {
+      const format = await formatOf(source, fileName);
+      return productOf(await workers.run('makeEdit', source, { format, edit }));
+    },
+    openVideo: async (source: MediaSource) => (await byIndex(source)) ?? byFfmpeg(source),
+    close: (): Promise<void> => {
+      closing.abort(new Error('The media editor is closed'));
+      return workers.close();
+    },
+  };
+}
