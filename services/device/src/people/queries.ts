@@ -1,0 +1,139 @@
+import type { PeopleQuery, RankedPageQuery } from '@hearthroll/contracts';
+import { sql } from 'kysely';
+import type { Database } from '../database/tables';
+
+export async function isRecognitionOn(db: Database, accountId: string): Promise<boolean> {
+  const accounts = db.selectFrom('accounts').select('face_recognition').where('id', '=', accountId);
+  return (await accounts.executeTakeFirst())?.face_recognition ?? false;
+}
+
+/** Those in the current version of an asset that is in the library. */
+const shownFaces = (db: Database, accountId: string) =>
+  db
+    .selectFrom('faces')
+    .innerJoin('assets', 'assets.id', 'faces.asset_id')
+    .where('faces.account_id', '=', accountId)
+    .where('assets.deleted_at', 'is', null)
+    // As a plain equality, PostgreSQL would expect next to no face to pass.
+    .where(sql<boolean>`(faces.version_id = assets.current_version_id) is not false`);
+
+export const assetIdsOfPerson = (db: Database, accountId: string, personId: string) =>
+  shownFaces(db, accountId).select('faces.asset_id').where('person_id', '=', personId);
+
+/** Each with their largest face. */
+function peopleWithCovers(db: Database, accountId: string) {
+  const cover = shownFaces(db, accountId)
+    .select('faces.id')
+    .where('person_id', '=', sql.ref<string>('people.id'))
+    .orderBy(sql`size_px desc, faces.id`)
+    .limit(1);
+  return db
+    .selectFrom('people')
+    .selectAll('people')
+    .select(cover.as('cover_id'))
+    .where('people.account_id', '=', accountId);
+}
+
+export async function findPerson(db: Database, accountId: string, id: string) {
+  const count = shownFaces(db, accountId)
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('person_id', '=', id);
+  return peopleWithCovers(db, accountId)
+    .select(count.$asScalar().as('face_count'))
+    .where('people.id', '=', id)
+    .executeTakeFirst();
+}
+
+export type PersonRow = NonNullable<Awaited<ReturnType<typeof findPerson>>>;
+
+const SHELVES = {
+  familiar: sql<boolean>`not is_hidden and (is_tended or face_count > 1)`,
+  seenOnce: sql<boolean>`not is_tended and face_count = 1`,
+  hidden: sql<boolean>`is_hidden`,
+};
+
+/** One more than the limit, if there are so many. */
+export function listPeople(db: Database, accountId: string, query: PeopleQuery) {
+  const counts = shownFaces(db, accountId)
+    .select(({ fn }) => ['person_id', fn.countAll<number>().as('face_count')])
+    .groupBy('person_id');
+  return peopleWithCovers(db, accountId)
+    .innerJoin(counts.as('counts'), 'counts.person_id', 'people.id')
+    .select('face_count')
+    .where(SHELVES[query.shelf])
+    .orderBy(sql`people.sealed is null, face_count desc, people.id`)
+    .offset(query.cursor)
+    .limit(query.limit + 1)
+    .execute();
+}
+
+export function listNamedPeople(db: Database, accountId: string) {
+  return peopleWithCovers(db, accountId)
+    .where('is_hidden', '=', false)
+    .where('people.sealed', 'is not', null)
+    .$narrowType<{ sealed: Buffer }>()
+    .execute();
+}
+
+/** One more than the limit, if there are so many. */
+export function listFaces(db: Database, accountId: string, id: string, query: RankedPageQuery) {
+  return shownFaces(db, accountId)
+    .select(['faces.id', 'asset_id as assetId'])
+    .where('person_id', '=', id)
+    .orderBy(sql`taken_at desc, faces.id`)
+    .offset(query.cursor)
+    .limit(query.limit + 1)
+    .execute();
+}
+
+export function findCrop(db: Database, accountId: string, faceId: string) {
+  return db
+    .selectFrom('face_crops')
+    .selectAll()
+    .where(({ and }) => and({ id: faceId, account_id: accountId }))
+    .executeTakeFirst();
+}
+
+export function facesAfter(db: Database, accountId: string, afterId: string, limit: number) {
+  const faces = db.selectFrom('faces').select(['id', 'group_id', 'person_id', 'sealed']);
+  return faces
+    .where('account_id', '=', accountId)
+    .where('id', '>', afterId)
+    .orderBy('id')
+    .limit(limit)
+    .execute();
+}
+
+/** Also those that an edit has cut away. */
+export function facesOfAsset(db: Database, assetId: string) {
+  return db.selectFrom('faces').selectAll().where('asset_id', '=', assetId).execute();
+}
+
+export async function findUntended(db: Database, personIds: string[]): Promise<string[]> {
+  const people = db.selectFrom('people').select('id').where('id', 'in', personIds);
+  return (await people.where('is_tended', '=', false).execute()).map(({ id }) => id);
+}
+
+export async function arePicturedTogether(db: Database, oneId: string, otherId: string) {
+  const pair = await db
+    .selectFrom('faces as one')
+    .innerJoin('faces as other', 'other.asset_id', 'one.asset_id')
+    .select('one.id')
+    .where('one.person_id', '=', oneId)
+    .where('other.person_id', '=', otherId)
+    .limit(1)
+    .executeTakeFirst();
+  return pair !== undefined;
+}
+
+export async function findLargestGroup(db: Database, personId: string) {
+  const group = await db
+    .selectFrom('faces')
+    .select('group_id')
+    .where('person_id', '=', personId)
+    .groupBy('group_id')
+    .orderBy(sql`count(*) desc`)
+    .limit(1)
+    .executeTakeFirst();
+  return group?.group_id;
+}
