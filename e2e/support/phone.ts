@@ -4,7 +4,11 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import type { DeviceAddress, NetworkKind } from '@hearthroll/client';
-import { authEmulatorUrl, functionsEmulatorUrl } from '@hearthroll/dev/firebase/emulators';
+import {
+  authEmulatorUrl,
+  firestoreEmulatorUrl,
+  functionsEmulatorUrl,
+} from '@hearthroll/dev/firebase/emulators';
 import { builtPages } from '@hearthroll/dev/preview/build';
 import { SAVED_ALBUM, type Conditions, type DevPhone } from '@hearthroll/dev/preview/protocol';
 import type { ForwardedRequest } from '@hearthroll/dev/preview/server/forwarder';
@@ -50,6 +54,7 @@ export async function openPhone(around: Surroundings, options: PhoneOptions) {
     rollDir,
     installId: randomUUID(),
     authEmulatorUrl: authEmulatorUrl(),
+    firestoreEmulatorUrl: firestoreEmulatorUrl(),
     functionsUrl: functionsEmulatorUrl(),
     deviceAddress: around.deviceAddress,
     pages: builtPages(around.buildDir),

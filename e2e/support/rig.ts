@@ -4,6 +4,7 @@ import { createCleanup } from '@hearthroll/dev/cleanup';
 import { ensureEmulators, functionsEmulatorUrl } from '@hearthroll/dev/firebase/emulators';
 import { ensurePreviewBuild } from '@hearthroll/dev/preview/build';
 import { launchChromium } from '@hearthroll/dev/preview/chromium';
+import { createStandInDisks } from '@hearthroll/dev/stand-ins/disks';
 import { startTestDevice } from '@hearthroll/dev/testing/device';
 import { inviteMember, signUp } from './accounts';
 import { openPhone, type PhoneOptions } from './phone';
@@ -17,22 +18,28 @@ export async function startRig() {
     const emulators = await ensureEmulators();
     cleanup.add(() => emulators.stop());
     const buildDir = await ensurePreviewBuild(cleanup);
-    const device = await startTestDevice({ functionsUrl: functionsEmulatorUrl() });
+    const disks = createStandInDisks();
+    const device = await startTestDevice({
+      ...disks.options,
+      functionsUrl: functionsEmulatorUrl(),
+    });
     cleanup.add(() => device.stop());
     const browser = await launchChromium();
     cleanup.add(() => browser.close());
     const transport = createNodeTransport();
     cleanup.add(() => transport.close());
 
-    const newAccount = (role?: Role) => signUp(device, transport, role);
+    const newAccount = (role?: Role, home = device) => signUp(home, transport, role);
     return {
       device,
+      disks,
       newAccount,
       /** A login whose account has no key yet, for a first sign-in. */
       inviteMember: () => inviteMember(device),
       async newPhone(options: PhoneOptions = {}) {
         const account = options.account ?? (await newAccount());
-        const around = { browser, buildDir, deviceAddress: device.address, account };
+        const deviceAddress = account.session.device.address ?? device.address;
+        const around = { browser, buildDir, deviceAddress, account };
         const phone = await openPhone(around, options);
         cleanup.add(() => phone.close());
         return phone;

@@ -1,5 +1,5 @@
 import { hasErrorCode } from '@hearthroll/contracts';
-import { Command, CommanderError } from 'commander';
+import { Command, CommanderError, Option } from 'commander';
 import manifest from '../package.json' with { type: 'json' };
 import type { LoginOptions } from './commands/login';
 import type { CommandContext, Connection, Terminal } from './context';
@@ -80,8 +80,15 @@ export async function runCli(
     .command('import')
     .description('send photos and videos to the device, unchanged')
     .argument('<path...>', 'files and folders')
-    .option('--wait', 'return only when the device has read them and made their previews')
-    .action(async (paths: string[], options: { wait?: boolean }) => {
+    .option('--wait', 'return only when a search can find them')
+    // A flag of its own: with an optional value, `--wait PATH` would take the path for it.
+    .addOption(
+      new Option('--wait=previews', 'return when they have been read and have previews').implies({
+        wait: 'previews',
+      }),
+    )
+    .option('--folder <name>', 'put them in this camera folder, which is made if need be')
+    .action(async (paths: string[], options: { wait?: true | 'previews'; folder?: string }) => {
       const { importPaths } = await import('./commands/import');
       exitCode = await importPaths(await signedIn(), paths, options);
     });
@@ -96,12 +103,34 @@ export async function runCli(
     });
 
   program
+    .command('search')
+    .description('find photos and videos by what, where, who and when')
+    .argument('<text...>', 'such as: dog lisbon 2023')
+    .option('--json', 'print one JSON array of assets')
+    .action(async (words: string[], options: { json?: boolean }) => {
+      const { search } = await import('./commands/search');
+      await search(await signedIn(), words, options);
+    });
+
+  program
     .command('export')
     .description('save every original and part, overwriting nothing')
     .argument('<dir>', 'the folder to save them in')
     .action(async (folder: string) => {
       const { exportLibrary } = await import('./commands/export');
       exitCode = await exportLibrary(await signedIn(), folder);
+    });
+
+  program
+    .command('recover')
+    .description("save an account's originals from one disk, with no device and no sign-in")
+    .argument('<disk>', 'where the disk, or a copy of it, is mounted')
+    .argument('<dir>', 'the folder to save them in')
+    .option('--username <name>', 'try only this account')
+    .option('--password-stdin', 'read the password or recovery code from standard input')
+    .action(async (disk: string, folder: string, options: object) => {
+      const { recover } = await import('./commands/recover');
+      exitCode = await recover(terminal, disk, folder, options);
     });
 
   program

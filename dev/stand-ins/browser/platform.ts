@@ -1,11 +1,14 @@
+import { createFeedStore } from '@hearthroll/client/firestore';
 import type { Platform } from '@hearthroll/mobile/src/platform/types';
 import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, indexedDBLocalPersistence, initializeAuth } from 'firebase/auth';
 import { getFunctions } from 'firebase/functions';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
+import { emulatedFirestore } from '../../firebase/firestore';
 import { discovery } from './discovery';
 import { files } from './file-access';
 import { cache } from './file-cache';
+import { picker } from './file-picker';
 import { phoneState } from './phone-state';
 import { photos } from './photo-library';
 import { radio } from './radio';
@@ -30,6 +33,8 @@ connectAuthEmulator(auth, authEmulatorUrl, { disableWarnings: true });
 export const browserPlatform: Platform = {
   auth,
   functions: getFunctions(auth.app, functionsUrl),
+  openFeedStore: () =>
+    createFeedStore(emulatedFirestore(auth.app, phoneState.getState().firestoreEmulatorUrl)),
   transport,
   discovery,
   files,
@@ -43,6 +48,7 @@ export const browserPlatform: Platform = {
   background,
   notifier,
   sharing,
+  picker,
   radio,
   locale,
   VideoPlayer,

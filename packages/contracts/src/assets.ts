@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { editSchema } from './edits';
 import { API_PREFIX, MAX_BATCH_SIZE } from './limits';
 
 export const idSchema = z.uuid().toLowerCase();
@@ -47,7 +48,8 @@ const storedFileShape = {
 
 export const assetPartSchema = z.object({
   id: z.string(),
-  role: partRoleSchema,
+  /** `earlier` is a file that a re-saved one has replaced in its camera folder. */
+  role: z.enum([...partRoleSchema.options, 'earlier']),
   ...storedFileShape,
 });
 export type AssetPart = z.infer<typeof assetPartSchema>;
@@ -86,6 +88,10 @@ export const assetSchema = z.object({
   folderId: z.string().nullable(),
   originalVersionId: z.string(),
   currentVersionId: z.string(),
+  /** The part that holds the current version's file; null while that is the original. */
+  currentPartId: z.string().nullable().default(null),
+  /** How the device rendered the current version; null for a file that was uploaded. */
+  edit: editSchema.nullable().default(null),
   uploadState: uploadStateSchema,
   deletedAt: z.string().nullable(),
   favourite: z.boolean(),
@@ -107,9 +113,18 @@ export const favouriteRequestSchema = assetIdsSchema.extend({ favourite: z.boole
 
 /**
  * `file` is the version's own bytes. `full` is an upright JPEG of it at full resolution, and
- * `large` the same within `LARGE_PICTURE_PIXELS`.
+ * `large` the same within `LARGE_PICTURE_PIXELS`. `filmstrip` is a JPEG of a video's frames, and
+ * `playback` the video in a form that any player takes.
  */
-export const renditionSchema = z.enum(['file', 'full', 'large', 'preview', 'thumbnail']);
+export const renditionSchema = z.enum([
+  'file',
+  'full',
+  'large',
+  'filmstrip',
+  'playback',
+  'preview',
+  'thumbnail',
+]);
 export type Rendition = z.infer<typeof renditionSchema>;
 
 export function renditionPath(assetId: string, versionId: string, rendition: Rendition): string {

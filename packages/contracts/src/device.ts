@@ -30,7 +30,16 @@ export type HomeDevice = z.infer<typeof homeDeviceSchema>;
 /** One kind of background work for one account, from when it began until it has run dry. */
 export const deviceTaskSchema = z.object({
   id: z.string(),
-  kind: z.enum(['thumbnail', 'index', 'faces', 'mirrorRebuild', 'edit', 'update']),
+  kind: z.enum([
+    'thumbnail',
+    'index',
+    'faces',
+    'model',
+    'mirrorRebuild',
+    'diskCheck',
+    'edit',
+    'update',
+  ]),
   progress: z.number().min(0).max(100),
   state: z.enum(['running', 'done', 'error']),
   remaining: z.int(),

@@ -1,6 +1,6 @@
 import { base64 } from '@scure/base';
 import { z } from 'zod';
-import { contentHashSchema, partRoleSchema, pictureProblemSchema } from './assets';
+import { contentHashSchema, idSchema, partRoleSchema, pictureProblemSchema } from './assets';
 import { MAX_BATCH_SIZE, MAX_FILE_NAME_CHARS } from './limits';
 
 /** Backup never brings a deleted photo back; importing it by hand does. */
@@ -24,6 +24,8 @@ export const uploadMetadataSchema = z
     /** The hash of the original that this file belongs to. That file must be stored first. */
     partOf: contentHashSchema.optional(),
     role: partRoleSchema.optional(),
+    /** The camera folder to put it in. */
+    folderId: idSchema.optional(),
   })
   .refine(({ partOf, role }) => (partOf === undefined) === (role === undefined), {
     path: ['role'],
@@ -61,8 +63,10 @@ export const knownFileSchema = z.object({
   state: z.enum(['processing', 'ready', 'deleted']),
   assetId: z.string().nullable(),
   pictureProblem: pictureProblemSchema.nullable(),
+  /** Why that work cannot go on for now. */
+  heldUpBy: z.enum(['DEVICE_FULL', 'NO_SOUND_DISK']).optional(),
 });
 export type KnownFile = z.infer<typeof knownFileSchema>;
 
-/** A hash that the account has never stored is left out. */
+/** A hash that the account has never stored, or must be sent again, is left out. */
 export const lookupReplySchema = z.object({ files: z.array(knownFileSchema) });

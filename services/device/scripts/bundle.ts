@@ -1,5 +1,6 @@
 import { rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { prebuildSharePage } from '@hearthroll/share/prebuild';
 import { build, type BuildOptions, type Plugin } from 'esbuild';
 import manifest from '../package.json' with { type: 'json' };
 
@@ -13,7 +14,7 @@ export async function bundle(outdir: string, plugins: Plugin[] = []): Promise<vo
     format: 'esm',
     target: 'node20.19',
     sourcemap: true,
-    plugins,
+    plugins: [prebuildSharePage, ...plugins],
   };
   await rm(outdir, { recursive: true, force: true });
   await build({

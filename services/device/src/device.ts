@@ -1,6 +1,5 @@
 import { availableParallelism } from 'node:os';
 import { clamp, once } from 'es-toolkit';
-import type { Logger } from 'pino';
 import { accountRoutes } from './accounts/routes';
 import { createAccountService, type NewAccount } from './accounts/service';
 import { assetRoutes } from './assets/routes';
@@ -8,15 +7,8 @@ import { createAssetService } from './assets/service';
 import { requireSignIn } from './auth/hooks';
 import { createAuthService } from './auth/service';
 import type { TokenVerifier } from './auth/token-verifier';
-import { createCatalog } from './catalog/catalog';
-import { checkDatabase } from './catalog/check';
-import type { Context } from './context';
-import { connect, migrate } from './database/connect';
 import { deletionRoutes } from './deletion/routes';
 import { createDeletionService } from './deletion/service';
-import { Folder } from './disks/folder';
-import { inspectDisks, labelNewDisks } from './disks/labels';
-import { Mirror } from './disks/mirror';
 import { downloadRoutes } from './downloads/routes';
 import { createDownloadService } from './downloads/service';
 import { eventRoutes } from './events/routes';
@@ -25,42 +17,37 @@ import { createErasure, type ErasureOptions } from './family/erasure';
 import { familyRoutes } from './family/routes';
 import { createFamilyService } from './family/service';
 import { createFeatures } from './features';
+import type { CopyOptions } from './feed/copies';
+import type { Api } from './http/api';
 import { listen } from './http/listener';
 import { enqueueSnapshot } from './jobs/queue';
 import { startJobs } from './jobs/runner';
-import { createLog } from './log';
 import { createMediaProcessor } from './media';
+import { createPlaces } from './places/service';
 import { createProcessingService } from './processing/service';
-import { loadProfile } from './profile';
 import { remoteRoutes } from './remote/routes';
 import { createRemoteService, type RemoteOptions } from './remote/service';
 import { addNewOwner, type NewOwner } from './setup/new-owner';
 import { isOwnersPhone } from './setup/queries';
 import { statusRoutes } from './status/routes';
 import { allTasks } from './status/tasks';
+import { type OnClose, openStorage, type StorageOptions } from './storage';
 import { updateRoutes } from './updates/routes';
 import { createUpdateService, type UpdateOptions } from './updates/service';
 import { createTrial } from './updates/trial';
 import { uploadRoutes } from './uploads/routes';
 import { createUploadService } from './uploads/service';
-import { loadDeviceKey } from './vault/device-key';
-import { createVault, type VaultOptions } from './vault/vault';
+import type { VisionOptions } from './vision/types';
 
 /** One core is left for uploads and browsing. */
 const BACKGROUND_JOBS = clamp(availableParallelism() - 1, 1, 3);
 
-export interface DeviceOptions extends ErasureOptions, RemoteOptions, UpdateOptions, VaultOptions {
-  databaseUrl: string;
-  /** On the boot medium. It holds the device key. */
-  stateDir: string;
-  diskDirs: readonly [string, string];
-  /** Until the owner gives it another. */
-  name: string;
+export interface DeviceOptions
+  extends CopyOptions, ErasureOptions, RemoteOptions, StorageOptions, UpdateOptions, VisionOptions {
   host: string;
   /** 0 takes any free port. */
   port: number;
   verifyToken: TokenVerifier;
-  logger: Logger;
   /** Straight after setup. Their account is made before the device answers anyone. */
   newOwner?: NewOwner;
 }
@@ -71,39 +58,6 @@ export interface RunningDevice {
   addAccount(account: NewAccount): Promise<void>;
   isOwnersPhone(phoneId: string): Promise<boolean>;
   close(): Promise<void>;
-}
-
-type OnClose = (step: () => Promise<unknown>) => void;
-
-async function openStorage(options: DeviceOptions, onClose: OnClose) {
-  const log = createLog(options.logger);
-  const { db, pool } = connect(options.databaseUrl, log);
-  onClose(() => db.destroy());
-  const migrated = await migrate(db);
-
-  const bootMedium = new Folder(options.stateDir);
-  const folders = options.diskDirs.map((root) => new Folder(root));
-  const deviceKey = await loadDeviceKey(bootMedium, (id) => labelNewDisks(folders, id));
-  const { deviceId } = deviceKey;
-  const profile = await loadProfile(bootMedium, options.name);
-  const mirror = new Mirror(await inspectDisks(bootMedium, folders, deviceId), bootMedium, log);
-
-  const catalog = createCatalog(db, mirror, await checkDatabase(db, mirror, deviceId));
-
-  const vault = createVault(mirror, deviceKey, options);
-  onClose(vault.close);
-  const context: Context = {
-    deviceId,
-    profile,
-    bootMedium,
-    db,
-    mirror,
-    vault,
-    catalog,
-    log,
-    now: options.now,
-  };
-  return { context, pool, migrated, tls: deviceKey.tls };
 }
 
 async function assemble(options: DeviceOptions, onClose: OnClose) {
@@ -123,10 +77,12 @@ async function assemble(options: DeviceOptions, onClose: OnClose) {
   const uploads = createUploadService(context);
   const deletion = createDeletionService(context);
   const erasure = createErasure(context, { auth, uploads }, options);
-  const processing = createProcessingService(context, media);
+  const places = createPlaces(log);
+  onClose(places.close);
+  const processing = createProcessingService(context, media, places);
   const remote = createRemoteService(context, tls, options);
   const { activity } = erasure;
-  const parts = { options, activity, auth, media, processing, remote, uploads };
+  const parts = { options, activity, auth, media, places, processing, remote, uploads };
   const features = createFeatures(context, parts);
 
   const handlers = trial.holdJobs({
@@ -169,7 +125,11 @@ async function assemble(options: DeviceOptions, onClose: OnClose) {
     processing,
     ...features.all,
   ]);
-  const home = await listen({ tls, host: options.host, port: options.port, log }, (api) => {
+  function pages(site: Api): void {
+    trial.holdRequests(site);
+    for (const feature of features.all) feature.pages?.(site);
+  }
+  const home = await listen({ tls, host: options.host, port: options.port, log, pages }, (api) => {
     trial.holdRequests(api);
     requireSignIn(api, auth);
     erasure.activity.trackRequests(api);
@@ -181,7 +141,10 @@ async function assemble(options: DeviceOptions, onClose: OnClose) {
     uploadRoutes(api, uploads);
     assetRoutes(api, createAssetService(context));
     deletionRoutes(api, deletion);
-    downloadRoutes(api, createDownloadService(context, media, processing));
+    downloadRoutes(
+      api,
+      createDownloadService(context, media, processing, features.all, features.playback),
+    );
     for (const feature of features.all) feature.routes?.(api);
     eventRoutes(api, createEventService(context, auth, tasks));
   });

@@ -1,4 +1,4 @@
-import type { DeviceTask, Rendition } from '@hearthroll/contracts';
+import type { DeviceEvent, DeviceTask, Rendition } from '@hearthroll/contracts';
 import type { Caller } from './context';
 import type { Download } from './downloads/service';
 import type { Api } from './http/api';
@@ -7,6 +7,8 @@ import type { JobHandlers } from './jobs/runner';
 /** What one concern of the device adds to it. */
 export interface Feature {
   routes?(api: Api): void;
+  /** What browsers may open, with no account. */
+  pages?(site: Api): void;
   jobs?: Partial<JobHandlers>;
   /** A rendition of someone else's photo, if it is shared with the caller. */
   findShared?(
@@ -17,7 +19,9 @@ export interface Feature {
   ): Promise<Download | undefined>;
   /** Its work, as In progress shows it to one account. */
   tasksOf?(account: { accountId: string }): Promise<DeviceTask[]>;
-  /** For tasks that move on without a commit, which tells an account's phones by itself. */
+  /** What else an account's phones are told, along with its tasks. */
+  newsOf?(account: { accountId: string }): Promise<DeviceEvent>;
+  /** For tasks or news that move on without a commit, which tells an account's phones by itself. */
   onTasksChange?(listener: () => void): void;
   /** Before the device answers anyone, so it must be quick. It may write to the disks. */
   start?(): Promise<void>;

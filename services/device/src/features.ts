@@ -7,9 +7,12 @@ import type { Erasure } from './family/erasure';
 import type { Feature } from './feature';
 import { feedFeature } from './feed/feature';
 import { foldersFeature } from './folders/feature';
+import { createGrants } from './grants';
 import { healthFeature } from './health/feature';
 import { linksFeature } from './links/feature';
 import type { MediaProcessor } from './media';
+import type { Places } from './places/service';
+import { createPlayback } from './playback/service';
 import type { ProcessingService } from './processing/service';
 import type { RemoteService } from './remote/service';
 import { restoreFeature } from './restore/feature';
@@ -22,33 +25,47 @@ interface Parts {
   activity: Erasure['activity'];
   auth: AuthService;
   media: MediaProcessor;
+  places: Places;
   processing: ProcessingService;
   remote: RemoteService;
   uploads: UploadService;
 }
 
 /** Everything that is built on top of the library. */
-export function createFeatures(context: Context, parts: Parts) {
+export function createFeatures(context: Context, library: Parts) {
+  const playback = createPlayback(context, library);
+  const grants = createGrants(context, { ...library, playback });
+  const parts = { ...library, playback, grants };
   const edits = editsFeature(context, parts);
   const albums = albumsFeature(context, parts);
-  const folders = foldersFeature(context, parts);
+  const folders = foldersFeature(context);
   const links = linksFeature(context, parts);
   const search = searchFeature(context, parts);
-  const vision = visionFeature(context, parts);
+  const vision = visionFeature(context, { ...parts, search: search.index });
   const feed = feedFeature(context, parts);
   const health = healthFeature(context, parts);
   const restore = restoreFeature(context, parts);
-  const all: Feature[] = [edits, albums, folders, links, search, vision, feed, health, restore];
+  const all: Feature[] = [
+    playback,
+    grants,
+    edits,
+    albums,
+    folders,
+    links,
+    search,
+    vision,
+    feed,
+    health,
+    restore,
+  ];
   const jobs = {
     ...edits.jobs,
-    ...albums.jobs,
-    ...folders.jobs,
-    ...links.jobs,
+
     ...search.jobs,
     ...vision.jobs,
     ...feed.jobs,
     ...health.jobs,
     ...restore.jobs,
   };
-  return { all, jobs };
+  return { all, playback, jobs };
 }

@@ -3,11 +3,13 @@ import { pino } from 'pino';
 import { createFirebaseVerifier } from './auth/token-verifier';
 import { createBoard } from './board';
 import { createAnnouncer } from './board/mdns';
+import { nodeFileSystem } from './disks/file-system';
 import { runDevice } from './lifecycle';
 import { createLog } from './log';
 import { readSettings } from './settings';
 import { linkToLauncher } from './updates/launcher-link';
 import { readUpdateSource } from './updates/source';
+import { createModels } from './vision/models';
 
 function explain(error: unknown): string {
   if (error instanceof AggregateError) return explain(error.errors[0]);
@@ -20,13 +22,16 @@ try {
   const logger = pino();
   const diskDirs = [settings.DISK_A, settings.DISK_B] as const;
   const announcer = createAnnouncer(settings.HOST, createLog(logger));
+  const board = createBoard({
+    host: settings.HOST,
+    diskDirs,
+    busAddress: settings.DBUS_SYSTEM_BUS_ADDRESS,
+    diskHelper: settings.DISK_HELPER,
+  });
   const device = await runDevice({
-    board: createBoard({
-      host: settings.HOST,
-      diskDirs,
-      busAddress: settings.DBUS_SYSTEM_BUS_ADDRESS,
-      diskHelper: settings.DISK_HELPER,
-    }),
+    board,
+    diskCare: board.disks,
+    fileSystem: nodeFileSystem,
     announce: announcer.announce,
     databaseUrl: settings.DATABASE_URL,
     stateDir: settings.STATE_DIR,
@@ -34,7 +39,10 @@ try {
     name: 'Hearthroll',
     host: settings.HOST,
     port: settings.PORT,
+    createModels: settings.MODELS ? createModels : undefined,
+    freeTextSource: { folder: settings.SEARCH_MODEL_DIR, url: settings.SEARCH_MODEL_URL },
     relayUrl: settings.RELAY_URL,
+    linkPort: settings.LINK_PORT,
     tunnelPort: settings.TUNNEL_PORT,
     functionsUrl: `https://us-central1-${settings.FIREBASE_PROJECT_ID}.cloudfunctions.net`,
     updateSource: readUpdateSource(settings),

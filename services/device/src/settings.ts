@@ -1,4 +1,9 @@
-import { DEFAULT_DEVICE_PORT, DEFAULT_TUNNEL_PORT, readAddress } from '@hearthroll/contracts';
+import {
+  DEFAULT_DEVICE_PORT,
+  DEFAULT_LINK_PORT,
+  DEFAULT_TUNNEL_PORT,
+  readAddress,
+} from '@hearthroll/contracts';
 import { z } from 'zod';
 
 const required = (meaning: string) => z.string(meaning).trim().min(1, meaning);
@@ -17,6 +22,7 @@ const settingsSchema = z.object({
   DBUS_SYSTEM_BUS_ADDRESS: required('the bus of BlueZ and NetworkManager').optional(),
   HOST: required('the address to listen on').default('0.0.0.0'),
   PORT: port(0).default(DEFAULT_DEVICE_PORT),
+  LINK_PORT: port(0).default(DEFAULT_LINK_PORT),
   TUNNEL_PORT: port(1).default(DEFAULT_TUNNEL_PORT),
   UPDATE_URL: z
     .url({ protocol: /^https?$/, error: "the address of a release's manifest.jws" })
@@ -25,6 +31,11 @@ const settingsSchema = z.object({
     .string()
     .trim()
     .regex(/^[\w-]{43}$/, 'the key that `npm run release` prints')
+    .optional(),
+  MODELS: z.stringbool('on or off').default(true),
+  SEARCH_MODEL_DIR: required("the folder that holds SigLIP 2's files").optional(),
+  SEARCH_MODEL_URL: z
+    .url({ protocol: /^https?$/, error: "the address under which SigLIP 2's files lie" })
     .optional(),
   RELAY_URL: z
     .string()

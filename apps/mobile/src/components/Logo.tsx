@@ -1,8 +1,7 @@
-import { brand, onPhoto } from '@hearthroll/design-tokens';
+import { brand, MARK, onPhoto } from '@hearthroll/design-tokens';
 import { useId } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
-import { MARK } from '../config/mark';
 
 export function Logo({ size }: { size: number }) {
   const id = useId();

@@ -1,7 +1,7 @@
 import { radii, sizes, spacing, typeScale } from '@hearthroll/design-tokens';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState, type Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { makeStyles, useTheme } from '../theme';
@@ -14,12 +14,22 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'
   hint?: string;
   error?: string;
   ref?: Ref<TextInput>;
+  /** Buttons at the end of the field. */
+  trailing?: ReactNode;
+  /** A `multiline` field grows between these, and then scrolls. */
+  minLines?: number;
+  maxLines?: number;
 }
+
+const heightOf = (lines?: number) => lines && lines * typeScale.lead.lineHeight + 2 * spacing.gap;
 
 export function TextField({
   label,
   hint,
   error,
+  trailing,
+  minLines,
+  maxLines,
   secureTextEntry,
   onBlur,
   ...input
@@ -47,9 +57,14 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, input.multiline && styles.lines]}
+          style={[
+            styles.input,
+            input.multiline && [styles.lines, { maxHeight: heightOf(maxLines) }],
+            minLines !== undefined && { minHeight: heightOf(minLines), textAlignVertical: 'top' },
+          ]}
           {...input}
         />
+        {trailing}
         {secureTextEntry && (
           <IconButton
             icon={revealed ? EyeOff : Eye}

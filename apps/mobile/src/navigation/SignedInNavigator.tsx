@@ -5,6 +5,10 @@ import { ChangePasswordScreen } from '../features/account/ChangePasswordScreen';
 import { NewRecoveryCodeScreen } from '../features/account/NewRecoveryCodeScreen';
 import { SignedInPhonesScreen } from '../features/account/SignedInPhonesScreen';
 import { TransferOverlay } from '../features/actions/TransferOverlay';
+import { AddToAlbumScreen } from '../features/albums/AddToAlbumScreen';
+import { AlbumPeopleScreen } from '../features/albums/AlbumPeopleScreen';
+import { AlbumScreen } from '../features/albums/AlbumScreen';
+import { AlbumTitleScreen } from '../features/albums/AlbumTitleScreen';
 import { BackupScreen } from '../features/backup/BackupScreen';
 import { RecentlyDeletedScreen } from '../features/deleted/RecentlyDeletedScreen';
 import { AddMemberScreen } from '../features/family/AddMemberScreen';
@@ -12,10 +16,22 @@ import { DeleteDataScreen } from '../features/family/DeleteDataScreen';
 import { FamilyScreen } from '../features/family/FamilyScreen';
 import { MemberCodeScreen } from '../features/family/MemberCodeScreen';
 import { MemberScreen } from '../features/family/MemberScreen';
+import { CameraImportScreen } from '../features/folders/CameraImportScreen';
+import { FolderScreen } from '../features/folders/FolderScreen';
+import { FolderSettingsScreen } from '../features/folders/FolderSettingsScreen';
+import { VersionsScreen } from '../features/folders/VersionsScreen';
+import { ComposeScreen } from '../features/feed/ComposeScreen';
+import { FriendScreen } from '../features/feed/FriendScreen';
+import { FriendsScreen } from '../features/feed/FriendsScreen';
+import { InvitationScreen } from '../features/feed/InvitationScreen';
+import { PairFriendScreen } from '../features/feed/PairFriendScreen';
+import { PostScreen } from '../features/feed/PostScreen';
 import { PickAssetsScreen } from '../features/grid/PickAssetsScreen';
 import { InProgressScreen } from '../features/progress/InProgressScreen';
 import { ConnectionRouteScreen } from '../features/route/ConnectionRouteScreen';
+import { PlacesScreen } from '../features/search/PlacesScreen';
 import { ChangeWifiScreen } from '../features/setup/ChangeWifiScreen';
+import { RestoreDeviceScreen } from '../features/setup/RestoreDeviceScreen';
 import { useFirstScreens } from '../features/setup/first-screens';
 import { DeviceUpdateScreen } from '../features/update/DeviceUpdateScreen';
 import { ViewerScreen } from '../features/viewer/ViewerScreen';
@@ -46,8 +62,24 @@ export function SignedInNavigator() {
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="Viewer" component={ViewerScreen} options={OVER_THE_GRID} />
         <Stack.Screen name="PickAssets" component={PickAssetsScreen} />
+        <Stack.Screen name="Album" component={AlbumScreen} />
+        <Stack.Screen name="AlbumTitle" component={AlbumTitleScreen} />
+        <Stack.Screen name="AlbumPeople" component={AlbumPeopleScreen} />
+        <Stack.Screen name="AddToAlbum" component={AddToAlbumScreen} />
+        <Stack.Screen name="Folder" component={FolderScreen} />
+        <Stack.Screen name="FolderSettings" component={FolderSettingsScreen} />
+        <Stack.Screen name="CameraImport" component={CameraImportScreen} />
+        <Stack.Screen name="Versions" component={VersionsScreen} />
+        <Stack.Screen name="Places" component={PlacesScreen} />
+        <Stack.Screen name="FeedCompose" component={ComposeScreen} />
+        <Stack.Screen name="FeedPost" component={PostScreen} />
+        <Stack.Screen name="Friends" component={FriendsScreen} />
+        <Stack.Screen name="Friend" component={FriendScreen} />
+        <Stack.Screen name="PairFriend" component={PairFriendScreen} />
+        <Stack.Screen name="FriendInvitation" component={InvitationScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="ChangeWifi" component={ChangeWifiScreen} />
+        <Stack.Screen name="RestoreDevice" component={RestoreDeviceScreen} />
         <Stack.Screen name="ConnectionRoute" component={ConnectionRouteScreen} />
         <Stack.Screen name="DeviceUpdate" component={DeviceUpdateScreen} />
         <Stack.Screen name="InProgress" component={InProgressScreen} />

@@ -31,7 +31,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps) {
             <Pressable
               key={route.key}
               role="tab"
-              aria-label={options?.title}
+              aria-label={options?.tabBarAccessibilityLabel ?? options?.title}
               aria-selected={focused}
               onPress={open}
               style={({ pressed }) => [
@@ -44,6 +44,13 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps) {
               <Text variant="tab" tone={tone} numberOfLines={1}>
                 {options?.title}
               </Text>
+              {options?.tabBarBadge !== undefined && (
+                <View style={styles.badge}>
+                  <Text variant="tab" allowFontScaling={false} style={styles.badgeLabel}>
+                    {options.tabBarBadge}
+                  </Text>
+                </View>
+              )}
             </Pressable>
           );
         })}
@@ -80,6 +87,18 @@ const useStyles = makeStyles(({ scheme, colors, shadows }) => ({
     gap: spacing.hair,
     borderRadius: radii.tab,
   },
+  badge: {
+    position: 'absolute',
+    top: spacing.hair,
+    left: '56%',
+    minWidth: 18,
+    alignItems: 'center',
+    paddingHorizontal: spacing.tight,
+    paddingVertical: spacing.hair,
+    borderRadius: radii.pill,
+    backgroundColor: colors.button,
+  },
+  badgeLabel: { color: colors.buttonLabel },
   focused: {
     backgroundColor: scheme === 'dark' ? colors.inset : colors.card,
     boxShadow: shadows.row,

@@ -7,6 +7,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { AlbumsScreen } from '../features/albums/AlbumsScreen';
 import { FeedScreen } from '../features/feed/FeedScreen';
+import { useFeedTab } from '../features/feed/use-feed-tab';
 import { LibraryScreen } from '../features/library/LibraryScreen';
 import { SearchScreen } from '../features/search/SearchScreen';
 import { SettingsScreen } from '../features/settings/SettingsScreen';
@@ -33,7 +34,7 @@ export function Tabs() {
       <Tab.Screen name="Library" component={LibraryScreen} />
       <Tab.Screen name="Search" component={SearchScreen} />
       <Tab.Screen name="Albums" component={AlbumsScreen} />
-      <Tab.Screen name="Feed" component={FeedScreen} />
+      <Tab.Screen name="Feed" component={FeedScreen} options={useFeedTab()} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -1,18 +1,23 @@
 import type { FoundDevice, Pairing } from '@hearthroll/client';
+import type { CameraFolder } from '@hearthroll/contracts';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { FeedRoutes } from '../features/feed/routes';
 import type { PickOptions } from '../features/grid/use-pick-assets';
 
 export type TabRoutes = {
   Library: undefined;
-  Search: undefined;
+  /** The chips that are chosen. */
+  Search:
+    | { people?: { id: string; name: string | null }[]; places?: { id: string; name: string }[] }
+    | undefined;
   Albums: undefined;
   Feed: undefined;
   Settings: undefined;
 };
 
-export type RootRoutes = {
+export type RootRoutes = FeedRoutes & {
   Welcome: undefined;
   Setup: { address: string } | undefined;
   Connect: undefined;
@@ -25,11 +30,25 @@ export type RootRoutes = {
   /** With no list it moves through the whole library. */
   Viewer: { itemKey: string; listId?: string };
   PickAssets: PickOptions;
+  Album: { id: string };
+  /** With no album it makes one. */
+  AlbumTitle: { id: string; title: string } | undefined;
+  AlbumPeople: { id: string };
+  AddToAlbum: { assetIds: string[] };
+  Folder: { id: string };
+  /** With no folder it makes one. */
+  FolderSettings:
+    | { folder?: Pick<CameraFolder, 'id' | 'name' | 'keepVersions'>; isForImport?: boolean }
+    | undefined;
+  CameraImport: { folderId: string } | undefined;
+  Versions: { assetId: string };
   Backup: undefined;
   ChangeWifi: undefined;
+  RestoreDevice: undefined;
   ConnectionRoute: { isFirstRun?: boolean } | undefined;
   DeviceUpdate: undefined;
   InProgress: undefined;
+  Places: undefined;
   RecentlyDeleted: undefined;
   Family: undefined;
   AddMember: undefined;

@@ -1,7 +1,9 @@
 // Keys and nonces come from `crypto.getRandomValues`, which Hermes lacks.
 import 'react-native-get-random-values';
+import { createFeedStore } from '@hearthroll/client/firestore';
 import { noop } from 'es-toolkit';
 import type { FirebaseOptions } from 'firebase/app';
+import { getFirestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import { Platform as System } from 'react-native';
 import { NativeHearthroll } from '../../specs/NativeHearthroll';
@@ -11,6 +13,7 @@ import { discovery } from './discovery';
 import { callNative } from './faults';
 import { files } from './file-access';
 import { cache } from './file-cache';
+import { picker } from './file-picker';
 import { locale } from './locale';
 import { network } from './network';
 import { notifier } from './notifier';
@@ -20,6 +23,7 @@ import { secrets } from './secrets';
 import { sharing } from './sharing';
 import { storage } from './storage';
 import { sweepLeftovers } from './sweep';
+import { TileMap } from './TileMap';
 import { transport } from './transport';
 import type { Platform } from './types';
 import { VideoPlayer } from './VideoPlayer';
@@ -36,6 +40,7 @@ export function createPhonePlatform(firebase: FirebaseOptions): Platform {
   return {
     auth,
     functions: getFunctions(auth.app),
+    openFeedStore: () => createFeedStore(getFirestore(auth.app)),
     pbkdf2: (password, salt, rounds) =>
       callNative('INTERNAL', () => NativeHearthroll.pbkdf2(password, salt, rounds)),
     phoneName: phoneName(),
@@ -47,11 +52,13 @@ export function createPhonePlatform(firebase: FirebaseOptions): Platform {
     network,
     notifier,
     photos,
+    picker,
     radio,
     secrets,
     sharing,
     storage,
     transport,
+    TileMap,
     VideoPlayer,
   };
 }

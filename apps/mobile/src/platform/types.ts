@@ -1,6 +1,8 @@
 /** Everything that the screens need from the phone. `index.js` hands the real ones to `<App>`. */
 import type {
   ClientPorts,
+  FilePicker,
+  FeedPorts,
   PhoneRadio,
   KeyValueStore,
   LocalSource,
@@ -96,13 +98,23 @@ export interface Notifier {
 export interface Sharing {
   /** Resolves also when the person closes the sheet. */
   shareFiles(files: { uri: string; mimeType: string }[]): Promise<void>;
+  shareText(text: string): Promise<void>;
   copyText(text: string): void;
+  pasteText(): Promise<string>;
 }
 
 export interface Locale {
   /** BCP 47 tags, the preferred one first. */
   languages(): string[];
   timeZone(): string;
+}
+
+export interface TileMapProps {
+  /** Each `png` is in base 64. */
+  tiles: { x: number; y: number; png: string }[];
+  zoom: number;
+  tilePixels: number;
+  region: { latitude: number; longitude: number; latitudeDelta: number; longitudeDelta: number };
 }
 
 export interface VideoPlayerProps {
@@ -116,7 +128,7 @@ export interface VideoPlayerProps {
   onError?(): void;
 }
 
-export interface Platform extends ClientPorts {
+export interface Platform extends ClientPorts, FeedPorts {
   storage: KeyValueStore;
   photos: PhotoLibrary;
   network: NetworkMonitor;
@@ -124,7 +136,10 @@ export interface Platform extends ClientPorts {
   background: Background;
   notifier: Notifier;
   sharing: Sharing;
+  picker: FilePicker;
   radio: PhoneRadio;
   locale: Locale;
   VideoPlayer: ComponentType<VideoPlayerProps>;
+  /** The system's map view, where it can show the app's own tiles and no others. */
+  TileMap?: ComponentType<TileMapProps>;
 }

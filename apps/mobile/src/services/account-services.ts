@@ -1,7 +1,11 @@
 import {
   createBackupEngine,
+  createFeed,
+  createCameraImports,
   createLibrary,
   type BackupEngine,
+  type Feed,
+  type CameraImports,
   type Library,
   type Session,
 } from '@hearthroll/client';
@@ -16,6 +20,8 @@ const LEAVING_KEY = 'app/leaving-account';
 export interface AccountServices {
   session: Session;
   backup: BackupEngine;
+  imports: CameraImports;
+  feed: Feed;
   library: Library;
   pictures: PictureCache;
 }
@@ -38,6 +44,13 @@ export function openAccount(platform: Platform, session: Session): AccountServic
   return {
     session,
     backup,
+    feed: createFeed(platform, session, storage),
+    imports: createCameraImports({
+      media,
+      picker: platform.picker,
+      storage: scopedStorage(storage, 'imports/'),
+      timeZone: () => platform.locale.timeZone(),
+    }),
     library: createLibrary({ media, backup, storage }),
     pictures: createPictureCache({ cache: platform.cache, media, accountId: account.id }),
   };
@@ -63,11 +76,13 @@ async function erase(platform: Platform, accountId: string): Promise<void> {
 /** Stops all the account's work, and then removes what it kept on this phone. */
 export async function closeAccount(
   platform: Platform,
-  { session, backup, library, pictures }: AccountServices,
+  { session, backup, imports, feed, library, pictures }: AccountServices,
 ): Promise<void> {
   await Promise.allSettled([
     platform.storage.setMany({ [LEAVING_KEY]: session.account.id }),
     backup.stop(),
+    imports.close(),
+    feed.close(),
     library.close(),
     pictures.clear(),
   ]);

@@ -1,14 +1,16 @@
 import { focusManager } from '@tanstack/react-query';
 import { isEqual, noop } from 'es-toolkit';
 import { AppState } from 'react-native';
+import { showError } from '../components/Toasts';
 import { startAutomaticBackup } from '../features/backup/automatic-backup';
+import { keepImporting } from '../features/folders/attend-imports';
 import type { Platform, Unsubscribe } from '../platform/types';
 import type { AccountServices } from './account-services';
 import { getAppServices } from './app-services';
 
 function goLive(platform: Platform, account: AccountServices | null): Unsubscribe {
   if (!account) return noop;
-  const { session, backup, library, pictures } = account;
+  const { session, library, pictures } = account;
 
   const appState = AppState.addEventListener('change', (state) => {
     focusManager.setFocused(state === 'active');
@@ -23,7 +25,10 @@ function goLive(platform: Platform, account: AccountServices | null): Unsubscrib
       if (isBack || !isEqual(live.mark, before.mark)) void library.refresh();
     }),
     session.listen(),
-    startAutomaticBackup({ platform, session, backup }),
+    account.feed.follow(),
+    account.feed.onRefused(showError),
+    keepImporting({ platform, ...account }),
+    startAutomaticBackup({ platform, ...account }),
   ];
   return () => stops.forEach((stop) => stop());
 }

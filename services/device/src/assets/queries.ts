@@ -5,7 +5,8 @@ import { anyOf } from './writes';
 
 interface PartRow {
   id: string;
-  role: 'original' | PartRole;
+  role: 'original' | 'earlier' | PartRole;
+  shows: boolean;
   /** Base 64. */
   sealed: string;
 }
@@ -21,12 +22,16 @@ export function wholeAssets(db: Database, accountId: string) {
       'shown.width',
       'shown.height',
       'shown.duration_ms',
+      'shown.edit',
       'shown.picture_state',
       'shown.picture_problem',
       'shown.sealed as version_sealed',
       sql<PartRow[]>`(
         select json_agg(
-          json_build_object('id', id, 'role', role, 'sealed', encode(sealed, 'base64'))
+          json_build_object(
+            'id', id, 'role', role, 'shows', file_id = shown.file_id,
+            'sealed', encode(sealed, 'base64')
+          )
           order by role, id
         ) from asset_parts where asset_id = assets.id
       )`.as('parts'),
@@ -144,15 +149,31 @@ export async function countOwnAssets(db: Database, accountId: string, ids: strin
 }
 
 /**
+ * Whether a lone file in this folder may become a part of that asset. No folder loses a file by
+ * it: a host with no folder moves in, unless the folder has a copy of it already.
+ */
+export const mayJoin = (folderId: Expression<unknown>, hostId: Expression<unknown> | string) =>
+  sql<boolean>`(${folderId} is null or exists (
+    select from assets heir
+    where heir.id = ${hostId} and (heir.folder_id = ${folderId} or heir.folder_id is null and not exists (
+      select from asset_versions first
+      join asset_parts copy using (file_id)
+      join assets twin on twin.id = copy.asset_id
+      where first.id = heir.original_version_id and twin.folder_id = ${folderId}
+    ))
+  ))`;
+
+/**
  * The library's assets that are nothing but this file, and so can give way to `hostId`, which
  * holds it too. None can while the host is in Recently deleted.
  */
 export async function findLoneHolders(db: Database, fileId: string, hostId: string) {
-  const { rows } = await sql<{ id: string; favourite: boolean }>`
-    select assets.id, favourite
+  const { rows } = await sql<{ id: string; favourite: boolean; folder_id: string | null }>`
+    select assets.id, favourite, folder_id
     from asset_parts join assets on assets.id = asset_id
     where file_id = ${fileId} and deleted_at is null
       and (select count(*) from asset_parts where asset_id = assets.id) = 1
+      and ${mayJoin(sql.ref('assets.folder_id'), hostId)}
       and (select deleted_at is null from assets where id = ${hostId})`.execute(db);
   return rows;
 }

@@ -3,7 +3,7 @@ import { DateTime, FixedOffsetZone } from 'luxon';
 import type { AccountKey } from '../vault/account-key';
 import type { AssetRow } from './queries';
 
-function takenAtOf(row: AssetRow): string {
+export function takenAtOf(row: Pick<AssetRow, 'taken_at' | 'taken_offset_minutes'>): string {
   const zone = FixedOffsetZone.instance(row.taken_offset_minutes);
   const local = DateTime.fromJSDate(row.taken_at, { zone }) as DateTime<true>;
   // `Z` would say that the place's offset is not known.
@@ -21,7 +21,7 @@ export function toAsset(key: AccountKey, row: AssetRow): Asset {
   }
   if (!original) throw new Error('An asset has no original');
 
-  const { exif, lat, lon, embeddedClip } = key.open('assets', row);
+  const { exif, lat, lon, placeName = null, embeddedClip } = key.open('assets', row);
   const shown =
     row.version_sealed &&
     key.open('asset_versions', { id: row.current_version_id, sealed: row.version_sealed });
@@ -37,15 +37,18 @@ export function toAsset(key: AccountKey, row: AssetRow): Asset {
     exif,
     lat,
     lon,
-    placeName: null,
+    placeName,
     folderId: row.folder_id,
     originalVersionId: row.original_version_id,
     currentVersionId: row.current_version_id,
+    currentPartId: row.parts.find(({ role, shows }) => shows && role !== 'original')?.id ?? null,
+    edit: row.edit,
     uploadState: 'done',
     deletedAt: row.deleted_at?.toISOString() ?? null,
     favourite: row.favourite,
     parts,
-    hasMotion: embeddedClip !== null || parts.some((part) => part.role === 'motion'),
+    // The clip is neither turned nor cropped, so it waits for Revert to Original.
+    hasMotion: !row.edit && (embeddedClip !== null || parts.some(({ role }) => role === 'motion')),
     pictureState: row.picture_state,
     pictureProblem: row.picture_problem,
     thumbHash: shown?.thumbHash ?? null,

@@ -19,8 +19,9 @@ export function connect(databaseUrl: string, log: Log): { pool: pg.Pool; db: Dat
 }
 
 /** Resolves to whether any migration ran. */
-export async function migrate(db: Database): Promise<boolean> {
-  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
+export async function migrate(db: Database, { inTransaction = false } = {}): Promise<boolean> {
+  const provider = { getMigrations: async () => MIGRATIONS };
+  const migrator = new Migrator({ db, provider, disableTransactions: inTransaction });
   const { error, results = [] } = await migrator.migrateToLatest();
   if (error) throw new Error('The database could not be prepared', { cause: error });
   return results.length > 0;

@@ -1,5 +1,6 @@
 import type {
   AssetKind,
+  Edit,
   PartRole,
   PictureProblem,
   PictureState,
@@ -10,6 +11,7 @@ import type { AlbumTables } from '../albums/tables';
 import type { FeedTables } from '../feed/tables';
 import type { SharingTables } from '../grants/tables';
 import type { HealthTables } from '../health/tables';
+import type { RestoreColumns } from '../restore/tables';
 import type { SearchTables } from '../search/tables';
 import type { VisionTables } from '../vision/tables';
 import type { Owned } from './owned';
@@ -17,7 +19,7 @@ import type { Owned } from './owned';
 export interface Tables
   extends AlbumTables, FeedTables, SharingTables, HealthTables, SearchTables, VisionTables {
   device: { id: string; epoch: Generated<string> };
-  change_counters: { account_id: string; change: number };
+  change_counters: RestoreColumns & { account_id: string; change: number };
   catalog_outbox: {
     id: Generated<number>;
     account_id: string;
@@ -41,8 +43,16 @@ export interface Tables
   };
   phones: Owned & { sealed: Buffer; created_at: Date };
   phone_tokens: { phone_id: string; token_hash: Buffer; seen_at: Generated<Date> };
-  uploads: Owned & { hash_key: Buffer; byte_size: number; sealed: Buffer; touched_at: Date };
-  files: Owned & { hash_key: Buffer; byte_size: number; sealed: Buffer };
+  uploads: Owned & {
+    hash_key: Buffer;
+    byte_size: number;
+    sealed: Buffer;
+    touched_at: Date;
+    /** The damaged file that these bytes are sent again for. */
+    mends: string | null;
+  };
+  /** `checksum` is the CRC-32 of the age file, which tells a good copy without its key. */
+  files: Owned & { hash_key: Buffer; byte_size: number; sealed: Buffer; checksum: number | null };
   assets: Owned & {
     kind: AssetKind;
     taken_at: Date;
@@ -65,12 +75,17 @@ export interface Tables
     duration_ms: number | null;
     picture_state: Generated<PictureState>;
     picture_problem: PictureProblem | null;
+    /** With the version that it was applied to, for a file that the device rendered. */
+    edit: Edit | null;
+    base_version_id: string | null;
+    /** The request that made it, so that the same one is not carried out twice. */
+    request_key: string | null;
     sealed: Buffer | null;
   };
   asset_parts: Owned & {
     asset_id: string;
     file_id: string;
-    role: 'original' | PartRole;
+    role: 'original' | 'earlier' | PartRole;
     sealed: Buffer;
   };
   pairing_clues: {

@@ -59,7 +59,11 @@ export function createDeletionService(context: Context) {
     erase: async ({ accountId, fileIds }: Jobs['erase']): Promise<void> => {
       await catalog.settle(accountId);
       await mirror.remove(
-        fileIds.flatMap((id) => [paths.original(accountId, id), ...picturePaths(accountId, id)]),
+        fileIds.flatMap((id) => [
+          paths.original(accountId, id),
+          paths.playback(accountId, id),
+          ...picturePaths(accountId, id),
+        ]),
       );
     },
   };

@@ -18,5 +18,8 @@ export const paths = {
     `${accounts}/${account}/originals/${spread(fileId)}.age`,
   picture: (account: string, fileId: string, name: PictureName) =>
     `${accounts}/${account}/derived/${spread(fileId)}.${name}`,
+  playback: (account: string, fileId: string) =>
+    `${accounts}/${account}/derived/${spread(fileId)}.playback`,
+  feedCopy: (account: string, name = '') => `${accounts}/${account}/feed/${name}`,
   catalog: (account: string, name = '') => `${accounts}/${account}/catalog/${name}`,
 };

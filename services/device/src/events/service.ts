@@ -34,7 +34,9 @@ export function createEventService({ catalog, log }: Context, auth: AuthService,
       while (stale.delete(accountId) && subscribersOf(accountId).length > 0) {
         const mark = await catalog.markOf(accountId);
         const tasks = await work.tasksOf({ accountId });
+        const news = await work.newsOf({ accountId });
         for (const subscriber of subscribersOf(accountId)) {
+          for (const event of news) subscriber.send(event);
           subscriber.send({ type: 'library.changed', payload: mark });
           subscriber.send({ type: 'tasks.changed', payload: { tasks } });
         }

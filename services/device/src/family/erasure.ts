@@ -1,5 +1,5 @@
-import { MAX_BATCH_SIZE, REMOVED_MEMBER_DAYS } from '@hearthroll/contracts';
-import { chunk, noop } from 'es-toolkit';
+import { REMOVED_MEMBER_DAYS } from '@hearthroll/contracts';
+import { noop } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { listAccountIds, updateAccount } from '../accounts/queries';
 import type { AuthService } from '../auth/service';
@@ -7,6 +7,7 @@ import type { Context } from '../context';
 import type { Database, Tables } from '../database/tables';
 import { daysBefore } from '../days';
 import { clearAccount, clearAllAccounts } from '../disks/clear-account';
+import { enqueueUnpairings } from '../feed/telling';
 import { dropJobs, enqueue, type Jobs } from '../jobs/queue';
 import type { UploadService } from '../uploads/service';
 import { createActivity } from './activity';
@@ -23,7 +24,7 @@ export interface ErasureOptions {
   onAbandoned?: () => void;
 }
 
-const enqueueErasure = (db: Database, accountId: string) =>
+export const enqueueErasure = (db: Database, accountId: string) =>
   enqueue(db, 'eraseAccount', { accountId }, { key: accountId });
 
 /** Erases an account, or only its library. Every step can be done again, so a restart is no harm. */
@@ -71,7 +72,11 @@ export function createErasure(
     const commit = <T>(work: (tx: Database) => Promise<T>) => catalog.commit(accountId, work);
 
     await activity.close(accountId);
-    await commit((tx) => queries.deleteBelongings(tx, accountId));
+    await commit(async (tx) => {
+      // Where the sign-in goes too, Firebase ends its pairs by itself.
+      if (scope === 'library') await enqueueUnpairings(tx, accountId);
+      await queries.deleteBelongings(tx, accountId);
+    });
     await clearAccount(mirror, accountId, scope === 'account' ? ['catalog'] : ['catalog', 'keys']);
     for (const { id } of await queries.listUploads(db, accountId)) {
       await uploads.cancel({ accountId }, id);
@@ -107,17 +112,6 @@ export function createErasure(
     }
   }
 
-  /** A disk that was away during an erasure still holds what it should have lost. */
-  async function repeatForReturnedDisk(): Promise<void> {
-    if (!(await mirror.states()).includes('degraded')) return;
-    for (const { id } of await queries.findBuriedAccounts(db)) await enqueueErasure(db, id);
-    for (const { account_id: accountId, ids } of await queries.findErasedFiles(db)) {
-      for (const fileIds of chunk(ids, MAX_BATCH_SIZE)) {
-        await enqueue(db, 'erase', { accountId, fileIds });
-      }
-    }
-  }
-
   return {
     activity,
     begin,
@@ -129,7 +123,7 @@ export function createErasure(
 
     /** For each start, once a new owner's account is there. */
     async catchUp(): Promise<void> {
-      for (const step of [beginOverdue, repeatForReturnedDisk, reportIfAbandoned]) {
+      for (const step of [beginOverdue, reportIfAbandoned]) {
         await step().catch((error) => log.fault('An erasure is behind', error));
       }
     },

@@ -110,17 +110,6 @@ export function findBuriedAccounts(db: Database) {
     .execute();
 }
 
-/** The files of erased libraries: only an erasure leaves a file's tombstone without its hash. */
-export function findErasedFiles(db: Database) {
-  return db
-    .selectFrom('tombstones')
-    .select(['account_id', sql<string[]>`array_agg(id)`.as('ids')])
-    .where('kind', '=', 'file')
-    .where('hash_key', 'is', null)
-    .groupBy('account_id')
-    .execute();
-}
-
 export function listUploads(db: Database, accountId: string) {
   return db.selectFrom('uploads').select('id').where('account_id', '=', accountId).execute();
 }

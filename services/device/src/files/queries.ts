@@ -2,6 +2,11 @@ import { type Insertable, sql } from 'kysely';
 import type { KeyHolder } from '../context';
 import type { Database, Tables } from '../database/tables';
 
+/** What a phone sends belongs to the first, and must not replace the edit of a copy. */
+const FIRST_BEFORE_ITS_COPIES = sql`(
+  select min(created_at) from asset_versions where asset_id = assets.id
+)`;
+
 export async function insertFile(tx: Database, file: Insertable<Tables['files']>): Promise<void> {
   await tx.insertInto('files').values(file).execute();
 }
@@ -16,6 +21,7 @@ function heldFiles(db: Database, accountId: string) {
     .distinctOn('files.id')
     .orderBy('files.id')
     .orderBy('assets.deleted_at', (order) => order.desc().nullsFirst())
+    .orderBy(FIRST_BEFORE_ITS_COPIES)
     .select([
       'files.id',
       'files.hash_key',
@@ -42,7 +48,8 @@ export function findFilesWithProgress(db: Database, accountId: string, hashKeys:
     .select([
       'shown.picture_problem',
       sql<boolean>`(
-        select bool_or(picture_state = 'pending') from asset_versions where asset_id = assets.id
+        select bool_or(picture_state = 'pending') from asset_versions
+        where asset_id = assets.id or file_id = files.id
       )`.as('pending'),
     ])
     .execute();

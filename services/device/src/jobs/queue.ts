@@ -7,7 +7,10 @@ export interface Jobs {
   erase: { accountId: string; fileIds: string[] };
   eraseAccount: { accountId: string };
   snapshot: { accountId: string };
+  sweep: { accountId: string };
   tellCloud: { accountId: string };
+  /** With no `accountId` it outlasts the account's erasure, which it may have to report. */
+  tellPair: { memberId: string; pairId: string };
   tidy: object;
 }
 
@@ -16,14 +19,17 @@ const PRIORITY: Record<keyof Jobs, number> = {
   erase: 0,
   eraseAccount: 0,
   tellCloud: 0,
+  tellPair: 0,
   snapshot: 1,
   tidy: 1,
+  sweep: 2,
   analyse: 2,
 };
 /** Others give up after a few days. A disk or the internet can be away for longer. */
 const MAX_ATTEMPTS: Partial<Record<keyof Jobs, number>> = {
   eraseAccount: 30_000,
   tellCloud: 30_000,
+  tellPair: 30_000,
 };
 
 interface JobOptions {

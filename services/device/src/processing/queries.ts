@@ -1,4 +1,5 @@
 import { type Insertable, sql } from 'kysely';
+import { mayJoin } from '../assets/queries';
 import type { Database, Tables } from '../database/tables';
 
 const pendingVersions = (db: Database, accountId: string) =>
@@ -41,7 +42,8 @@ interface Pair {
 export async function findPair(tx: Database, accountId: string, clueKey: Buffer) {
   const { rows } = await sql<Pair>`
     with clues as materialized (
-      select asset_id, role, array(select role from asset_parts where asset_id = assets.id) as parts
+      select asset_id, folder_id, role,
+        array(select role from asset_parts where asset_id = assets.id) as parts
       from pairing_clues join assets on assets.id = asset_id
       where clue_key = ${clueKey} and assets.account_id = ${accountId} and deleted_at is null
     )
@@ -49,6 +51,8 @@ export async function findPair(tx: Database, accountId: string, clueKey: Buffer)
     from clues host, clues companion
     where host.role = 'original' and companion.role <> all (host.parts)
       and cardinality(companion.parts) = 1
+      and ${mayJoin(sql.ref('companion.folder_id'), sql.ref('host.asset_id'))}
+    order by host.folder_id is distinct from companion.folder_id
     limit 1`.execute(tx);
   return rows[0];
 }

@@ -6,12 +6,16 @@ import type { Context, KeyHolder } from '../context';
 import type { Database } from '../database/tables';
 import { findVersionFile } from '../files/queries';
 import { openStoredFile, picturePaths } from '../files/stored-file';
+import { joinVersions } from '../folders/versions';
 import { enqueueAnalysis, type Jobs } from '../jobs/queue';
 import type { MediaProcessor, MediaReport } from '../media';
+import type { Places } from '../places/service';
 import { pairUp } from './pairing';
 import { countPendingVersions, findPendingVersions } from './queries';
 
 export type ProcessingService = ReturnType<typeof createProcessingService>;
+
+type Report = MediaReport & { placeName: string | null };
 
 interface Subject {
   assetId: string;
@@ -20,15 +24,15 @@ interface Subject {
 }
 
 /** Reads each new file for its details, and makes its thumbnail and preview. */
-export function createProcessingService(context: Context, media: MediaProcessor) {
+export function createProcessingService(context: Context, media: MediaProcessor, places: Places) {
   const { db, mirror, vault, catalog, log, now } = context;
   /** By account: how many files were finished since it last had none waiting. */
   const finishedCounts = new Map<string, number>();
 
   /** Resolves to the files whose pictures are not needed after all. */
-  async function record(tx: Database, holder: KeyHolder, subject: Subject, report: MediaReport) {
+  async function record(tx: Database, holder: KeyHolder, subject: Subject, report: Report) {
     const { assetId, versionId } = subject;
-    const { kind, takenAt, exif, lat, lon, embeddedClip, pictures } = report;
+    const { kind, takenAt, exif, lat, lon, placeName, embeddedClip, pictures } = report;
     const asset = await findAsset(tx, holder.accountId, assetId);
     if (!asset) return [subject.fileId];
 
@@ -47,9 +51,11 @@ export function createProcessingService(context: Context, media: MediaProcessor)
       return [];
     }
     const { hints } = holder.key.open('assets', asset);
-    const sealed = holder.key.seal('assets', assetId, { hints, exif, lat, lon, embeddedClip });
+    const details = { hints, exif, lat, lon, placeName, embeddedClip, pairing: report.pairing };
+    const sealed = holder.key.seal('assets', assetId, details);
     await updateAsset(tx, assetId, { kind, ...takenAtColumns(takenAt), sealed });
-    return pairUp(tx, holder, assetId, report.pairing, new Date(now()));
+    const keptId = await joinVersions(tx, holder, asset, report);
+    return pairUp(tx, holder, keptId, report.pairing, new Date(now()));
   }
 
   /** Resolves to undefined if the version has gone meanwhile. */
@@ -97,8 +103,9 @@ export function createProcessingService(context: Context, media: MediaProcessor)
         giveUpIfLost(accountId, versionId, error),
       );
       if (!made) return;
+      const report = { ...made.report, placeName: await places.nameAt(made.report) };
       const unneeded = await catalog.commit(accountId, (tx) =>
-        record(tx, holder, made.subject, made.report),
+        record(tx, holder, made.subject, report),
       );
       if (unneeded.length > 0)
         await mirror.remove(unneeded.flatMap((id) => picturePaths(accountId, id)));

@@ -1,21 +1,22 @@
-import { isIPv6, type Socket } from 'node:net';
 import {
   deviceGreetingSchema,
   type HomeDevice,
   homeDeviceSchema,
   PROTOCOL_VERSION,
   taskListSchema,
+  formatAddress,
 } from '@hearthroll/contracts';
+import type { FastifyRequest } from 'fastify';
 import type { Context } from '../context';
 import type { Api } from '../http/api';
+import { reachedAt } from '../http/reached-at';
 import { SERVER_VERSION } from '../version';
 import type { Tasks } from './tasks';
 
 /** The address at which this connection reached the home listener. */
-function localAddressOf({ localAddress, localPort }: Socket): string | null {
-  const host = localAddress?.replace(/^::ffff:/, '');
-  if (!host) return null;
-  return `${isIPv6(host) ? `[${host}]` : host}:${localPort}`;
+function localAddressOf(request: FastifyRequest): string | null {
+  const [host, port] = [reachedAt(request), request.socket.localPort];
+  return host && port ? formatAddress({ host, port }) : null;
 }
 
 export function statusRoutes(api: Api, { deviceId: id, profile, mirror }: Context, work: Tasks) {
@@ -40,7 +41,7 @@ export function statusRoutes(api: Api, { deviceId: id, profile, mirror }: Contex
     async (request): Promise<HomeDevice> => ({
       id,
       ...profile.get(),
-      localAddress: request.atHome ? localAddressOf(request.socket) : null,
+      localAddress: localAddressOf(request),
       serverVersion: SERVER_VERSION,
       editingSupported: true,
       diskStates: await mirror.states(),

@@ -9,6 +9,8 @@ export function allTasks(features: Feature[]) {
       const lists = await Promise.all(features.map(async (feature) => feature.tasksOf?.(account)));
       return lists.flatMap((tasks) => tasks ?? []);
     },
+    newsOf: (account: { accountId: string }) =>
+      Promise.all(features.flatMap((feature) => feature.newsOf?.(account) ?? [])),
     onChange(listener: () => void): void {
       for (const feature of features) feature.onTasksChange?.(listener);
     },

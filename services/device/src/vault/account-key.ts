@@ -1,5 +1,6 @@
 import { createHmac } from 'node:crypto';
 import { Decrypter, Encrypter, generateX25519Identity, identityToRecipient } from 'age-encryption';
+import type { SealedBytesTable } from '../vision/tables';
 import { deriveKey, seal, TAG_BYTES, unseal } from './cipher';
 import { FileKey, PAYLOAD_SALT_BYTES } from './file-key';
 import type { SealedRows } from './sealed-rows';
@@ -43,8 +44,16 @@ export class AccountKey {
     return JSON.parse(json) as SealedRows[Table];
   }
 
+  sealBytes(table: SealedBytesTable, id: string, bytes: Uint8Array): Buffer {
+    return seal(this.#sealingKey, `${table}/${id}`, bytes);
+  }
+
+  openBytes(table: SealedBytesTable, row: { id: string; sealed: Buffer }): Buffer {
+    return unseal(this.#sealingKey, `${table}/${row.id}`, row.sealed);
+  }
+
   /** Lets SQL match a value that nobody without the key can recognise. */
-  keyedHash(kind: 'content' | 'pairing', value: string): Buffer {
+  keyedHash(kind: 'content' | 'pairing' | 'term', value: string): Buffer {
     return createHmac('sha256', this.#searchKey).update(`${kind}/${value}`).digest();
   }
 

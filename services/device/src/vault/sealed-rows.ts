@@ -2,13 +2,14 @@ import type { AssetPart, DateHints, Exif, UploadMetadata } from '@hearthroll/con
 import type { AlbumSealed } from '../albums/tables';
 import type { FeedSealed } from '../feed/tables';
 import type { SharingSealed } from '../grants/tables';
-import type { HealthSealed } from '../health/tables';
+
+import type { PairingClue } from '../media';
 import type { SearchSealed } from '../search/tables';
 import type { VisionSealed } from '../vision/tables';
 
 /** What the `sealed` column of each table holds, as JSON. That of `files` holds the file key. */
 export interface SealedRows
-  extends AlbumSealed, FeedSealed, SharingSealed, HealthSealed, SearchSealed, VisionSealed {
+  extends AlbumSealed, FeedSealed, SharingSealed, SearchSealed, VisionSealed {
   /** Kept only until its person has saved it, so that all their phones show the same one. */
   accounts: { recoveryCode: string };
   phones: { name: string };
@@ -16,9 +17,13 @@ export interface SealedRows
   assets: {
     /** What the sender knew of the date, for when the file itself does not say. */
     hints: DateHints;
+    /** From which `pairing_clues` is filled again after a restore. */
+    pairing?: PairingClue[];
     exif: Exif;
     lat: number | null;
     lon: number | null;
+    /** Whoever sets the coordinates sets this too, from `places.nameAt`. */
+    placeName?: string | null;
     embeddedClip: { offset: number; length: number } | null;
   };
   asset_versions: { thumbHash: string };

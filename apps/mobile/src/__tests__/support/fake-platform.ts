@@ -47,7 +47,12 @@ export function fakePlatform(overrides: Partial<Platform> = {}): Platform {
       cancelReminder: resolving(),
     },
     radio: { ready: resolving(), scan: resolving(), connect: jest.fn() },
-    sharing: { shareFiles: resolving(), copyText: jest.fn() },
+    sharing: {
+      shareFiles: resolving(),
+      shareText: resolving(),
+      copyText: jest.fn(),
+      pasteText: jest.fn(async () => ''),
+    },
     locale: { languages: jest.fn(() => ['en-US']), timeZone: jest.fn(() => 'UTC') },
     VideoPlayer: jest.fn(() => null),
     ...overrides,

@@ -9,6 +9,7 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Fragment, type ComponentType } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { createStore } from 'zustand/vanilla';
 import { Toasts } from '../../components';
 import { createPictureCache } from '../../features/pictures/picture-cache';
 import { AccountContext, ClientContext, PlatformContext } from '../../services/context';
@@ -59,7 +60,8 @@ export async function renderScreen(
     }),
   } = {},
 ) {
-  const services = { session, backup, library, pictures };
+  const imports = { state: createStore(() => []) };
+  const services = { session, backup, imports, library, pictures };
   const navigation = createNavigationContainerRef();
   // With no expiry there is no timer to outlive the test.
   const forever = { gcTime: Infinity, retry: false };

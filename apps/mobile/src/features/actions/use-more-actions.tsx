@@ -1,25 +1,29 @@
 import type { Asset } from '@hearthroll/contracts';
 import { compact } from 'es-toolkit';
-import type { LucideIcon } from 'lucide-react-native';
 import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
-import type { Tone } from '../../theme';
+import { useAccountServices } from '../../services';
+import { useAddToAlbum } from '../albums/use-add-to-album';
+import { useShareToFeed } from '../feed/use-share-to-feed';
+import { hasHistory, useVersionHistory } from '../folders/use-version-history';
+import type { AssetAction } from './asset-action';
 import { useAssetActions } from './use-asset-actions';
 
-export interface AssetAction {
-  label: string;
-  icon: LucideIcon;
-  tone?: Tone;
-  /** Says itself how it went, and never rejects. Resolves to whether it was done. */
-  run: (assets: Asset[]) => Promise<boolean>;
-}
+export type { AssetAction };
 
-/** What the viewer and a selection offer under More, and the sheets that those open. */
-export function useMoreActions(_assets: Asset[]) {
+/** What the viewer and a selection offer under More. */
+export function useMoreActions(assets: Asset[]) {
   const { t } = useTranslation();
   const { saveToPhone } = useAssetActions();
+  const shareToFeed = useShareToFeed();
+  const { account } = useAccountServices().session;
+  const areOwn = assets.every(({ accountId }) => accountId === account.id);
+  const [addToAlbum, versionHistory] = [useAddToAlbum(), useVersionHistory()];
   const actions: AssetAction[] = compact([
+    areOwn && addToAlbum,
+    areOwn && shareToFeed,
+    areOwn && assets.length === 1 && assets.every(hasHistory) && versionHistory,
     { label: t('actions.saveToPhone'), icon: Download, run: saveToPhone },
   ]);
-  return { actions, sheets: null };
+  return actions;
 }

@@ -11,7 +11,7 @@ import { useStore } from 'zustand';
 import { EmptyState, Loading, Notice, TAB_BAR_HEIGHT, useTabBarInset } from '../../components';
 import { describeError } from '../../i18n';
 import { useAccountServices } from '../../services';
-import type { AssetAction } from '../actions/use-more-actions';
+import type { ListActions } from '../actions/asset-action';
 import { GRID_GUTTER } from '../library/layout';
 import { SelectionBar } from '../library/SelectionBar';
 import { Tile } from '../library/Tile';
@@ -22,14 +22,14 @@ const LEAST_COLUMNS = 3;
 const TILE_POINTS = 124;
 const EDGE = spacing.hair / 2;
 
-interface AssetGridProps {
+interface AssetGridProps extends ListActions {
   assets: PagedAssets;
   /** Shown once it is known that there are none. */
   empty: ReactNode;
   /** Scrolls away with the photos. It is mounted anew when the first arrives, so it holds no field. */
   header?: ReactNode;
-  /** What a selection can do here that it cannot in the library. */
-  extraAction?: AssetAction;
+  /** Drawn over the tile. */
+  tileMark?: (asset: Asset) => ReactNode;
   /** For tiles that do something other than open and select. `size` includes the gap. */
   renderTile?: (asset: Asset, size: number) => ReactElement;
   /** In place of the general words for a list that did not load. */
@@ -39,10 +39,10 @@ interface AssetGridProps {
 /** A list of assets as square tiles, with its loading and failed states. It fills a `Screen`. */
 export function AssetGrid(props: AssetGridProps) {
   const { t } = useTranslation();
-  const { empty, header, extraAction, renderTile } = props;
+  const { empty, header, extraAction, singleAction, tileMark, renderTile } = props;
   const { words = { offline: t('library.list.offline'), failed: t('library.list.failed') } } =
     props;
-  const { query, assets, selection, view, loadMore } = props.assets;
+  const { query, assets, list, selection, view, loadMore } = props.assets;
   const { session } = useAccountServices();
   const isOffline = useStore(session.live, ({ connection }) => connection === 'offline');
   const isSelecting = useStore(selection.state, ({ isActive }) => isActive);
@@ -56,6 +56,11 @@ export function AssetGrid(props: AssetGridProps) {
   const [countAtEnd, setCountAtEnd] = useState<number>();
   const isAtEnd = countAtEnd === assets.length;
   useEffect(() => (isAtEnd ? loadMore() : undefined), [isAtEnd, loadMore]);
+
+  useEffect(
+    () => list.actions.setState({ extraAction, singleAction }),
+    [list, extraAction, singleAction],
+  );
 
   const press = useCallback(
     (item: TimelineItem) =>
@@ -74,6 +79,7 @@ export function AssetGrid(props: AssetGridProps) {
           selectsOnHold
           onPress={press}
         />
+        {tileMark && !isSelecting && <View style={styles.mark}>{tileMark(asset)}</View>}
       </View>
     );
 
@@ -141,13 +147,14 @@ export function AssetGrid(props: AssetGridProps) {
           )
         )}
       </View>
-      <SelectionBar selection={selection} extraAction={extraAction} />
+      <SelectionBar selection={selection} extraAction={extraAction} singleAction={singleAction} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   grid: { flex: 1, marginHorizontal: GRID_GUTTER },
+  mark: { position: 'absolute', inset: EDGE, pointerEvents: 'none' },
   blank: { flexGrow: 1 },
   header: { gap: spacing.gap, paddingBottom: spacing.gap },
   footer: { paddingVertical: spacing.snug },

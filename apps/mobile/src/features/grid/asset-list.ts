@@ -2,12 +2,13 @@ import type { Library, LibraryState, TimelineItem } from '@hearthroll/client';
 import type { Asset } from '@hearthroll/contracts';
 import { noop } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
+import type { ListActions } from '../actions/asset-action';
 
 /** What the viewer and a selection move through: the whole library, or any list of assets. */
 export type Items = Pick<Library, 'state' | 'itemAt' | 'indexOf' | 'load'>;
 
 /** The lists on screen, by an id that a route can carry. */
-export const shownLists = new Map<string, Items>();
+export const shownLists = new Map<string, ReturnType<typeof createAssetList>>();
 
 const knownItems = new WeakMap<Asset, TimelineItem>();
 
@@ -33,6 +34,7 @@ export function createAssetList() {
 
   return {
     state,
+    actions: createStore<ListActions>(() => ({})),
     itemAt: (index: number) => items[index],
     indexOf: (key: string) => positions.get(key) ?? -1,
     async load(_first: number, last: number) {

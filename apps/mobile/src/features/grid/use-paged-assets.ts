@@ -46,5 +46,5 @@ export function usePagedAssets(
     return loaded.data ?? [];
   }
 
-  return { query, assets, selection, view, loadMore, loadAll };
+  return { query, assets, list, selection, view, loadMore, loadAll };
 }

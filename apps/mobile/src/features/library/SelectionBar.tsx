@@ -14,18 +14,19 @@ import { useStore } from 'zustand';
 import { Menu, TAB_BAR_PADDING, Text, useTabBarOffset } from '../../components';
 import { useAccountServices } from '../../services';
 import { makeStyles, touchStyles, useTheme, type Tone } from '../../theme';
+import type { AssetAction, ListActions } from '../actions/asset-action';
 import { useAndroidBack } from '../actions/use-android-back';
 import { useAssetActions } from '../actions/use-asset-actions';
-import { useMoreActions, type AssetAction } from '../actions/use-more-actions';
+import { useMoreActions } from '../actions/use-more-actions';
 import type { Selection } from './selection';
 
-interface SelectionBarProps {
+interface SelectionBarProps extends ListActions {
   selection: Selection;
-  extraAction?: AssetAction;
 }
 
 interface BarButton {
   label: string;
+  shortLabel?: string;
   icon: LucideIcon;
   tone?: Tone;
   isEnabled: boolean;
@@ -38,7 +39,7 @@ export function SelectionBar(props: SelectionBarProps) {
   return isActive && <ActiveBar {...props} />;
 }
 
-function ActiveBar({ selection, extraAction }: SelectionBarProps) {
+function ActiveBar({ selection, extraAction, singleAction }: SelectionBarProps) {
   const { t } = useTranslation();
   const { tones } = useTheme();
   const styles = useStyles();
@@ -118,7 +119,7 @@ function ActiveBar({ selection, extraAction }: SelectionBarProps) {
           </Text>
         )}
         <View style={styles.buttons}>
-          {buttons.map(({ label, icon: Icon, tone = 'info', isEnabled, onPress }) => (
+          {buttons.map(({ label, shortLabel, icon: Icon, tone = 'info', isEnabled, onPress }) => (
             <Pressable
               key={label}
               role="button"
@@ -132,7 +133,7 @@ function ActiveBar({ selection, extraAction }: SelectionBarProps) {
             >
               <Icon size={22} color={tones[tone].ink} />
               <Text variant="tab" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
-                {label}
+                {shortLabel ?? label}
               </Text>
             </Pressable>
           ))}
@@ -141,10 +142,9 @@ function ActiveBar({ selection, extraAction }: SelectionBarProps) {
       <Menu
         visible={isMenuOpen}
         title={t('library.selected', { count: assets.length })}
-        items={more.actions.map(onChosen)}
+        items={compact([...more, assets.length === 1 && singleAction]).map(onChosen)}
         onClose={() => setMenuOpen(false)}
       />
-      {more.sheets}
     </View>
   );
 }

@@ -14,6 +14,8 @@ export const CACHE_LIMIT_BYTES: Record<Rendition, number> = {
   full: 64 * MIB,
   large: 64 * MIB,
   file: 64 * MIB,
+  filmstrip: 4 * MIB,
+  playback: 64 * MIB,
 };
 export const MAX_DOWNLOADS = 6;
 const FIRST_RETRY_MS = 2000;

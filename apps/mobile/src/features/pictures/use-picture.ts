@@ -14,7 +14,7 @@ export interface Layer {
 
 /** A rendition of the asset, fetched while the component is mounted. No step: there is none. */
 export function usePicture(
-  asset: Asset | null,
+  asset: Pick<Asset, 'id' | 'currentVersionId' | 'pictureState'> | null,
   rendition: Rendition,
   urgency: Urgency,
 ): { step: PictureStep | null; layer: Layer | null } {

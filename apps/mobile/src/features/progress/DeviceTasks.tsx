@@ -18,7 +18,9 @@ const ICONS: Record<DeviceTask['kind'], LucideIcon> = {
   thumbnail: Images,
   index: Search,
   faces: ScanFace,
+  model: Download,
   mirrorRebuild: HardDrive,
+  diskCheck: HardDrive,
   edit: Pencil,
   update: Download,
 };
@@ -41,7 +43,9 @@ function TaskRow({ task: { kind, state, progress, remaining } }: { task: DeviceT
           <Text tone="neutral">
             {kind === 'update'
               ? t(`update.steps.${updateStepAt(progress)}`)
-              : t('backup.line.left', { count: remaining })}
+              : kind === 'model'
+                ? t('people.freeText.percent', { percent: progress })
+                : t('backup.line.left', { count: remaining })}
           </Text>
           <ProgressBar label={title} fraction={progress / 100} />
         </>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, Screen } from '../../components';
 import type { RootScreenProps } from '../../navigation/routes';
 import { AccessNotices } from '../backup/AccessNotices';
+import { Imports } from '../folders/Imports';
 import { DeviceTasks } from './DeviceTasks';
 import { Failures } from './Failures';
 import { Overview } from './Overview';
@@ -26,6 +27,7 @@ export function InProgressScreen({ navigation }: RootScreenProps<'InProgress'>) 
       <AccessNotices />
       {/* Above the rows that come and go, so that Retry holds still under a thumb. */}
       <Failures />
+      <Imports />
       <Uploads />
       <DeviceTasks />
     </Screen>

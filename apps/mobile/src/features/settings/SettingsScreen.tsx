@@ -11,6 +11,7 @@ import { DeleteDataRow, FamilyRow } from '../family/SettingsRows';
 import { UnlessRemoved } from '../family/UnlessRemoved';
 import { RouteRow } from '../route/WayRow';
 import { ChangeWifiRow } from '../setup/ChangeWifiScreen';
+import { RestoreDeviceRow } from '../setup/RestoreDeviceScreen';
 import { UpdateRow } from '../update/UpdateRow';
 import { BackupSection } from './BackupSection';
 import { DeviceCard } from './DeviceCard';
@@ -58,6 +59,7 @@ export function SettingsScreen() {
         {session.account.role === 'owner' && <FamilyRow />}
         <RouteRow />
         {session.account.role === 'owner' && <ChangeWifiRow />}
+        {session.account.role === 'owner' && <RestoreDeviceRow />}
         <UpdateRow />
       </Section>
       <AccountSection />

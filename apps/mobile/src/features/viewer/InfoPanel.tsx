@@ -14,6 +14,7 @@ import { COLUMN_WIDTH } from '../../components/Screen';
 import { useAccountServices } from '../../services';
 import { makeStyles } from '../../theme';
 import { useAssetActions } from '../actions/use-asset-actions';
+import { PlaceMap } from '../map/PlaceMap';
 import { factsOf, type Fact } from './facts';
 import { pullDirection } from './geometry';
 import type { Stage } from './stage';
@@ -120,6 +121,7 @@ function FactRow(props: Fact & { asset: Asset | null }) {
           />
         )}
       </View>
+      {asset && props.hasMap && <PlaceMap asset={asset} />}
       {figures.length > 0 && (
         <View style={styles.figures}>
           {figures.map(({ label, value }) => (

@@ -1,35 +1,48 @@
 import type { TimelineItem } from '@hearthroll/client';
 import type { Asset } from '@hearthroll/contracts';
 import { onPhoto, sizes, spacing } from '@hearthroll/design-tokens';
+import { compact } from 'es-toolkit';
 import type { LucideIcon } from 'lucide-react-native';
-import Download from 'lucide-react-native/icons/download';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Heart from 'lucide-react-native/icons/heart';
 import Info from 'lucide-react-native/icons/info';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
-import { startTransition, useOptimistic, useTransition, type ReactNode } from 'react';
+import { startTransition, useOptimistic, useState, useTransition, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Text, type Action } from '../../components';
+import { Menu, Text, type Action } from '../../components';
+import { useAccountServices } from '../../services';
 import { touchStyles } from '../../theme';
+import type { ListActions } from '../actions/asset-action';
 import { useAssetActions } from '../actions/use-asset-actions';
+import { useMoreActions } from '../actions/use-more-actions';
 import { backupFact } from './facts';
 import { MAX_TEXT_SCALE } from './StageNote';
 
 interface ToolbarProps {
   item: TimelineItem | undefined;
+  listActions: ListActions;
   onInfo: () => void;
 }
 
-export function Toolbar({ item, onInfo }: ToolbarProps) {
+export function Toolbar({ item, listActions, onInfo }: ToolbarProps) {
   const { t } = useTranslation();
+  const { account } = useAccountServices().session;
   const { share } = useAssetActions();
   const info = <Tool icon={Info} label={t('viewer.info.title')} onPress={onInfo} />;
   return (
     <View style={styles.row}>
       {item && <Tool icon={Share} label={t('actions.share')} onPress={() => void share([item])} />}
       {item?.asset ? (
-        <AssetTools asset={item.asset} info={info} />
+        <>
+          {item.asset.accountId === account.id ? (
+            <OwnersTools asset={item.asset} info={info} />
+          ) : (
+            info
+          )}
+          <MoreTool asset={item.asset} {...listActions} />
+        </>
       ) : (
         item && <NotBackedUp item={item} info={info} />
       )}
@@ -37,9 +50,9 @@ export function Toolbar({ item, onInfo }: ToolbarProps) {
   );
 }
 
-function AssetTools({ asset, info }: { asset: Asset; info: ReactNode }) {
+function OwnersTools({ asset, info }: { asset: Asset; info: ReactNode }) {
   const { t } = useTranslation();
-  const { saveToPhone, setFavourite, remove } = useAssetActions();
+  const { setFavourite, remove } = useAssetActions();
   const [isRemoving, startRemoving] = useTransition();
   // The heart answers the tap at once, and goes back if the device refuses.
   const [wish, setWish] = useOptimistic<Pick<Asset, 'id' | 'favourite'>>(asset);
@@ -54,12 +67,6 @@ function AssetTools({ asset, info }: { asset: Asset; info: ReactNode }) {
   return (
     <>
       <Tool
-        icon={Download}
-        label={t('actions.save')}
-        spokenLabel={t('actions.saveToPhone')}
-        onPress={() => void saveToPhone([asset])}
-      />
-      <Tool
         icon={Heart}
         filled={favourite}
         label={t('actions.favourite')}
@@ -72,6 +79,23 @@ function AssetTools({ asset, info }: { asset: Asset; info: ReactNode }) {
         label={t('actions.delete')}
         disabled={isRemoving}
         onPress={() => startRemoving(async () => void (await remove([asset])))}
+      />
+    </>
+  );
+}
+
+function MoreTool({ asset, singleAction, extraAction }: ListActions & { asset: Asset }) {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  const actions = compact([...useMoreActions([asset]), singleAction, extraAction]);
+  return (
+    <>
+      <Tool icon={Ellipsis} label={t('actions.more')} onPress={() => setOpen(true)} />
+      <Menu
+        visible={isOpen}
+        title={t('actions.more')}
+        items={actions.map(({ run, ...look }) => ({ ...look, onPress: () => void run([asset]) }))}
+        onClose={() => setOpen(false)}
       />
     </>
   );

@@ -1,5 +1,6 @@
 import type { TimelineItem } from '@hearthroll/client';
 import { onPhoto, radii, spacing } from '@hearthroll/design-tokens';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
@@ -12,6 +13,7 @@ import { Player } from './Player';
 import { explainNoPicture } from './showing';
 import { StageNote } from './StageNote';
 import { Still } from './Still';
+import { usePlaybackCopy } from './use-playback-copy';
 
 interface VideoPageProps {
   item: TimelineItem;
@@ -33,12 +35,20 @@ export function VideoPage({ item, isOpen, between }: VideoPageProps) {
   if (!isOpen && (attempt.failures > 0 || attempt.isReady)) startOver();
 
   // The phone's own copy starts sooner and needs no network; the device's is there if it fails.
-  const locate = [
+  const originals = [
     ...(local ? [async () => ({ url: photos.videoUri(local.localId), headers: {} })] : []),
     ...(asset ? [() => session.media.get(asset.id, asset.currentVersionId)] : []),
-  ][attempt.failures];
+  ];
+  const needsCopy = attempt.failures === originals.length && asset?.pictureState !== 'failed';
+  const copy = usePlaybackCopy(needsCopy && asset ? asset : null);
+  const locate = originals[attempt.failures] ?? copy.locate;
+  const isLoading = locate ? !attempt.isReady : copy.isComing && copy.progress === undefined;
 
   function explain() {
+    if (copy.isComing) {
+      const message = t('viewer.video.converting', { progress: copy.progress });
+      return { icon: Hourglass, title: t('viewer.video.preparing'), message };
+    }
     if (asset?.pictureState === 'failed') return { icon: VideoOff, ...explainNoPicture(item) };
     const action = { label: t('common.tryAgain'), onPress: startOver };
     if (asset && isOffline) {
@@ -67,13 +77,13 @@ export function VideoPage({ item, isOpen, between }: VideoPageProps) {
         style={[StyleSheet.absoluteFill, styles.poster, attempt.isReady && styles.hidden]}
       >
         <Still item={item} isOpen={isOpen} />
-        {isOpen && locate && !attempt.isReady && (
+        {isOpen && isLoading && (
           <View style={styles.spinner}>
             <ActivityIndicator color={onPhoto.text} />
           </View>
         )}
       </View>
-      {!locate && <StageNote {...explain()} low={asset?.pictureState === 'ready'} />}
+      {!locate && !isLoading && <StageNote {...explain()} low={asset?.pictureState === 'ready'} />}
     </View>
   );
 }

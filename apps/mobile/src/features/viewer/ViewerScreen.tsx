@@ -7,11 +7,12 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated';
 import { SafeAreaView, useSafeAreaFrame } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-import { useStore } from 'zustand';
+import { createStore, useStore } from 'zustand';
 import { useToastClearance } from '../../components';
 import { useAnnouncement } from '../../components/use-announcement';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAccountServices } from '../../services';
+import type { ListActions } from '../actions/asset-action';
 import { useAndroidBack } from '../actions/use-android-back';
 import { shownLists, type Items } from '../grid/asset-list';
 import { isVideo, spokenName } from '../pictures/item-facts';
@@ -36,22 +37,33 @@ const MAX_INFO_POINTS = 480;
 const SHORT_SCREEN_POINTS = 500;
 /** The strip at the foot of a video where the systems put their seek bars. */
 const SEEK_BAR_POINTS = 96;
+const NO_LIST_ACTIONS = createStore<ListActions>(() => ({}));
 
 export function ViewerScreen({ route, navigation }: RootScreenProps<'Viewer'>) {
   const { itemKey, listId = '' } = route.params;
   const { library } = useAccountServices();
-  const items = useMemo(() => shownLists.get(listId) ?? library, [listId, library]);
+  const [list] = useState(() => shownLists.get(listId));
+  const listActions = useStore(list?.actions ?? NO_LIST_ACTIONS);
   const close = useCallback(() => navigation.isFocused() && navigation.goBack(), [navigation]);
-  return <Viewer key={itemKey} items={items} itemKey={itemKey} onClose={close} />;
+  return (
+    <Viewer
+      key={itemKey}
+      items={list ?? library}
+      listActions={listActions}
+      itemKey={itemKey}
+      onClose={close}
+    />
+  );
 }
 
 interface ViewerProps {
   items: Items;
+  listActions: ListActions;
   itemKey: string;
   onClose: () => void;
 }
 
-function Viewer({ items, itemKey, onClose }: ViewerProps) {
+function Viewer({ items, listActions, itemKey, onClose }: ViewerProps) {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
   const frame = useSafeAreaFrame();
@@ -194,7 +206,7 @@ function Viewer({ items, itemKey, onClose }: ViewerProps) {
             <Filmstrip stage={stage} slot={slot} nearby={nearby} onPick={pick} />
           </View>
           <View style={isSideways && styles.half}>
-            <Toolbar item={item} onInfo={() => showInfo(true)} />
+            <Toolbar item={item} listActions={listActions} onInfo={() => showInfo(true)} />
           </View>
         </SafeAreaView>
       </Bar>

@@ -25,6 +25,7 @@ export interface Fact {
   title: string;
   detail: string;
   figures?: { label: string; value: string }[];
+  hasMap?: boolean;
   /** The file that this tells of, where it is kept beside the original. */
   part?: AssetPart;
 }
@@ -98,7 +99,7 @@ function cameraFact({ exif }: Asset): Fact | null {
 function placeFact({ lat, lon, placeName }: Asset): Fact | null {
   if (lat === null || lon === null) return null;
   const title = placeName ?? i18n.t('viewer.info.location');
-  return { icon: MapPin, title, detail: formatCoordinates(lat, lon) };
+  return { icon: MapPin, title, detail: formatCoordinates(lat, lon), hasMap: true };
 }
 
 function partFacts({ parts }: Asset): Fact[] {

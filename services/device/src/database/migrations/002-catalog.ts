@@ -1,7 +1,8 @@
 /** Puts a table in the catalog. It must also be named in `CATALOGUED_TABLES`. */
 export const recordChangesOf = (table: string, accountColumn = 'account_id') => /* sql */ `
 create trigger record_change after insert or update or delete on ${table}
-for each row execute function record_change('${accountColumn}');`;
+for each row execute function record_change('${accountColumn}');
+create trigger forget_changes after truncate on ${table} execute function forget_changes();`;
 
 const counter = (name: string, table: string) => (event: string, side: 'old' | 'new') => /* sql */ `
 create trigger ${name}_${event}_${side} after ${event} on ${table}
@@ -13,8 +14,17 @@ const countBytesOn = counter('count_bytes', 'files');
 export const CATALOG = /* sql */ `
 create table change_counters (
   account_id text primary key,
-  change bigint not null
+  change bigint not null,
+  restored jsonb,
+  after_restore text check (after_restore in ('start', 'unlock', 'unreadable'))
 );
+
+-- Rows that went without a record leave the database behind the disks, from which it is rebuilt.
+create function forget_changes() returns trigger language plpgsql as $$
+begin
+  delete from device;
+  return null;
+end $$;
 
 create table catalog_outbox (
   id bigint generated always as identity,
