@@ -1,9 +1,8 @@
 /** Draws both systems' icons and launch colours from the mark and the design tokens. */
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { brand, onPhoto, palettes, type Scheme } from '@hearthroll/design-tokens';
+import { brand, MARK, onPhoto, palettes, type Scheme } from '@hearthroll/design-tokens';
 import sharp from 'sharp';
-import { MARK } from '../src/config/mark';
 import { inApp } from './app-dir';
 
 const RES = 'android/app/src/main/res';

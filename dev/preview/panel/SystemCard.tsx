@@ -3,9 +3,23 @@ import type { DevPhone } from '../protocol';
 import { Card, Problem } from './controls';
 import { useTask } from './use-task';
 
+function HandedText({ title, text }: { title: string; text: string }) {
+  return (
+    <div className="notice">
+      <strong>{title}</strong>
+      <code>{text}</code>
+      {/^https?:\/\/\S+$/.test(text) && (
+        <a href={text} target="_blank" rel="noreferrer">
+          Open
+        </a>
+      )}
+    </div>
+  );
+}
+
 export function SystemCard({ phone }: { phone: DevPhone }) {
   const activity = useStore(phone.activity);
-  const { progress, reminder, shared, copiedText, backgroundScheduled } = activity;
+  const { progress, reminder, shared, sharedText, copiedText, backgroundScheduled } = activity;
   const { busy, problem, run } = useTask();
 
   return (
@@ -46,12 +60,8 @@ export function SystemCard({ phone }: { phone: DevPhone }) {
           ))}
         </div>
       )}
-      {copiedText && (
-        <div className="notice">
-          <strong>Clipboard</strong>
-          <code>{copiedText}</code>
-        </div>
-      )}
+      {sharedText && <HandedText title="Share sheet" text={sharedText} />}
+      {copiedText && <HandedText title="Clipboard" text={copiedText} />}
     </Card>
   );
 }

@@ -21,6 +21,7 @@ export const activity = createStore<SystemActivity>(() => ({
   backgroundScheduled: false,
   screenKeptAwake: false,
   shared: [],
+  sharedText: null,
   copiedText: null,
 }));
 
@@ -62,6 +63,9 @@ export const sharing: Sharing = {
     activity.getState().shared.forEach(({ url }) => URL.revokeObjectURL(url));
     activity.setState({ shared });
   },
+  shareText: async (sharedText) => activity.setState({ sharedText }),
+  // Where the browser refuses to tell, what the app last copied stands in.
+  pasteText: () => navigator.clipboard.readText().catch(() => activity.getState().copiedText ?? ''),
   copyText(copiedText) {
     activity.setState({ copiedText });
     // A browser refuses while the page lacks focus; the panel still shows the text.

@@ -1,4 +1,5 @@
 export * from './colors';
+export * from './mark';
 export * from './shadows';
 export * from './shapes';
 export * from './type';

@@ -1,12 +1,8 @@
 import { lstat, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import { fold, type Name, numbered, safeName, split } from '@hearthroll/contracts/file-names';
 import { memoize } from 'es-toolkit';
-import sanitize from 'sanitize-filename';
-import truncate from 'truncate-utf8-bytes';
 import { hashFile } from '../platform/files';
-
-const MAX_NAME_BYTES = 255;
-const NUMBER_BYTES = ' (9999999)'.length;
 
 export interface StoredFile {
   fileName: string;
@@ -19,35 +15,6 @@ export interface Placement<File> {
   name: string;
   /** An earlier export wrote it. */
   isPresent: boolean;
-}
-
-interface Name {
-  stem: string;
-  ending: string;
-}
-
-/** Many disks take names that differ only in case or in the spelling of accents to be the same. */
-const fold = (name: string) => name.normalize('NFC').toLowerCase();
-
-function split(name: string): Name {
-  const ending = /(?<=.)\.[^. ]{1,16}$/u.exec(name)?.[0] ?? '';
-  return { stem: name.slice(0, name.length - ending.length), ending };
-}
-
-function safeName(fileName: string): Name {
-  const { stem, ending } = split(fileName);
-  // Shortened here, as the library would cut the ending off.
-  const short = truncate(stem, MAX_NAME_BYTES - Buffer.byteLength(ending)) + ending;
-  const clean = (name: string) => split(sanitize(name, { replacement: '_' }) || '_');
-  // A name that Windows reserves, such as AUX.JPG, would be replaced whole.
-  return ending && !clean(short).ending ? clean(`_${short}`) : clean(short);
-}
-
-/** `IMG_1.JPG`, then `IMG_1 (2).JPG` and so on. */
-function numbered({ stem, ending }: Name, number: number): string {
-  if (number === 1) return stem + ending;
-  const room = MAX_NAME_BYTES - NUMBER_BYTES - Buffer.byteLength(ending);
-  return `${truncate(stem, room)} (${number})${ending}`;
 }
 
 /** Files that differ only in their ending, such as a Live Photo's two, share one number. */

@@ -1,9 +1,9 @@
+import { bestLanguage, type Language, LANGUAGES } from '@hearthroll/contracts';
 import { createStore } from 'zustand/vanilla';
 import type { Platform } from '../platform/types';
 import { i18n } from './instance';
 
-export const LANGUAGES = ['en', 'zh-Hans', 'zh-Hant'] as const;
-export type Language = (typeof LANGUAGES)[number];
+export { type Language, LANGUAGES };
 export type LanguageChoice = Language | 'system';
 
 const CHOICE_KEY = 'app/language';
@@ -12,19 +12,9 @@ type LanguagePorts = Pick<Platform, 'storage' | 'locale'>;
 
 export const languageChoice = createStore<LanguageChoice>(() => 'system');
 
-function languageOfTag(tag: string): Language | undefined {
-  const [language, ...subtags] = tag.toLowerCase().split(/[-_]/);
-  if (language === 'en') return 'en';
-  if (language !== 'zh') return undefined;
-  // A script, where there is one, comes before the region and overrules it.
-  return ['hant', 'tw', 'hk', 'mo'].includes(subtags[0] ?? '') ? 'zh-Hant' : 'zh-Hans';
-}
-
 async function apply({ locale }: LanguagePorts, choice: LanguageChoice): Promise<void> {
   languageChoice.setState(choice);
-  await i18n.changeLanguage(
-    choice === 'system' ? (locale.languages().map(languageOfTag).find(Boolean) ?? 'en') : choice,
-  );
+  await i18n.changeLanguage(choice === 'system' ? bestLanguage(locale.languages()) : choice);
 }
 
 /** Switches to the language chosen in Settings, or else to the best of the phone's. */

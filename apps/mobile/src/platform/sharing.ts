@@ -20,5 +20,10 @@ export const sharing: Sharing = {
       });
     }),
 
+  async shareText(message) {
+    await Share.open({ message, failOnCancel: false });
+  },
+
   copyText: (text) => Clipboard.setString(text),
+  pasteText: () => Clipboard.getString(),
 };

@@ -13,6 +13,7 @@ import type { Download } from '../downloads/service';
 import { type FileAccess, openFile } from '../files/stored-file';
 import type { MediaProcessor, MediaSource } from '../media';
 import { notFound } from '../not-found';
+import { noPlayback, type Playback } from '../playback/service';
 import { GrantKey } from '../vault/grant-key';
 import { countItems, findItem, findItems, findLiveGrant, itemPage, type ItemRow } from './queries';
 
@@ -65,8 +66,14 @@ function noPicture(): never {
   throw new HearthrollError('NO_PICTURE', 'There is no picture of this file.');
 }
 
+const videoOf = (granted: GrantedItem) =>
+  granted.item.kind === 'video' ? granted.file() : noPlayback();
+
 /** The side of whoever holds a token. Nothing here needs an account's key. */
-export function createGrantReader(context: Context, { media }: { media: MediaProcessor }) {
+export function createGrantReader(
+  context: Context,
+  { media, playback }: { media: MediaProcessor; playback: Playback },
+) {
   const { db, catalog, now } = context;
   const commitCounts = new Map<string, number>();
   const commitsOf = (accountId: string) => commitCounts.get(accountId) ?? 0;
@@ -152,11 +159,15 @@ export function createGrantReader(context: Context, { media }: { media: MediaPro
 
     read,
 
+    playbackStatus: (granted: GrantedItem) => playback.status(videoOf(granted)),
+
     /** For `sendDownload`. */
     async download(granted: GrantedItem, rendition: SharedRendition): Promise<Download> {
       const { fileName, mimeType } = granted.item;
-      if (rendition === 'file' || rendition === 'playback') {
-        return { fileName, mimeType, source: read(granted) };
+      if (rendition === 'file') return { fileName, mimeType, source: read(granted) };
+      if (rendition === 'playback') {
+        const playable = await playback.open(videoOf(granted));
+        return { ...playable, source: whileGranted(granted, playable.source) };
       }
       return {
         mimeType: rendition === 'thumbnail' ? 'image/webp' : 'image/jpeg',

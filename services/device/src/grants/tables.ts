@@ -1,5 +1,6 @@
 import type { Generated } from 'kysely';
 import type { Owned } from '../database/owned';
+import type { Copy } from '../playback/copy';
 
 export interface SharingTables {
   grants: Owned & {
@@ -33,7 +34,12 @@ export interface SharingTables {
     view_count: Generated<number>;
     sealed: Buffer;
   };
-  playback_copies: { file_id: string; account_id: string; state: 'unneeded' | 'ready' | 'failed' };
+  playback_copies: {
+    file_id: string;
+    account_id: string;
+    state: 'unneeded' | 'ready' | 'failed';
+    copy: Copy | null;
+  };
 }
 
 export interface SharingSealed {

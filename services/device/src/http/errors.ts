@@ -21,9 +21,13 @@ function describe(error: FastifyError | HearthrollError): ErrorBody {
   return { code: 'INTERNAL', message: 'Something went wrong on the home device.', params: {} };
 }
 
+type SendRefusal = (body: ErrorBody, request: FastifyRequest, reply: FastifyReply) => unknown;
+
+const sendAsJson: SendRefusal = (body, _, reply) => void reply.send(body);
+
 /** Gives every refusal one shape. The log gets the route's pattern, never its URL. */
-export function createErrorHandler(log: Log) {
-  return (error: FastifyError, request: FastifyRequest, reply: FastifyReply): void => {
+export function createErrorHandler(log: Log, send: SendRefusal = sendAsJson) {
+  return (error: FastifyError, request: FastifyRequest, reply: FastifyReply): unknown => {
     const body = describe(error);
     const status = DEVICE_ERROR_STATUS[body.code];
     if (status === 500) {
@@ -33,6 +37,6 @@ export function createErrorHandler(log: Log) {
       });
     }
     if (body.params.retryAfterSeconds) reply.header('retry-after', body.params.retryAfterSeconds);
-    reply.code(status).header(ERROR_CODE_HEADER, body.code).send(body);
+    return send(body, request, reply.code(status).header(ERROR_CODE_HEADER, body.code));
   };
 }

@@ -1,9 +1,9 @@
-import { createServer as createPlainServer, type Server } from 'node:http';
+import { createServer as createPlainServer, type IncomingMessage, type Server } from 'node:http';
 import { createServer as createTlsServer } from 'node:https';
 import type { AddressInfo, Socket } from 'node:net';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
-import { API_PREFIX, MAX_JSON_BODY_BYTES } from '@hearthroll/contracts';
+import { API_PREFIX, LINK_PREFIX, MAX_JSON_BODY_BYTES } from '@hearthroll/contracts';
 import { fastify } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { Log } from '../log';
@@ -23,6 +23,8 @@ declare module 'fastify' {
 
 /** A connection on which nothing moves for this long is taken for dead. */
 const SILENT_CONNECTION_MS = 5 * 60_000;
+/** For a browser's connection on which nothing is being asked. */
+const IDLE_BROWSER_MS = 30_000;
 /** Clients have nothing to say on the event socket. */
 const MAX_SOCKET_MESSAGE_BYTES = 256;
 
@@ -37,13 +39,15 @@ interface ListenerOptions {
   host: string;
   port: number;
   log: Log;
+  /** The routes under `LINK_PREFIX`. */
+  pages?: (site: Api) => void;
 }
 
 export type Listener = Awaited<ReturnType<typeof listen>>;
 
 /** Opens the home listener. Those for outside share its routes, which are built once. */
 export async function listen(
-  { tls, host, port, log }: ListenerOptions,
+  { tls, host, port, log, pages }: ListenerOptions,
   routes: (api: Api) => void,
 ) {
   const handleError = createErrorHandler(log);
@@ -73,8 +77,13 @@ export async function listen(
     request.atHome = homeSockets.has(request.socket);
   });
 
+  const fromBrowsers = new WeakSet<IncomingMessage>();
+  await app.register(async (site: Api) => pages?.(site), { prefix: LINK_PREFIX });
   await app.register(
     async (api: Api) => {
+      api.addHook('onRequest', (request, _, next) =>
+        fromBrowsers.has(request.raw) ? notFound('route') : next(),
+      );
       routes(api);
       api.get('/openapi.json', { schema: { summary: 'This document' } }, async () => app.swagger());
     },
@@ -98,6 +107,14 @@ export async function listen(
     /** Whoever makes one of these gives it connections, and closes them. */
     createRelayServer: () => serveAway(createTlsServer(https)),
     createTunnelServer: () => serveAway(createPlainServer()),
+    /** Has `server` answer for share links, and for nothing else. */
+    serveBrowsers<Kind extends Server>(this: void, server: Kind): Kind {
+      Object.assign(server, { timeout: IDLE_BROWSER_MS, keepAliveTimeout: IDLE_BROWSER_MS });
+      return server.on('request', (request, response) => {
+        fromBrowsers.add(request.setTimeout(SILENT_CONNECTION_MS));
+        app.routing(request, response);
+      });
+    },
     async close(): Promise<void> {
       app.server.on('connection', (socket: Socket) => socket.destroy());
       sockets.destroy();

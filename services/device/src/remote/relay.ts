@@ -1,9 +1,10 @@
 import { createServer } from 'node:https';
-import { connect, type Server } from 'node:net';
+import { connect } from 'node:net';
 import { parseRouteUrl, RELAY_GREETING_MS } from '@hearthroll/contracts';
 import { browserName, send, type VisitorKind } from '@hearthroll/relay/wire';
 import { noop } from 'es-toolkit';
 import type { Context } from '../context';
+import type { Listener } from '../http/listener';
 import { OpenSockets } from '../http/open-sockets';
 import type { DeviceKey } from '../vault/device-key';
 import { loadBrowserCertificate } from './browser-certificate';
@@ -13,20 +14,19 @@ import type { WayIn } from './types';
 
 /** The device's own bound, whatever a relay allows. */
 const MAX_CONNECTIONS = 512;
-const SILENT_BROWSER_MS = 30_000;
 
 export async function openRelay(
   context: Context,
   tls: DeviceKey['tls'],
-  accountApi: Server,
+  listener: Listener,
   url: string,
 ): Promise<WayIn> {
   const address = parseRouteUrl(url);
   const name = browserName(context.deviceId, address.host);
   const sockets = new OpenSockets();
+  const accountApi = listener.createRelayServer();
   // The relay's operator could get a certificate for this name too, so it has no account API.
-  const browsers = createServer((_, response) => response.writeHead(404).end());
-  browsers.setTimeout(SILENT_BROWSER_MS);
+  const browsers = listener.serveBrowsers(createServer());
   const certificate = await loadBrowserCertificate(context, name, (issued) =>
     browsers.setSecureContext(issued),
   );

@@ -1,6 +1,7 @@
 import {
   DEFAULT_TUNNEL_PORT,
   HearthrollError,
+  type LinkReach,
   ROUTE_TRIAL_MS,
   type RouteChoice,
   type RouteStatus,
@@ -13,6 +14,7 @@ import type { Caller, Context } from '../context';
 import type { Listener } from '../http/listener';
 import { notFound } from '../not-found';
 import type { DeviceKey } from '../vault/device-key';
+import { type HomeBrowsers, openToHomeBrowsers } from './home-browsers';
 import { openTunnel, proveTunnel } from './tunnel';
 import type { LinkStatus, WayIn } from './types';
 
@@ -23,6 +25,9 @@ export interface RemoteOptions {
   /** The developer's relay. Without it, that route cannot be chosen. */
   relayUrl?: string;
   tunnelPort?: number;
+  host: string;
+  /** For links on the home network. Without it, any free port. */
+  linkPort?: number;
 }
 
 export type RemoteService = ReturnType<typeof createRemoteService>;
@@ -31,13 +36,14 @@ export type RemoteService = ReturnType<typeof createRemoteService>;
 export function createRemoteService(
   context: Context,
   tls: DeviceKey['tls'],
-  { relayUrl, tunnelPort = DEFAULT_TUNNEL_PORT }: RemoteOptions,
+  { relayUrl, tunnelPort = DEFAULT_TUNNEL_PORT, host, linkPort = 0 }: RemoteOptions,
 ) {
   const { profile } = context;
   const developerRelayUrl = relayUrl ? tidyRouteUrl(relayUrl) : null;
   const leaving = new Set<WayIn>();
   const inTurn = pLimit(1);
   let listener: Listener | undefined;
+  let homeBrowsers: HomeBrowsers | undefined;
   let way: WayIn | undefined;
   let trial: Pick<RouteStatus, 'route' | 'routeUrl'> | undefined;
   let trialEnd: NodeJS.Timeout | undefined;
@@ -58,17 +64,17 @@ export function createRemoteService(
     const { route, awayUrl } = chosen();
     if (!listener || followed === `${route} ${awayUrl}`) return;
     followed = `${route} ${awayUrl}`;
-    const { createTunnelServer, createRelayServer } = listener;
+    const home = listener;
     const old = way;
     way = undefined;
     old?.stop();
     if (old) leaving.add(old);
 
     if (awayUrl && route === 'tunnel') {
-      way = openTunnel(createTunnelServer, tunnelPort, awayUrl);
+      way = openTunnel(home.createTunnelServer, tunnelPort, awayUrl);
     } else if (awayUrl) {
       const { openRelay } = await import('./relay');
-      way = await openRelay(context, tls, createRelayServer(), awayUrl);
+      way = await openRelay(context, tls, home, awayUrl);
     }
     if (old) void leave(old);
   }
@@ -101,9 +107,25 @@ export function createRemoteService(
 
     /** Does not wait for a relay to answer. */
     async start(home: Listener): Promise<void> {
+      homeBrowsers = await openToHomeBrowsers(home, host, linkPort, context.log);
       listener = home;
       profile.onChange(follow);
       await follow();
+    },
+
+    /** Where links point on the present route, and so who can open them. */
+    linkAddress(reachedAt?: string): { origin: string; reach: LinkReach } {
+      const { route, state, browser } = status();
+      if (browser.url) {
+        const by = route === 'tunnel' ? 'tunnel' : 'relay';
+        return { origin: browser.url, reach: state === 'failed' ? 'routeDown' : by };
+      }
+      const origin = homeBrowsers?.origin(reachedAt) ?? notFound('route');
+      if (route === 'home') return { origin, reach: 'home' };
+      return {
+        origin,
+        reach: browser.state === 'noAuthority' ? 'relayWithoutLinks' : 'relayNotReady',
+      };
     },
 
     async choose(caller: Caller, { route, routeUrl }: RouteChoice, atHome: boolean) {
@@ -141,6 +163,7 @@ export function createRemoteService(
     close: () =>
       inTurn(() => {
         listener = undefined;
+        homeBrowsers?.close();
         endTrial();
         way?.stop();
         for (const each of [way, ...leaving]) each?.sockets.destroy();

@@ -15,6 +15,14 @@ test.each([
   ]);
 });
 
+test('a link goes to the share sheet as text', async () => {
+  const { platform, native } = launch(createPhone('android'));
+
+  await platform.sharing.shareText('https://example.com/s/1');
+
+  expect(native.RNShare.open.mock.calls).toMatchObject([[{ message: 'https://example.com/s/1' }]]);
+});
+
 test("the phone's name, language, zone and clipboard are the system's", () => {
   const { platform, native } = launch(createPhone('android'));
   platform.sharing.copyText('code');

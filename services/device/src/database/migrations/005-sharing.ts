@@ -53,7 +53,8 @@ create index on share_links (album_id);
 create table playback_copies (
   file_id uuid primary key references files on delete cascade,
   account_id text not null,
-  state text not null check (state in ('unneeded', 'ready', 'failed'))
+  state text not null check (state in ('unneeded', 'ready', 'failed')),
+  copy json
 );
 ${recordChangesOf('grants')}
 ${recordChangesOf('grant_items')}

@@ -1,4 +1,4 @@
-/** The mark's shapes on a tile of 100 by 100. After a change, run `npm run icons`. */
+/** The mark's shapes on a tile of 100 by 100. After a change, run the app's `npm run icons`. */
 export const MARK = {
   cornerRadius: 24,
   house: 'M50 22 76 44V75H24V44Z',

@@ -1,0 +1,1 @@
+export { ShareLinkSheet } from './ShareLinkSheet';

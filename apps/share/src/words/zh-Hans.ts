@@ -1,0 +1,35 @@
+import type { Words } from './en';
+
+export const zhHans: Words = {
+  sharedAlbum: '与你分享的相册',
+  photos: (count) => `${count} 张照片`,
+  videos: (count) => `${count} 个视频`,
+  and: '、',
+  photo: '照片',
+  video: '视频',
+  downloadAll: '全部下载',
+  download: '下载原片',
+  expires: (when) => `此链接将在${when}过期。`,
+  showMore: '显示更多',
+  moreFailed: '其余内容未能加载，请检查网络连接。',
+  footer: '通过 Hearthroll 分享，直接来自对方家中的设备。',
+  tryAgain: '重试',
+  viewer: {
+    close: '关闭',
+    previous: '上一张',
+    next: '下一张',
+    loading: '正在加载…',
+    failed: '未能加载。请检查网络连接，它也可能已移出相册。',
+    noPicture: '此文件没有预览，但仍可下载。',
+    preparing: '正在准备播放此视频…',
+    unplayable: '此视频无法在这里播放，但仍可下载。',
+  },
+  empty: { title: '这个相册是空的', message: '添加照片后，就会显示在这里。' },
+  expired: { title: '此链接已过期', message: '请向发送者索取新的链接。' },
+  missing: {
+    title: '相册里没有这项内容',
+    message: '它可能已被修改或移出。请重新打开链接，查看现有内容。',
+  },
+  busy: { title: '这个相册正忙', message: '目前浏览或下载的人较多，请过一分钟再试。' },
+  broken: { title: '无法打开', message: '请稍后再试。如果一直如此，请告诉发送链接的人。' },
+};

@@ -1,0 +1,35 @@
+import type { Words } from './en';
+
+export const zhHant: Words = {
+  sharedAlbum: '與你分享的相簿',
+  photos: (count) => `${count} 張照片`,
+  videos: (count) => `${count} 部影片`,
+  and: '、',
+  photo: '照片',
+  video: '影片',
+  downloadAll: '全部下載',
+  download: '下載原始檔',
+  expires: (when) => `此連結將在 ${when}過期。`,
+  showMore: '顯示更多',
+  moreFailed: '其餘內容無法載入，請檢查網路連線。',
+  footer: '透過 Hearthroll 分享，直接來自對方家中的裝置。',
+  tryAgain: '再試一次',
+  viewer: {
+    close: '關閉',
+    previous: '上一張',
+    next: '下一張',
+    loading: '載入中…',
+    failed: '無法載入。請檢查網路連線，它也可能已移出相簿。',
+    noPicture: '此檔案沒有預覽，但仍可下載。',
+    preparing: '正在準備播放此影片…',
+    unplayable: '此影片無法在這裡播放，但仍可下載。',
+  },
+  empty: { title: '這本相簿是空的', message: '加入照片後，就會顯示在這裡。' },
+  expired: { title: '此連結已過期', message: '請向傳送者索取新的連結。' },
+  missing: {
+    title: '相簿裡沒有這個項目',
+    message: '它可能已被修改或移出。請重新開啟連結，查看現有內容。',
+  },
+  busy: { title: '這本相簿忙碌中', message: '目前瀏覽或下載的人較多，請過一分鐘再試。' },
+  broken: { title: '無法開啟', message: '請稍後再試。如果一直如此，請告訴傳送連結的人。' },
+};
