@@ -1,8 +1,9 @@
-import type { FileAccess, PreparedFile, Resource, SendOptions } from '@hearthroll/client';
+import type { FileAccess, PreparedFile } from '@hearthroll/client';
 import { HearthrollError } from '@hearthroll/contracts';
 import { delay } from 'es-toolkit';
 import { PHONE_API, SLOW_BYTES_PER_MS, type RollItemDetails } from '../../preview/protocol';
 import { exchange, headersOf } from './exchange';
+import { PICKED_PREFIX, pickedFile } from './file-picker';
 import { askPhone, failingAs, phoneState } from './phone-state';
 import { assertPhotoAccess } from './photo-library';
 
@@ -31,20 +32,6 @@ function watchUpload(request: XMLHttpRequest, onProgress: (bytes: number) => voi
     SLOW_PROGRESS_MS,
   );
   request.addEventListener('loadend', () => clearInterval(pace));
-}
-
-export function sendBytes(body: Blob, to: Resource, options: SendOptions) {
-  const { signal } = options;
-  return failingAs('DEVICE_UNREACHABLE', signal, async () => {
-    const reply = await exchange({
-      ...to,
-      method: 'PATCH',
-      body,
-      signal,
-      watch: (request) => watchUpload(request, (bytes) => options.onProgress?.(bytes)),
-    });
-    return { status: reply.status, headers: headersOf(reply), body: reply.responseText };
-  });
 }
 
 /** A part's `ref` and `handle` are both its path under the roll: `<localId>/parts/<index>`. */
@@ -92,13 +79,27 @@ export const files: FileAccess = {
   async sendRange({ handle, offset, length }, to, options) {
     const { signal } = options;
     const body = await failingAs('FILE_MISSING', signal, async () => {
+      if (handle.startsWith(PICKED_PREFIX)) {
+        return new Blob([
+          await (await pickedFile(handle)).slice(offset, offset + length).arrayBuffer(),
+        ]);
+      }
       const range = `bytes=${offset}-${offset + length - 1}`;
       const response = await fetch(`${PHONE_API}/roll/${handle}`, { headers: { range }, signal });
       if (!response.ok) throw new Error(FILE_GONE);
       const bytes = await response.blob();
       return response.status === 206 ? bytes : bytes.slice(offset, offset + length);
     });
-    return sendBytes(body, to, options);
+    return failingAs('DEVICE_UNREACHABLE', signal, async () => {
+      const reply = await exchange({
+        ...to,
+        method: 'PATCH',
+        body,
+        signal,
+        watch: (request) => watchUpload(request, (bytes) => options.onProgress?.(bytes)),
+      });
+      return { status: reply.status, headers: headersOf(reply), body: reply.responseText };
+    });
   },
 
   // Files are read where they lie, so there is no copy to remove.

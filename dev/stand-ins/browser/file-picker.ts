@@ -2,16 +2,16 @@ import type { FilePicker } from '@hearthroll/client';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import * as idb from 'idb-keyval';
-import { sendBytes } from './file-access';
 import { failingAs } from './phone-state';
 import { openStore } from './storage';
 
+export const PICKED_PREFIX = 'picked:';
 const HASH_BLOCK_BYTES = 4 * 1024 * 1024;
 
 /** Stands in for the system's long-term access: a picked file outlasts a reload. */
 const granted = openStore('picked-files');
 
-async function fileOf(ref: string): Promise<File> {
+export async function pickedFile(ref: string): Promise<File> {
   const file = await idb.get<File>(ref, granted);
   if (!file) throw new Error('The file is no longer open to the app.');
   return file;
@@ -28,7 +28,7 @@ function chooseFiles(): Promise<File[]> {
 export const picker: FilePicker = {
   async pick() {
     const entries = (await chooseFiles()).map((file): [string, File] => [
-      crypto.randomUUID(),
+      PICKED_PREFIX + crypto.randomUUID(),
       file,
     ]);
     await idb.setMany(entries, granted);
@@ -37,7 +37,7 @@ export const picker: FilePicker = {
 
   prepare: (ref, options) =>
     failingAs('FILE_MISSING', options.signal, async () => {
-      const file = await fileOf(ref);
+      const file = await pickedFile(ref);
       const hash = sha256.create();
       for (let offset = 0; offset < file.size; offset += HASH_BLOCK_BYTES) {
         options.signal.throwIfAborted();
@@ -47,13 +47,6 @@ export const picker: FilePicker = {
       }
       return { handle: ref, size: file.size, sha256: bytesToHex(hash.digest()) };
     }),
-
-  async sendRange({ handle, offset, length }, to, options) {
-    const bytes = await failingAs('FILE_MISSING', options.signal, async () =>
-      (await fileOf(handle)).slice(offset, offset + length).arrayBuffer(),
-    );
-    return sendBytes(new Blob([bytes]), to, options);
-  },
 
   release: (refs) => idb.delMany(refs, granted),
 };

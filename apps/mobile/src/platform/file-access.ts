@@ -45,23 +45,15 @@ function partsOf(found: ItemFile[]): LocalPart[] {
   return parts;
 }
 
-/** Hashes and sends whatever our module can open: the library's files, and picked ones. */
-export const nativeFiles: Pick<FileAccess, 'prepare' | 'sendRange'> = {
-  prepare: (ref, options) =>
-    runJob(
-      options.signal,
-      (job) => NativeHearthroll.prepare(job, ref, options.allowNetwork),
-      ({ step, fraction }) =>
-        options.onProgress(step === 'downloading' ? step : 'hashing', fraction),
-    ),
+/** Picked files are open to the app with no access to the photo library. */
+const isPicked = (handle: string) => /^(bookmark:|content:\/\/(?!media\/))/.test(handle);
 
-  sendRange: ({ handle, offset, length }, { url, headers }, options) =>
-    runJob(
-      options.signal,
-      (job) => NativeHearthroll.sendRange(job, handle, offset, length, url, headers),
-      ({ fraction }) => options.onProgress?.(Math.round(fraction * length)),
-    ),
-};
+export const prepareFile: FileAccess['prepare'] = (ref, options) =>
+  runJob(
+    options.signal,
+    (job) => NativeHearthroll.prepare(job, ref, options.allowNetwork),
+    ({ step, fraction }) => options.onProgress(step === 'downloading' ? step : 'hashing', fraction),
+  );
 
 export const files: FileAccess = {
   async listParts(localId) {
@@ -71,12 +63,16 @@ export const files: FileAccess = {
 
   async prepare(...args) {
     await requireOriginals();
-    return nativeFiles.prepare(...args);
+    return prepareFile(...args);
   },
 
-  async sendRange(...args) {
-    await requireOriginals();
-    return nativeFiles.sendRange(...args);
+  async sendRange({ handle, offset, length }, { url, headers }, options) {
+    if (!isPicked(handle)) await requireOriginals();
+    return runJob(
+      options.signal,
+      (job) => NativeHearthroll.sendRange(job, handle, offset, length, url, headers),
+      ({ fraction }) => options.onProgress?.(Math.round(fraction * length)),
+    );
   },
 
   async discard(handle) {

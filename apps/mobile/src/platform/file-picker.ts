@@ -9,7 +9,7 @@ import {
 } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import { callNative } from './faults';
-import { nativeFiles } from './file-access';
+import { prepareFile } from './file-access';
 
 /** iOS opens a file again only by its bookmark. One that got none fails by name when it is read. */
 function toPicked(file: DocumentPickerResponseOpenLongTerm): PickedFile {
@@ -22,7 +22,7 @@ function toPicked(file: DocumentPickerResponseOpenLongTerm): PickedFile {
 }
 
 export const picker: FilePicker = {
-  ...nativeFiles,
+  prepare: prepareFile,
 
   pick: () =>
     callNative('FILE_UNREADABLE', async () => {

@@ -67,6 +67,9 @@ export function laneOf({ kind, byteSize }: LocalItem): Lane {
 }
 
 /** A copy that cannot be removed is left to the system, which clears its caches. */
-export async function discardCopy(files: FileAccess, copy: PreparedFile | null): Promise<void> {
+export async function discardCopy(
+  files: Pick<FileAccess, 'discard'>,
+  copy: PreparedFile | null,
+): Promise<void> {
   if (copy) await files.discard(copy.handle).catch(() => undefined);
 }

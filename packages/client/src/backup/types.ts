@@ -101,7 +101,8 @@ export interface BackupStatus {
 
 export interface BackupOptions {
   media: MediaStore;
-  files: FileAccess;
+  /** `media` sends the bytes. */
+  files: Omit<FileAccess, 'sendRange'>;
   /** Without one, the queue holds what `add` has given it. */
   source?: LocalSource;
   /** Belongs to one account. The engine's keys start with `backup/`. */

@@ -12,8 +12,11 @@ export interface PickedFile {
   byteSize: number | null;
 }
 
-/** Files outside the phone's photo library: in its storage, or on a card. They are read in place. */
-export interface FilePicker extends Pick<FileAccess, 'prepare' | 'sendRange'> {
+/**
+ * Files outside the phone's photo library: in its storage, or on a card. They are read in place,
+ * and the client's `files.sendRange` takes their handles too.
+ */
+export interface FilePicker extends Pick<FileAccess, 'prepare'> {
   /** Shows the system's picker. It gives none if the person closes that. */
   pick(): Promise<PickedFile[]>;
   release(refs: string[]): Promise<void>;
@@ -66,7 +69,7 @@ function summarise(folderId: string, jobs: UploadJob[]): FolderImport {
 
 /** Sends picked files to camera folders, on a backup engine of its own. `storage` is its alone. */
 export function createCameraImports({ picker, ...options }: ImportOptions) {
-  const files: FileAccess = {
+  const files: BackupOptions['files'] = {
     listParts: async (localId) => [
       {
         ref: refOf(localId),
@@ -75,7 +78,6 @@ export function createCameraImports({ picker, ...options }: ImportOptions) {
       },
     ],
     prepare: (...args) => picker.prepare(...args),
-    sendRange: (...args) => picker.sendRange(...args),
     async discard() {},
   };
   const engine = createBackupEngine({ ...options, files, intent: 'import', folderOf });

@@ -20,6 +20,7 @@ import {
   usePickAssets,
   useSelectionHeader,
 } from '../grid';
+import { ShareLinkSheet } from '../links';
 import { AlbumMenu } from './AlbumMenu';
 import { describeAlbum } from './describe-album';
 import { PhotoMark } from './PhotoMark';
@@ -145,7 +146,14 @@ function OpenAlbum({ album }: { album: AlbumSummary }) {
           />
         }
       />
-      {isLinkOpen && null}
+      {isMaker && (
+        <ShareLinkSheet
+          album={album}
+          isFamilyAlbum={members.length > 0}
+          visible={isLinkOpen}
+          onClose={() => setLinkOpen(false)}
+        />
+      )}
     </Screen>
   );
 }

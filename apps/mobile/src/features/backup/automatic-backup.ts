@@ -1,9 +1,9 @@
-import type { BackupStatus } from '@hearthroll/client';
 import { noop, once, throttle } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { AppState } from 'react-native';
 import type { Unsubscribe } from '../../platform/types';
-import { attend, type BackupServices } from './attendant';
+import type { ImportServices } from '../folders/attend-imports';
+import { attend } from './attendant';
 import { runInBackground } from './background-run';
 import { stateOf } from './backup-state';
 
@@ -11,8 +11,8 @@ import { stateOf } from './backup-state';
 const RESCAN_EVERY_MS = 2000;
 
 /** Backs up for as long as the app is alive, and has the system wake it for more. */
-export function startAutomaticBackup(services: BackupServices): Unsubscribe {
-  const { backup } = services;
+export function startAutomaticBackup(services: ImportServices): Unsubscribe {
+  const { backup, imports } = services;
   const { background, notifier, photos } = services.platform;
   const attendant = attend(services);
   const inOrder = pLimit(1);
@@ -40,10 +40,15 @@ export function startAutomaticBackup(services: BackupServices): Unsubscribe {
   // Asked when there is first something to notify of, so that the question makes sense.
   const askToNotify = once(() => void notifier.requestPermission().catch(noop));
 
-  function follow(status: BackupStatus) {
+  /** A camera import was begun by hand, so it needs neither of backup's switches to be on. */
+  function follow() {
+    const status = backup.status.getState();
+    const importing = imports.engine.status.getState();
     const { enabled, keepAwake } = status.settings;
-    setScheduled(enabled);
-    setAwake(keepAwake === true && stateOf(status) === 'sending');
+    setScheduled(enabled || importing.remainingCount > 0);
+    setAwake(
+      (keepAwake === true && stateOf(status) === 'sending') || importing.activity === 'sending',
+    );
     if (enabled && status.remainingCount > 0 && AppState.currentState === 'active') askToNotify();
   }
 
@@ -51,8 +56,12 @@ export function startAutomaticBackup(services: BackupServices): Unsubscribe {
   const appState = AppState.addEventListener('change', (state) => {
     if (state === 'active') lookForPhotos();
   });
-  const stops = [photos.onChange(lookSoon), backup.status.subscribe(follow)];
-  follow(backup.status.getState());
+  const stops = [
+    photos.onChange(lookSoon),
+    backup.status.subscribe(follow),
+    imports.engine.status.subscribe(follow),
+  ];
+  follow();
   lookForPhotos();
 
   return once(() => {

@@ -53,7 +53,7 @@ export function ImportCard({ work, name }: { work: FolderImport; name?: string }
   }
 
   return (
-    <Card>
+    <Card style={name === undefined && styles.inList}>
       <View style={styles.head}>
         <IconTile icon={icon} tone={tone} size={42} />
         <View style={styles.words}>
@@ -125,6 +125,8 @@ export function ImportCard({ work, name }: { work: FolderImport; name?: string }
 }
 
 const styles = StyleSheet.create({
+  // A list cuts off whatever reaches past its edges.
+  inList: { boxShadow: 'none' },
   head: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   words: { flex: 1, gap: spacing.hair },
 });

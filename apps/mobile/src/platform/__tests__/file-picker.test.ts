@@ -1,5 +1,5 @@
 import { nativeError } from './support/native-error';
-import { createPhone, launch, SYSTEMS, withCode } from './support/phone';
+import { createPhone, launch, neverAborted, SYSTEMS, withCode } from './support/phone';
 
 const found = (uri: string) => ({
   uri,
@@ -40,4 +40,20 @@ test.each(SYSTEMS)('on %s, closing the picker is no fault, but its failure is', 
   expect(await platform.picker.pick()).toEqual([]);
   native.RNDocumentPicker.pick.mockRejectedValueOnce(nativeError('UNABLE_TO_OPEN_FILE_TYPE', 'No'));
   await expect(platform.picker.pick()).rejects.toMatchObject(withCode('FILE_UNREADABLE'));
+});
+
+test.each([
+  ['android', 'content://com.android.externalstorage.documents/document/1'],
+  ['ios', 'bookmark:Ym9vaw=='],
+])('on %s, a picked file is sent with no access to the photo library', async (os, handle) => {
+  const phone = Object.assign(createPhone(os), { iosAccess: 'denied', granted: new Set() });
+  const { platform, native } = launch(phone);
+  native.NativeHearthroll.sendRange = async () => ({ status: 204 });
+  const [range, to] = [
+    { handle, offset: 0, length: 1 },
+    { url: '', headers: {} },
+  ];
+  expect(await platform.files.sendRange(range, to, { signal: neverAborted })).toEqual({
+    status: 204,
+  });
 });

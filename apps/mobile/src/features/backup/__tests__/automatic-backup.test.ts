@@ -43,6 +43,7 @@ function setUp(...names) {
     prepare,
     listParts: async (ref) => [{ ref, role: 'original', fileName: ref }],
   });
+  platform.picker = { prepare, release: jest.fn(async () => {}) };
   const photo = {
     kind: 'photo',
     byteSize: null,
@@ -67,8 +68,8 @@ function setUp(...names) {
     showsProgress: () => lastTurnOf(showProgress) > lastTurnOf(hideProgress),
     wakeHeadless: (signal = new AbortController().signal) => runHeadlessBackup(platform, signal),
     async openApp() {
-      const { backup } = await getAppServices(platform).ready();
-      return { backup, close: startAutomaticBackup({ platform, session, backup }) };
+      const account = await getAppServices(platform).ready();
+      return { ...account, close: startAutomaticBackup({ platform, ...account }) };
     },
   };
 }
@@ -242,4 +243,22 @@ describe('a headless wake', () => {
     await phone.wakeHeadless();
     expect(phone.photos.list).not.toHaveBeenCalled();
   });
+});
+
+test('a camera import is carried on by a wake while backup is off, and gives its file back', async () => {
+  const phone = setUp();
+  const { backup, imports } = await phone.openApp();
+  await backup.updateSettings({ enabled: false });
+  await pass();
+  await imports.add('folder', [{ ref: 'card/1', fileName: 'IMG_1.CR3', byteSize: 6 }]);
+  await pass();
+  const { schedule, unschedule } = phone.background;
+  expect(lastTurnOf(schedule)).toBeGreaterThan(lastTurnOf(unschedule));
+  expect(phone.picker.release).not.toHaveBeenCalled();
+
+  void phone.wakeHeadless();
+  await pass();
+  expect(await phone.stored()).toEqual(['IMG_1.CR3']);
+  expect(phone.picker.release.mock.calls).toEqual([[['card/1']]]);
+  expect(lastTurnOf(unschedule)).toBeGreaterThan(lastTurnOf(schedule));
 });
