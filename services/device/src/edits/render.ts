@@ -21,6 +21,7 @@ export interface Rendered extends Pick<Version, 'details' | 'width' | 'height' |
   edit: Edit;
   fileId: string;
   fileKey: FileKey;
+  checksum: number;
   thumbHash: string;
 }
 
@@ -63,7 +64,7 @@ export function createRenderer(context: Context, media: MediaProcessor) {
     const { accountId, key } = holder;
     const fileId = madeFileId();
     const path = paths.incoming(accountId, fileId);
-    const { fileKey, size, sha256 } = await writeFile(mirror, key, path, bytes);
+    const { fileKey, size, sha256, checksum } = await writeFile(mirror, key, path, bytes);
     try {
       await mirror.move(path, paths.original(accountId, fileId));
       const file = openFile(context, { accountId, fileId, size, key: fileKey });
@@ -74,7 +75,14 @@ export function createRenderer(context: Context, media: MediaProcessor) {
       const fileName = editedName(history, mimeType);
       const details = { contentHash: sha256, fileName, mimeType, byteSize: size };
       const { thumbHash } = pictures;
-      return { fileId, fileKey, details, thumbHash, ...pick(report, ['width', 'height']) };
+      return {
+        fileId,
+        fileKey,
+        checksum,
+        details,
+        thumbHash,
+        ...pick(report, ['width', 'height']),
+      };
     } catch (error) {
       await Promise.allSettled([discard(accountId, fileId)]);
       throw error;

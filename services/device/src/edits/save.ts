@@ -86,7 +86,7 @@ async function addCopy(tx: Database, holder: KeyHolder, { assetId, original }: H
 
 /** Bytes are stored once, so a file that the account has already gives way to that one. */
 async function keep(tx: Database, { accountId, key }: KeyHolder, rendered: Rendered) {
-  const { fileId, fileKey, details, thumbHash, ...rest } = rendered;
+  const { fileId, fileKey, checksum, details, thumbHash, ...rest } = rendered;
   const hashKey = key.keyedHash('content', details.contentHash);
   const twin = await findFileByHash(tx, accountId, hashKey);
   if (twin) await enqueue(tx, 'erase', { accountId, fileIds: [fileId] });
@@ -97,6 +97,7 @@ async function keep(tx: Database, { accountId, key }: KeyHolder, rendered: Rende
       hash_key: hashKey,
       byte_size: details.byteSize,
       sealed: key.sealFileKey(fileId, fileKey),
+      checksum,
     });
   }
   return {

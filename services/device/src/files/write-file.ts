@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { appendToMirror, whileRoomLasts } from '../disks/append';
+import { checksumOf } from '../disks/checksums';
 import type { Mirror } from '../disks/mirror';
 import type { AccountKey } from '../vault/account-key';
 import { CHUNK_BYTES, type FileKey } from '../vault/file-key';
@@ -10,6 +11,8 @@ export interface WrittenFile {
   fileKey: FileKey;
   size: number;
   sha256: string;
+  /** Of the age file, for an original's row. */
+  checksum: number;
 }
 
 /**
@@ -48,11 +51,19 @@ export async function writeFile(
     yield [...batch, ...fileKey.encryptChunk(index, size, pieces)];
   }
 
+  let checksum = 0;
+  async function* summed(): AsyncGenerator<Buffer[]> {
+    for await (const batch of whileRoomLasts(mirror, batches())) {
+      checksum = checksumOf(batch, checksum);
+      yield batch;
+    }
+  }
+
   try {
-    await appendToMirror(mirror, path, 0, whileRoomLasts(mirror, batches()));
+    await appendToMirror(mirror, path, 0, summed());
   } catch (error) {
     await Promise.allSettled([mirror.remove([path])]);
     throw error;
   }
-  return { fileKey, size, sha256: hash.digest('hex') };
+  return { fileKey, size, checksum, sha256: hash.digest('hex') };
 }

@@ -5,6 +5,7 @@ import { buffer } from 'node:stream/consumers';
 import { MAX_BATCH_SIZE, UPLOAD_BLOCK_BYTES as BLOCK } from '@hearthroll/contracts';
 import { createMemoryMediaStore } from '@hearthroll/dev/stand-ins/memory-media-store';
 import { startTestDevice } from '@hearthroll/dev/testing/device';
+import { makeJpeg } from '@hearthroll/dev/testing/media-files';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import {
   folderOf,
@@ -49,8 +50,13 @@ describe.each([
   let read;
   beforeEach(async () => void ({ media, read } = await open()));
 
-  async function newFile({ size = 1000, day = '2024-05-01', ...details } = {}) {
-    const bytes = randomBytes(size).fill(7, 0, Math.min(size, 512));
+  async function newFile({
+    content,
+    size = content?.length ?? 1000,
+    day = '2024-05-01',
+    ...details
+  } = {}) {
+    const bytes = content ?? randomBytes(size).fill(7, 0, Math.min(size, 512));
     const hash = sha256(bytes);
     const handle = join(await folderOf({ file: bytes }), 'file');
     const dated = { timeZone: 'UTC', libraryTimeMs: Date.parse(`${day}T12:00Z`) };
@@ -185,6 +191,34 @@ describe.each([
     expect(await lists()).toEqual([[importedId], []]);
   });
 
+  test('edits one copy or all, refuses what is impossible, and reverts', async () => {
+    // The in-memory store decodes nothing, so it is told the size.
+    const id =
+      media.seed?.([{ width: 400, height: 300 }])[0].id ??
+      (await (await newFile({ content: await makeJpeg() })).store());
+    const crop = { x: 0, y: 0, w: 0.5, h: 0.5 };
+    const copy = await media.edit(id, { edit: { crop }, mode: 'copy' });
+    const widths = async () => [
+      (await media.getAsset(id)).width,
+      (await media.getAsset(copy.id)).width,
+    ];
+    expect(await widths()).toEqual([400, 200]);
+
+    await media.edit(id, { edit: { rotate: 90, crop }, mode: 'replaceAll' });
+    const impossible = (edit) => media.edit(id, { edit, mode: 'replaceThis' });
+    await refused(impossible({ crop: { ...crop, x: 0.6 } }), 'CROP_INVALID');
+    await refused(impossible({ trimEndMs: 2000 }), 'TRIM_INVALID');
+    expect(await widths()).toEqual([150, 150]);
+    expect(await media.listVersions(copy.id)).toMatchObject({
+      versions: [{ edit: { rotate: 90, crop } }, { edit: null, width: 400 }],
+      baseVersionId: copy.originalVersionId,
+      copyCount: 2,
+    });
+
+    expect(await media.revert(copy.id)).toMatchObject({ currentVersionId: copy.originalVersionId });
+    expect(await widths()).toEqual([150, 400]);
+  });
+
   test('takes lists of any length, and refuses one only if none of it exists', async () => {
     const file = await newFile();
     const assetId = await file.store();
@@ -213,4 +247,5 @@ test('the in-memory store can time out, refuse and report an old version', async
 
   media.reportOldVersion();
   expect(await media.describe()).toMatchObject({ editingSupported: false });
+  await refused(media.edit('any', { edit: {}, mode: 'copy' }), 'DEVICE_TOO_OLD_TO_EDIT');
 });

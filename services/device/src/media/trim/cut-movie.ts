@@ -1,9 +1,9 @@
 /** Chooses the samples that a trim keeps. */
 import type { Trim } from '@hearthroll/contracts';
 import { ProblemError } from '../decode/problem';
+import { framesAfter, startingPoints } from './frames';
 import type { Movie, Track } from './read-movie';
 import { countUpTo, lengthOf, type Run, sliceRuns, type Span, totalBefore, totalOf } from './runs';
-import { startingPoints } from './starting-points';
 
 /** What is left of a track. */
 export interface Cut extends Pick<Track, 'delay' | 'firstTick' | 'durations' | 'offsets'> {
@@ -20,18 +20,10 @@ export function startsIn({ keyframes, frameTimes }: Movie) {
   return startingPoints(keyframes.map((index) => ({ index, seconds: frameTimes[index] ?? NaN })));
 }
 
-/**
- * From a keyframe on, as far as frames can be decoded without any that shows outside the trim.
- * That leaves out the few that an open group stores after its keyframe but shows before it, and the
- * few before the end that lean on a later frame: the last one is held for their time.
- */
+/** The last frame is held until the end, in place of any that had to go with those after it. */
 function cutVideo({ video, frameTimes }: Movie, key: number, start: number, end: number): Cut {
   const keyTime = frameTimes[key] ?? 0;
-  const halfTick = 0.5 / video.timescale;
-  let from = key + 1;
-  while ((frameTimes[from] ?? Infinity) < keyTime) from += 1;
-  let to = from;
-  while ((frameTimes[to] ?? Infinity) < end - halfTick) to += 1;
+  const { from, to } = framesAfter(key, frameTimes, end);
 
   // The keyframe is decoded in the place of the last frame that is left out.
   const origin = totalBefore(video.durations, from - 1);

@@ -9,10 +9,11 @@ import { readRange } from '../decode/read-range';
 import { streamTool } from '../decode/tool';
 import type { Job } from '../job';
 import type { Consume } from '../types';
-import { startingPoints } from './starting-points';
+import { framesAfter, startingPoints } from './frames';
 
 /** Up to this size the result is made in memory, where ffmpeg can go back and add its index. */
 const MAX_INDEXED_BYTES = 192 * 1024 * 1024;
+const RUN_UP_SECONDS = 10;
 const TS_SYNC_BYTE = 0x47;
 
 const MUXERS: Record<string, string> = {
@@ -31,7 +32,7 @@ const MUXERS: Record<string, string> = {
   'application/mxf': 'mxf',
 };
 
-export type Survey = Awaited<ReturnType<typeof survey>>;
+type Survey = Awaited<ReturnType<typeof survey>>;
 
 /** Reads the whole file for its keyframes. Their times count from the file's own start. */
 export async function survey(job: Job, signal: AbortSignal) {
@@ -43,16 +44,30 @@ export async function survey(job: Job, signal: AbortSignal) {
     ...['-select_streams', String(footage.index), '-of', 'csv=p=0'],
     ...['-show_entries', 'packet=pts_time,dts_time,flags'],
   ];
+  const frameTimes: number[] = [];
   const keyframes = [];
   const input = Readable.from(streamTool('ffprobe', args, signal));
   for await (const line of createInterface({ input })) {
-    if (!line.includes('K')) continue;
-    const times = line.split(',', 2).map((time) => Number(time) - startSeconds);
+    const [showing, decoding, flags] = line.split(',');
+    if (flags === undefined) continue;
+    // Some containers give a frame only one of its times, or none.
+    const times = [showing, decoding].map((time) => Number(time) - startSeconds);
     const [seconds, decodedAt = seconds] = times.filter(Number.isFinite);
-    if (seconds !== undefined && decodedAt !== undefined) keyframes.push({ seconds, decodedAt });
+    if (flags.includes('K') && seconds !== undefined && decodedAt !== undefined) {
+      keyframes.push({ index: frameTimes.length, seconds, decodedAt });
+    }
+    frameTimes.push(seconds ?? frameTimes.at(-1) ?? 0);
   }
   const sounds = streams.filter((stream) => stream.codec_type === 'audio' && stream.codec_name);
-  return { footage, sounds, isMovie, tags, starts: startingPoints(keyframes) };
+  return {
+    footage,
+    sounds,
+    isMovie,
+    tags,
+    startSeconds,
+    frameTimes,
+    starts: startingPoints(keyframes),
+  };
 }
 
 /** Plain sound is cut to the sample, which changes none of them. */
@@ -62,22 +77,23 @@ function soundOptions({ index, codec_name = '' }: Stream, place: number): string
 }
 
 /**
- * ffmpeg cuts by when frames are decoded, and seeks only roughly in these containers. So it starts
- * early, and a filter drops what shows before the keyframe, and all from the first frame past the end.
+ * ffmpeg seeks only roughly in these containers, so it starts early and copies from the moment at
+ * which the keyframe is decoded, by the file's own clock. A filter then drops frames by their number.
  */
-function cutOptions(job: Job, { starts, footage, sounds }: Survey, trim: Trim): string[] {
+function cutOptions(job: Job, surveyed: Survey, trim: Trim): string[] {
+  const { starts, frameTimes, startSeconds, footage, sounds } = surveyed;
   const key = starts.find(({ ms }) => ms === trim.trimStartMs);
   if (!key) throw new ProblemError('DAMAGED');
+  const end = trim.trimEndMs / 1000;
+  const { from, to } = framesAfter(key.index, frameTimes, end);
+  const isOutside = `gt(n,0)*lt(n,${from - key.index})+gte(n,${to - key.index})`;
   const origin = key.ms === 0 ? 0 : key.decodedAt - 0.001;
-  const skipped = Math.max(0, Math.floor(origin) - 10);
-  const first = (key.seconds - origin - 0.002).toFixed(6);
-  const end = (trim.trimEndMs / 1000 - origin - 0.002).toFixed(6);
-  const isOutside = `not(eq(pts,nopts))*lt(pts*tb,${first})+st(0,ld(0)+gte(pts*tb,${end}))`;
+  const skipped = Math.floor(origin) - RUN_UP_SECONDS;
   return [
     ...(skipped > 0 ? ['-ss', String(skipped)] : []),
     ...inputOptions(job),
-    ...(origin > 0 ? ['-ss', (origin - skipped).toFixed(6)] : []),
-    ...['-t', end, '-map', `0:${footage.index}`, '-c:v', 'copy'],
+    ...(key.ms === 0 ? [] : ['-copyts', '-ss', (startSeconds + origin).toFixed(6)]),
+    ...['-t', (end - origin).toFixed(6), '-map', `0:${footage.index}`, '-c:v', 'copy'],
     ...['-bsf:v', `noise=amount=0:drop=${isOutside.replaceAll(',', '\\,')}`],
     ...sounds.flatMap(soundOptions),
     ...['-map_metadata', '0', '-map_chapters', '-1', '-strict', 'unofficial'],

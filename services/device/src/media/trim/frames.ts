@@ -1,3 +1,6 @@
+import type { Span } from './runs';
+
+const ROUNDING_SECONDS = 1e-5;
 /** Where every frame is a keyframe, a handle needs no finer steps than these. */
 const MIN_STEP_MS = 90;
 
@@ -16,4 +19,17 @@ export function startingPoints<Keyframe extends { seconds: number }>(keyframes: 
     }
   }
   return points;
+}
+
+/**
+ * What follows a keyframe, as far as it can be decoded without any frame that shows outside the
+ * trim. That leaves out the few that an open group stores after its keyframe but shows before it,
+ * and the few before the end that lean on a later one. `frameTimes` is in the order of decoding.
+ */
+export function framesAfter(key: number, frameTimes: ArrayLike<number>, end: number): Span {
+  let from = key + 1;
+  while ((frameTimes[from] ?? Infinity) < (frameTimes[key] ?? 0)) from += 1;
+  let to = from;
+  while ((frameTimes[to] ?? Infinity) < end - ROUNDING_SECONDS) to += 1;
+  return { from, to };
 }
