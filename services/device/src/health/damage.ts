@@ -29,6 +29,7 @@ export function createDamage(
   const inTurn = pLimit(1);
   /** Phones are told with every change to their library, so the usual answer is kept. */
   let undamaged = new Set<string>();
+  const secretsTold = new Map<string, number>();
 
   function announce(): void {
     undamaged = new Set();
@@ -94,11 +95,21 @@ export function createDamage(
       });
     },
 
+    /** A new password or code changes no row, so nothing else would tell the phones. */
+    async noticeNewSecrets(): Promise<void> {
+      for (const [accountId, count] of secretsTold) {
+        if ((await findDamagedSecrets(accountId)).length === count) continue;
+        secretsTold.delete(accountId);
+        announce();
+      }
+    },
+
     async summaryOf(accountId: string): Promise<Summary> {
       const known = undamaged;
       if (known.has(accountId)) return NO_DAMAGE;
       const { count, latest, has_any } = await queries.summariseDamage(db, accountId);
       const damagedSecrets = await findDamagedSecrets(accountId);
+      if (damagedSecrets.length > 0) secretsTold.set(accountId, damagedSecrets.length);
       if (!has_any && damagedSecrets.length === 0) known.add(accountId);
       return { damagedCount: count, damageMark: latest?.toISOString() ?? '', damagedSecrets };
     },

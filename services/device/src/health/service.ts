@@ -70,6 +70,7 @@ export function createHealthService(
     if (JSON.stringify(standing()) !== lastTold) announce();
     worker.advance();
     mender.heal();
+    await damage.noticeNewSecrets();
     const isHeldUp = (await findHoldUp(mirror)) !== undefined;
     if (wasHeldUp && !isHeldUp) await resumeHeldWork();
     wasHeldUp = isHeldUp;

@@ -11,6 +11,7 @@ import { Badge, Card, Text } from '../../components';
 import { DeviceHeading } from '../../components/DeviceHeading';
 import { useAccountServices } from '../../services';
 import { makeStyles, useTheme } from '../../theme';
+import { DISK_TONES } from '../disks/verdict';
 
 const CONNECTION_LOOKS = {
   connecting: { tone: 'neutral', icon: RefreshCw },
@@ -18,13 +19,7 @@ const CONNECTION_LOOKS = {
   offline: { tone: 'warning', icon: WifiOff },
 } as const;
 
-const DISK_TONES = {
-  checking: 'neutral',
-  unknown: 'neutral',
-  ok: 'success',
-  degraded: 'warning',
-  failed: 'danger',
-} as const;
+const READING_TONES = { ...DISK_TONES, checking: 'neutral', unknown: 'neutral' } as const;
 
 export type DiskReading = DiskState | 'checking' | 'unknown';
 
@@ -43,7 +38,7 @@ export function DeviceCard({ disks }: { disks: DiskReading[] }) {
       <View style={styles.disks}>
         {disks.map((disk, index) => (
           <Card key={index} accessible variant="inset" style={styles.disk}>
-            <HardDrive size={20} color={tones[DISK_TONES[disk]].ink} />
+            <HardDrive size={20} color={tones[READING_TONES[disk]].ink} />
             <View style={styles.words}>
               <Text variant="label" tone="neutral">
                 {t('settings.disk.name', { number: index + 1 })}

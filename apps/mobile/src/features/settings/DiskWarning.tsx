@@ -1,17 +1,21 @@
 import type { DiskState } from '@hearthroll/contracts';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components';
+import { warningOf } from '../disks/verdict';
 
 export function DiskWarning({ disks }: { disks: DiskState[] }) {
   const { t } = useTranslation();
-  const fault = disks.includes('ok') ? disks.find((disk) => disk !== 'ok') : 'both';
-  if (!fault) return null;
-  const number = disks.findIndex((disk) => disk !== 'ok') + 1;
+  const navigation = useNavigation();
+  const warning = warningOf(disks);
+  if (!warning) return null;
+  const { fault, number, tone } = warning;
   return (
     <Notice
-      tone={fault === 'degraded' ? 'warning' : 'danger'}
-      title={t(`settings.diskWarning.${fault}.title`, { number })}
-      message={t(`settings.diskWarning.${fault}.message`)}
+      tone={tone}
+      title={t(`disks.verdict.${fault}.title`, { number })}
+      message={t(`disks.verdict.${fault}.message`)}
+      action={{ label: t('disks.seeWhatToDo'), onPress: () => navigation.navigate('DiskHealth') }}
     />
   );
 }

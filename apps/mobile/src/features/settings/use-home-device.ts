@@ -1,8 +1,9 @@
 import type { HomeDevice } from '@hearthroll/contracts';
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { useAccountServices } from '../../services';
+import { useDiskNews } from '../disks/use-disks';
 
 const RECHECK_MS = 30_000;
 
@@ -11,7 +12,8 @@ export function useHomeDevice(): UseQueryResult<HomeDevice> {
   const { session } = useAccountServices();
   const isOffline = useStore(session.live, (live) => live.connection === 'offline');
   return useQuery({
-    queryKey: ['home-device'],
+    queryKey: ['home-device', useDiskNews()?.states],
+    placeholderData: keepPreviousData,
     queryFn: () => session.media.describe(),
     enabled: useIsFocused() && !isOffline,
     refetchInterval: RECHECK_MS,

@@ -97,6 +97,36 @@ test('starts over after an unfinished setup, with the disks the other way round'
   expect((await fs.readFile(fstabPath, 'utf8')).match(/^UUID=/gm)).toHaveLength(2);
 });
 
+test('tells which disk is mounted where, and mounts one again that was unplugged', async () => {
+  const { tools, attach, dir, a, b } = await startHelper();
+  await attach('WX-1234');
+  const [disk] = await tools.list();
+  await tools.prepare(disk, a);
+  // A loop device has no SMART, like a disk in many a USB case.
+  const examined = { id: disk.id, serial: 'WX-1234', sizeBytes: DISK_BYTES, smart: null };
+  expect([await tools.examine(a), await tools.examine(b)]).toMatchObject([examined, null]);
+
+  await execa`umount ${a}`;
+  expect(await tools.examine(a)).toBeNull();
+  for (const mount of [a, a, b]) await tools.remount(mount);
+  expect([await tools.examine(a), await tools.examine(b)]).toMatchObject([examined, null]);
+  await expect(tools.remount(join(dir, 'c'))).rejects.toThrow('may be mounted there');
+});
+
+test("mounts an old device's disk as it is, for this board's user, and no other disk", async () => {
+  const { tools, attach, a, b } = await startHelper();
+  await attach('old');
+  const [blank] = await tools.list();
+  await expect(tools.prepare(blank, a, { keep: true })).rejects.toThrow('as it is');
+  await tools.prepare(blank, a);
+  await fs.writeFile(join(a, 'photo'), 'kept');
+  await execa`chown -R 4242 ${a}`;
+
+  await tools.prepare((await tools.list())[0], b, { keep: true });
+  expect(await fs.readFile(join(b, 'photo'), 'utf8')).toBe('kept');
+  expect((await execa`stat -c %U ${join(b, 'photo')}`).stdout).toBe('nobody');
+});
+
 test('counts bytes with no signature as data', async () => {
   const { tools, attach } = await startHelper();
   await attach('encrypted', Buffer.concat([Buffer.alloc(2 ** 21), randomBytes(2 ** 23)]));

@@ -4,6 +4,7 @@ import { mkdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { PHONE_KEY_HEADER, phoneIdOf } from '@hearthroll/contracts';
 import { makeJpeg } from '@hearthroll/dev/testing/media-files';
+import { range } from 'es-toolkit';
 import { afterEach, expect, test } from 'vitest';
 import { apiFor, BLOCK, filesUnder, flipByte, outcomeOf } from '../../__tests__/support';
 import { inOrder, useDisks } from './support';
@@ -108,6 +109,33 @@ test('a returning disk mends the other, and keeps an original that no row names'
   expect(Buffer.concat(after).equals(Buffer.concat(before))).toBe(true);
   expect(existsSync(unnamed)).toBe(true);
   expect((await home.api.get('/files/damaged')).files).toEqual([]);
+});
+
+test('disks that keep dropping out during uploads and purges end up alike', async () => {
+  let isFlapping = true;
+  const kept = [];
+  const working = range(3).map(async () => {
+    while (isFlapping) {
+      const bytes = randomBytes(3 * BLOCK);
+      const { uploadId } = await home.api.begin(bytes);
+      expect(await outcomeOf(home.api.patch(uploadId, 0, bytes.subarray(0, BLOCK)))).toBe('204');
+      kept.push(await store(bytes));
+      if (kept.length % 3 === 0) await purge(kept.shift().asset);
+    }
+  });
+  const bothAreSound = () => until(async () => expect(await states()).toEqual(['ok', 'ok']));
+  for (const disk of [0, 1, 1, 0]) {
+    setDisk(disk, 'unplugged');
+    await store();
+    setDisk(disk, 'sound');
+    await look();
+    await bothAreSound();
+  }
+  isFlapping = false;
+  await Promise.all(working);
+  await untilWhole();
+  expect((await health()).lastCheck.mendedCount).toBe(0);
+  for (const file of kept) await file.expectWhole();
 });
 
 test('with no sound disk uploads stop and reading goes on', async () => {

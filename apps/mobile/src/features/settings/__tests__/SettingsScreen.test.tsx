@@ -23,7 +23,7 @@ test('shows the device, its disks and the account', async () => {
 
 test.each([
   [['ok', 'failed'], 'Disk 2 is not working'],
-  [['degraded', 'ok'], 'Disk 1 is catching up'],
+  [['degraded', 'ok'], 'Disk 1 is degraded'],
   [['degraded', 'failed'], 'Neither disk is healthy'],
 ])('warns when the disks are %j', async (diskStates, warning) => {
   await show({ diskStates });
