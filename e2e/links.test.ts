@@ -30,11 +30,14 @@ test('a link made in the app gives a browser the originals until it expires or i
   await page.getByRole('button', { name: /^Summer/ }).click();
   await phone.press('Share link');
   await page.getByText('Opens only on your home network').waitFor();
-  await page.getByRole('radio', { name: '1 day' }).click();
-  await phone.press('Create link');
-  await phone.press('Copy link');
+  async function newLink() {
+    await page.getByRole('radio', { name: '1 day' }).click();
+    await phone.press('Create link');
+    await phone.press('Copy link');
+    return (await phone.activity()).copiedText;
+  }
+  const url = await newLink();
   await page.getByRole('dialog').getByRole('button', { name: 'Share', exact: true }).click();
-  const { copiedText: url } = await phone.activity();
   await expect.poll(phone.activity).toMatchObject({ sharedText: url });
 
   const guest = await page.context().browser().newPage();
@@ -49,13 +52,6 @@ test('a link made in the app gives a browser the originals until it expires or i
   expect(await download(guest, 'Download original')).toEqual({ name: 'lake.jpg', bytes: content });
   await page.getByText('1 view', { exact: true }).waitFor();
 
-  const realNow = Date.now;
-  const clock = vi.spyOn(Date, 'now').mockImplementation(() => realNow() + DAY_MS);
-  onTestFinished(() => clock.mockRestore());
-  await guest.reload();
-  await expired.waitFor();
-  clock.mockRestore();
-
   async function revoke() {
     await phone.press('Revoke');
     await phone.press('Revoke link');
@@ -69,6 +65,15 @@ test('a link made in the app gives a browser the originals until it expires or i
   await page.getByText('2 views', { exact: true }).waitFor();
   await revoke();
   await page.getByText('Revoked', { exact: true }).waitFor();
+  await guest.reload();
+  await expired.waitFor();
+
+  await guest.goto(await newLink());
+  const realNow = Date.now;
+  const clock = vi.spyOn(Date, 'now').mockImplementation(() => realNow() + 0.99 * DAY_MS);
+  onTestFinished(() => clock.mockRestore());
+  expect((await guest.reload()).status()).toBe(200);
+  clock.mockImplementation(() => realNow() + DAY_MS);
   await guest.reload();
   await expired.waitFor();
 });

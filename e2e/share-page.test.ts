@@ -2,8 +2,8 @@ import { randomBytes } from 'node:crypto';
 import { launchChromium } from '@hearthroll/dev/preview/chromium';
 import { makeJpeg, makeVideo } from '@hearthroll/dev/testing/media-files';
 import { range } from 'es-toolkit';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
-import { useHome } from '../services/device/src/__tests__/support';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
+import { PATIENTLY, useHome } from '../services/device/src/__tests__/support';
 import { share } from '../services/device/src/links/__tests__/support';
 import { watchForProblems } from './support/page-problems';
 import { fingersOn } from './viewer-screen';
@@ -37,10 +37,10 @@ beforeAll(async () => {
       libraryTimeMs: Date.UTC(2021, 0, 1 + index),
     });
   }
-  await expect
-    .poll(async () => (await home.api.list()).some((asset) => asset.pictureState === 'pending'))
-    .toBe(false);
-  assets = await home.api.list();
+  await vi.waitFor(async () => {
+    assets = await home.api.list();
+    expect(assets.map((asset) => asset.pictureState)).not.toContain('pending');
+  }, PATIENTLY);
 });
 afterAll(() => browser?.close());
 

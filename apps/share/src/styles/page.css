@@ -94,7 +94,6 @@ footer {
 .expiry {
   display: flex;
   align-items: center;
-  justify-content: center;
   gap: 6px;
   color: var(--color-text-secondary);
   font: var(--font-row);
@@ -113,6 +112,9 @@ footer {
   color: var(--color-button-label);
   font: var(--font-heading);
   text-decoration: none;
+}
+.button + .expiry {
+  justify-content: center;
 }
 .button small {
   font-size: 0.875em;

@@ -37,6 +37,9 @@
   line-height: 1.15;
   text-align: center;
 }
+.bar small {
+  display: block;
+}
 
 .round {
   display: grid;
@@ -100,4 +103,10 @@
 }
 .note:empty {
   display: none;
+}
+
+@media (max-width: 350px) {
+  .bar .button .icon {
+    display: none;
+  }
 }

@@ -13,7 +13,7 @@ export const en = {
   expires: (when: string) => `This link expires ${when}.`,
   showMore: 'Show more',
   moreFailed: 'The rest did not load. Check your connection.',
-  footer: 'Shared with Hearthroll, straight from a family’s own home.',
+  footer: 'Shared from home with Hearthroll',
   tryAgain: 'Try again',
   viewer: {
     close: 'Close',

@@ -12,7 +12,7 @@ export const zhHans: Words = {
   expires: (when) => `此链接将在${when}过期。`,
   showMore: '显示更多',
   moreFailed: '其余内容未能加载，请检查网络连接。',
-  footer: '通过 Hearthroll 分享，直接来自对方家中的设备。',
+  footer: '通过 Hearthroll 从家中分享',
   tryAgain: '重试',
   viewer: {
     close: '关闭',

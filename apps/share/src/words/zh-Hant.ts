@@ -12,7 +12,7 @@ export const zhHant: Words = {
   expires: (when) => `此連結將在 ${when}過期。`,
   showMore: '顯示更多',
   moreFailed: '其餘內容無法載入，請檢查網路連線。',
-  footer: '透過 Hearthroll 分享，直接來自對方家中的裝置。',
+  footer: '透過 Hearthroll 從家中分享',
   tryAgain: '再試一次',
   viewer: {
     close: '關閉',

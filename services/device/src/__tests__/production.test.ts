@@ -8,6 +8,7 @@ import {
 import { makeHeic } from '@hearthroll/dev/testing/media-files';
 import { execa } from 'execa';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
+import { bytesAt, share } from '../links/__tests__/support';
 import { apiFor, filesUnder, outcomeOf, useHome } from './support';
 
 const root = join(import.meta.dirname, '../..');
@@ -41,7 +42,7 @@ test('each missing setting gets one line', async () => {
   ]);
 });
 
-test('the built server takes in a photo, refuses an unsigned token whatever is set, and stops', () =>
+test('the built server takes in a photo, shares it, refuses an unsigned token whatever is set, and stops', () =>
   home.device.restart(async () => {
     const { id, address, databaseUrl, diskDirs, stateDir } = home.device;
     const server = start({
@@ -58,7 +59,11 @@ test('the built server takes in a photo, refuses an unsigned token whatever is s
     expect(JSON.parse(await once(server.stdout, 'data'))).toMatchObject({ deviceId: id });
 
     // This phone's token was verified before the restart, so it is still good at home.
-    expect(await home.api.add(await makeHeic())).toMatchObject({ pictureState: 'ready' });
+    const photo = await home.api.add(await makeHeic());
+    expect(photo).toMatchObject({ pictureState: 'ready' });
+    const { url } = await share(home.api, [photo]);
+    const [script] = /\/s\/page\/\w+\.js/.exec(String(await bytesAt(url)));
+    expect(String(await bytesAt(new URL(script, url)))).toContain('IntersectionObserver');
     const authorization = `Bearer ${mintEmulatorToken({ uid: home.api.account.id, deviceId: id })}`;
     const unsigned = apiFor(home.device, { ...home.api.headers, authorization });
     expect(await outcomeOf(unsigned.call('GET', '/assets'))).toBe('401 TOKEN_INVALID');

@@ -32,7 +32,10 @@ function nameOf(original: string, shown: string): string {
 
 function detailsOf(key: AccountKey, file: ShownFile): ItemDetails {
   const origin = key.open('asset_parts', { id: file.origin_id, sealed: file.origin_sealed });
-  const part = key.open('asset_parts', { id: file.part_id, sealed: file.part_sealed });
+  const part =
+    file.part_id === file.origin_id
+      ? origin
+      : key.open('asset_parts', { id: file.part_id, sealed: file.part_sealed });
   const version =
     file.version_sealed &&
     key.open('asset_versions', { id: file.version_id, sealed: file.version_sealed });

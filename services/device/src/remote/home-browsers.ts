@@ -18,6 +18,7 @@ export async function openToHomeBrowsers(listener: Listener, host: string, port:
     log.fault('The port for links is taken, so they get another', error);
     return once(server.listen(0, host), 'listening');
   });
+  server.on('error', (error) => log.fault('A browser was not let in', error));
   const opened = server.address() as AddressInfo;
 
   return {

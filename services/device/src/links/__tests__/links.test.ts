@@ -8,7 +8,7 @@ import {
   MAX_LINKS_PER_ALBUM,
   MAX_ZIPS_PER_LINK,
 } from '@hearthroll/contracts';
-import { queryOnce } from '@hearthroll/dev/database';
+import { dropDatabase, ensureDatabase, queryOnce } from '@hearthroll/dev/database';
 import { makeJpeg } from '@hearthroll/dev/testing/media-files';
 import { tracesOnDevice } from '@hearthroll/dev/testing/traces';
 import { readZip } from '@hearthroll/dev/testing/zip';
@@ -172,6 +172,18 @@ describe('a link', () => {
     ]);
     expect(await tracesOnDevice(home.device, secrets)).toEqual({ tables: [], files: [] });
     expect((await linksOf(link)).links[0].viewCount).toBe(1);
+  });
+
+  it('comes back from the disks when the database is lost, unless it was revoked', async () => {
+    const [kept, revoked] = [await share(home.api, [first]), await share(home.api, [first])];
+    await revoke(revoked);
+    const name = new URL(home.device.databaseUrl).pathname.slice(1);
+    await home.device.restart(() => dropDatabase(name).then(() => ensureDatabase(name)));
+    expect(await zipAt(kept)).toMatchObject([{ sha256: first.contentHash }]);
+    expect(await outcomeOf(fetch(revoked.url))).toBe(EXPIRED);
+
+    await home.api.post(`/albums/${kept.albumId}/assets`, { assetIds: [second.id] });
+    expect(await shownBy(kept)).toEqual([first.id, second.id]);
   });
 });
 

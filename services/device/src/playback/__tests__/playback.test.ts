@@ -136,3 +136,22 @@ it('says so where no copy can be made', async () => {
     expect(await outcomeOf(home.api.call('GET', pathOf(each, 'playback')))).toBe('404 NO_PLAYBACK');
   }
 });
+
+it('puts a long video aside for one that someone waits for, and drops it at an erasure', async () => {
+  const member = await home.join('robin');
+  // Two frames and ten hours, every moment of which the copy has to spell out.
+  const tenHours = await film(
+    '-f lavfi -i color=gray:320x240:25:0.08 -vf noise=alls=100,setpts=N*36000/TB -vsync vfr -c:v mjpeg out.mkv',
+  );
+  await share(member, [await member.add(tenHours, { filename: 'long.mkv' })]);
+  const membersFiles = () => filesUnder(home.pathOn(0, '..', member.account.id, 'derived'));
+  const isBeingMade = async () => (await membersFiles()).some((path) => path.includes('.playback'));
+  await expect.poll(isBeingMade).toBe(true);
+
+  const clip = await makeVideo({ extension: 'avi', codec: ['-c:v', 'mjpeg'] });
+  expect((await playable((await shared(clip, 'short.avi')).url)).includes('avc1')).toBe(true);
+
+  await expect.poll(isBeingMade).toBe(true);
+  await member.post('/account/erase', { password: member.password });
+  await expect.poll(membersFiles).toEqual([]);
+});
