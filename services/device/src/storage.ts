@@ -53,6 +53,7 @@ export async function openStorage(options: StorageOptions, onClose: OnClose) {
   });
   /** Every request and job reports its faults here, so this is where corruption comes to light. */
   const log: Log = {
+    ...plainLog,
     fault(what, error, ids) {
       plainLog.fault(what, error, ids);
       if (callsForRebuild(error)) reportUnfit();

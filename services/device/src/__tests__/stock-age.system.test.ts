@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID, X509Certificate } from 'node:crypto';
 import { readFile, rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { REPO_ROOT } from '@hearthroll/dev/stack-info';
 import { execa } from 'execa';
 import { expect, test } from 'vitest';
 import { BLOCK, sha256, useHome } from './support';
@@ -8,13 +9,15 @@ import { BLOCK, sha256, useHome } from './support';
 const home = useHome();
 
 /** age reads a passphrase only from a terminal, which `script` gives it. */
-async function openWithAge(path, wrap, passphrase) {
-  const env = { WRAP: wrap, INPUT: path, OUTPUT: join(home.device.stateDir, 'opened') };
-  const age = execa('script', ['-qec', 'age -d -i "$WRAP" -o "$OUTPUT" "$INPUT"', '/dev/null'], {
-    env,
-  });
+async function inTerminal(commands, passphrase, options) {
+  const age = execa('script', ['-qec', commands, '/dev/null'], options);
   age.stdout.once('data', () => age.stdin.write(`${passphrase}\n`));
   await age;
+}
+
+async function openWithAge(path, wrap, passphrase) {
+  const env = { WRAP: wrap, INPUT: path, OUTPUT: join(home.device.stateDir, 'opened') };
+  await inTerminal('age -d -i "$WRAP" -o "$OUTPUT" "$INPUT"', passphrase, { env });
   return readFile(env.OUTPUT).finally(() => rm(env.OUTPUT));
 }
 
@@ -41,6 +44,19 @@ test('age opens a resumed upload on the second disk with the recovery code, and 
     openWithAge(home.originalOn(1, uploadId), home.pathOn(1, 'keys', 'recovery.age'), secret);
   expect(sha256(await open(home.api.recoveryCode))).toBe(sha256(bytes));
   await expect(open('not the code')).rejects.toThrow(/incorrect passphrase/);
+});
+
+test("the manual's loop opens a whole library, asking once", async () => {
+  const manual = await readFile(join(REPO_ROOT, 'docs/operations/recovery.md'), 'utf8');
+  const files = [randomBytes(10), randomBytes(BLOCK + 1)];
+  const uploads = await Promise.all(files.map((bytes) => home.api.upload(bytes)));
+  const env = { HOME: home.device.stateDir };
+  await inTerminal(/^mkdir .*?^done$/ms.exec(manual)[0], home.api.password, {
+    env,
+    cwd: home.pathOn(0),
+  });
+  const opened = uploads.map(({ uploadId }) => readFile(join(env.HOME, 'originals', uploadId)));
+  expect((await Promise.all(opened)).map(sha256)).toEqual(files.map(sha256));
 });
 
 test("the owner's password opens the device's own key from a disk", async () => {

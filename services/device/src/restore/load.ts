@@ -1,5 +1,5 @@
 /** Fills catalogued tables in bulk. All that it knows of them it learns from PostgreSQL. */
-import { noop } from 'es-toolkit';
+import { groupBy, intersection, noop } from 'es-toolkit';
 import { type RawBuilder, sql } from 'kysely';
 import { type CatalogEntry, idOf, type Row } from '../catalog/format';
 import type { Database } from '../database/tables';
@@ -94,14 +94,17 @@ export async function beginLoad(tx: Database) {
         await sql`delete from ${table} where id = any(${removed})`.execute(tx);
 
       const rows = latest.flatMap(([, row]) => row ?? []);
-      if (rows.length === 0) continue;
-      const names = sql.join(columns.map((column) => sql.id(column)));
-      await sql`
-        insert into ${table} (${names})
-        select ${names} from json_populate_recordset(null::${table}, ${JSON.stringify(rows)})
-        on conflict (id) do update
-        set (${names}) = row(${sql.join(columns.map((column) => sql.id('excluded', column)))})
-      `.execute(tx);
+      // A row that was journalled in the middle of an update may lack the newest columns.
+      for (const alike of Object.values(groupBy(rows, (row) => Object.keys(row).length))) {
+        const given = intersection(columns, Object.keys(alike[0] ?? {}));
+        const names = sql.join(given.map((column) => sql.id(column)));
+        await sql`
+          insert into ${table} (${names})
+          select ${names} from json_populate_recordset(null::${table}, ${JSON.stringify(alike)})
+          on conflict (id) do update
+          set (${names}) = row(${sql.join(given.map((column) => sql.id('excluded', column)))})
+        `.execute(tx);
+      }
     }
   }
 

@@ -13,9 +13,9 @@ export async function claimDatabase(db: Database, deviceId: string): Promise<str
   return (await claim.executeTakeFirstOrThrow()).epoch;
 }
 
-/** For a device with no accounts that takes another's id. */
+/** For a device with no accounts that takes another's id. Its own past has no say there. */
 export async function releaseDatabase(db: Database): Promise<void> {
-  await db.deleteFrom('device').execute();
+  await sql`truncate tombstones, change_counters, catalog_outbox; delete from device`.execute(db);
 }
 
 export async function setAfterRestore(db: Database, accountId: string, step: 'unlock' | null) {

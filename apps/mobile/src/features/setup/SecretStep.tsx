@@ -1,5 +1,4 @@
 import { ownerSecretSchema, type OwnerSecret } from '@hearthroll/contracts';
-import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components';
@@ -20,12 +19,14 @@ export function useSecretForm() {
   const { t } = useTranslation();
   return useForm<OwnerSecret>({
     defaultValues: { proof: 'password', secret: '' },
-    resolver(values, ...rest) {
-      const error = () =>
-        t(
-          values.proof === 'password' ? 'setup.secret.password.invalid' : 'onboarding.code.invalid',
-        );
-      return zodResolver(ownerSecretSchema, { error })(values, ...rest);
+    // The schema's own message for a code is in English, and would win over any given to it.
+    resolver(typed) {
+      const { data } = ownerSecretSchema.safeParse(typed);
+      if (data) return { values: data, errors: {} };
+      const message = t(
+        typed.proof === 'password' ? 'setup.secret.password.invalid' : 'onboarding.code.invalid',
+      );
+      return { values: {}, errors: { secret: { type: 'validate', message } } };
     },
   });
 }
