@@ -4,6 +4,8 @@ import { sql } from 'kysely';
 import type { Database } from '../database/tables';
 import { INDEX_FORMAT } from './entry';
 
+const REMADE_TABLES = ['search_backlog', 'search_entries', 'search_facets'] as const;
+
 const cursorOf = (db: Database, accountId: string, epoch: string) =>
   db
     .selectFrom('search_cursors')
@@ -12,14 +14,12 @@ const cursorOf = (db: Database, accountId: string, epoch: string) =>
     .where('epoch', '=', epoch)
     .where('format', '=', INDEX_FORMAT);
 
-const AS_A_NEW_TURN = sql`on conflict (id) do update set turn = default`;
-
 /** Adds what has changed since the cursor. Without one of this epoch, it starts all over. */
 export async function addChanges(db: Database, accountId: string, { epoch, change }: LibraryMark) {
   const cursor = await cursorOf(db, accountId, epoch).executeTakeFirst();
   if (cursor?.change === change) return;
   await db.transaction().execute(async (tx) => {
-    for (const table of cursor ? [] : (['search_entries', 'search_facets'] as const)) {
+    for (const table of cursor ? [] : REMADE_TABLES) {
       await tx.deleteFrom(table).where('account_id', '=', accountId).execute();
     }
     const changedSince = (since: number) =>
@@ -29,8 +29,7 @@ export async function addChanges(db: Database, accountId: string, { epoch, chang
       select id, account_id from assets where ${changedSince(cursor?.change ?? -1)}
       union
       select id::uuid, account_id from tombstones
-      where kind = 'asset' and ${changedSince(cursor?.change ?? change)}
-      ${AS_A_NEW_TURN}`.execute(tx);
+      where kind = 'asset' and ${changedSince(cursor?.change ?? change)}`.execute(tx);
     if (!cursor && !numAffectedRows) return;
     const reached = { epoch, change, format: INDEX_FORMAT };
     await tx
@@ -57,7 +56,7 @@ export async function addSighting(
       on conflict (id) do update set sealed = excluded.sealed
     )
     insert into search_backlog (id, account_id) select asset_id, account_id from version
-    ${AS_A_NEW_TURN}`.execute(db);
+  `.execute(db);
 }
 
 export function nextTurns(db: Database, accountId: string, limit: number) {

@@ -6,6 +6,7 @@ import type { KeyHolder } from '../context';
 import type { Database } from '../database/tables';
 import { hasPoint, type Places } from '../places/service';
 import { endTurns, nextTurns } from './backlog';
+import type { Dictionary } from './dictionary';
 import { entryOf } from './entry';
 import { findSightings } from './queries';
 import { termOf } from './terms';
@@ -13,13 +14,24 @@ import { type Entry, type FacetUse, replaceEntries } from './writes';
 
 export const BATCH_SIZE = 250;
 
-async function makeEntries(db: Database, places: Places, holder: KeyHolder, assetIds: string[]) {
+interface Sources {
+  places: Places;
+  dictionary: Dictionary;
+}
+
+async function makeEntries(
+  db: Database,
+  { places, dictionary }: Sources,
+  holder: KeyHolder,
+  assetIds: string[],
+) {
   const { accountId, key } = holder;
   const rows = (await findAssets(db, accountId, assetIds)).filter((row) => !row.deleted_at);
   const assets = rows.map((row) => ({ ...toAsset(key, row), row }));
   const located = assets.filter(hasPoint);
-  const [found, sightings] = await Promise.all([
+  const [found, memberships, sightings] = await Promise.all([
     places.at(located),
+    dictionary.membershipsOf(accountId, assetIds),
     findSightings(
       db,
       accountId,
@@ -33,11 +45,11 @@ async function makeEntries(db: Database, places: Places, holder: KeyHolder, asse
   const uses = new Map<string, FacetUse>();
   for (const asset of assets) {
     const sighting = sightings.find(({ id }) => id === asset.currentVersionId);
-    const { facets, words } = entryOf(
-      asset,
-      placeOf.get(asset.id) ?? null,
-      sighting ? key.open('search_sightings', sighting) : {},
-    );
+    const { facets, words } = entryOf(asset, {
+      ...(sighting && key.open('search_sightings', sighting)),
+      place: placeOf.get(asset.id),
+      memberships: memberships[asset.id]?.map(({ facetId }) => facetId),
+    });
     for (const facet of facets) {
       const use = uses.get(facet.id) ?? {
         term: term(facet.id),
@@ -46,7 +58,9 @@ async function makeEntries(db: Database, places: Places, holder: KeyHolder, asse
         sealed: key.seal('search_facets', String(term(facet.id)), facet).toString('base64'),
       };
       use.count += 1;
-      if (asset.pictureState === 'ready') use.cover_id = asset.id;
+      // By the term, so that the facets of one batch do not all get the same cover.
+      const isItsTurn = !use.cover_id || use.term % use.count === 0;
+      if (isItsTurn && asset.pictureState === 'ready') use.cover_id = asset.id;
       uses.set(facet.id, use);
     }
     entries.push({
@@ -63,12 +77,16 @@ async function makeEntries(db: Database, places: Places, holder: KeyHolder, asse
 }
 
 /** Indexes the assets whose turn it is, and resolves to how many those were. */
-export async function indexBatch(db: Database, places: Places, holder: KeyHolder): Promise<number> {
+export async function indexBatch(
+  db: Database,
+  sources: Sources,
+  holder: KeyHolder,
+): Promise<number> {
   const { accountId } = holder;
   const waiting = await nextTurns(db, accountId, BATCH_SIZE);
   if (waiting.length === 0) return 0;
   const assetIds = waiting.map(({ id }) => id);
-  const made = await makeEntries(db, places, holder, assetIds);
+  const made = await makeEntries(db, sources, holder, assetIds);
   await db.transaction().execute(async (tx) => {
     await replaceEntries(tx, accountId, assetIds, made);
     await endTurns(

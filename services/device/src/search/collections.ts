@@ -1,44 +1,40 @@
-import { sql } from 'kysely';
+import { anyOf } from '../assets/writes';
 import type { Database } from '../database/tables';
 import type { Collections } from './types';
+
+const sealedRows = (db: Database, table: 'albums' | 'camera_folders', accountId: string) =>
+  db.selectFrom(table).select(['id', 'sealed']).where('account_id', '=', accountId).execute();
 
 export function albumsIn(db: Database): Collections {
   return {
     async named({ accountId, key }) {
-      const albums = await db
-        .selectFrom('albums')
-        .select(['id', 'sealed'])
-        .where('account_id', '=', accountId)
-        // Unlike `exists`, this stops at each album's first asset whatever the planner expects.
-        .where(
-          sql<boolean>`(
-            select true from album_assets where album_id = albums.id
-              and (select deleted_at is null from assets where assets.id = asset_id) limit 1
-          )`,
-        )
-        .execute();
-      return albums.map((album) => ({ id: album.id, name: key.open('albums', album).title }));
+      const rows = await sealedRows(db, 'albums', accountId);
+      return rows.map((row) => ({ id: row.id, name: key.open('albums', row).title }));
     },
-    assetIdsOf: (_accountId, id) => sql`(select asset_id from album_assets where album_id = ${id})`,
+    holding: (accountId, assetIds) =>
+      db
+        .selectFrom('album_assets')
+        .select(['album_id as id', 'asset_id as assetId'])
+        .where('account_id', '=', accountId)
+        .where('asset_id', '=', anyOf(assetIds))
+        .execute(),
   };
 }
 
 export function foldersIn(db: Database): Collections {
   return {
     async named({ accountId, key }) {
-      const folders = await db
-        .selectFrom('camera_folders')
-        .select(['id', 'sealed'])
-        .where('account_id', '=', accountId)
-        .where(
-          sql<boolean>`(
-            select true from assets where folder_id = camera_folders.id and deleted_at is null
-            order by day limit 1
-          )`,
-        )
-        .execute();
-      return folders.map((row) => ({ id: row.id, name: key.open('camera_folders', row).name }));
+      const rows = await sealedRows(db, 'camera_folders', accountId);
+      return rows.map((row) => ({ id: row.id, name: key.open('camera_folders', row).name }));
     },
-    assetIdsOf: (_accountId, id) => sql`(select id from assets where folder_id = ${id})`,
+    holding: (accountId, assetIds) =>
+      db
+        .selectFrom('assets')
+        .select(['folder_id as id', 'assets.id as assetId'])
+        .where('account_id', '=', accountId)
+        .where('assets.id', '=', anyOf(assetIds))
+        .where('folder_id', 'is not', null)
+        .$narrowType<{ id: string }>()
+        .execute(),
   };
 }

@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { groupBy, once } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import type { KeyHolder } from '../context';
 import type { Database } from '../database/tables';
@@ -86,7 +86,7 @@ export function createDictionary(db: Database) {
         kind,
         ...withNames([name], name),
         labelIn: () => name,
-        meanings: [{ among: source.assetIdsOf(holder.accountId, id) }],
+        meanings: [{ facets: [`${kind}/${id}`] }],
       })),
     );
     return (await Promise.all(lists)).flat();
@@ -94,7 +94,16 @@ export function createDictionary(db: Database) {
 
   return {
     usePeople: (people: Collections) => void collections.set('person', people),
-    people: () => collections.get('person'),
+
+    /** The facets that these assets have from the people, albums and folders that hold them. */
+    async membershipsOf(accountId: string, assetIds: string[]) {
+      const memberships = [];
+      for (const [kind, source] of collections) {
+        const rows = await source.holding(accountId, assetIds);
+        memberships.push(...rows.map(({ id, assetId }) => ({ assetId, facetId: `${kind}/${id}` })));
+      }
+      return groupBy(memberships, ({ assetId }) => assetId);
+    },
 
     async facetsOf(holder: KeyHolder): Promise<CountedFacet[]> {
       return (await openFacets(holder)).map(({ facet }) => facet);

@@ -74,10 +74,20 @@ function cameraFacets({ make, model, lens }: Asset['exif']): Facet[] {
   ]);
 }
 
-export function entryOf(asset: Asset, place: Place | null, { labels = [], text = [] }: Sighting) {
+interface Findings extends Sighting {
+  place?: Place | null;
+  /** Facet ids. */
+  memberships?: string[];
+}
+
+export function entryOf(
+  asset: Asset,
+  { place, memberships = [], labels = [], text = [] }: Findings,
+) {
   const ids = [
     ...Object.entries(typesOf(asset)).flatMap(([type, holds]) => (holds ? `type/${type}` : [])),
     ...dateFacets(dayOf(asset.takenAt), asset.lat),
+    ...memberships,
     ...labels.map((label) => `thing/${label}`),
   ];
   const facets: Facet[] = [

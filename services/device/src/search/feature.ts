@@ -8,7 +8,7 @@ import type { SearchIndex } from './types';
 
 export function searchFeature(context: Context, parts: IndexerParts) {
   const dictionary = createDictionary(context.db);
-  const indexer = createIndexer(context, parts);
+  const indexer = createIndexer(context, dictionary, parts);
   const search = createSearchService(context, dictionary, indexer);
   const { describe, tasksOf, onTasksChange, close } = indexer;
   return {

@@ -6,6 +6,7 @@ import type { Erasure } from '../family/erasure';
 import type { Places } from '../places/service';
 import { addChanges, addSighting, countWaiting } from './backlog';
 import { BATCH_SIZE, indexBatch } from './batch';
+import type { Dictionary } from './dictionary';
 import { findSightings } from './queries';
 import type { SearchIndex } from './types';
 
@@ -13,7 +14,7 @@ import type { SearchIndex } from './types';
 const GATHER_MS = 500;
 const RETRY_MS = 10_000;
 /** A search waits this long at most for the latest changes to be indexed. */
-const PATIENCE_MS = 60;
+const PATIENCE_MS = 1000;
 
 export type Indexer = ReturnType<typeof createIndexer>;
 
@@ -23,7 +24,11 @@ export interface IndexerParts {
 }
 
 /** Keeps each unlocked account's index in step with its library, outside every request. */
-export function createIndexer(context: Context, { activity, places }: IndexerParts) {
+export function createIndexer(
+  context: Context,
+  dictionary: Dictionary,
+  { activity, places }: IndexerParts,
+) {
   const { db, catalog, vault, log } = context;
   /** By account: a pass that is due, and one that is under way with how much it has indexed. */
   const due = new Map<string, NodeJS.Timeout>();
@@ -48,7 +53,7 @@ export function createIndexer(context: Context, { activity, places }: IndexerPar
     const key = vault.keyOf(accountId);
     if (!key || isClosed) return false;
     await addChanges(db, accountId, await catalog.markOf(accountId));
-    const count = await indexBatch(db, places, { accountId, key });
+    const count = await indexBatch(db, { places, dictionary }, { accountId, key });
     finishedCounts.set(accountId, (finishedCounts.get(accountId) ?? 0) + count);
     if (count > 0) for (const listener of listeners) listener();
     return count === BATCH_SIZE;
@@ -88,9 +93,11 @@ export function createIndexer(context: Context, { activity, places }: IndexerPar
   return {
     describe,
 
-    /** So that a search straight after a change shows it. */
-    catchUp: (accountId: string) =>
-      Promise.race([runNow(accountId), sleep(PATIENCE_MS, undefined, { ref: false })]),
+    /** So that a search straight after a change shows it. A long backlog is not waited for. */
+    async catchUp(accountId: string): Promise<void> {
+      if ((finishedCounts.get(accountId) ?? 0) >= BATCH_SIZE) return;
+      await Promise.race([runNow(accountId), sleep(PATIENCE_MS, undefined, { ref: false })]);
+    },
 
     tasksOf: async ({ accountId }: { accountId: string }): Promise<DeviceTask[]> => {
       const { epoch } = await catalog.markOf(accountId);

@@ -39,10 +39,6 @@ function offerOf(
   { facets }: Library,
   language: SearchLanguage,
 ): Offer | null {
-  // People, albums and folders are listed only while they hold something, and they come first.
-  if (topic.meanings.some((meaning) => 'among' in meaning)) {
-    return { topic, label, detail: null, count: Infinity, coverId: null };
-  }
   const present = compact(facetIdsOf(topic).map((id) => facets.get(id)));
   const main = maxBy(present, (facet) => facet.count);
   if (!main) return null;
@@ -81,9 +77,12 @@ function nameBegunBy(topic: Topic, begun: string, language: SearchLanguage) {
   }
   const label = topic.labelIn(language);
   if (names.some((name) => name.text === label)) return label;
-  // A town has dozens of foreign names, and a letter or two would begin some of every town's.
-  return topic.kind === 'place' && /^[a-z]{1,3}$/.test(begun) ? undefined : names[0]?.text;
+  // A letter or two would begin some other name of nearly everything, and a town has dozens.
+  const tooShort = topic.kind === 'place' ? /^[a-z]{1,3}$/ : /^[a-z]{1,2}$/;
+  return tooShort.test(begun) ? undefined : names[0]?.text;
 }
+
+const isSomeone = ({ topic }: Offer) => topic.kind === 'person';
 
 /** Ways to finish the last words, each with the text before them. More words finished is better. */
 export function completions(typed: string, library: Library, language: SearchLanguage) {
@@ -101,7 +100,10 @@ export function completions(typed: string, library: Library, language: SearchLan
       const fits = name !== undefined && head.length + name.length <= MAX_SEARCH_LENGTH;
       return (fits && offerOf(topic, name, library, language)) || [];
     });
-    const best = uniqBy(orderBy(offers, ['count'], ['desc']), (offer) => offer.label);
+    const best = uniqBy(
+      orderBy(offers, [isSomeone, 'count'], ['desc', 'desc']),
+      (offer) => offer.label,
+    );
     return best.length > 0 ? { head, offers: best.slice(0, MAX_CANDIDATES) } : [];
   });
 }

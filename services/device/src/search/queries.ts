@@ -17,15 +17,10 @@ const SAMPLE_SIZE = 2000;
 type Condition = RawBuilder<boolean>;
 
 const NEWEST_FIRST = sql`order by day desc, taken_at desc, id desc`;
-const every = (conditions: Condition[]) =>
-  sql<boolean>`(${sql.join([sql`true`, ...conditions], sql` and `)})`;
 const some = (conditions: Condition[]) =>
   sql<boolean>`(${sql.join([sql`false`, ...conditions], sql` or `)})`;
 
-const collectionsOf = (clause: Clause) =>
-  clause.flatMap((meaning) => ('among' in meaning ? meaning.among : []));
-
-function hasTerms(key: AccountKey, clause: Clause): Condition {
+function passes(key: AccountKey, clause: Clause): Condition {
   const holds = (column: 'facets' | 'words', sets: string[][]) => {
     const terms = (texts: string[]) => sql`${texts.map((text) => termOf(key, text))}::bigint[]`;
     const [singles, several] = partition(sets, (set) => set.length === 1);
@@ -46,28 +41,20 @@ function hasTerms(key: AccountKey, clause: Clause): Condition {
   ]);
 }
 
-/** For testing entries that are at hand. */
-function passes(key: AccountKey, clause: Clause): Condition {
-  const collections = collectionsOf(clause);
-  if (collections.length === 0) return hasTerms(key, clause);
-  return sql`(${hasTerms(key, clause)} or id in (${sql.join(collections, sql` union all `)}))`;
-}
-
-/** The same condition, in the form that PostgreSQL can answer from its indexes. */
-function selects(key: AccountKey, clause: Clause): Condition {
-  const collections = collectionsOf(clause);
-  if (collections.length === 0) return hasTerms(key, clause);
-  const byTerms = sql`(select id from search_entries where ${hasTerms(key, clause)})`;
-  return sql`id in (${sql.join([...collections, byTerms], sql` union all `)})`;
-}
+const passesAll = (key: AccountKey, clauses: Clause[]) =>
+  sql<boolean>`(${sql.join([sql`true`, ...clauses.map((clause) => passes(key, clause))], sql` and `)})`;
 
 /**
  * Planned by itself, and with no word of the account, which the terms imply: PostgreSQL would
  * otherwise walk the account's whole timeline in the hope of meeting enough matches early.
  */
-const withMatches = ({ accountId, key }: KeyHolder, clauses: Clause[]) => sql`
+const withMatches = (
+  { accountId, key }: KeyHolder,
+  clauses: Clause[],
+  columns: RawBuilder<unknown>,
+) => sql`
   with found as materialized (
-    select * from search_entries where ${every(clauses.map((clause) => selects(key, clause)))}
+    select id, account_id, ${columns} from search_entries where ${passesAll(key, clauses)}
   ), matches as (select * from found where account_id = ${accountId})`;
 
 /** In timeline order. Common words fill a page from the next entries; rare ones need the indexes. */
@@ -85,12 +72,12 @@ export async function findMatches(
       select * from search_entries where account_id = ${holder.accountId} and ${isAhead}
       ${NEWEST_FIRST} limit ${limit * NEARBY_ENTRIES_PER_RESULT}
     ) next
-    where ${every(clauses.map((clause) => passes(holder.key, clause)))}
+    where ${passesAll(holder.key, clauses)}
     ${NEWEST_FIRST} limit ${limit}`.execute(db);
   if (nearby.length === limit) return nearby;
 
   const { rows } = await sql<PagePosition>`
-    ${withMatches(holder, clauses)}
+    ${withMatches(holder, clauses, sql`day, taken_at`)}
     select id, day, taken_at as at from matches where ${isAhead} ${NEWEST_FIRST} limit ${limit}
   `.execute(db);
   return rows;
@@ -103,11 +90,10 @@ export async function findFurtherMatches(
   ids: string[],
   { filters, clauses }: { filters: Clause[]; clauses: Clause[] },
 ): Promise<Set<string>> {
-  const passesAll = (all: Clause[]) => every(all.map((clause) => passes(key, clause)));
   const { rows } = await sql<{ id: string }>`
     with ranked as materialized (select * from search_entries where id = ${anyOf(ids)})
     select id from ranked
-    where account_id = ${accountId} and ${passesAll(filters)} and not ${passesAll(clauses)}
+    where account_id = ${accountId} and ${passesAll(key, filters)} and not ${passesAll(key, clauses)}
   `.execute(db);
   return new Set(rows.map((row) => row.id));
 }
@@ -124,7 +110,7 @@ export async function findExamples(
     (clause) => sql`(select id from sample where ${passes(holder.key, clause)} limit 1)`,
   );
   const { rows } = await sql<{ ids: (string | null)[] }>`
-    ${withMatches(holder, [...clauses, candidates.flat()])},
+    ${withMatches(holder, [...clauses, candidates.flat()], sql`facets, words`)},
     sample as materialized (select * from matches limit ${SAMPLE_SIZE})
     select array[${sql.join(examples)}] as ids`.execute(db);
   return rows[0]?.ids ?? [];

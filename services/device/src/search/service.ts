@@ -44,15 +44,12 @@ export function createSearchService(
     return dictionary.read(holder);
   }
 
-  function queryOf({ accountId }: KeyHolder, { topics }: Library, search: Search): Query {
+  function queryOf({ topics }: Library, search: Search): Query {
     const today = search.today ?? DateTime.fromMillis(now()).toFormat('yyyy-MM-dd');
     const { clauses, filters, description } = readQuery(search.q, topics, today);
-    const people = dictionary.people();
     const places = [search.place ?? []].flat();
     const chips: Clause[] = [
-      ...[search.person ?? []]
-        .flat()
-        .map((id) => (people ? [{ among: people.assetIdsOf(accountId, id) }] : [])),
+      ...[search.person ?? []].flat().map((id) => [{ facets: [`person/${id}`] }]),
       ...(places.length > 0 ? [places.map((id) => ({ facets: [id] }))] : []),
     ];
     return { clauses: [...chips, ...clauses], filters: [...chips, ...filters], description };
@@ -90,26 +87,21 @@ export function createSearchService(
 
   /** Keeps the offers that find something together with the words and chips before them. */
   async function confirmed(holder: KeyHolder, { clauses }: Query, offers: Offer[]) {
-    const unsure = offers.filter((offer) => clauses.length > 0 || !offer.coverId);
+    if (clauses.length === 0) return offers;
     const examples = await findExamples(
       db,
       holder,
       clauses,
-      unsure.map(({ topic }) => topic.meanings),
+      offers.map(({ topic }) => topic.meanings),
     );
-    return offers.flatMap((offer) => {
-      const coverId = unsure.includes(offer)
-        ? (examples[unsure.indexOf(offer)] ?? null)
-        : offer.coverId;
-      return coverId || clauses.length === 0 ? { ...offer, coverId } : [];
-    });
+    return offers.flatMap((offer, at) => (examples[at] ? { ...offer, coverId: examples[at] } : []));
   }
 
   return {
     useRanker: (given: Ranker) => void (ranker = given),
 
     async search(holder: KeyHolder, request: SearchQuery): Promise<AssetPage> {
-      const query = queryOf(holder, await libraryOf(holder), request);
+      const query = queryOf(await libraryOf(holder), request);
       if (query.clauses.length === 0) return { assets: [], nextCursor: null };
       const { ids, nextCursor } = await pageOfIds(holder, query, request);
       return { assets: compact(await shownAssets(db, holder, ids)), nextCursor };
@@ -122,7 +114,7 @@ export function createSearchService(
         ? [{ head: '', offers: starters(library, lang) }]
         : completions(search.q, library, lang);
       const lists = groups.map(async ({ head, offers }) => {
-        const query = queryOf(holder, library, { ...search, q: head });
+        const query = queryOf(library, { ...search, q: head });
         const kept = await confirmed(holder, query, offers);
         return kept.map((offer) => ({ ...offer, text: head + offer.label }));
       });

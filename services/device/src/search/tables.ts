@@ -5,7 +5,7 @@ import type { Sighting } from './types';
 export interface SearchTables {
   /** Every asset that changed up to here is in the index, or in the backlog. */
   search_cursors: { account_id: string; epoch: string; format: number; change: number };
-  /** An asset that changes again while it is being indexed gets a new turn, and so stays. */
+  /** An asset that changes again while it is being indexed gets another turn. */
   search_backlog: Owned & { turn: Generated<number> };
   search_entries: Owned & { day: string; taken_at: Date; facets: number[]; words: number[] };
   search_facets: {

@@ -3,7 +3,7 @@
  * Traditional Chinese. The first name in each language is the one that is shown.
  */
 export const OBJECT_NAMES = {
-  person: 'people, human, someone | 人物, 人, 人像 | 人物',
+  person: 'people, human | 人物, 人, 人像 | 人物',
   bicycle: 'bicycles, bike, cycle, cycling, pushbike | 自行车, 单车 | 腳踏車, 自行車, 單車',
   car: 'cars, automobile, auto | 汽车, 轿车 | 汽車, 轎車',
   motorcycle: 'motorcycles, motorbike, scooter, moped | 摩托车 | 機車, 摩托車',

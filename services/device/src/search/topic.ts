@@ -1,9 +1,8 @@
 import type { SearchLanguage, Suggestion } from '@hearthroll/contracts';
-import type { Expression } from 'kysely';
 import { keysOf, phraseOf, wordsOf } from './words';
 
-/** One way for an asset to match: it has all these facets, or all these words, or is among these. */
-export type Meaning = { facets: string[] } | { words: string[] } | { among: Expression<unknown> };
+/** One way for an asset to match: it has all these facets, or all these words. */
+export type Meaning = { facets: string[] } | { words: string[] };
 
 /** An asset must match one meaning of each clause. */
 export type Clause = Meaning[];

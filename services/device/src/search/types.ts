@@ -1,4 +1,3 @@
-import type { Expression } from 'kysely';
 import type { KeyHolder } from '../context';
 
 /** What the models saw in one version's picture. */
@@ -9,12 +8,14 @@ export interface Sighting {
   text?: string[];
 }
 
-/** Named sets of assets, such as people or albums. They are read as each query is answered. */
+/**
+ * Sets of assets, such as people or albums. Their names are read for each query. What they hold
+ * is indexed, so the table that says it needs `reindexOnChangeOf`.
+ */
 export interface Collections {
-  /** Those that have a name, and an asset that is not deleted. */
   named(holder: KeyHolder): Promise<{ id: string; name: string }[]>;
-  /** A subquery for the ids of the assets in one. It may repeat some, and include deleted ones. */
-  assetIdsOf(accountId: string, id: string): Expression<unknown>;
+  /** Each collection that one of these assets is in. */
+  holding(accountId: string, assetIds: string[]): Promise<{ id: string; assetId: string }[]>;
 }
 
 /**

@@ -34,6 +34,9 @@ export function PlaceMap({ asset }: { asset: Pick<Asset, 'lat' | 'lon' | 'placeN
       >
         {width > 0 && <Ground lat={lat} lon={lon} width={width} />}
         <Pin />
+        <Text variant="label" numberOfLines={1} allowFontScaling={false} style={styles.name}>
+          {placeName?.split(', ')[0]}
+        </Text>
       </View>
       <Text variant="label" tone="neutral" style={styles.credit}>
         {t('search.map.credit')}
@@ -53,7 +56,8 @@ function Ground({ lat, lon, width }: Point & { width: number }) {
   const hasRoom = ({ left, top }: { left: number; top: number }) => {
     const aside = Math.abs(left - width / 2);
     const above = HEIGHT / 2 - top;
-    const isUnderPin = aside < LABEL.width / 2 && above > DOT && above < PIN.height + LABEL.height;
+    const isUnderPin =
+      aside < LABEL.width * 0.75 && above > -LABEL.height && above < PIN.height + LABEL.height;
     const isInside =
       aside < (width - LABEL.width * 0.75) / 2 && top > DOT && top < HEIGHT - LABEL.height;
     return isInside && !isUnderPin;
@@ -132,5 +136,6 @@ const useStyles = makeStyles(({ colors }) => ({
   },
   dot: { width: DOT, height: DOT, borderRadius: radii.pill, backgroundColor: colors.inputOutline },
   pin: { marginTop: HEIGHT / 2 - PIN.height },
+  name: { maxWidth: LABEL.width, fontWeight: '700' },
   credit: { fontWeight: '400', textAlign: 'right' },
 }));

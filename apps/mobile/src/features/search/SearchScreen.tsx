@@ -9,6 +9,8 @@ import { EmptyState, Screen, Text } from '../../components';
 import type { TabScreenProps } from '../../navigation/routes';
 import { AssetGrid, SelectButton, useSelectionHeader } from '../grid';
 import { GRID_GUTTER } from '../library/layout';
+import { PeopleRow } from '../people/PeopleRow';
+import { useVisionStatus } from '../vision/use-vision';
 import { Chip } from './Chip';
 import { Explore, TOP_PLACES } from './Explore';
 import { KIND_ICONS } from './kind-icons';
@@ -39,7 +41,8 @@ function useTyping() {
 
 export function SearchScreen({ route, navigation }: TabScreenProps<'Search'>) {
   const { t } = useTranslation();
-  const { people = [], places = [] } = route.params ?? {};
+  const { people: chosenPeople = [], places = [] } = route.params ?? {};
+  const people = useVisionStatus().data?.faceRecognition === false ? [] : chosenPeople;
   const { text, q, isTyping, change } = useTyping();
   const recent = useRecentSearches();
   const unindexed = useUnindexedCount();
@@ -72,7 +75,7 @@ export function SearchScreen({ route, navigation }: TabScreenProps<'Search'>) {
   const togglePlace = (place: Pick<VisitedPlace, 'id' | 'name'>) =>
     navigation.setParams({ places: toggled(places, place) });
 
-  const peopleRow = null;
+  const peopleRow = <PeopleRow selectedIds={search.person} onToggle={togglePerson} />;
   const backlogNote =
     unindexed >= NOTABLE_BACKLOG && t('search.stillIndexing', { count: unindexed });
 
@@ -113,7 +116,13 @@ export function SearchScreen({ route, navigation }: TabScreenProps<'Search'>) {
           </Strip>
         )}
       </View>
-      {suggestions.length > 0 && <SuggestionList suggestions={suggestions} onChoose={searchFor} />}
+      {suggestions.length > 0 && (
+        <SuggestionList
+          suggestions={suggestions}
+          compact={assets.length > 0}
+          onChoose={searchFor}
+        />
+      )}
       {isSearching ? (
         <AssetGrid
           assets={results}

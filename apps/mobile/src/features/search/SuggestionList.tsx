@@ -2,7 +2,7 @@ import type { Suggestion } from '@hearthroll/contracts';
 import { spacing } from '@hearthroll/design-tokens';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
-import { Text } from '../../components';
+import { Text, useTabBarInset } from '../../components';
 import { makeStyles, useTheme } from '../../theme';
 import { Cover } from './CoverTile';
 import { KIND_ICONS } from './kind-icons';
@@ -11,19 +11,23 @@ const COVER_SIZE = 44;
 
 interface SuggestionListProps {
   suggestions: Suggestion[];
+  /** Leaves half the space for the results under it. */
+  compact: boolean;
   onChoose: (text: string) => void;
 }
 
-export function SuggestionList({ suggestions, onChoose }: SuggestionListProps) {
+export function SuggestionList({ suggestions, compact, onChoose }: SuggestionListProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
+  const paddingBottom = useTabBarInset();
   return (
     <ScrollView
       role="group"
       aria-label={t('search.suggestions')}
       keyboardShouldPersistTaps="handled"
-      style={styles.list}
+      style={[styles.list, compact && styles.compact]}
+      contentContainerStyle={!compact && { paddingBottom }}
     >
       {suggestions.map(({ kind, text, detail, cover }) => {
         const Icon = KIND_ICONS[kind];
@@ -54,7 +58,8 @@ export function SuggestionList({ suggestions, onChoose }: SuggestionListProps) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  list: { flexGrow: 0, maxHeight: '50%' },
+  list: { flexGrow: 0 },
+  compact: { maxHeight: '50%', marginBottom: spacing.snug },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,7 +4,6 @@ import { queryOnce } from '@hearthroll/dev/database';
 import { makeDng, makeJpeg, makePng, makeVideo } from '@hearthroll/dev/testing/media-files';
 import { tracesOnDevice } from '@hearthroll/dev/testing/traces';
 import fc from 'fast-check';
-import { sql } from 'kysely';
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { outcomeOf, sha256 } from '../../__tests__/support';
 
@@ -242,9 +241,10 @@ test('people are found by name and by chip', async () => {
   home.index().usePeople({
     named: async ({ accountId }) =>
       accountId === home.api.account.id ? [{ id, name: 'Zoë An' }] : [],
-    assetIdsOf: (_, personId) =>
-      sql`(select unnest(${personId === id ? [assets[DOG].id, assets[CAT].id] : []}::uuid[]))`,
+    holding: async () => [DOG, CAT].map((name) => ({ id, assetId: assets[name].id })),
   });
+  for (const name of [DOG, CAT]) await home.describe(assets[name], {});
+  await home.indexed();
   expect(await home.find('zoe')).toEqual([DOG, CAT]);
   expect(await home.find({ person: id, q: 'kitten' })).toEqual([CAT]);
   expect(
@@ -305,12 +305,29 @@ describe('the index follows', () => {
   test('an album and its new name', async () => {
     const body = { title: 'Lisbon 2023', assetIds: [assets[CAT].id] };
     const album = await (await home.api.post('/albums', body)).json();
+    await home.indexed();
     expect(await home.find('lisbon 2023')).toEqual([DOG, CAT]);
 
     await home.api.call('PATCH', `/albums/${album.id}`, { json: { title: 'Été à Noël' } });
     expect(await home.find('lisbon 2023')).toEqual([DOG]);
     expect(await home.find('noel cat')).toEqual([CAT]);
     expect(await home.suggest('ete')).toEqual(['Été à Noël']);
+  });
+
+  test('a photo that leaves an album, and one that comes into a camera folder', async () => {
+    const assetIds = [assets[SNACK].id];
+    const album = await (await home.api.post('/albums', { title: 'Picnic', assetIds })).json();
+    await home.indexed();
+    await home.api.post(`/albums/${album.id}/assets/remove`, { assetIds });
+    const folder = await (await home.api.post('/folders', { name: 'Fuji card' })).json();
+    await home.api.add(await makeJpeg(), {
+      filename: 'DSCF1.JPG',
+      folderId: folder.id,
+      intent: 'import',
+    });
+    await home.indexed();
+    expect([await home.find('picnic'), await home.suggest('picn')]).toEqual([[], []]);
+    expect(await home.find('fuji')).toEqual(['DSCF1.JPG']);
   });
 
   test('a favourite, a deletion and a return from Recently deleted', async () => {

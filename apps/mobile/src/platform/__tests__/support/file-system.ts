@@ -37,6 +37,7 @@ export function fileSystemModule(phone: Phone, emit: (name: string, event: unkno
     },
 
     copyFile: async (from: string, to: string) => fs.copyFileSync(from, to),
+    writeFile: async (file: string, base64: string) => fs.writeFileSync(file, base64, 'base64'),
 
     async moveFile(from: string, to: string) {
       if (isIos && fs.existsSync(to)) {
