@@ -1,5 +1,5 @@
 /** The real device server, with the verifier that takes the emulator's tokens handed in. */
-import { startDevice } from '@hearthroll/device';
+import { createModels, startDevice } from '@hearthroll/device';
 import { once } from 'es-toolkit';
 import { getEachMessage, getOneMessage, sendMessage } from 'execa';
 import { pino } from 'pino';
@@ -8,6 +8,7 @@ import { LOOPBACK } from '../loopback';
 import type { DiskSwitches } from '../stand-ins/disk-switches';
 import { createStandInDisks } from '../stand-ins/disks';
 import { verifyEmulatorToken } from '../stand-ins/emulator-token-verifier';
+import { serveTinySiglip } from '../testing/tiny-siglip';
 import type { DeviceSettings } from './device-process';
 import { runOnStandInBoard } from './on-stand-in-board';
 
@@ -19,6 +20,11 @@ const device = await start({
   ...((await getOneMessage()) as DeviceSettings),
   name: isFriends ? FRIEND_HOME_NAME : 'Living room',
   host: LOOPBACK,
+  createModels,
+  freeTextSource: {
+    folder: process.env.SEARCH_MODEL_DIR || undefined,
+    url: (await serveTinySiglip()).url,
+  },
   verifyToken: verifyEmulatorToken,
   now: () => Date.now(),
   logger: pino({ level: 'warn' }),

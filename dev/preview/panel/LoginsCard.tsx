@@ -35,7 +35,7 @@ export function LoginsCard({ frame }: { frame: RefObject<HTMLIFrameElement | nul
             <code>{login.password}</code>
           </div>
           <button
-            className={login.role === 'owner' ? 'primary' : undefined}
+            className={login === TEST_LOGINS.owner ? 'primary' : undefined}
             disabled={busy}
             onClick={() => signIn(login)}
           >

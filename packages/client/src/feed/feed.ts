@@ -28,7 +28,7 @@ const SAVE_EVERY_MS = 1000;
 const RETRY_AFTER_MS = 15_000;
 const REMEMBERED_COMMENTS = 200;
 
-export const EMPTY_FEED: FeedState = {
+const EMPTY_FEED: FeedState = {
   source: 'nothing',
   isOutOfReach: false,
   friends: [],

@@ -28,7 +28,13 @@ export function createFriends(context: FeedContext, onLoaded: () => void) {
     pairKeys.clear();
     for (const { id, pairKey } of keyed) if (pairKey) pairKeys.set(id, pairKey);
     const friends = keyed.map(({ pairKey, card, ...friend }) => friend);
-    if (!isEqual(friends, state.getState().friends)) state.setState({ friends });
+    if (!isEqual(friends, state.getState().friends)) {
+      state.setState(({ posts, recentComments }) => ({
+        friends,
+        posts: posts.filter(({ friendIds }) => friendIds.some((id) => pairKeys.has(id))),
+        recentComments: recentComments.filter(({ friendId }) => pairKeys.has(friendId)),
+      }));
+    }
     state.setState({ ownName });
     onLoaded();
     return keyed;

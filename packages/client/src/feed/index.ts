@@ -1,5 +1,5 @@
 export type { FeedPorts } from './context';
-export { createFeed, EMPTY_FEED, type Feed } from './feed';
+export { createFeed, type Feed } from './feed';
 export { NO_REACTIONS } from './reactions';
 export type { FeedStore } from './store';
 export type {

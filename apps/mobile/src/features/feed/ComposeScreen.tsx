@@ -55,21 +55,21 @@ export function ComposeScreen({ navigation, route }: RootScreenProps<'FeedCompos
         <NoFriends />
       ) : (
         <>
+          <Audience chosen={chosen} onChange={setChosenIds} />
+          {assets.length > 0 && <RouteWarning friends={chosen} />}
           <View style={styles.text}>
             <TextField
               label={t('feed.compose.text')}
               placeholder={t('feed.compose.placeholder')}
               multiline
-              minLines={5}
-              maxLines={10}
+              minLines={4}
+              maxLines={7}
               value={text}
               onChangeText={setText}
             />
             <Counter text={text} limit={MAX_POST_CHARS} />
           </View>
           <Attachments assets={assets} onChange={setAssets} />
-          {assets.length > 0 && <RouteWarning friends={chosen} />}
-          <Audience chosen={chosen} onChange={setChosenIds} />
         </>
       )}
       {question}

@@ -2,7 +2,7 @@ import type { FeedFriend } from '@hearthroll/client';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import { useTranslation } from 'react-i18next';
-import { Button, Loading, Notice, Row, Screen, Section } from '../../components';
+import { Button, Row, Screen, Section } from '../../components';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAccountServices } from '../../services';
 import { formatMoment } from '../progress/format-moment';
@@ -14,8 +14,6 @@ import { useFeedState, usePairedFriends } from './use-feed';
 export function FriendsScreen({ navigation }: RootScreenProps<'Friends'>) {
   const { t } = useTranslation();
   const deviceId = useAccountServices().session.device.id;
-  const isUnknown = useFeedState(({ source }) => source === 'nothing');
-  const isOutOfReach = useFeedState((state) => state.isOutOfReach);
   const all = useFeedState((state) => state.friends);
   const paired = usePairedFriends();
   const invitations = all.flatMap(({ id, invitation }) =>
@@ -43,22 +41,10 @@ export function FriendsScreen({ navigation }: RootScreenProps<'Friends'>) {
       </Section>
     );
 
-  function blank() {
-    if (!isUnknown) return <NoFriends />;
-    if (!isOutOfReach) return <Loading />;
-    return (
-      <Notice
-        tone="warning"
-        title={t('errors.DEVICE_UNREACHABLE')}
-        message={t('feed.offlineEmpty')}
-      />
-    );
-  }
-
   return (
     <Screen title={t('feed.friends.title')} onBack={navigation.goBack}>
       {paired.length + invitations.length + removed.length === 0 ? (
-        blank()
+        <NoFriends />
       ) : (
         <Button
           icon={UserRoundPlus}

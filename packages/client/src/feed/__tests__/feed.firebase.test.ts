@@ -323,5 +323,6 @@ test('Delete my data takes posts, comments, likes and pairs, also where the acco
     await person.api.post('/account/erase', { password: person.login.password });
     await expect.poll(() => dump(pairId, person.id)).toEqual([]);
     await expect.poll(() => standing(friend, pairId)).toBe('removed');
+    await expect.poll(() => [...friend.saved.values()].join()).not.toContain('Goodbye');
   }
 });
