@@ -5,7 +5,7 @@ export type Tile = HTMLAnchorElement;
 export type Grid = ReturnType<typeof followGrid>;
 
 /** The next page is fetched when the end is this near, in heights of the window. */
-const LOOK_AHEAD = '300%';
+const LOOK_AHEAD = '200%';
 
 /** Until its thumbnail comes, a tile has the picture's colour. */
 function tinted(tile: Tile): Tile {
