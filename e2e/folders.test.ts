@@ -57,7 +57,7 @@ test('a camera import outlives the app, and an earlier version is viewed and res
     'IMG_0002.JPG': Buffer.alloc(0),
   });
   await sees('1 file was not imported');
-  await sees('2 versions');
+  await page.getByLabel('2 versions').waitFor();
   await press('Stop');
   await press('Stop import');
 

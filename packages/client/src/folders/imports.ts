@@ -1,7 +1,12 @@
 import { kindOfName } from '@hearthroll/contracts';
 import { countBy, groupBy, noop, partition, sumBy } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
-import { createBackupEngine, type BackupOptions, type UploadJob } from '../backup';
+import {
+  createBackupEngine,
+  type ActiveUpload,
+  type BackupOptions,
+  type UploadJob,
+} from '../backup';
 import type { Observable } from '../observable';
 import type { FileAccess, LocalItem } from '../ports';
 
@@ -50,7 +55,11 @@ const refOf = (localId: string) => localId.slice(localId.indexOf(' ') + 1);
 const isMedia = ({ fileName }: PickedFile) =>
   kindOfName(fileName) !== undefined && !fileName.startsWith('._');
 
-function summarise(folderId: string, jobs: UploadJob[]): FolderImport {
+function summarise(folderId: string, jobs: UploadJob[], active: ActiveUpload[]): FolderImport {
+  const bytesSent = (job: UploadJob) => {
+    const upload = active.find((each) => each.job.localId === job.localId);
+    return upload?.step === 'sending' ? upload.fraction * job.total : job.bytesSent;
+  };
   const counts: Partial<Record<string, number>> = countBy(
     jobs,
     (job) => job.outcome ?? 'remaining',
@@ -62,7 +71,7 @@ function summarise(folderId: string, jobs: UploadJob[]): FolderImport {
     duplicateCount: counts.duplicate ?? 0,
     prunedCount: counts.deleted ?? 0,
     remainingCount: counts.remaining ?? 0,
-    fraction: sumBy(jobs, (job) => job.bytesSent) / (sumBy(jobs, (job) => job.total) || 1),
+    fraction: sumBy(jobs, bytesSent) / (sumBy(jobs, (job) => job.total) || 1),
     faulted: jobs.filter((job) => job.fault),
   };
 }
@@ -85,8 +94,8 @@ export function createCameraImports({ picker, ...options }: ImportOptions) {
 
   const jobsByFolder = () => groupBy([...engine.jobs().values()], (job) => folderOf(job.localId));
   const state = createStore<FolderImport[]>(() => []);
-  engine.status.subscribe(() => {
-    const imports = Object.entries(jobsByFolder()).map(([id, jobs]) => summarise(id, jobs));
+  engine.status.subscribe(({ active }) => {
+    const imports = Object.entries(jobsByFolder()).map(([id, jobs]) => summarise(id, jobs, active));
     state.setState(imports, true);
   });
 

@@ -80,13 +80,8 @@ export function createFamilyAlbums({ db, catalog, now }: Context, grants: Grants
     }
     for (const { id, key_id } of newcomers) await givePlace(randomUUID(), id, key_id);
 
-    const unwanted = album.places.filter((place) => !wantedIds.includes(place.member_id));
-    await dropPlaces(
-      tx,
-      maker.accountId,
-      albumId,
-      unwanted.map((place) => place.id),
-    );
+    const unwantedIds = await places.findOtherPlaceIds(tx, albumId, wantedIds);
+    await dropPlaces(tx, maker.accountId, albumId, unwantedIds);
   }
 
   return {

@@ -29,11 +29,12 @@ export function createAlbumNews({ db, vault, catalog, log }: Context, family: Fa
   }
 
   async function look(): Promise<void> {
+    // An erasure ends well after its person has left every album's state.
+    await family.clearLeftovers();
     const [since, before] = [counters, albums];
     counters = await findChangeCounters(db);
     albums = await findAlbumStates(db, since);
     const changed = xorBy(before, albums, (album) => album.state);
-    if (changed.length > 0) await family.clearLeftovers();
     const touched = [...changed, ...albums.filter((album) => album.has_changed_assets)];
     for (const accountId of uniq(touched.flatMap((album) => album.people))) await tell(accountId);
   }

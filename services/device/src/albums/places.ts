@@ -52,6 +52,17 @@ export function findWayTo(db: Database, accountId: string, assetId: string) {
     .executeTakeFirst();
 }
 
+/** With those of people who are removed from the family, and might be brought back. */
+export async function findOtherPlaceIds(db: Database, albumId: string, memberIds: string[]) {
+  const places = await db
+    .selectFrom('album_members')
+    .select('id')
+    .where('album_id', '=', albumId)
+    .where('member_id', 'not in', memberIds)
+    .execute();
+  return places.map((place) => place.id);
+}
+
 export async function insertPlace(tx: Database, place: Insertable<Tables['album_members']>) {
   await tx.insertInto('album_members').values(place).execute();
 }

@@ -73,7 +73,7 @@ export function createAlbumReader({ db }: Context, grants: Grants) {
       createdAt: album.createdAt.toISOString(),
       assetCount: sumBy(album.rowIds, countOf),
       cover: coverOf(album),
-      members: album.places.map(({ id, member_id, username }) => ({
+      members: (album.places.length > 1 ? album.places : []).map(({ id, member_id, username }) => ({
         id: member_id,
         username,
         assetCount: countOf(id),

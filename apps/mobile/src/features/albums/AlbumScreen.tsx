@@ -89,7 +89,7 @@ function OpenAlbum({ album }: { album: AlbumSummary }) {
 
   function markOwner({ accountId }: Asset) {
     const owner = accountId !== account.id && members.find((member) => member.id === accountId);
-    return owner && <PhotoMark label={owner.username} />;
+    return owner && <PhotoMark edge="bottom" label={owner.username} />;
   }
 
   return (

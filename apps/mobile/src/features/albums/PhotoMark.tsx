@@ -6,14 +6,26 @@ import { Text } from '../../components';
 interface PhotoMarkProps {
   icon?: LucideIcon;
   label?: string;
+  spokenLabel?: string;
+  edge?: 'top' | 'bottom';
   /** From the picture's corner. */
   inset?: number;
 }
 
-/** A small pill in the top left corner of a picture. */
-export function PhotoMark({ icon: Icon, label, inset = spacing.tight }: PhotoMarkProps) {
+/** A small pill in a left corner of a picture. */
+export function PhotoMark({
+  icon: Icon,
+  label,
+  spokenLabel,
+  edge = 'top',
+  inset = spacing.tight,
+}: PhotoMarkProps) {
   return (
-    <View style={[styles.mark, { top: inset, left: inset }]}>
+    <View
+      accessible={label !== undefined}
+      aria-label={spokenLabel}
+      style={[styles.mark, { [edge]: inset, left: inset }]}
+    >
       {Icon && <Icon size={14} strokeWidth={2.2} color={onPhoto.text} />}
       {label !== undefined && (
         <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.label}>

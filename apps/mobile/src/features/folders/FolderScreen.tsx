@@ -3,6 +3,7 @@ import { spacing } from '@hearthroll/design-tokens';
 import { useNavigation } from '@react-navigation/native';
 import CardSim from 'lucide-react-native/icons/card-sim';
 import Folder from 'lucide-react-native/icons/folder';
+import RotateCcwClock from 'lucide-react-native/icons/rotate-ccw-clock';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
@@ -71,7 +72,15 @@ function OpenFolder({ folder }: { folder: CameraFolder }) {
 
   function markVersions(asset: Asset) {
     const count = countEarlier(asset) + 1;
-    return count > 1 && <PhotoMark label={t('folders.versions.count', { count })} />;
+    return (
+      count > 1 && (
+        <PhotoMark
+          icon={RotateCcwClock}
+          label={String(count)}
+          spokenLabel={t('folders.versions.count', { count })}
+        />
+      )
+    );
   }
 
   return (

@@ -4,9 +4,10 @@ import { makeJpeg } from '@hearthroll/dev/testing/media-files';
 import { tracesOnDevice } from '@hearthroll/dev/testing/traces';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
-import { outcomeOf, pathOf, PATIENTLY, sha256, useHome } from '../../__tests__/support';
+import { outcomeOf, pathOf, PATIENTLY, sha256 } from '../../__tests__/support';
+import { useUnluckyHome } from '../../restore/__tests__/support';
 
-const home = useHome();
+const home = useUnluckyHome();
 let anna, ben, cleo;
 beforeAll(async () => {
   [anna, ben, cleo] = [home.api, await home.join('ben'), await home.join('cleo')];
@@ -138,7 +139,7 @@ describe('a family album', () => {
     }
     expect(idsOf(await ben.list())).toEqual([his.id]);
 
-    await home.device.restart();
+    await home.device.restart(home.loseDatabase);
     await share(anna, album, [ben, cleo]);
     expect(sha256(await cleo.bytes(pathOf(his)))).toBe(his.contentHash);
     await discard(album);
@@ -190,7 +191,9 @@ describe('a family album', () => {
   test('gives only the current version, and tells the others of an edit', async () => {
     const album = await together();
     const markOf = async (who) => (await who.get('/timeline')).change;
-    const before = await markOf(anna);
+    let before;
+    const hasHeardAll = async () => before === (before = await markOf(anna));
+    await expect.poll(hasHeardAll, { ...PATIENTLY, interval: 700 }).toBe(true);
     onTestFinished(() => ben.post(`/assets/${his.id}/revert`, {}));
     const edit = { crop: { x: 0, y: 0, w: 0.5, h: 1 } };
     const cropped = await (
@@ -255,10 +258,13 @@ describe('a family album', () => {
       expect(await send(anna, 'GET', `/albums/${hisAlbum.id}`)).toBe('404 NOT_FOUND');
     }
 
+    const closed = await together();
     await anna.post(`/members/${ben.account.id}/remove`);
     await expectHimGone();
+    await share(anna, closed, []);
     await anna.post(`/members/${ben.account.id}/restore`);
     expect(idsOf(await shown(anna, album))).toEqual([his.id, hers.id]);
+    expect(await send(ben, 'GET', `/albums/${closed.id}`)).toBe('404 NOT_FOUND');
 
     await ben.post('/account/erase', { password: ben.password });
     await expectHimGone();

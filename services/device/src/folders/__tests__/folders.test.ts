@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { makeDng, makeJpeg } from '@hearthroll/dev/testing/media-files';
-import pg from 'pg';
-import { expect, onTestFinished, test } from 'vitest';
-import { outcomeOf, pathOf, PATIENTLY, sha256, useHome } from '../../__tests__/support';
+import { expect, test } from 'vitest';
+import { outcomeOf, pathOf, PATIENTLY, sha256 } from '../../__tests__/support';
+import { useUnluckyHome } from '../../restore/__tests__/support';
 
-const home = useHome();
+const home = useUnluckyHome();
 
 const SHOT = {
   width: 64,
@@ -64,10 +64,7 @@ test('a reused name is a new asset, and only a re-saved file of the same shot is
 test.each(['210', '120', '021', '201'])(
   'versions that are read in the order %s end the same',
   async (order) => {
-    const database = new pg.Client(home.device.databaseUrl);
-    await database.connect();
-    onTestFinished(() => database.end());
-    await database.query(`
+    await home.query(`
     create function postpone() returns trigger language plpgsql as
     $$ begin new.run_at := now() + interval '1 day'; return new; end $$;
     create trigger postpone before insert on graphile_worker._private_jobs
@@ -79,20 +76,20 @@ test.each(['210', '120', '021', '201'])(
       const { assetId } = await home.api.upload(file, into(folder));
       unread.push(await home.api.get(`/assets/${assetId}`));
     }
-    await database.query('drop function postpone cascade');
+    await home.query('drop function postpone cascade');
     const album = await (
       await home.api.post('/albums', { title: order, assetIds: [unread[2].id] })
     ).json();
 
     for (const index of order) {
       const jobs = [`analyse/${unread[index].currentVersionId}`];
-      await database.query(
+      await home.query(
         'update graphile_worker._private_jobs set run_at = now() where key = $1',
         jobs,
       );
-      await database.query(`select pg_notify('jobs:insert', '{"count":1}')`);
-      const waiting = () => database.query('select from graphile_worker.jobs where key = $1', jobs);
-      await expect.poll(waiting, PATIENTLY).toMatchObject({ rowCount: 0 });
+      await home.query(`select pg_notify('jobs:insert', '{"count":1}')`);
+      const waiting = () => home.query('select from graphile_worker.jobs where key = $1', jobs);
+      await expect.poll(waiting, PATIENTLY).toEqual([]);
     }
     expect(await filesIn(folder)).toMatchObject([
       { id: unread[0].id, currentVersionId: unread[2].currentVersionId },
@@ -128,13 +125,14 @@ test('pruning spares what a copy uses, and no earlier version bounces back', asy
   expect(hashesOf(await versionsOf(asset))).toEqual([files[3], files[2]].map(sha256));
 });
 
-test('a restored version becomes the original, with its details, and is pruned last', async () => {
+test('a history outlives the database; a restored version is the original, and is pruned last', async () => {
   const folder = await newFolder({ keepVersions: 1 });
   const [first] = await saves(1, { gps: { lat: 40, lon: 10 } });
   const [second, third] = await saves(2);
   const asset = await home.api.add(first, into(folder));
   expect(await home.api.add(second, into(folder))).toMatchObject({ id: asset.id, lat: null });
 
+  await home.device.restart(home.loseDatabase);
   const versionId = asset.currentVersionId;
   expect(
     await (await home.api.post(`/assets/${asset.id}/revert`, { versionId })).json(),
