@@ -1,7 +1,9 @@
 /** A model with the files, inputs and outputs of SigLIP 2, which knows nothing but a few colours. */
 import { once } from 'node:events';
+import { mkdir, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { join } from 'node:path';
 import { range } from 'es-toolkit';
 import proto from 'onnx-proto';
 import { LOOPBACK } from '../loopback';
@@ -116,6 +118,13 @@ export const TINY_SIGLIP: Record<string, Uint8Array> = {
     [0, 0, 0, 0, 0.01],
   ),
 };
+
+export async function writeTinySiglip(folder: string): Promise<string> {
+  await mkdir(join(folder, 'onnx'));
+  for (const [name, bytes] of Object.entries(TINY_SIGLIP))
+    await writeFile(join(folder, name), bytes);
+  return folder;
+}
 
 /** Serves the model. `files` can be changed, and `beforeSending` can hold a download up. */
 export async function serveTinySiglip(beforeSending?: (name: string) => unknown) {

@@ -1,5 +1,6 @@
 import type { PeopleQuery, RankedPageQuery } from '@hearthroll/contracts';
 import { sql } from 'kysely';
+import { anyOf } from '../assets/writes';
 import type { Database } from '../database/tables';
 
 export async function isRecognitionOn(db: Database, accountId: string): Promise<boolean> {
@@ -15,14 +16,18 @@ const shownFaces = (db: Database, accountId: string) =>
     .where('faces.account_id', '=', accountId)
     .where('assets.deleted_at', 'is', null)
     // As a plain equality, PostgreSQL would expect next to no face to pass.
-    .where(sql<boolean>`(faces.version_id = assets.current_version_id) is not false`);
+    .where(sql<boolean>`coalesce(faces.version_id = assets.current_version_id, false)`);
 
-export const assetIdsOfPerson = (db: Database, accountId: string, personId: string) =>
-  shownFaces(db, accountId).select('faces.asset_id').where('person_id', '=', personId);
+export const listPeopleIn = (db: Database, accountId: string, assetIds: string[]) =>
+  shownFaces(db, accountId)
+    .select(['person_id as id', 'asset_id as assetId'])
+    .where('asset_id', '=', anyOf(assetIds))
+    .execute();
 
-/** Each with their largest face. */
+/** Each with their largest face that has its crop, which a restore takes a while to remake. */
 function peopleWithCovers(db: Database, accountId: string) {
   const cover = shownFaces(db, accountId)
+    .innerJoin('face_crops', 'face_crops.id', 'faces.id')
     .select('faces.id')
     .where('person_id', '=', sql.ref<string>('people.id'))
     .orderBy(sql`size_px desc, faces.id`)
@@ -68,7 +73,10 @@ export function listPeople(db: Database, accountId: string, query: PeopleQuery) 
 }
 
 export function listNamedPeople(db: Database, accountId: string) {
-  return peopleWithCovers(db, accountId)
+  return db
+    .selectFrom('people')
+    .select(['id', 'sealed'])
+    .where('account_id', '=', accountId)
     .where('is_hidden', '=', false)
     .where('people.sealed', 'is not', null)
     .$narrowType<{ sealed: Buffer }>()

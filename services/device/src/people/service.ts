@@ -44,10 +44,11 @@ export function createPeopleService({ db, vault, catalog }: Context, sorter: Sor
 
   const forSearch: Collections = {
     named: async ({ accountId, key }) =>
-      (await queries.listNamedPeople(db, accountId))
-        .filter((row) => row.cover_id !== null)
-        .map((row) => ({ id: row.id, ...key.open('people', row) })),
-    assetIdsOf: (accountId, id) => queries.assetIdsOfPerson(db, accountId, id),
+      (await queries.listNamedPeople(db, accountId)).map((row) => ({
+        id: row.id,
+        ...key.open('people', row),
+      })),
+    holding: (accountId, assetIds) => queries.listPeopleIn(db, accountId, assetIds),
   };
 
   return {

@@ -46,6 +46,11 @@ export function createIndexer(
   /** Grows whenever a pass is switched, which voids the look that is under way. */
   let round = 0;
 
+  /** No picture is begun for this long. */
+  function holdBack(forMs: number): void {
+    quietFromMs = Math.max(quietFromMs, performance.now() + forMs);
+  }
+
   /** Undefined for a picture that has gone, or that both sound disks have lost. */
   async function previewOf(holder: KeyHolder, versionId: string) {
     const file = await findVersionFile(db, holder.accountId, versionId);
@@ -78,6 +83,7 @@ export function createIndexer(
     const look = key && (await backlog.next(accountId));
     if (!key || !look) return void failures.delete(accountId);
     if (await lookAt({ accountId, key }, look, () => round !== begunIn)) await markDone(db, look);
+    else holdBack(CHECK_AGAIN_MS);
     due.add(accountId);
     failures.delete(accountId);
     for (const listener of listeners) listener();
@@ -145,14 +151,12 @@ export function createIndexer(
     /** For a pass that has come on for everyone. */
     resumeAll: () => resume(...everUnlocked),
 
-    /** No picture is begun for this long. */
-    holdBack(forMs: number): void {
-      quietFromMs = Math.max(quietFromMs, performance.now() + forMs);
-    },
+    holdBack,
 
     /** For a pass that is switched: what is under way is dropped, and so is what it had done. */
     async reset(pass: PassName, accountId?: string): Promise<void> {
       round++;
+      quietFromMs = 0;
       await models.release();
       await backlog.forget(pass, accountId);
       resume(...everUnlocked);

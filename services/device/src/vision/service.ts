@@ -7,7 +7,7 @@ import type { SearchIndex } from '../search/types';
 import { createFreeTextModel } from './free-text/model';
 import { createRanker } from './free-text/ranker';
 import { createIndexer, type IndexerParts } from './indexer';
-import type { Models, VisionOptions } from './types';
+import { LookError, type Models, type VisionOptions } from './types';
 
 /** Going back to pictures unloads the model for words, so it waits for the next search a while. */
 const PAUSE_AFTER_SEARCH_MS = 20_000;
@@ -31,7 +31,16 @@ function notSet(): never {
 /** Joins the models to the search and to people. */
 function connect(context: Context, parts: VisionParts & PeopleParts & { models: Models }) {
   const { models, search, people, sorter } = parts;
-  const freeText = createFreeTextModel(context, models, parts.options.freeTextSource);
+  async function forgetVectors(): Promise<void> {
+    await indexer.reset('freeText');
+    await ranker.forgetAll();
+  }
+  const freeText = createFreeTextModel(
+    context,
+    models,
+    forgetVectors,
+    parts.options.freeTextSource,
+  );
   const ranker = createRanker(context, (words) => {
     const pause = () => indexer.holdBack(PAUSE_AFTER_SEARCH_MS);
     pause();
@@ -47,8 +56,13 @@ function connect(context: Context, parts: VisionParts & PeopleParts & { models: 
     },
     freeText: {
       isOn: async () => freeText.isOn(),
-      look: async (holder, subject, preview) =>
-        ranker.keep(holder, subject, await models.embedPicture(preview, freeText.folder)),
+      async look(holder, subject, preview) {
+        const vector = await models.embedPicture(preview, freeText.folder).catch((error) => {
+          if (!(error instanceof LookError)) freeText.doubt();
+          throw error;
+        });
+        await ranker.keep(holder, subject, vector);
+      },
     },
     faces: {
       isOn: people.isOn,
@@ -95,10 +109,6 @@ export function createVisionService(context: Context, parts: VisionParts & Peopl
       assertOwner(caller);
       if (isOn && (await status(caller)).freeText.state === 'unavailable') notSet();
       await freeText?.switchTo(isOn);
-      if (!isOn) {
-        await indexer?.reset('freeText');
-        await ranker?.forgetAll();
-      }
       return status(caller);
     },
   };

@@ -1,4 +1,5 @@
 import { recordChangesOf } from './002-catalog';
+import { reindexOnChangeOf } from './006-search';
 
 export const VISION = /* sql */ `
 create table people (
@@ -26,6 +27,7 @@ create index on faces (asset_id);
 create index on faces (person_id, size_px desc, id);
 ${recordChangesOf('people')}
 ${recordChangesOf('faces')}
+${reindexOnChangeOf('faces')}
 
 create table face_crops (
   id uuid primary key references faces on delete cascade,

@@ -1,8 +1,8 @@
-import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { queryOnce } from '@hearthroll/dev/database';
-import { serveTinySiglip, TINY_SIGLIP } from '@hearthroll/dev/testing/tiny-siglip';
+import { serveTinySiglip, TINY_SIGLIP, writeTinySiglip } from '@hearthroll/dev/testing/tiny-siglip';
 import { range, sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { afterAll, describe, expect, test, vi } from 'vitest';
@@ -83,15 +83,18 @@ describe('from an address', () => {
 describe('from a folder', () => {
   const home = useHome({ createModels: onlySiglip, freeTextSource: { folder, url: source.url } });
 
-  test('it is read where it lies, and the address is never asked', async () => {
+  test('it is read where it lies, is never downloaded, and holds nothing up once it has gone', async () => {
     const sight = sightOf(home.api);
     onDownload.mockReset();
-    await mkdir(join(folder, 'onnx'));
-    for (const [name, bytes] of Object.entries(TINY_SIGLIP))
-      await writeFile(join(folder, name), bytes);
+    await writeTinySiglip(folder);
     expect((await sight.switchFreeText(true)).freeText.needsDownload).toBe(false);
     const [blue] = await sight.show(plain('blue'), plain('yellow'));
     expect(await sight.search('the sea')).toEqual([blue]);
+
+    await home.device.restart(() => rm(join(folder, 'onnx'), { recursive: true }));
+    await sight.show(plain('navy'));
+    await expect.poll(() => home.api.get('/vision')).toHaveProperty('freeText.failure', 'unusable');
+    await sight.idle();
     expect(onDownload).not.toHaveBeenCalled();
   });
 });

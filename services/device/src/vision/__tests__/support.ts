@@ -10,8 +10,8 @@ export function sightOf(api) {
     return reply.json();
   };
   const tasks = async () => (await api.get('/tasks')).tasks;
-  const idle = (timeout = 240_000) =>
-    vi.waitFor(async () => expect(await tasks()).toEqual([]), { ...PATIENTLY, timeout });
+  const idle = (patience = { ...PATIENTLY, timeout: 240_000 }) =>
+    vi.waitFor(async () => expect(await tasks()).toEqual([]), patience);
   const find = async (query) => {
     const { assets } = await api.get(`/search?${new URLSearchParams(query)}`);
     return assets.map((asset) => asset.id);

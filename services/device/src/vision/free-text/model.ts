@@ -22,6 +22,7 @@ export type FreeTextModel = ReturnType<typeof createFreeTextModel>;
 export function createFreeTextModel(
   { bootMedium, log }: Context,
   models: Models,
+  forgetVectors: () => Promise<void>,
   source: FreeTextSource = {},
 ) {
   const url = source.folder ? undefined : source.url;
@@ -30,6 +31,7 @@ export function createFreeTextModel(
   const inTurn = pLimit(1);
   let choice: z.infer<typeof choiceSchema> = { isOn: false, triedIn: null };
   let failure: FreeTextFailure | null = null;
+  let isInDoubt = false;
   let percent = 0;
   let attempt = { stopper: new AbortController(), ended: Promise.resolve() };
 
@@ -60,7 +62,10 @@ export function createFreeTextModel(
     try {
       if (url) await downloadModel(url, folder, signal, showProgress);
       await tryOut(signal);
+      // Those that another model made mean nothing to this one.
+      if (!isReady()) await forgetVectors();
       await save({ triedIn: folder.root });
+      isInDoubt = false;
     } catch (error) {
       if (signal.aborted) return;
       log.fault('The search model could not be got ready', error);
@@ -72,7 +77,7 @@ export function createFreeTextModel(
   function state(): FreeTextStatus['state'] {
     if (!source.folder && !url && !isReady()) return 'unavailable';
     if (!choice.isOn) return 'off';
-    if (isReady()) return 'on';
+    if (isReady() && !isInDoubt) return 'on';
     return failure ? 'failed' : 'preparing';
   }
 
@@ -104,11 +109,19 @@ export function createFreeTextModel(
       follow();
     },
 
+    /** For a model that no longer loads. It is off until it does, and holds up no other work. */
+    doubt(): void {
+      if (state() !== 'on') return;
+      isInDoubt = true;
+      follow();
+    },
+
     switchTo: (isOn: boolean) =>
       inTurn(async () => {
         if (isOn && state() === 'preparing') return;
         await stop();
         await save({ isOn });
+        if (!isOn) await forgetVectors();
         follow();
       }),
 

@@ -1,0 +1,66 @@
+import { radii, sizes, spacing } from '@hearthroll/design-tokens';
+import { Pressable, View } from 'react-native';
+import { Text } from '../../components';
+import { makeStyles, touchStyles } from '../../theme';
+
+interface SegmentsProps<Option> {
+  options: readonly Option[];
+  value: Option;
+  labelOf: (option: Option) => string;
+  onChange: (option: Option) => void;
+}
+
+/** A choice among a few views of one list. */
+export function Segments<Option extends string>({
+  options,
+  value,
+  labelOf,
+  onChange,
+}: SegmentsProps<Option>) {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" style={styles.track}>
+      {options.map((option) => (
+        <Pressable
+          key={option}
+          role="radio"
+          aria-checked={option === value}
+          onPress={() => onChange(option)}
+          style={({ pressed }) => [
+            styles.segment,
+            option === value && styles.chosen,
+            pressed && touchStyles.pressed,
+          ]}
+        >
+          <Text
+            variant="row"
+            tone={option === value ? 'info' : 'neutral'}
+            centered
+            maxFontSizeMultiplier={1.4}
+          >
+            {labelOf(option)}
+          </Text>
+        </Pressable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  track: {
+    flexDirection: 'row',
+    padding: spacing.hair,
+    borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.inset,
+  },
+  segment: {
+    flex: 1,
+    justifyContent: 'center',
+    minHeight: sizes.touchTarget,
+    padding: spacing.tight,
+    borderRadius: radii.tile,
+  },
+  chosen: { borderWidth: 1, borderColor: colors.divider, backgroundColor: colors.card },
+}));
