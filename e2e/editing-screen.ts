@@ -49,3 +49,10 @@ export async function editorOf(phone: Phone) {
     },
   };
 }
+
+/** The file that the viewer's Share hands over. */
+export async function sharedFile(phone: Phone) {
+  await viewerOf(phone).button('Share').click();
+  await expect.poll(() => phone.sharedFiles()).toHaveLength(1);
+  return (await phone.sharedFiles())[0];
+}

@@ -73,6 +73,7 @@ export function CropStage(props: CropStageProps) {
   );
   const rules = {
     keepsShape,
+    picture: sizeAfterTurn(upright, rotate),
     least: { w: LEAST_POINTS / picture.width, h: LEAST_POINTS / picture.height },
   };
   const inFractions = ({ x, y }: { x: number; y: number }) => ({

@@ -18,7 +18,8 @@ interface Point {
   y: number;
 }
 
-export interface CropRules {
+interface CropRules {
+  picture: Size;
   least: Pick<Crop, 'w' | 'h'>;
   keepsShape: boolean;
 }
@@ -39,7 +40,10 @@ export function resizeCrop(crop: Crop, grip: Grip, by: Point, rules: CropRules):
   const room = (side: number, start: number, length: number) =>
     side === 0 ? 1 : side < 0 ? start + length : 1 - start;
   const most = { w: room(grip.x, crop.x, crop.w), h: room(grip.y, crop.y, crop.h) };
-  const least = { w: Math.min(rules.least.w, crop.w), h: Math.min(rules.least.h, crop.h) };
+  const least = {
+    w: clamp(rules.least.w, 1 / rules.picture.width, crop.w),
+    h: clamp(rules.least.h, 1 / rules.picture.height, crop.h),
+  };
   const wanted = { w: crop.w + grip.x * by.x, h: crop.h + grip.y * by.y };
 
   const growth = (wanted.w / crop.w + wanted.h / crop.h - 2) / (grip.x && grip.y ? 2 : 1);
@@ -68,7 +72,7 @@ export function reshapeCrop(crop: Crop, ratio: number, picture: Size): Crop {
     { width: ratio, height: 1 },
     { width: Math.min(longEdge, picture.width), height: Math.min(longEdge, picture.height) },
   );
-  const [w, h] = [width / picture.width, height / picture.height];
+  const [w, h] = [Math.max(1, width) / picture.width, Math.max(1, height) / picture.height];
   return moveCrop({ ...crop, w, h }, { x: (crop.w - w) / 2, y: (crop.h - h) / 2 });
 }
 

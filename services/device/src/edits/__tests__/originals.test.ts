@@ -1,4 +1,3 @@
-import { basename } from 'node:path';
 import { makeJpeg } from '@hearthroll/dev/testing/media-files';
 import { range } from 'es-toolkit';
 import fc from 'fast-check';
@@ -29,8 +28,7 @@ async function expectExactlyTheFilesInUse() {
     assets.flatMap((asset) => [asset, ...asset.parts]).map((file) => file.contentHash),
   );
   for (const disk of range(2)) {
-    const stored = async () =>
-      (await filesUnder(home.pathOn(disk, 'originals'))).map((path) => basename(path));
+    const stored = () => filesUnder(home.pathOn(disk, 'originals'));
     await expect.poll(stored, PATIENTLY).toHaveLength(inUse.size);
   }
   for (const asset of assets) {

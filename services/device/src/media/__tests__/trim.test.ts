@@ -3,6 +3,9 @@ import { makeJpeg } from '@hearthroll/dev/testing/media-files';
 import { makeSteadyVideo } from '@hearthroll/dev/testing/steady-video';
 import { expect, test } from 'vitest';
 import { readBoxes } from '../metadata/boxes';
+import { cutMovie } from '../trim/cut-movie';
+import { readMovie } from '../trim/read-movie';
+import { writeMovie } from '../trim/write-movie';
 import { expectTrimOf, sharedEditor } from './editing';
 
 const { openVideo } = sharedEditor();
@@ -52,6 +55,25 @@ test("a camera's picture of the first frame leaves the file", async () => {
   );
   const cut = await (await openVideo(Buffer.concat(boxes))).trim(1000, 3000);
   expect([cut.includes(still), cut.includes('EOS R')]).toEqual([false, true]);
+});
+
+test('the index of a result over 4 GB points at every sample', async () => {
+  const movie = readMovie(await video('mp4', `${H264} -bf 0 -an`));
+  const sampleSize = 60_000_000;
+  const chunks = [0, 80].map((from) => ({
+    from,
+    to: from + 80,
+    offset: from * sampleSize,
+    description: 1,
+  }));
+  Object.assign(movie.video, { sampleSize, chunks });
+  const cuts = cutMovie(movie, { trimStartMs: 0, trimEndMs: 3000 });
+  const { head, ranges } = writeMovie(movie, cuts, Infinity);
+
+  expect(ranges).toEqual([{ start: 0, end: 90 * sampleSize }]);
+  expect(head.subarray(-8).readBigUInt64BE()).toBe(BigInt(16 + 90 * sampleSize));
+  const offsets = readMovie(head).video.chunks.map(({ offset }) => offset - head.length);
+  expect(offsets).toEqual([0, 80 * sampleSize]);
 });
 
 test('a video whose end is missing is trimmed only where it is whole', async () => {

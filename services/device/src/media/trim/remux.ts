@@ -63,7 +63,7 @@ export async function survey(job: Job, signal: AbortSignal) {
     footage,
     sounds,
     isMovie,
-    tags,
+    hasPhoneTags: Object.keys(tags).some((name) => name.startsWith('com.')),
     startSeconds,
     frameTimes,
     starts: startingPoints(keyframes),
@@ -100,14 +100,14 @@ function cutOptions(job: Job, surveyed: Survey, trim: Trim): string[] {
   ];
 }
 
-async function containerOptions(job: Job, { isMovie, tags }: Survey, canGoBack: boolean) {
+async function containerOptions(job: Job, { isMovie, hasPhoneTags }: Survey, canGoBack: boolean) {
   const muxer = MUXERS[job.format.mimeType];
   if (!muxer) throw new ProblemError('UNKNOWN_FORMAT');
   // A camcorder's transport stream has four bytes of time before each packet.
   const isTimed = muxer === 'mpegts' && (await readRange(job, 0, 1))[0] !== TS_SYNC_BYTE;
   const flags = [
     canGoBack ? 'faststart' : 'frag_keyframe+delay_moov+default_base_moof',
-    ...(Object.keys(tags).some((name) => name.startsWith('com.')) ? ['use_metadata_tags'] : []),
+    ...(hasPhoneTags ? ['use_metadata_tags'] : []),
   ];
   return [
     ...(isTimed ? ['-mpegts_m2ts_mode', '1'] : []),
