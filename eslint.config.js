@@ -31,13 +31,20 @@ const ICON_INDEX = {
 };
 const DISKS = ban('^node:fs', 'disks/ alone touches the disks.');
 const KEYS = ban(packages('age-encryption'), 'vault/ alone touches keys.');
+const MODELS = {
+  ...ban(
+    packages('onnxruntime-node', '@huggingface/transformers'),
+    'Take these from vision/engines/onnx.ts, which turns telemetry and downloads off first.',
+  ),
+  allowTypeImports: true,
+};
 
 /** A later entry replaces an earlier one for the files that both name. */
 const boundary = (files, ...patterns) => ({
   files,
   ignores: TESTS,
   rules: {
-    '@typescript-eslint/no-restricted-imports': ['error', { patterns: [DEV, ...patterns] }],
+    '@typescript-eslint/no-restricted-imports': ['error', { patterns: [DEV, MODELS, ...patterns] }],
   },
 });
 

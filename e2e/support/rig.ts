@@ -12,7 +12,7 @@ import { openPhone, type PhoneOptions } from './phone';
 export type Rig = Awaited<ReturnType<typeof startRig>>;
 
 /** The real device, Firebase's emulators, the app's build and Chromium. It needs no Vitest. */
-export async function startRig() {
+export async function startRig(deviceOptions?: Parameters<typeof startTestDevice>[0]) {
   const cleanup = createCleanup();
   try {
     const emulators = await ensureEmulators();
@@ -21,6 +21,7 @@ export async function startRig() {
     const disks = createStandInDisks();
     const device = await startTestDevice({
       ...disks.options,
+      ...deviceOptions,
       functionsUrl: functionsEmulatorUrl(),
     });
     cleanup.add(() => device.stop());

@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { createReadStream, existsSync } from 'node:fs';
+import { createReadStream, existsSync, type Stats } from 'node:fs';
 import { cp, mkdtemp, readFile, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
@@ -9,6 +9,7 @@ import { create } from 'tar';
 import type { Archive } from '../src/updates/manifest';
 import { SERVER_FOLDER } from '../src/updates/releases';
 import { bundle } from './bundle';
+import { isUnusedModelFile } from './model-files';
 
 export const REPO_ROOT = join(import.meta.dirname, '../../..');
 /** The most that a file or folder takes on a disk beyond its bytes. */
@@ -16,7 +17,12 @@ const BLOCK_BYTES = 4096;
 const DEPLOY_FOLDER = 'services/device/deploy';
 
 /** Writes `paths` of `folder` to `file`, and describes it for the manifest. */
-export async function pack(folder: string, paths: string[], file: string): Promise<Archive> {
+export async function pack(
+  folder: string,
+  paths: string[],
+  file: string,
+  isLeftOut = (_file: string) => false,
+): Promise<Archive> {
   let unpackedBytes = 0;
   await create(
     {
@@ -24,6 +30,7 @@ export async function pack(folder: string, paths: string[], file: string): Promi
       file,
       gzip: true,
       portable: true,
+      filter: (path, entry) => (entry as Stats).isDirectory() || !isLeftOut(path),
       onWriteEntry: (entry) => (unpackedBytes += (entry.stat?.size ?? 0) + BLOCK_BYTES),
     },
     paths,
@@ -54,7 +61,12 @@ export async function packServer(cpu: string, file: string): Promise<Archive> {
     const libraries = ['node_modules', 'services/device/node_modules'].filter((path) =>
       existsSync(join(stage, path)),
     );
-    return await pack(stage, ['LICENSE', DEPLOY_FOLDER, SERVER_FOLDER, ...libraries], file);
+    return await pack(
+      stage,
+      ['LICENSE', DEPLOY_FOLDER, SERVER_FOLDER, ...libraries],
+      file,
+      (path) => isUnusedModelFile(path, cpu),
+    );
   } finally {
     await rm(stage, { recursive: true, force: true });
   }

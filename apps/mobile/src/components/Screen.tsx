@@ -51,6 +51,7 @@ export function Screen({ title, onBack, actions, scroll = true, footer, children
               role="heading"
               variant={onBack ? 'section' : 'title'}
               maxFontSizeMultiplier={MAX_TITLE_SCALE}
+              numberOfLines={2}
               style={styles.fill}
             >
               {title}

@@ -11,6 +11,11 @@ import { AlbumScreen } from '../features/albums/AlbumScreen';
 import { AlbumTitleScreen } from '../features/albums/AlbumTitleScreen';
 import { BackupScreen } from '../features/backup/BackupScreen';
 import { RecentlyDeletedScreen } from '../features/deleted/RecentlyDeletedScreen';
+import { DiagnosticsScreen } from '../features/diagnostics/DiagnosticsScreen';
+import { DamagedFilesScreen } from '../features/disks/DamagedFilesScreen';
+import { DiskHealthScreen } from '../features/disks/DiskHealthScreen';
+import { ReplaceDiskScreen } from '../features/disks/ReplaceDiskScreen';
+import { EditScreen } from '../features/editor/EditScreen';
 import { AddMemberScreen } from '../features/family/AddMemberScreen';
 import { DeleteDataScreen } from '../features/family/DeleteDataScreen';
 import { FamilyScreen } from '../features/family/FamilyScreen';
@@ -27,6 +32,12 @@ import { InvitationScreen } from '../features/feed/InvitationScreen';
 import { PairFriendScreen } from '../features/feed/PairFriendScreen';
 import { PostScreen } from '../features/feed/PostScreen';
 import { PickAssetsScreen } from '../features/grid/PickAssetsScreen';
+import { MergePersonScreen } from '../features/people/MergePersonScreen';
+import { MoveFacesScreen } from '../features/people/MoveFacesScreen';
+import { PeopleScreen } from '../features/people/PeopleScreen';
+import { PersonFacesScreen } from '../features/people/PersonFacesScreen';
+import { PersonNameScreen } from '../features/people/PersonNameScreen';
+import { PersonScreen } from '../features/people/PersonScreen';
 import { InProgressScreen } from '../features/progress/InProgressScreen';
 import { ConnectionRouteScreen } from '../features/route/ConnectionRouteScreen';
 import { PlacesScreen } from '../features/search/PlacesScreen';
@@ -47,6 +58,9 @@ const OVER_THE_GRID: StackNavigationOptions = {
   gestureEnabled: false,
   cardOverlayEnabled: false,
 };
+
+/** A swipe from the edge would fight with the handles there. */
+const IN_PLACE: StackNavigationOptions = { animation: 'fade', gestureEnabled: false };
 
 export function SignedInNavigator() {
   // Made here, so that nothing that one account has loaded outlives its sign-in.
@@ -77,12 +91,23 @@ export function SignedInNavigator() {
         <Stack.Screen name="Friend" component={FriendScreen} />
         <Stack.Screen name="PairFriend" component={PairFriendScreen} />
         <Stack.Screen name="FriendInvitation" component={InvitationScreen} />
+        <Stack.Screen name="Edit" component={EditScreen} options={IN_PLACE} />
         <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="ChangeWifi" component={ChangeWifiScreen} />
         <Stack.Screen name="RestoreDevice" component={RestoreDeviceScreen} />
         <Stack.Screen name="ConnectionRoute" component={ConnectionRouteScreen} />
         <Stack.Screen name="DeviceUpdate" component={DeviceUpdateScreen} />
+        <Stack.Screen name="DiskHealth" component={DiskHealthScreen} />
+        <Stack.Screen name="ReplaceDisk" component={ReplaceDiskScreen} />
+        <Stack.Screen name="DamagedFiles" component={DamagedFilesScreen} />
+        <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
         <Stack.Screen name="InProgress" component={InProgressScreen} />
+        <Stack.Screen name="People" component={PeopleScreen} />
+        <Stack.Screen name="Person" component={PersonScreen} />
+        <Stack.Screen name="PersonName" component={PersonNameScreen} />
+        <Stack.Screen name="PersonFaces" component={PersonFacesScreen} />
+        <Stack.Screen name="MergePerson" component={MergePersonScreen} />
+        <Stack.Screen name="MoveFaces" component={MoveFacesScreen} />
         <Stack.Screen name="RecentlyDeleted" component={RecentlyDeletedScreen} />
         <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
         <Stack.Screen name="NewRecoveryCode" component={NewRecoveryCodeScreen} />

@@ -1,5 +1,5 @@
 import type { FoundDevice, Pairing } from '@hearthroll/client';
-import type { CameraFolder } from '@hearthroll/contracts';
+import type { Asset, CameraFolder } from '@hearthroll/contracts';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
@@ -42,13 +42,25 @@ export type RootRoutes = FeedRoutes & {
     | undefined;
   CameraImport: { folderId: string } | undefined;
   Versions: { assetId: string };
+  Edit: { asset: Asset };
   Backup: undefined;
   ChangeWifi: undefined;
   RestoreDevice: undefined;
   ConnectionRoute: { isFirstRun?: boolean } | undefined;
   DeviceUpdate: undefined;
+  DiskHealth: undefined;
+  ReplaceDisk: { number: number };
+  DamagedFiles: undefined;
+  Diagnostics: undefined;
   InProgress: undefined;
   Places: undefined;
+  People: undefined;
+  Person: { id: string };
+  PersonName: { id: string };
+  PersonFaces: { id: string };
+  MergePerson: { id: string };
+  /** `areAll` where the person is left with none. */
+  MoveFaces: { id: string; faceIds: string[]; areAll: boolean };
   RecentlyDeleted: undefined;
   Family: undefined;
   AddMember: undefined;

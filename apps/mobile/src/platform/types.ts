@@ -9,7 +9,7 @@ import type {
   NetworkKind,
   Resource,
 } from '@hearthroll/client';
-import type { ComponentType } from 'react';
+import type { ComponentType, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 export type Unsubscribe = () => void;
@@ -117,13 +117,20 @@ export interface TileMapProps {
   region: { latitude: number; longitude: number; latitudeDelta: number; longitudeDelta: number };
 }
 
+export interface VideoControls {
+  seek(timeMs: number): void;
+}
+
 export interface VideoPlayerProps {
+  ref?: Ref<VideoControls>;
   source: Resource;
   paused: boolean;
   /** The system's own controls, with seeking. */
   controls: boolean;
   style?: StyleProp<ViewStyle>;
   onReady?(): void;
+  /** Several times a second while it plays. */
+  onTime?: (timeMs: number) => void;
   onEnd?(): void;
   onError?(): void;
 }

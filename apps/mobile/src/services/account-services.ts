@@ -24,6 +24,8 @@ export interface AccountServices {
   feed: Feed;
   library: Library;
   pictures: PictureCache;
+  /** The account's own part of the phone's storage, which goes when it signs out. */
+  storage: Platform['storage'];
 }
 
 const storageOf = (platform: Platform, accountId: string) =>
@@ -51,6 +53,7 @@ export function openAccount(platform: Platform, session: Session): AccountServic
       storage: scopedStorage(storage, 'imports/'),
       timeZone: () => platform.locale.timeZone(),
     }),
+    storage,
     library: createLibrary({ media, backup, storage }),
     pictures: createPictureCache({ cache: platform.cache, media, accountId: account.id }),
   };

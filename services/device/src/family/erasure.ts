@@ -8,6 +8,7 @@ import type { Database, Tables } from '../database/tables';
 import { daysBefore } from '../days';
 import { clearAccount, clearAllAccounts } from '../disks/clear-account';
 import { enqueueUnpairings } from '../feed/telling';
+import { buryUnnamedOriginals } from '../health/bury-unnamed';
 import { dropJobs, enqueue, type Jobs } from '../jobs/queue';
 import type { UploadService } from '../uploads/service';
 import { createActivity } from './activity';
@@ -77,6 +78,7 @@ export function createErasure(
       if (scope === 'library') await enqueueUnpairings(tx, accountId);
       await queries.deleteBelongings(tx, accountId);
     });
+    if (scope === 'library') await buryUnnamedOriginals(context, accountId);
     await clearAccount(mirror, accountId, scope === 'account' ? ['catalog'] : ['catalog', 'keys']);
     for (const { id } of await queries.listUploads(db, accountId)) {
       await uploads.cancel({ accountId }, id);

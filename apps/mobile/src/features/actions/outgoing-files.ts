@@ -50,14 +50,16 @@ function partOf(asset: Asset, role: AssetPart['role']): OutgoingFile | undefined
   return part && partFile(asset, part);
 }
 
+const shownPart = (asset: Asset) => asset.parts.find(({ id }) => id === asset.currentPartId);
+
 /** The original; but of an edited photo the edit, so that what was cropped away stays private. */
 export function fileToShare(asset: Asset): OutgoingFile {
-  const edited = asset.currentVersionId !== asset.originalVersionId;
-  return (edited ? partOf(asset, 'edit') : undefined) ?? originalOf(asset);
+  const part = shownPart(asset);
+  return part ? partFile(asset, part) : originalOf(asset);
 }
 
-/** The given part alone, or else the original and its Live clip. */
-export function filesToSave(asset: Asset, part?: AssetPart) {
+/** The given part or the device's edit alone, or else the original and its Live clip. */
+export function filesToSave(asset: Asset, part = asset.edit ? shownPart(asset) : undefined) {
   const isVideo = part ? part.mimeType.startsWith('video/') : asset.kind === 'video';
   return {
     kind: isVideo ? 'video' : 'photo',

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccountServices } from '../../services';
 import { useAddToAlbum } from '../albums/use-add-to-album';
 import { useShareToFeed } from '../feed/use-share-to-feed';
+import { isEdited, useRevert } from '../editor/use-edit-actions';
 import { hasHistory, useVersionHistory } from '../folders/use-version-history';
 import type { AssetAction } from './asset-action';
 import { useAssetActions } from './use-asset-actions';
@@ -19,11 +20,13 @@ export function useMoreActions(assets: Asset[]) {
   const { account } = useAccountServices().session;
   const areOwn = assets.every(({ accountId }) => accountId === account.id);
   const [addToAlbum, versionHistory] = [useAddToAlbum(), useVersionHistory()];
+  const revert = useRevert();
   const actions: AssetAction[] = compact([
     areOwn && addToAlbum,
     areOwn && shareToFeed,
     areOwn && assets.length === 1 && assets.every(hasHistory) && versionHistory,
     { label: t('actions.saveToPhone'), icon: Download, run: saveToPhone },
+    areOwn && assets.every(isEdited) && revert,
   ]);
   return actions;
 }

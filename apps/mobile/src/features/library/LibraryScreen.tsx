@@ -11,6 +11,7 @@ import { AwayBanner, useIsAway } from '../backup/AwayBanner';
 import { BackupNotices } from '../backup/BackupNotices';
 import { BackupStatusLine } from '../backup/BackupStatusLine';
 import { useSelectionHeader } from '../grid/SelectButton';
+import { DiskNotices } from '../disks/DiskNotices';
 import { RestartNotice } from '../route/RestartNotice';
 import { GridControls } from './GridControls';
 import { GRID_GUTTER } from './layout';
@@ -49,6 +50,7 @@ export function LibraryScreen() {
       <BackupStatusLine />
       {isAway && <AwayBanner />}
       <RestartNotice />
+      <DiskNotices />
       <BackupNotices />
       {hasItems && <OfflineNotice />}
     </View>

@@ -7,12 +7,15 @@ import { Notice, Screen, Section, Text } from '../../components';
 import { describeError } from '../../i18n';
 import { useAccountServices } from '../../services';
 import { AccountSection } from '../account/AccountSection';
+import { DiagnosticsRow } from '../diagnostics/DiagnosticsScreen';
+import { DiskHealthRow } from '../disks/DiskHealthRow';
 import { DeleteDataRow, FamilyRow } from '../family/SettingsRows';
 import { UnlessRemoved } from '../family/UnlessRemoved';
 import { RouteRow } from '../route/WayRow';
 import { ChangeWifiRow } from '../setup/ChangeWifiScreen';
 import { RestoreDeviceRow } from '../setup/RestoreDeviceScreen';
 import { UpdateRow } from '../update/UpdateRow';
+import { VisionSection } from '../vision/VisionSection';
 import { BackupSection } from './BackupSection';
 import { DeviceCard } from './DeviceCard';
 import { DiskWarning } from './DiskWarning';
@@ -55,16 +58,19 @@ export function SettingsScreen() {
         />
       )}
       <BackupSection />
+      <VisionSection />
       <Section title={t('settings.sections.device')}>
         {session.account.role === 'owner' && <FamilyRow />}
         <RouteRow />
         {session.account.role === 'owner' && <ChangeWifiRow />}
         {session.account.role === 'owner' && <RestoreDeviceRow />}
+        <DiskHealthRow />
         <UpdateRow />
       </Section>
       <AccountSection />
       <Section title={t('settings.sections.phone')}>
         <LanguageRow />
+        <DiagnosticsRow />
         <SignOutRow />
       </Section>
       <Section>

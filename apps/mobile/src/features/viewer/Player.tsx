@@ -2,9 +2,10 @@ import type { Resource } from '@hearthroll/client';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
+import type { VideoPlayerProps } from '../../platform/types';
 import { usePlatform } from '../../services';
 
-interface PlayerProps {
+interface PlayerProps extends Partial<Pick<VideoPlayerProps, 'ref' | 'paused' | 'onTime'>> {
   /** Asked once, when the player appears: ports change, but a new address would rewind it. */
   locate: () => Promise<Resource>;
   controls: boolean;
@@ -13,7 +14,7 @@ interface PlayerProps {
   onError: () => void;
 }
 
-/** Fills its parent, and plays for as long as it is mounted. */
+/** Fills its parent, and plays unless it is paused. */
 export function Player({ locate, ...rest }: PlayerProps) {
   const { VideoPlayer } = usePlatform();
   const { data: source, mutate } = useMutation({ mutationFn: locate, gcTime: 0 });
@@ -23,7 +24,7 @@ export function Player({ locate, ...rest }: PlayerProps) {
 
   return (
     source && (
-      <VideoPlayer {...rest} source={source} paused={false} style={StyleSheet.absoluteFill} />
+      <VideoPlayer paused={false} {...rest} source={source} style={StyleSheet.absoluteFill} />
     )
   );
 }

@@ -17,6 +17,7 @@ import { touchStyles } from '../../theme';
 import type { ListActions } from '../actions/asset-action';
 import { useAssetActions } from '../actions/use-asset-actions';
 import { useMoreActions } from '../actions/use-more-actions';
+import { useEdit } from '../editor/use-edit-actions';
 import { backupFact } from './facts';
 import { MAX_TEXT_SCALE } from './StageNote';
 
@@ -53,6 +54,7 @@ export function Toolbar({ item, listActions, onInfo }: ToolbarProps) {
 function OwnersTools({ asset, info }: { asset: Asset; info: ReactNode }) {
   const { t } = useTranslation();
   const { setFavourite, remove } = useAssetActions();
+  const edit = useEdit(asset);
   const [isRemoving, startRemoving] = useTransition();
   // The heart answers the tap at once, and goes back if the device refuses.
   const [wish, setWish] = useOptimistic<Pick<Asset, 'id' | 'favourite'>>(asset);
@@ -74,6 +76,7 @@ function OwnersTools({ asset, info }: { asset: Asset; info: ReactNode }) {
         onPress={toggleFavourite}
       />
       {info}
+      <Tool {...edit} />
       <Tool
         icon={Trash}
         label={t('actions.delete')}

@@ -27,7 +27,7 @@ export function mayBeAnimated(asset: Asset): boolean {
   const { mimeType, exif, width, height } = asset;
   return (
     (mimeType === 'image/gif' || (mimeType === 'image/webp' && exif.make === null)) &&
-    asset.currentVersionId === asset.originalVersionId &&
+    (asset.currentVersionId === asset.originalVersionId || Boolean(asset.edit)) &&
     asset.byteSize <= MAX_ANIMATION_BYTES &&
     (width ?? 0) * (height ?? 0) <= MAX_ANIMATION_PIXELS
   );

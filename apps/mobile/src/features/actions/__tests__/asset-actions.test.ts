@@ -61,7 +61,7 @@ describe('Share', () => {
 
   it('hands over an edited photo as it is shown, without what was cropped away', async () => {
     const parts = [part('edit', 'FullSizeRender.heic', 'image/heic')];
-    await share([sampleAsset('a', { parts, currentVersionId: 'a-2' })]);
+    await share([sampleAsset('a', { parts, currentPartId: parts[0].id })]);
     expect(shared).toEqual([['a.heic ← edit', 'image/heic']]);
   });
 
