@@ -107,7 +107,8 @@ export function createStandInDisks() {
       if (!disk || condition === 'unplugged') return null;
       return { ...disk, serial: disk.id, smart: condition === 'sound' ? HEALTHY : WORN };
     },
-    async prepare({ id }, mountPoint) {
+    async prepare({ id }, mountPoint, { keep = false } = {}) {
+      if (keep) return;
       const index = indexOf(mountPoint);
       if (id === nextSpare().id) {
         drives[index] = nextSpare();

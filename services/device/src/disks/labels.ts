@@ -22,6 +22,8 @@ const SPARE_LABEL = `${paths.label}.spare`;
  * and on that disk, for a new board.
  */
 const SOLE_DISK_FILE = 'sole-complete-disk';
+/** Names the two disks after a rebuild, so that one which was replaced cannot return as current. */
+const EQUAL_DISKS_FILE = 'equal-disks';
 
 export interface Disk {
   folder: Folder;
@@ -75,15 +77,21 @@ export async function labelNewDisks(folders: Folder[], deviceId: string): Promis
   for (const folder of folders) await writeLabel(folder, deviceId, randomUUID());
 }
 
-export async function readSoleDisk(folder: Folder): Promise<string | undefined> {
+async function readSoleDisk(folder: Folder): Promise<string | undefined> {
   return (await folder.read(SOLE_DISK_FILE))?.toString();
+}
+
+/** The disks that have every write. Undefined if none has ever been known to miss one. */
+export async function readCompleteDisks(bootMedium: Folder): Promise<string[] | undefined> {
+  const note = (await readSoleDisk(bootMedium)) ?? (await bootMedium.read(EQUAL_DISKS_FILE));
+  return note?.toString().split(' ');
 }
 
 /** The disk that says that it went on without the other, unless both do. */
 async function findDiskAhead(folders: Folder[], labels: (Label | undefined)[]) {
   const notes = await Promise.all(folders.map((folder) => readSoleDisk(folder).catch(() => '')));
   const claims = notes.filter((note, index) => note && note === labels[index]?.diskId);
-  return claims.length === 1 ? claims[0] : undefined;
+  return claims.length === 1 ? claims : undefined;
 }
 
 /** A folder without this device's label is a failed disk, never an empty one. */
@@ -95,7 +103,7 @@ export async function inspectDisks(
   const labels = await Promise.all(folders.map(readLabel));
   const found = labels.map((label) => (label?.deviceId === deviceId ? label : undefined));
   const ours = compact(found);
-  const soleDiskId = (await readSoleDisk(bootMedium)) ?? (await findDiskAhead(folders, found));
+  const complete = (await readCompleteDisks(bootMedium)) ?? (await findDiskAhead(folders, found));
   if (ours.some((label) => label.formatVersion > FORMAT_VERSION)) {
     throw new Error('These disks were written by a newer Hearthroll. Update the server.');
   }
@@ -106,7 +114,7 @@ export async function inspectDisks(
     const label = found[index];
     if (!label) return { folder, diskId: undefined, state: 'failed' };
     const { diskId } = label;
-    return { folder, diskId, state: (soleDiskId ?? diskId) === diskId ? 'ok' : 'degraded' };
+    return { folder, diskId, state: complete?.includes(diskId) === false ? 'degraded' : 'ok' };
   });
 }
 
@@ -115,7 +123,13 @@ export function recordSoleDisk(medium: Folder, diskId: string): Promise<void> {
   return medium.write(SOLE_DISK_FILE, diskId);
 }
 
-/** For disks that are equal. */
-export function forgetSoleDisk(medium: Folder): Promise<void> {
-  return medium.remove([SOLE_DISK_FILE]);
+export async function recordEqualDisks(bootMedium: Folder, disks: Disk[]): Promise<void> {
+  await Promise.allSettled(disks.map(({ folder }) => folder.remove([SOLE_DISK_FILE])));
+  await bootMedium.write(EQUAL_DISKS_FILE, disks.map((disk) => disk.diskId).join(' '));
+  await bootMedium.remove([SOLE_DISK_FILE]);
+}
+
+/** For a device that is given other disks, of which its notes say nothing. */
+export function forgetSoleDisk(bootMedium: Folder): Promise<void> {
+  return bootMedium.remove([SOLE_DISK_FILE, EQUAL_DISKS_FILE]);
 }

@@ -3,7 +3,13 @@ import pLimit from 'p-limit';
 import type { Log } from '../log';
 import { Backlog } from './backlog';
 import { type Folder, systemCode } from './folder';
-import { type Disk, forgetSoleDisk, readLabel, readSoleDisk, recordSoleDisk } from './labels';
+import {
+  type Disk,
+  readCompleteDisks,
+  readLabel,
+  recordEqualDisks,
+  recordSoleDisk,
+} from './labels';
 import { paths } from './paths';
 import { type Touched, Turns } from './turns';
 
@@ -119,8 +125,8 @@ export class Pair {
 
   /** Takes the disk that is now in a failed one's folder, be it the same or a new one. */
   async admit(failed: Member, diskId: string): Promise<void> {
-    const soleDiskId = await this.#oneNoteAtATime(readSoleDisk, this.#bootMedium);
-    const isBehind = this.sound ?? failed.backlog ?? (soleDiskId ?? diskId) !== diskId;
+    const complete = await this.#oneNoteAtATime(readCompleteDisks, this.#bootMedium);
+    const isBehind = this.sound ?? failed.backlog ?? complete?.includes(diskId) === false;
     const disk = this.#enlist({
       folder: failed.folder,
       diskId,
@@ -141,11 +147,10 @@ export class Pair {
     disk.state = 'ok';
     disk.backlog = undefined;
     this.#soleDiskRecorded = undefined;
-    const forget = async () => {
-      await Promise.allSettled(this.#disks.map(({ folder }) => forgetSoleDisk(folder)));
-      await forgetSoleDisk(this.#bootMedium);
-    };
-    await (this.#recordAbsence() ?? this.#oneNoteAtATime(forget)).finally(() => this.#announce());
+    const recorded =
+      this.#recordAbsence() ??
+      this.#oneNoteAtATime(recordEqualDisks, this.#bootMedium, [...this.#disks]);
+    await recorded.finally(() => this.#announce());
   }
 
   #enlist(disk: Disk): Member {

@@ -48,6 +48,19 @@ export function findFates(db: Database, accountId: string, ids: string[], fileId
     .executeTakeFirstOrThrow();
 }
 
+export async function findUnnamedAmong(db: Database, fileIds: string[]): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    select seen.id from unnest(${fileIds}::uuid[]) as seen (id)
+    where not exists (select from files where files.id = seen.id)`.execute(db);
+  return rows.map((row) => row.id);
+}
+
+export async function buryFiles(tx: Database, accountId: string, fileIds: string[]): Promise<void> {
+  await sql`
+    insert into tombstones (id, account_id, kind)
+    select unnest(${fileIds}::text[]), ${accountId}, 'file' on conflict do nothing`.execute(tx);
+}
+
 export async function suspectFiles(db: Database, fileIds: string[]): Promise<void> {
   const files = db.selectFrom('files').select(['id', 'account_id']);
   await db

@@ -5,10 +5,10 @@ import {
   type Replacement,
   type ReplaceRequest,
 } from '@hearthroll/contracts';
-import { isEqual } from 'es-toolkit';
+import { isEqual, noop } from 'es-toolkit';
 import type { Context } from '../context';
 import type { DiskCare } from '../disks/care';
-import { assertEmpty, writeLabel } from '../disks/labels';
+import { assertEmpty, readOwnDiskId, writeLabel } from '../disks/labels';
 import type { Member } from '../disks/pair';
 import { planCheck } from './check';
 import type { HealthRecord } from './record';
@@ -70,6 +70,13 @@ export function createReplacer(
 
     pair.retire(old);
     try {
+      if (disk.holds === 'hearthroll' && !offer.isOld) {
+        // One of this device's own may hold photos that the other never had. It just comes back.
+        await care.prepare(disk, old.folder.root, { keep: true }).catch(noop);
+        const isMounted = (await care.examine(old.folder.root))?.id === disk.id;
+        const ownId = isMounted && (await readOwnDiskId(old.folder, deviceId));
+        if (ownId && ownId !== other.diskId) return;
+      }
       await care.prepare(disk, old.folder.root);
       await assertEmpty(old.folder);
       if (source === 'behind') {

@@ -1,18 +1,21 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, readFile, rm, stat, writeFile } from 'node:fs/promises';
+import { cp, mkdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { PHONE_KEY_HEADER, phoneIdOf } from '@hearthroll/contracts';
 import { makeJpeg } from '@hearthroll/dev/testing/media-files';
 import { range } from 'es-toolkit';
-import { afterEach, expect, test } from 'vitest';
+import { afterEach, expect, test, vi } from 'vitest';
 import { apiFor, BLOCK, filesUnder, flipByte, outcomeOf } from '../../__tests__/support';
+import { inspectDisks } from '../../disks/labels';
+import { openFolders } from '../../disks/open';
 import { inOrder, useDisks } from './support';
 
 const rig = useDisks();
 const { disks, home, until, health, states, look, setDisk, store, holdAt, untilWhole } = rig;
 afterEach(() => (disks.hooks.before = undefined));
 
+const shelf = () => join(home.device.stateDir, '../replaced-disk');
 const isRepair = (call, path) => call === 'open' && path.includes('/repair.');
 const purge = async ({ id }) => {
   for (const step of ['delete', 'purge'])
@@ -179,6 +182,7 @@ test('only the owner replaces a disk, and never by or before the one that is nee
 });
 
 test('a rebuild that is cut off goes on where it was, with every account locked', async () => {
+  await cp(home.device.diskDirs[0], shelf(), { recursive: true });
   await mkdir(home.pathOn(1, 'letters'));
   await writeFile(home.pathOn(1, 'letters', 'one'), 'of a kind that nothing here knows');
   const [{ disk }] = (await home.api.get('/disks/1/replacement')).offers;
@@ -206,6 +210,32 @@ test('a rebuild that is cut off goes on where it was, with every account locked'
   expect((await health()).disks[0].name).toBe(disk.name);
 });
 
+test('a disk that was replaced returns as a stale one, and is taken back unerased', async () => {
+  const [root] = home.device.diskDirs;
+  setDisk(0, 'unplugged');
+  await rm(root, { recursive: true });
+  await rename(shelf(), root);
+  const { bootMedium, folders } = openFolders(home.device);
+  const [atStart] = await inspectDisks(bootMedium, folders, home.device.id);
+  expect(atStart.state).toBe('degraded');
+
+  const onlyHere = randomUUID();
+  await mkdir(dirname(home.originalOn(0, onlyHere)), { recursive: true });
+  await writeFile(home.originalOn(0, onlyHere), 'a photo that the other disk never had');
+  const { diskCare } = disks.options;
+  const disk = {
+    id: (await health()).disks[0].serial,
+    name: 'Old',
+    sizeBytes: 4e12,
+    holds: 'hearthroll',
+  };
+  vi.spyOn(diskCare, 'list').mockResolvedValueOnce([disk]);
+  vi.spyOn(diskCare, 'prepare').mockImplementationOnce(async () => setDisk(0, 'sound'));
+  expect(await replace(1, { disk })).toBe('200');
+  await untilWhole();
+  expect(existsSync(home.originalOn(1, onlyHere))).toBe(true);
+});
+
 test('if the only complete disk is lost, the owner can go on from the stale one', async () => {
   const [early, deleted] = [await store(), await store()];
   setDisk(0, 'unplugged');
@@ -223,4 +253,17 @@ test('if the only complete disk is lost, the owner can go on from the stale one'
   expect((await home.api.get('/files/damaged')).files).toMatchObject([{ fileName: 'late.mp4' }]);
   await home.api.upload(late.bytes, { intent: 'backup' });
   await Promise.all([early.expectWhole(), late.expectWhole()]);
+});
+
+test("a disk that missed the owner's Delete my data keeps no phone's key and no upload", async () => {
+  const video = randomBytes(2 * BLOCK);
+  await home.api.patch((await home.api.begin(video)).uploadId, 0, video.subarray(0, BLOCK));
+  setDisk(1, 'unplugged');
+  await home.api.post('/account/erase', { password: home.api.password });
+  await until(async () => expect(await outcomeOf(home.api.call('GET', '/sign-in'))).toBe('200'));
+
+  await home.device.restart(async () => setDisk(1, 'sound'));
+  await rig.untilAlike();
+  const left = await filesUnder(home.pathOn(1));
+  expect(left.filter((path) => !/catalog|keys\/(password|recovery)/.test(path))).toEqual([]);
 });
