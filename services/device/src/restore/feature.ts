@@ -81,5 +81,7 @@ export function restoreFeature(context: Context, { activity }: { activity: Erasu
     async tidy() {
       for (const accountId of await catalog.accountIds()) await enqueueSweep(accountId);
     },
+
+    close: async () => closing.abort(),
   } satisfies Feature;
 }

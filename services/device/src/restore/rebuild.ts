@@ -1,5 +1,5 @@
 /** Makes the database anew from the catalogs on the disks, which it only reads. It needs no key. */
-import { difference, groupBy, sortBy, without } from 'es-toolkit';
+import { difference, groupBy, noop, sortBy, without } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Logger } from 'pino';
 import { findOwner } from '../accounts/queries';
@@ -134,9 +134,10 @@ export function rebuildDatabase(rebuild: Rebuild): Promise<string> {
   // The migrator takes a connection, but none of Kysely's own transactions.
   return rebuild.db.connection().execute(async (tx) => {
     await sql`begin; set local jit = off; set local work_mem = '32MB'`.execute(tx);
+    let load: Load | undefined;
     try {
       await emptyDatabase(tx);
-      const load = await beginLoad(tx);
+      load = await beginLoad(tx);
       for (const account of Object.entries(groupBy(rebuild.heads, (head) => head.accountId))) {
         await replay(rebuild, { tx, load }, account);
       }
@@ -151,6 +152,8 @@ export function rebuildDatabase(rebuild: Rebuild): Promise<string> {
       await sql`commit`.execute(tx);
       return epoch;
     } catch (error) {
+      // No write that is under way may outlast the transaction.
+      await load?.flush().catch(noop);
       await sql`rollback`.execute(tx);
       throw error;
     }

@@ -1,5 +1,5 @@
 import { ownerSecretSchema, type OwnerSecret } from '@hearthroll/contracts';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useWatch, type ResolverResult } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components';
 import { FormField } from '../onboarding/FormField';
@@ -20,7 +20,7 @@ export function useSecretForm() {
   return useForm<OwnerSecret>({
     defaultValues: { proof: 'password', secret: '' },
     // The schema's own message for a code is in English, and would win over any given to it.
-    resolver(typed) {
+    resolver(typed): ResolverResult<OwnerSecret> {
       const { data } = ownerSecretSchema.safeParse(typed);
       if (data) return { values: data, errors: {} };
       const message = t(

@@ -1,13 +1,19 @@
 import { randomBytes } from 'node:crypto';
 import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { queryOnce } from '@hearthroll/dev/database';
 import { WIFI_NETWORKS } from '@hearthroll/dev/stand-ins/board';
 import { radioOver } from '@hearthroll/dev/stand-ins/radio';
 import { startNewTestDevice } from '@hearthroll/dev/testing/new-device';
 import { pino } from 'pino';
 import { beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { createNodeTransport } from '../../../../../apps/cli/src/platform/transport';
-import { apiFor, pathOf, useHome } from '../../../../../services/device/src/__tests__/support';
+import {
+  apiFor,
+  pathOf,
+  PATIENTLY,
+  useHome,
+} from '../../../../../services/device/src/__tests__/support';
 import { encodeLine, soundLines } from '../../../../../services/device/src/catalog/format';
 import { formatAddress } from '../../connection';
 import { meetNewDevice } from '../new-device';
@@ -66,6 +72,10 @@ test("over Bluetooth, the owner's password makes a new board into the old device
   expect(onStep.mock.calls.flat()).toEqual(RESTORE_STEPS);
   await expectOldDevice(box);
   await expect(meet({ radioId: box.label.name })).rejects.toMatchObject({ code: 'ALREADY_SET_UP' });
+
+  // It also rebuilds, with nobody to restart it, a database that goes bad while it runs.
+  await queryOnce(box.databaseUrl, "truncate asset_parts; select graphile_worker.add_job('tidy')");
+  await vi.waitFor(() => expectOldDevice(box), PATIENTLY);
 });
 
 test('by address, one disk and the recovery code are enough, unless a newer server wrote it', async () => {

@@ -144,7 +144,7 @@ test('a disk is erased only as the owner saw it', async () => {
   const { toErase } = await device.run({ ...plan, confirmed: [seen] });
   expect(toErase).toEqual([{ ...seen, holds: 'hearthroll' }]);
   await ask('buildMirror', { confirmed: toErase });
-  expect(await readdir(second)).toEqual(['disk.json']);
+  expect(await readdir(second)).toEqual(['disk.json', 'disk.json.spare']);
 });
 
 test('setup goes on after a fault and a restart at each step', async () => {
