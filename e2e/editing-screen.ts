@@ -32,7 +32,6 @@ export async function editorOf(phone: Phone) {
 
   return {
     handle,
-    middleOf,
     closed,
     chooseSave,
     says: (text: string) => page.getByText(text, { exact: true }).first().waitFor(),

@@ -20,8 +20,8 @@ test('a 10 s video is trimmed to 2–6 s without loss', async ({ newPhone }) => 
       .evaluate((video, key) => video[key], name);
 
   await viewer.button('Edit').click();
-  const [start] = await editor.middleOf(editor.handle('Playhead'));
-  const second = (page.viewportSize().width - 2 * start) / 10;
+  await page.getByRole('button', { name: 'Play', exact: true, disabled: false }).waitFor();
+  const second = (await editor.handle('Playhead').boundingBox()).width / 10;
   await editor.drag('Start', 2.3 * second);
   await editor.drag('End', -9 * second);
   await editor.says('Keeps 1.0 s');

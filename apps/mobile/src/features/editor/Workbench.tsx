@@ -1,7 +1,7 @@
 import { newRequestId } from '@hearthroll/client';
 import type { Asset, Edit, SaveMode } from '@hearthroll/contracts';
 import { onPhoto, radii, spacing } from '@hearthroll/design-tokens';
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactNode } from 'react';
@@ -9,10 +9,11 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { Button, Dialog, ProgressBar, showError, showToast, Text } from '../../components';
+import { Button, ProgressBar, showError, showToast, Text } from '../../components';
 import { useAnnouncement } from '../../components/use-announcement';
 import { assertReachable, useAccountServices, useRefresh } from '../../services';
 import { makeStyles } from '../../theme';
+import { useLeaveGuard } from '../albums/use-leave-guard';
 import { EditorBar } from './EditorBar';
 import { SaveSheet } from './SaveSheet';
 import { useRevert } from './use-edit-actions';
@@ -51,7 +52,6 @@ export function Workbench({ subject, edit, isChanged, tools, onSaving, children 
   // One for all tries, so that saving again after a lost answer makes no second copy.
   const [requestId] = useState(newRequestId);
   const [isChoosing, setChoosing] = useState(false);
-  const [leaving, setLeaving] = useState<NavigationAction>();
 
   const save = useMutation({
     async mutationFn(mode: SaveMode) {
@@ -64,9 +64,7 @@ export function Workbench({ subject, edit, isChanged, tools, onSaving, children 
   });
   const revert = useMutation({ mutationFn: () => revertAction.run([subject.base]) });
   const close = () => navigation.isFocused() && navigation.goBack();
-  usePreventRemove(isChanged && !save.isPending && !save.isSuccess, ({ data }) =>
-    setLeaving(data.action),
-  );
+  const { question } = useLeaveGuard(isChanged && !save.isPending && !save.isSuccess);
 
   return (
     <>
@@ -111,20 +109,7 @@ export function Workbench({ subject, edit, isChanged, tools, onSaving, children 
           save.mutate(mode, { onSuccess: close });
         }}
       />
-      <Dialog
-        visible={leaving !== undefined}
-        title={t('editor.discard.title')}
-        message={t('editor.discard.message')}
-        destructive
-        confirm={{
-          label: t('editor.discard.confirm'),
-          onPress() {
-            setLeaving(undefined);
-            if (leaving) navigation.dispatch(leaving);
-          },
-        }}
-        onCancel={() => setLeaving(undefined)}
-      />
+      {question}
     </>
   );
 }

@@ -48,7 +48,6 @@ export function Timeline({ asset, footage, trim, timeMs, onTrim, onSeek }: Timel
       <Frames asset={asset} width={width} />
       <View style={[styles.cut, { left: MARGIN, width: start - MARGIN }]} />
       <View style={[styles.cut, { left: end, right: MARGIN }]} />
-      <View style={[styles.kept, { left: start - 1, width: end - start + 2 }]} />
       <Handle
         label={t('editor.trim.playhead')}
         valueText={formatSeconds(within(timeMs))}
@@ -56,9 +55,15 @@ export function Timeline({ asset, footage, trim, timeMs, onTrim, onSeek }: Timel
         onHold={(isHeld) => setHeld(isHeld ? 'playhead' : null)}
         onDrag={(from, by) => onSeek(within(from + msIn(by.x)))}
         onStep={(way) => onSeek(within(timeMs + way * PLAYHEAD_STEP_MS))}
-        style={[styles.target, { left: xOf(within(timeMs)) - TARGET / 2 }]}
+        style={[styles.kept, { left: start - 1, width: end - start + 2 }]}
       >
-        <View style={[styles.playhead, held === 'playhead' && styles.thick]} />
+        <View
+          style={[
+            styles.playhead,
+            { left: xOf(within(timeMs)) - start - 1 },
+            held === 'playhead' && styles.thick,
+          ]}
+        />
       </Handle>
       {ENDS.map((name) => {
         const isStart = name === 'trimStartMs';
@@ -137,12 +142,11 @@ const useStyles = makeStyles(({ colors }) => ({
   target: { position: 'absolute', top: 0, bottom: 0, width: TARGET, paddingHorizontal: REACH },
   playhead: {
     flex: 1,
-    alignSelf: 'center',
     width: spacing.tight,
     borderRadius: radii.pill,
     backgroundColor: onPhoto.text,
   },
-  thick: { width: spacing.snug },
+  thick: { transform: [{ scaleX: 1.6 }] },
   tab: {
     flex: 1,
     alignItems: 'center',

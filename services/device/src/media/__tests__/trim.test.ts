@@ -73,7 +73,7 @@ test('the index of a result over 4 GB points at every sample', async () => {
   expect(ranges).toEqual([{ start: 0, end: 90 * sampleSize }]);
   expect(head.subarray(-8).readBigUInt64BE()).toBe(BigInt(16 + 90 * sampleSize));
   const offsets = readMovie(head).video.chunks.map(({ offset }) => offset - head.length);
-  expect(offsets).toEqual([0, 80 * sampleSize]);
+  expect(offsets).toEqual([0, sampleSize, 80 * sampleSize]);
 });
 
 test('a video whose end is missing is trimmed only where it is whole', async () => {

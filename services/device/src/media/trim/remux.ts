@@ -91,6 +91,8 @@ function cutOptions(job: Job, surveyed: Survey, trim: Trim): string[] {
   const skipped = Math.floor(origin) - RUN_UP_SECONDS;
   return [
     ...(skipped > 0 ? ['-ss', String(skipped)] : []),
+    // At a high bitrate the first sound lies further in than ffmpeg looks by itself.
+    ...['-probesize', '100M'],
     ...inputOptions(job),
     ...(key.ms === 0 ? [] : ['-copyts', '-ss', (startSeconds + origin).toFixed(6)]),
     ...['-t', (end - origin).toFixed(6), '-map', `0:${footage.index}`, '-c:v', 'copy'],
@@ -116,6 +118,24 @@ async function containerOptions(job: Job, { isMovie, hasPhoneTags }: Survey, can
   ];
 }
 
+/** ffmpeg fills in an AVI's lengths last, which it cannot do in a pipe. */
+async function* withAviLengths(avi: AsyncIterable<Buffer>, seconds: number) {
+  let isHeader = true;
+  for await (const piece of avi) {
+    if (isHeader) {
+      const header = piece.toString('latin1', 0, piece.indexOf('movi'));
+      // The file's size, as in a capture that is still going on.
+      piece.writeUInt32LE(0, 4);
+      for (const { index } of header.matchAll(/strh.{4}(vids|auds)/gs)) {
+        const perSecond = piece.readUInt32LE(index + 32) / piece.readUInt32LE(index + 28);
+        piece.writeUInt32LE(Math.round(seconds * perSecond), index + 40);
+      }
+    }
+    isHeader = false;
+    yield piece;
+  }
+}
+
 export async function remux<Result>(
   job: Job,
   surveyed: Survey,
@@ -128,7 +148,11 @@ export async function remux<Result>(
     ...['-nostdin', '-y', ...cutOptions(job, surveyed, trim)],
     ...(await containerOptions(job, surveyed, fits)),
   ];
-  if (!fits) return consume(streamTool('ffmpeg', [...args, 'pipe:1'], signal));
+  if (!fits) {
+    const piped = streamTool('ffmpeg', [...args, 'pipe:1'], signal);
+    const seconds = (trim.trimEndMs - trim.trimStartMs) / 1000;
+    return consume(MUXERS[job.format.mimeType] === 'avi' ? withAviLengths(piped, seconds) : piped);
+  }
   return withMemoryFile(Buffer.alloc(0), (path, file) => {
     async function* written() {
       yield* streamTool('ffmpeg', [...args, path], signal);
