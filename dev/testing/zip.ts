@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { on } from 'node:events';
+import { on, once } from 'node:events';
 import type { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import { crc32 } from 'node:zlib';
@@ -20,10 +20,12 @@ export async function readZip(source: string | Buffer) {
   for await (const [entry] of entries) {
     const hash = createHash('sha256');
     let checksum = 0;
-    for await (const piece of (await open(entry)) as AsyncIterable<Buffer>) {
+    // Not by `for await`, under which yauzl's file streams never end.
+    const content = (await open(entry)).on('data', (piece: Buffer) => {
       hash.update(piece);
       checksum = crc32(piece, checksum);
-    }
+    });
+    await once(content, 'end');
     if (checksum !== entry.crc32) throw new Error(`${entry.fileName} has a wrong checksum.`);
     files.push({ name: entry.fileName, sha256: hash.digest('hex') });
     zip.readEntry();

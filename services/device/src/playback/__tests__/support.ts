@@ -30,6 +30,9 @@ export const inspect = (bytes, seconds = 0) =>
     })`ffmpeg -v error -ss ${seconds} -i in
       -frames:v 1 -vf format=rgb24,scale=2:2:flags=neighbor+full_chroma_inp -f rawvideo -`;
     const { format, streams } = JSON.parse(probe.stdout);
+    const [video, audio] = ['video', 'audio'].map((type) =>
+      streams.find((stream) => stream.codec_type === type),
+    );
     const quarters = [0, 3, 6, 9].map((at) => [...stdout.subarray(at, at + 3)]);
-    return { format, video: streams[0], audio: streams[1], complaints: probe.stderr, quarters };
+    return { format, video, audio, complaints: probe.stderr, quarters };
   });
