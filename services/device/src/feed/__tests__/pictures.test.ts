@@ -1,8 +1,9 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { rm } from 'node:fs/promises';
+import { rm, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { FEED_COPY_LIMITS, GRANT_HEADER } from '@hearthroll/contracts';
+import { queryOnce } from '@hearthroll/dev/database';
 import { makeJpeg, makeVideo } from '@hearthroll/dev/testing/media-files';
 import { startTestRelay } from '@hearthroll/dev/testing/relay';
 import { tracesOnDevice } from '@hearthroll/dev/testing/traces';
@@ -114,6 +115,16 @@ test("copies follow the author's edit, deletion and restoring of a photo", async
   await expect.poll(copies).toEqual([]);
   await hall.api.post('/assets/restore', { assetIds: [original.id] });
   await expect.poll(look).toMatchObject({ assets: [{ width: 200 }] });
+});
+
+test('the night clears a deleted post and a stray file, with no phone', async () => {
+  const { id, look } = await postedToLoft(await hall.api.add(randomBytes(100)));
+  await look();
+  await expect.poll(copies).toHaveLength(1);
+  await writeFile(loft.pathOn(0, 'feed', `${randomUUID()}.age`), 'left by a crash');
+  await hall.api.call('DELETE', `/posts/${id}`);
+  await queryOnce(loft.device.databaseUrl, "select graphile_worker.add_job('tidy')");
+  await expect.poll(copies).toEqual([]);
 });
 
 test('a friend has only so much of the disks, and the rest streams through', async () => {
