@@ -190,7 +190,8 @@ test('tells what the file says, and shares, saves and favourites the original', 
   const original = [{ name: file.fileName, bytes: file.content }];
   await button('Share').click();
   await expect.poll(phone.sharedFiles).toMatchObject(original);
-  await button('Save to phone').click();
+  await button('More').click();
+  await phone.press('Save to phone');
   await phone.page.getByText('Saved to this phone').waitFor();
   expect(await phone.savedFiles()).toEqual(original);
 });
@@ -264,7 +265,8 @@ test('plays video, Live Photos and GIFs from the device, and explains what it ca
   await expect.poll(position).toBeGreaterThan(0);
   await video.evaluate((element) => (element.currentTime = element.duration - 0.3));
   await video.waitFor({ state: 'detached' });
-  await button('Save to phone').click();
+  await button('More').click();
+  await phone.press('Save to phone');
   await expect
     .poll(async () => (await phone.savedFiles()).map(({ bytes }) => bytes))
     .toEqual([live.content, clip.content]);

@@ -13,6 +13,7 @@ import { createStore } from 'zustand/vanilla';
 import { Toasts } from '../../components';
 import { createPictureCache } from '../../features/pictures/picture-cache';
 import { AccountContext, ClientContext, PlatformContext } from '../../services/context';
+import { refetchOnChange, refetchOnReturn } from '../../services/query-client';
 import { fakePlatform } from './fake-platform';
 import { fakeBackup, fakeClient, fakeLibrary, fakeSession } from './fake-services';
 
@@ -66,6 +67,8 @@ export async function renderScreen(
   // With no expiry there is no timer to outlive the test.
   const forever = { gcTime: Infinity, retry: false };
   const queries = new QueryClient({ defaultOptions: { queries: forever, mutations: forever } });
+  refetchOnReturn(queries, session.live);
+  refetchOnChange(queries, session.live);
 
   render(
     <GestureHandlerRootView>

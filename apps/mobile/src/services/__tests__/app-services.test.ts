@@ -12,6 +12,7 @@ import { getAppServices } from '../app-services';
 import { keepAccountLive } from '../keep-account-live';
 
 jest.mock('@hearthroll/client', () => ({
+  ...jest.requireActual('@hearthroll/client'),
   createBackupEngine: jest.fn(),
   createClient: jest.fn(),
   createLibrary: jest.fn(),
