@@ -5,7 +5,15 @@ import { createStore } from 'zustand/vanilla';
 
 export function itemOn(day: string, key: string, fields: Partial<Asset> = {}): TimelineItem {
   const takenAt = `${day}T20:45:00-08:00`;
-  const asset = { id: key, fileName: `${key}.jpg`, kind: 'photo', parts: [], takenAt, ...fields };
+  const asset = {
+    id: key,
+    accountId: 'account-1',
+    fileName: `${key}.jpg`,
+    kind: 'photo',
+    parts: [],
+    takenAt,
+    ...fields,
+  };
   return { key, takenAt, uploadState: 'done', asset: asset as Asset, local: null };
 }
 
