@@ -11,13 +11,15 @@ import {
 import sharp, { type Region } from 'sharp';
 import { Folder } from '../../disks/folder';
 import { toPixels } from '../../media/decode/pixels';
-import { shortEdge, type Size } from '../../media/decode/sizes';
+import { shortEdge, type Size, sizeFor } from '../../media/decode/sizes';
 import { FRUGAL_SESSION, loadOnnx } from './onnx';
 
 /** A scrolled screenshot is read in sections no longer than this many times its width. */
 const SECTION_RATIO = 2.4;
 const SECTION_OVERLAP = 0.05;
 const MAX_SECTIONS = 12;
+/** The size at which lines are looked for, which sets this model's memory. They are read at full size. */
+const DETECTED_AT = { longEdgePx: Infinity, pixels: 960 * 720 };
 const MAX_LINES = 300;
 /** A box that is longer than this for its height is a rule or a fence, and costly to read. */
 const MAX_LINE_RATIO = 80;
@@ -84,7 +86,8 @@ export async function readText(preview: Uint8Array): Promise<string[]> {
   let linesLeft = MAX_LINES;
   for (const section of sectionsOf(await sharp(preview).metadata())) {
     const image = normalizeInputToRgb(await toPixels(sharp(preview).extract(section)));
-    for (const box of await detector.run(image)) {
+    const { width, height } = sizeFor(DETECTED_AT, section);
+    for (const box of await detector.run(image, { maxSideLength: Math.max(width, height) })) {
       if (Math.max(box.width, box.height) > MAX_LINE_RATIO * shortEdge(box)) continue;
       if (linesLeft-- === 0) return [...lines];
       // One at a time, since the library pads every line to the longest that it is given.

@@ -6,22 +6,25 @@ const BLOCK_ROWS = 4096;
 /** This many vectors lie interleaved, so that one read of a word serves them all. */
 const LANES = 4;
 
-/** The product of `weights` with every row of a block. */
-function multiply(block: Int32Array, weights: Int32Array): Int32Array {
-  const products = new Int32Array(BLOCK_ROWS);
-  for (let row = 0, from = 0; row < BLOCK_ROWS; from += weights.length) {
-    let [a, b, c, d] = [0, 0, 0, 0];
-    for (let at = 0; at < weights.length; at++) {
-      const word = block[from + at] ?? 0;
-      const weight = weights[at] ?? 0;
-      a = (a + Math.imul((word << 24) >> 24, weight)) | 0;
-      b = (b + Math.imul((word << 16) >> 24, weight)) | 0;
-      c = (c + Math.imul((word << 8) >> 24, weight)) | 0;
-      d = (d + Math.imul(word >> 24, weight)) | 0;
-    }
-    for (const product of [a, b, c, d]) products[row++] = product;
+/** Writes the products of `weights` with the four rows that begin at `row`. This is the hot loop. */
+function multiply(block: Int32Array, row: number, weights: Int32Array, products: Int32Array): void {
+  const from = (row >> 2) * weights.length;
+  let a = 0,
+    b = 0,
+    c = 0,
+    d = 0;
+  for (let at = 0; at < weights.length; at++) {
+    const word = block[(from + at) | 0] ?? 0;
+    const weight = weights[at] ?? 0;
+    a = (a + Math.imul((word << 24) >> 24, weight)) | 0;
+    b = (b + Math.imul((word << 16) >> 24, weight)) | 0;
+    c = (c + Math.imul((word << 8) >> 24, weight)) | 0;
+    d = (d + Math.imul(word >> 24, weight)) | 0;
   }
-  return products;
+  products[row] = a;
+  products[row + 1] = b;
+  products[row + 2] = c;
+  products[row + 3] = d;
 }
 
 /** One account's picture vectors, side by side in memory. Every one is compared with a query. */
@@ -47,13 +50,17 @@ export function createVectorTable() {
     async rank({ scale, steps }: PackedVector, least: number): Promise<string[]> {
       const weights = Int32Array.from(steps);
       const found: { id: string; cosine: number }[] = [];
-      let row = 0;
-      for (const block of blocks) {
-        for (const product of multiply(new Int32Array(block.buffer), weights)) {
-          const [id, cosine] = [ids[row], scale * (scales[row] ?? 0) * product];
-          if (id && cosine >= least) found.push({ id, cosine });
-          row++;
+      const products = new Int32Array(BLOCK_ROWS);
+      function search(block: Int32Array, first: number): void {
+        const count = Math.min(BLOCK_ROWS, ids.length - first);
+        for (let row = 0; row < count; row++) {
+          if (row % LANES === 0) multiply(block, row, weights, products);
+          const cosine = scale * (scales[first + row] ?? 0) * (products[row] ?? 0);
+          if (cosine >= least) found.push({ id: ids[first + row] ?? '', cosine });
         }
+      }
+      for (const [index, block] of blocks.entries()) {
+        search(new Int32Array(block.buffer), index * BLOCK_ROWS);
         await letOthersRun();
       }
       found.sort((a, b) => b.cosine - a.cosine);
