@@ -8,7 +8,7 @@ import pLimit from 'p-limit';
 import { findAsset } from '../assets/queries';
 import type { Caller, Context } from '../context';
 import type { Feature } from '../feature';
-import { findPartFiles, findVersionFile } from '../files/queries';
+import { createVersionFinder, findPartFiles } from '../files/queries';
 import { openStoredFile } from '../files/stored-file';
 import type { MediaProcessor, MediaSource } from '../media';
 import { notFound } from '../not-found';
@@ -37,6 +37,7 @@ export function createDownloadService(
   playback: Playback,
 ) {
   const { db } = context;
+  const findVersionFile = createVersionFinder(db);
   const oneRenderAtATime = pLimit(1);
 
   async function findPart(caller: Caller, assetId: string, matches: (file: PartFile) => boolean) {
@@ -65,7 +66,7 @@ export function createDownloadService(
       name: Rendition,
       isStillWanted: () => boolean,
     ): Promise<Download> {
-      const row = await findVersionFile(db, caller.accountId, versionId);
+      const row = await findVersionFile(caller.accountId, versionId);
       if (row?.asset_id !== assetId) return findShared(caller, assetId, versionId, name);
       if (name === 'file') {
         return (await findPart(caller, assetId, ({ id }) => id === row.id)) ?? notFound('version');

@@ -1,4 +1,6 @@
+import DataLoader from 'dataloader';
 import { type Insertable, sql } from 'kysely';
+import { anyOf } from '../assets/writes';
 import type { KeyHolder } from '../context';
 import type { Database, Tables } from '../database/tables';
 
@@ -68,7 +70,7 @@ export async function findPurgedHashes(db: Database, accountId: string, hashKeys
 }
 
 /** The file that holds a version's bytes, with the state of its pictures. */
-export async function findVersionFile(db: Database, accountId: string, versionId: string) {
+function versionFiles(db: Database) {
   return db
     .selectFrom('asset_versions as version')
     .innerJoin('files', 'files.id', 'version.file_id')
@@ -76,13 +78,37 @@ export async function findVersionFile(db: Database, accountId: string, versionId
       'files.id',
       'files.byte_size',
       'files.sealed',
+      'version.id as version_id',
+      'version.account_id',
       'version.asset_id',
       'version.picture_state',
       'version.picture_problem',
-    ])
+    ]);
+}
+
+export async function findVersionFile(db: Database, accountId: string, versionId: string) {
+  return versionFiles(db)
     .where('version.id', '=', versionId)
     .where('version.account_id', '=', accountId)
     .executeTakeFirst();
+}
+
+/** The same, for a grid's many pictures: those asked for together cost one statement. */
+export function createVersionFinder(db: Database) {
+  const loader = new DataLoader(
+    async (ids: readonly string[]) => {
+      const rows = await versionFiles(db)
+        .where('version.id', '=', anyOf([...ids]))
+        .execute();
+      const byId = new Map(rows.map((row) => [row.version_id, row]));
+      return ids.map((id) => byId.get(id));
+    },
+    { cache: false, batchScheduleFn: (send) => setImmediate(send) },
+  );
+  return async (accountId: string, versionId: string) => {
+    const row = await loader.load(versionId);
+    return row?.account_id === accountId ? row : undefined;
+  };
 }
 
 /** An asset's files, each with the part that names it. */
