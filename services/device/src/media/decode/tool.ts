@@ -7,6 +7,8 @@ type Tool = 'ffmpeg' | 'ffprobe' | 'perl' | 'dcraw_emu';
 
 export interface ToolOptions {
   input?: Buffer;
+  /** For the tool to read from `SIDE_INPUT`. */
+  sideInput?: Buffer;
   /** Otherwise the caller judges the output: these tools also fail over flaws that leave it usable. */
   mustSucceed?: boolean;
 }
@@ -16,6 +18,10 @@ const LIMITS = ['ulimit -c 0', `ulimit -d ${MEMORY_LIMIT_BYTES / 1024}`];
 /** Ends a tool that lost its parent. One that streams ends when its pipe breaks. */
 const CPU_LIMIT = `ulimit -t ${(2 * TIME_LIMIT_MS) / 1000}`;
 
+export const SIDE_INPUT = '/dev/fd/3';
+/** Node hands over a socket, and Linux opens only a pipe by its name. */
+const WITH_SIDE_INPUT = 'exec 4<&0; { cat; cat >/dev/null; } <&3 | "$@" 3<&0 <&4';
+
 const script = (...lines: string[]) => ['-c', [...LIMITS, ...lines].join('; '), 'sh'];
 
 const options = () =>
@@ -24,7 +30,6 @@ const options = () =>
     extendEnv: false,
     env: { PATH: process.env.PATH, OMP_NUM_THREADS: '1' },
     encoding: 'buffer',
-    stderr: 'ignore',
     stripFinalNewline: false,
     killSignal: 'SIGKILL',
     reject: false,
@@ -34,13 +39,18 @@ const options = () =>
 export async function runTool(
   command: Tool,
   args: string[],
-  { input, mustSucceed }: ToolOptions = {},
+  { input, sideInput, mustSucceed }: ToolOptions = {},
 ): Promise<Buffer> {
   const { execa } = await import('execa');
   const { stdout, exitCode, isMaxBuffer } = await execa(
     '/bin/sh',
-    [...script(CPU_LIMIT, 'exec "$@"'), command, ...args],
-    { ...options(), input: input ?? '', maxBuffer: MEMORY_LIMIT_BYTES / 4 },
+    [...script(CPU_LIMIT, sideInput ? WITH_SIDE_INPUT : 'exec "$@"'), command, ...args],
+    {
+      ...options(),
+      stdio: ['pipe', 'pipe', 'ignore', sideInput ?? 'ignore'],
+      input: input ?? '',
+      maxBuffer: MEMORY_LIMIT_BYTES / 4,
+    },
   );
   if (exitCode === COMMAND_NOT_FOUND) throw new ProblemError('DECODER_MISSING');
   if (isMaxBuffer) throw new ProblemError('TOO_LARGE');
@@ -62,6 +72,7 @@ export async function* streamTool(
   const tool = execa('/bin/sh', [...script('exec nice "$@"'), command, ...args], {
     ...options(),
     stdin: 'ignore',
+    stderr: 'ignore',
     buffer: false,
     cancelSignal: signal,
   });

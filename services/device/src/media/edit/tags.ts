@@ -1,4 +1,5 @@
-import { withMemoryFile } from '../decode/memory-file';
+import { memoryFileRoom, withMemoryFile } from '../decode/memory-file';
+import { SIDE_INPUT } from '../decode/tool';
 import { runExiftool } from '../metadata/exiftool';
 
 /**
@@ -19,9 +20,9 @@ const KEPT_TAGS = [
 /** How cameras mark Adobe RGB. */
 const COLOUR_TAGS = ['EXIF:ColorSpace', 'EXIF:InteropIndex'];
 
-function rewrite(input: Buffer, changes: string[]): Promise<Buffer> {
+function rewrite(input: Buffer, changes: string[], sideInput?: Buffer): Promise<Buffer> {
   const args = ['-ignoreMinorErrors', '--printConv', ...changes, '-out', '-', '-'];
-  return runExiftool(args, { input, mustSucceed: true });
+  return runExiftool(args, { input, sideInput, mustSucceed: true });
 }
 
 const copying = (from: string, tags: string[]) => [
@@ -37,8 +38,10 @@ export function withOrientation(jpeg: Buffer, orientation: number): Promise<Buff
 }
 
 /** Gives a bare picture the camera, date, place and caption of its source. */
-export function withTagsOf(source: Buffer, picture: Buffer, hasSameColours: boolean) {
+export async function withTagsOf(source: Buffer, picture: Buffer, hasSameColours: boolean) {
   const tags = hasSameColours ? [...KEPT_TAGS, ...COLOUR_TAGS] : KEPT_TAGS;
-  const copy = (path: string) => rewrite(picture, [...copying(path, tags), '-Software=Hearthroll']);
-  return withMemoryFile(source, copy);
+  const copy = (path: string, piped?: Buffer) =>
+    rewrite(picture, [...copying(path, tags), '-Software=Hearthroll'], piped);
+  if ((await memoryFileRoom()) < source.length) return copy(SIDE_INPUT, source);
+  return withMemoryFile(source, (path) => copy(path));
 }

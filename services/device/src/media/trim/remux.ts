@@ -3,7 +3,7 @@ import { createInterface } from 'node:readline';
 import { Readable } from 'node:stream';
 import type { Trim } from '@hearthroll/contracts';
 import { inputOptions, mainFootage, probe, type Stream } from '../decode/ffmpeg';
-import { withMemoryFile } from '../decode/memory-file';
+import { memoryFileRoom, withMemoryFile } from '../decode/memory-file';
 import { ProblemError } from '../decode/problem';
 import { readRange } from '../decode/read-range';
 import { streamTool } from '../decode/tool';
@@ -143,7 +143,7 @@ export async function remux<Result>(
   signal: AbortSignal,
   consume: Consume<Result>,
 ): Promise<Result> {
-  const fits = job.size <= MAX_INDEXED_BYTES;
+  const fits = job.size <= Math.min(MAX_INDEXED_BYTES, await memoryFileRoom());
   const args = [
     ...['-nostdin', '-y', ...cutOptions(job, surveyed, trim)],
     ...(await containerOptions(job, surveyed, fits)),
