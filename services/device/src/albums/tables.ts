@@ -34,6 +34,8 @@ export interface AlbumTables {
     hash_key: Buffer;
     /** Of folder, name, capture time and camera. Null while unread, or with no capture time. */
     shot_key: Buffer | null;
+    /** Of its capture time, where the file gives one. */
+    millisecond: number | null;
     /** The change in which it arrived, or was last restored. */
     turn: number;
     sealed: Buffer | null;

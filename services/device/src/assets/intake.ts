@@ -5,6 +5,7 @@ import { pick } from 'es-toolkit';
 import { passAlbumsOn } from '../albums/writes';
 import type { KeyHolder } from '../context';
 import type { Database } from '../database/tables';
+import { showArrival } from '../edits/show-arrival';
 import { findFileByHash, findPartFiles } from '../files/queries';
 import { noteArrival } from '../folders/history';
 import { findFolder, moveIntoFolder } from '../folders/queries';
@@ -121,7 +122,7 @@ export async function replaceAssets(
 }
 
 /**
- * Gives an asset a further file. An edit becomes the version that shows. A clip or RAW that had
+ * Gives an asset a further file. An edit becomes its newest version. A clip or RAW that had
  * a tile of its own loses it, and passes its albums, folder and favourite mark on.
  */
 export async function addPart(
@@ -136,7 +137,7 @@ export async function addPart(
 
   if (place.role === 'edit') {
     const versionId = await newVersion(tx, accountId, randomUUID(), place);
-    return updateAsset(tx, assetId, { current_version_id: versionId });
+    return showArrival(tx, assetId, versionId);
   }
   const lone = await findLoneHolders(tx, fileId, assetId);
   const folderId = lone.find((asset) => asset.folder_id)?.folder_id;

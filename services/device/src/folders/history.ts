@@ -43,13 +43,13 @@ export async function describeFile(
   return numUpdatedRows > 0;
 }
 
-/** The library's assets of one shot, in the order in which they first arrived. */
+/** The library's assets of one name, second and camera, in the order in which they first arrived. */
 export function findAssetsOfShot(tx: Database, shotKey: Buffer) {
   return tx
     .selectFrom('folder_files')
     .innerJoin('assets', 'assets.id', 'asset_id')
     .select(['assets.id', 'original_version_id', 'current_version_id', 'favourite'])
-    .select(({ fn }) => fn.max('turn').as('last_turn'))
+    .select(({ fn }) => [fn.max('turn').as('last_turn'), fn.max('millisecond').as('millisecond')])
     .where('shot_key', '=', shotKey)
     .where('deleted_at', 'is', null)
     .groupBy('assets.id')

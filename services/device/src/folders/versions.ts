@@ -2,15 +2,16 @@
  * A camera folder's version history. A re-saved file becomes its asset's original, and the file
  * before it an earlier version. Each function runs inside `catalog.commit`.
  */
-import { maxBy } from 'es-toolkit';
+import { isNotNil, maxBy, uniq } from 'es-toolkit';
 import { replaceAssets, takenAtColumns } from '../assets/intake';
 import { findAsset } from '../assets/queries';
 import { updateAsset } from '../assets/writes';
 import type { KeyHolder } from '../context';
 import type { Database } from '../database/tables';
 import { dropVersions } from '../edits/drop-versions';
+import { showArrival } from '../edits/show-arrival';
 import { enqueueAnalysis } from '../jobs/queue';
-import type { MediaReport } from '../media';
+import type { MediaReport, Shot } from '../media';
 import { notFound } from '../not-found';
 import * as history from './history';
 
@@ -43,6 +44,15 @@ export async function adoptAsOriginal(
   await history.renewTurn(tx, versionId);
 }
 
+/** In a burst, a file that has lost its millisecond could be any of the frames, so it is none. */
+function ofOneFrame<Frame extends Pick<Shot, 'millisecond'>>(frames: Frame[], shot: Shot): Frame[] {
+  const isBurst = uniq(frames.map((frame) => frame.millisecond).filter(isNotNil)).length > 1;
+  if (!isBurst) return frames;
+  return frames.filter(
+    ({ millisecond }) => millisecond !== null && millisecond === shot.millisecond,
+  );
+}
+
 /**
  * Makes one asset of all in a folder that have the same name and shot. The first to arrive lives
  * on and the last to arrive shows, whichever was read first. Resolves to the asset that lives on.
@@ -57,13 +67,17 @@ export async function joinVersions(
   const { accountId, key } = holder;
   const asset = (await findAsset(tx, accountId, assetId)) ?? notFound('asset');
   const versionId = asset.original_version_id;
-  const shotKey = key.keyedHash('pairing', `${folderId}/${shot}`);
+  const shotKey = key.keyedHash('pairing', `${folderId}/${shot.key}`);
   const details = key.open('assets', asset);
   const sealed = key.seal('folder_files', versionId, { kind, takenAt, details });
-  const hasArrived = await history.describeFile(tx, versionId, { shot_key: shotKey, sealed });
+  const hasArrived = await history.describeFile(tx, versionId, {
+    shot_key: shotKey,
+    millisecond: shot.millisecond,
+    sealed,
+  });
   if (!hasArrived || asset.deleted_at) return assetId;
 
-  const all = await history.findAssetsOfShot(tx, shotKey);
+  const all = ofOneFrame(await history.findAssetsOfShot(tx, shotKey), shot);
   const [first, ...later] = all;
   const last = maxBy(all, (each) => each.last_turn);
   if (!first || !last || later.length === 0) return assetId;
@@ -75,7 +89,7 @@ export async function joinVersions(
   await replaceAssets(tx, accountId, later, first.id);
   const shown = await history.findArrival(tx, first.id, last.original_version_id);
   await makeOriginal(tx, holder, first.id, shown ?? notFound('version'));
-  await updateAsset(tx, first.id, { current_version_id: last.current_version_id });
+  await showArrival(tx, first.id, last.current_version_id);
   await dropVersions(tx, accountId, await history.findSurplus(tx, folderId, [first.id]));
   return first.id;
 }

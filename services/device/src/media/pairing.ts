@@ -1,25 +1,33 @@
 import type { Facts } from './job';
 import { isPlausible } from './taken-at';
-import type { MediaType, PairingClue } from './types';
+import type { Timestamp } from './timestamp';
+import type { MediaType, PairingClue, Shot } from './types';
 
 const CAMERA_STILLS = ['image/jpeg', 'image/heic', 'image/heif'];
 
 /** The extension, and what Pixel phones put before it: `.RAW-01.MP.COVER.jpg`, `.NIGHT.jpg`. */
 const ENDING = /(\.raw-\d+\..*|(\.(mp|night|portrait))*\.[^.]*)$/;
 
-/** A camera whose clock was never set gives every picture the first moment of some year. */
-const isUnset = (clockMs: number) => clockMs === Date.UTC(new Date(clockMs).getUTCFullYear(), 0);
+const HOUR_MS = 3_600_000;
 
-/** Name, capture time and camera. Saving a file again can lose its zone and its fraction. */
-export function shotOf({ times, exif }: Facts, fileName: string, nowMs: number): string | null {
-  const time = times.find((each) => isPlausible(each, nowMs) && !isUnset(each.clockMs));
+/**
+ * Many pictures share a day that was typed in, as for scans, and the start of the year from which
+ * a camera counts each time that its clock has lost power.
+ */
+const isOwnMoment = ({ clockMs, precision }: Timestamp) =>
+  precision !== 'day' &&
+  clockMs % (24 * HOUR_MS) !== 0 &&
+  clockMs >= Date.UTC(new Date(clockMs).getUTCFullYear(), 0) + HOUR_MS;
+
+/** Name, capture time and camera. Saving a file again can lose its zone. */
+export function shotOf({ times, exif }: Facts, fileName: string, nowMs: number): Shot | null {
+  const time = times.find((each) => isPlausible(each, nowMs) && isOwnMoment(each));
   if (!time) return null;
-  const shot = [
-    fileName.normalize('NFC'),
-    Math.floor(time.clockMs / 1000),
-    exif.model ?? exif.make,
-  ];
-  return JSON.stringify(shot).toLowerCase();
+  const second = Math.floor(time.clockMs / 1000);
+  return {
+    key: JSON.stringify([fileName.normalize('NFC'), second, exif.model ?? exif.make]).toLowerCase(),
+    millisecond: time.precision === 'fraction' ? time.clockMs - 1000 * second : null,
+  };
 }
 
 export function pairingClues(type: MediaType, facts: Facts, fileName: string): PairingClue[] {

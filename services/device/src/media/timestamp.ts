@@ -8,6 +8,8 @@ export interface Timestamp {
   clockMs: number;
   /** The clock's offset in minutes; or it ran on UTC, or on a local time that it does not name. */
   clock: number | 'utc' | 'local';
+  /** Where it was written with less or more than whole seconds. */
+  precision?: 'day' | 'fraction';
 }
 
 /** Minutes east of UTC, from `-08:00`, `+0530`, `+02` or `GMT+8`. */
@@ -39,11 +41,13 @@ export function parseTimestamp(
 ): Timestamp | null {
   const match = WRITTEN_TIME.exec(text ?? '');
   if (!match) return null;
-  const [, year, month, day, hour = 12, minute = 0, second = 0, fraction, zone] = match;
+  const [, year, month, day, hour, minute = 0, second = 0, fraction, zone] = match;
   const digits = fraction ?? /^\d+/.exec(extra.fraction ?? '')?.[0] ?? '';
   const millisecond = digits.padEnd(3, '0').slice(0, 3);
-  const clockMs = clockMsOf([year, month, day, hour, minute, second, millisecond].map(Number));
+  const clockMs = clockMsOf(
+    [year, month, day, hour ?? 12, minute, second, millisecond].map(Number),
+  );
   if (clockMs === null) return null;
-  if (zone === 'Z') return { clockMs, clock: 'utc' };
-  return { clockMs, clock: parseOffset(zone ?? extra.offset ?? '') ?? 'local' };
+  const clock = zone === 'Z' ? 'utc' : (parseOffset(zone ?? extra.offset ?? '') ?? 'local');
+  return { clockMs, clock, precision: !hour ? 'day' : digits ? 'fraction' : undefined };
 }

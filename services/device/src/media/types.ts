@@ -48,11 +48,18 @@ export interface MediaReport extends MediaType {
   /** Where a motion photo keeps its MP4. */
   embeddedClip: { offset: number; length: number } | null;
   pairing: PairingClue[];
-  /** The same for a re-saved file of the same name. Null where a file has no capture time. */
-  shot: string | null;
+  /** Null where a file has no capture time. */
+  shot: Shot | null;
   /** Exactly one of these two is null. */
   pictures: Pictures | null;
   problem: PictureProblem | null;
+}
+
+export interface Shot {
+  /** The same for a re-saved file of the same name. */
+  key: string;
+  /** Tells the frames of a burst apart. Saving a file again can lose it. */
+  millisecond: number | null;
 }
 
 export interface MediaProcessor {

@@ -7,8 +7,11 @@ import type { AssetAction } from '../actions/asset-action';
 export const countEarlier = (asset: Asset) =>
   asset.parts.filter((part) => part.role === 'earlier').length;
 
-/** Earlier versions outlast their folder. */
-export const hasHistory = (asset: Asset) => asset.folderId !== null || countEarlier(asset) > 0;
+/** Earlier versions outlast their folder, and a phone's edit is kept while it does not show. */
+export const hasHistory = (asset: Asset) =>
+  asset.folderId !== null ||
+  countEarlier(asset) > 0 ||
+  asset.parts.some(({ id, role }) => role === 'edit' && id !== asset.currentPartId);
 
 /** For one of the person's own assets. */
 export function useVersionHistory(): AssetAction {

@@ -51,6 +51,7 @@ create table folder_files (
   asset_id uuid not null references assets on delete cascade,
   hash_key bytea not null,
   shot_key bytea,
+  millisecond smallint,
   turn bigint not null,
   sealed bytea
 );

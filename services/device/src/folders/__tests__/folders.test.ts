@@ -47,18 +47,33 @@ test('a reused name is a new asset, and only a re-saved file of the same shot is
     parts: [{ role: 'earlier', contentHash: before[1].contentHash }],
   });
 
-  const unsetClock = { ...SHOT, takenAt: '2000-01-01 00:00:00' };
-  const undated = { width: 64, height: 48 };
-  for (const other of [
-    { ...shots[1], model: 'EOS R5' },
-    unsetClock,
-    unsetClock,
-    undated,
-    undated,
-  ]) {
+  const timeless = ['2000-01-01 00:00:07', '1985-06-01 00:00:00', '1986-06-01', undefined].map(
+    (takenAt) => ({ ...SHOT, takenAt }),
+  );
+  for (const other of [{ ...shots[1], model: 'EOS R5' }, ...timeless, ...timeless]) {
     await home.api.add(await makeJpeg(other), { ...into(folder), fileTimeMs: 1e12 });
   }
-  expect(await filesIn(folder)).toHaveLength(8);
+  expect(await filesIn(folder)).toHaveLength(12);
+});
+
+test('the frames of a burst stay apart though they have one name, and each has its own versions', async () => {
+  const folder = await newFolder({ keepVersions: 1 });
+  async function add(fraction = '') {
+    const [file] = await saves(1, { takenAt: SHOT.takenAt + fraction });
+    return (await home.api.add(file, into(folder))).id;
+  }
+  const first = await add('.00');
+  expect(await add()).toBe(first);
+  const [second, third, unknown] = [await add('.25'), await add('.50'), await add()];
+  expect(await add('.250')).toBe(second);
+
+  const earlier = (await filesIn(folder)).map(({ id, parts }) => [id, parts.length]);
+  expect(Object.fromEntries(earlier)).toEqual({
+    [first]: 1,
+    [second]: 1,
+    [third]: 0,
+    [unknown]: 0,
+  });
 });
 
 test.each(['210', '120', '021', '201'])(
@@ -170,6 +185,10 @@ test('a RAW that joins its JPEG passes on its album and folder, and each folder 
   await home.api.upload(await makeJpeg(shot), into(folder, 'IMG_1.JPG'));
   const parts = [{ role: 'alternate' }, { role: 'earlier' }];
   await expect.poll(() => filesIn(folder), PATIENTLY).toMatchObject([{ id: pair.id, parts }]);
+
+  const resavedRaw = await home.api.add(await makeDng(shot), into(folder, 'IMG_1.DNG'));
+  expect(resavedRaw).toMatchObject({ kind: 'raw', folderId: folder.id, parts: [] });
+  expect((await home.api.get(`/assets/${pair.id}`)).parts[0]).toMatchObject(paired.parts[0]);
 });
 
 test('a deleted folder leaves its files in the library, also one that was on its way', async () => {

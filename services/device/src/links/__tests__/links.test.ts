@@ -207,6 +207,32 @@ describe('what a link gives', () => {
     expect(await zipAt(link)).toMatchObject([{ sha256: whole.contentHash }]);
   });
 
+  it.each(['an import', "a phone's edit"])('stays cropped after %s', async (way) => {
+    const folder = await (await home.api.post('/folders', { name: way, keepVersions: 1 })).json();
+    const shoot = () => makeJpeg({ takenAt: '2023-05-04 10:11:12', model: way });
+    const imported = { filename: 'IMG_1.jpg', folderId: folder.id };
+    const whole = await home.api.add(await shoot(), imported);
+    const edited = { filename: 'edit.jpg', partOf: whole.contentHash, role: 'edit' };
+    const link = await share(home.api, [whole]);
+    async function editAndResave(edit) {
+      await home.api.post(`/assets/${whole.id}/edits`, { edit, mode: 'replaceThis' });
+      const [before, files] = [await zipAt(link), [await shoot(), await shoot()]];
+      for (const file of files) await home.api.add(file, way === 'an import' ? imported : edited);
+      return { before, newest: sha256(files[1]) };
+    }
+
+    const { newest: unturned } = await editAndResave({ rotate: 90 });
+    expect(await zipAt(link)).toMatchObject([{ sha256: unturned }]);
+
+    const { before, newest } = await editAndResave({ crop: { x: 0, y: 0, w: 0.5, h: 0.5 } });
+    expect(await zipAt(link)).toEqual(before);
+    const { versions, baseVersionId } = await home.api.get(`/assets/${whole.id}/versions`);
+    expect(versions.find(({ id }) => id === baseVersionId).contentHash).toBe(unturned);
+
+    await home.api.post(`/assets/${whole.id}/revert`, { versionId: versions[0].id });
+    expect(await zipAt(link)).toMatchObject([{ sha256: newest }]);
+  });
+
   it('follows each change to the album, resealing only what changed', async () => {
     const link = await share(home.api, [first, second]);
     const album = `/albums/${link.albumId}`;
