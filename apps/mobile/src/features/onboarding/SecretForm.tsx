@@ -37,9 +37,14 @@ export function SecretForm({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [progress, setProgress] = useState<SignInProgress>();
+  // A schema's own message is in English, and would win over `invalid`.
+  const checked = z
+    .string()
+    .refine((typed) => schema.safeParse(typed).success)
+    .pipe(schema);
   const { control, handleSubmit, setError, formState } = useForm({
     defaultValues: { secret: '' },
-    resolver: zodResolver(z.object({ secret: schema }), { error: () => invalid }),
+    resolver: zodResolver(z.object({ secret: checked }), { error: () => invalid }),
   });
   const { isSubmitting, errors } = formState;
 

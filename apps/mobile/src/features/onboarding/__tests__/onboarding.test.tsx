@@ -4,6 +4,7 @@ import { DEVICE, fakeClient } from '../../../__tests__/support/fake-services';
 import { press, renderScreen } from '../../../__tests__/support/render-screen';
 import { ChoosePasswordScreen } from '../ChoosePasswordScreen';
 import { ConnectScreen } from '../ConnectScreen';
+import { PairingCodeScreen } from '../PairingCodeScreen';
 import { RecoveryCodeScreen } from '../RecoveryCodeScreen';
 import { WelcomeScreen } from '../WelcomeScreen';
 
@@ -30,6 +31,13 @@ describe('Welcome', () => {
     await renderScreen(WelcomeScreen, { client });
     expect(screen.getByText(/no longer recognises this phone/)).toBeOnTheScreen();
   });
+});
+
+test("a mistyped code is explained in the app's words, never in its schema's", async () => {
+  await renderScreen(PairingCodeScreen);
+  await type('Pairing code', '7K2M');
+  await press('Continue');
+  expectFieldError('Pairing code', 'A pairing code has 16 letters and digits.');
 });
 
 describe('Connect', () => {
