@@ -1,5 +1,6 @@
 import { once } from 'es-toolkit';
 import type { Logger } from 'pino';
+import { listAccountIds } from './accounts/queries';
 import { createCatalog } from './catalog/catalog';
 import { callsForRebuild } from './catalog/check';
 import type { Context } from './context';
@@ -45,6 +46,10 @@ export async function openStorage(options: StorageOptions, onClose: OnClose) {
     disks,
     logger,
   });
+  // Every phone would be told that it is signed out, and would forget its key.
+  if (!disks.some((disk) => disk.diskId) && (await listAccountIds(db)).length === 0) {
+    throw new Error('The database is empty, and neither disk is there. Plug in the disks.');
+  }
 
   const reportUnfit = once(() => {
     noteUnfit(bootMedium, outset.epoch).then(options.onDatabaseUnfit, (error) =>

@@ -2,7 +2,9 @@ import type { LibraryMark } from '@hearthroll/contracts';
 import { memoize } from 'es-toolkit';
 import pLimit from 'p-limit';
 import type { Database } from '../database/tables';
+import type { Disk } from '../disks/labels';
 import type { Mirror } from '../disks/mirror';
+import { assertLevel, readHeads } from './check';
 import { createJournal, type Outset } from './journal';
 import { cataloguedAccounts, lastChange, takeChangeNumber } from './queries';
 import { writeSnapshot } from './snapshot';
@@ -24,6 +26,7 @@ export function createCatalog(db: Database, mirror: Mirror, outset: Outset) {
     async commit<T>(accountId: string, work: (tx: Database) => Promise<T>): Promise<T> {
       const [change, result] = await db.transaction().execute(async (tx) => {
         const number = await takeChangeNumber(tx, accountId);
+        journalOf(accountId).assertIsNew(number);
         const value = await work(tx);
         for (const step of lastSteps) await step(tx, accountId, number);
         return [number, value] as const;
@@ -41,6 +44,9 @@ export function createCatalog(db: Database, mirror: Mirror, outset: Outset) {
 
     snapshot: (accountId: string) =>
       oneSnapshotAtATime(() => writeSnapshot(db, mirror, accountId, journalOf(accountId))),
+
+    /** Rejects if the disk knows anything that the database does not, which calls for a rebuild. */
+    assertLevelWith: async (disk: Disk) => assertLevel(db, outset.epoch, await readHeads([disk])),
 
     async markOf(accountId: string, asSeenBy = db): Promise<LibraryMark> {
       return { epoch: outset.epoch, change: await lastChange(asSeenBy, accountId) };

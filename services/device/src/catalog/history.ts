@@ -54,15 +54,6 @@ export async function openHistory(copy: CatalogCopy, spares: CatalogCopy[] = [])
     }
   }
 
-  async function isSnapshotWhole(): Promise<boolean> {
-    let count = 0;
-    for await (const { page, isLast } of pages()) {
-      if (page !== count++) return false;
-      if (isLast) return true;
-    }
-    return copy.snapshotNames.length === 0;
-  }
-
   return {
     asOf,
 
@@ -83,13 +74,19 @@ export async function openHistory(copy: CatalogCopy, spares: CatalogCopy[] = [])
 
     /** Reads it all, to tell how far it goes with nothing missing, and whether anything is. */
     async survey() {
-      let isDamaged = !(await isSnapshotWhole());
+      let batchCount = 0;
+      let isDamaged = copy.snapshotNames.length > 0;
+      for await (const { page, isLast } of pages()) {
+        if (isLast && page === batchCount) isDamaged = false;
+        batchCount += 1;
+      }
       const whole = furthestOf(isDamaged ? {} : base);
       for await (const { epoch, after, change } of laterLines()) {
         if (after <= (whole[epoch] ?? 0)) whole[epoch] = change;
         else isDamaged = true;
+        batchCount += 1;
       }
-      return { whole, isDamaged };
+      return { whole, isDamaged, batchCount };
     },
   };
 }

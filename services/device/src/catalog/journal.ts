@@ -4,7 +4,7 @@ import type { Database } from '../database/tables';
 import { appendToMirror } from '../disks/append';
 import type { Mirror } from '../disks/mirror';
 import { paths } from '../disks/paths';
-import type { DiskHead } from './check';
+import { type DiskHead, UnfitDatabaseError } from './check';
 import { catalogName, encodeLine } from './format';
 import { clearOutbox, unjournalled } from './queries';
 
@@ -24,6 +24,7 @@ export function createJournal(db: Database, mirror: Mirror, accountId: string, o
   const { epoch, now } = outset;
   const heads = outset.heads.filter((head) => head.accountId === accountId);
   const inTurn = pLimit(1);
+  const writtenBefore = Math.max(0, ...heads.map((head) => head.claims[epoch] ?? 0));
   let written = 0;
   let at = Math.max(0, ...heads.map((head) => head.at));
   let open: { path: string; end: number } | undefined;
@@ -65,6 +66,12 @@ export function createJournal(db: Database, mirror: Mirror, accountId: string, o
   return {
     epoch,
     stamp,
+
+    /** A database that has gone back in time gives out numbers that the journal has already. */
+    assertIsNew(change: number): void {
+      if (change > Math.max(written, writtenBefore)) return;
+      throw new UnfitDatabaseError('The database has gone back to an earlier state');
+    },
 
     /** Whoever waits while a write is under way is served together by the next one. */
     flush: (upTo = Infinity) =>

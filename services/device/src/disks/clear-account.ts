@@ -13,6 +13,13 @@ export function clearAccount(mirror: Mirror, accountId: string, kept: ('catalog'
   });
 }
 
-export function clearAllAccounts(mirror: Mirror): Promise<void> {
-  return mirror.each((folder) => folder.removeTree(paths.accounts));
+/** Only those that are known to be erased. The database may never have heard of another. */
+export function clearErasedAccounts(mirror: Mirror, erased: { id: string }[]): Promise<void> {
+  return mirror.each(async (folder) => {
+    for (const name of (await folder.list(paths.accounts)) ?? []) {
+      if (erased.some(({ id }) => id === name))
+        await folder.removeTree(`${paths.accounts}/${name}`);
+    }
+    await folder.removeIfEmpty(paths.accounts);
+  });
 }

@@ -11,7 +11,7 @@ export interface FileSystem {
     options: { mode: number; flush: boolean },
   ) => Promise<void>;
   readdir: (path: string, options: { withFileTypes: true }) => Promise<Dirent[]>;
-  stat: (path: string) => Promise<{ size: number }>;
+  stat: (path: string) => Promise<{ size: number; mtimeMs: number }>;
   statfs: (
     path: string,
   ) => Promise<{ bsize: number; blocks: number; bfree: number; bavail: number }>;

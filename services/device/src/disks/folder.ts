@@ -70,6 +70,10 @@ export class Folder {
     return (await unlessMissing(this.#fs.stat(this.#at(path))))?.size;
   }
 
+  async writtenAtMs(path: string): Promise<number> {
+    return (await this.#fs.stat(this.#at(path))).mtimeMs;
+  }
+
   read(path: string): Promise<Buffer | undefined> {
     return unlessMissing(this.#fs.readFile(this.#at(path)));
   }

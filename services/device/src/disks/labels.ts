@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { type DiskState, HearthrollError } from '@hearthroll/contracts';
-import { attempt, compact } from 'es-toolkit';
+import { attempt, compact, noop } from 'es-toolkit';
 import { z } from 'zod';
 import { checksumOf } from './checksums';
 import type { Folder } from './folder';
@@ -87,10 +87,18 @@ export async function readCompleteDisks(bootMedium: Folder): Promise<string[] | 
   return note?.toString().split(' ');
 }
 
-/** The disk that says that it went on without the other, unless both do. */
+/** Whether the disk itself says that it took writes that the other missed. */
+export async function wentOnAlone({ folder, diskId }: Omit<Disk, 'state'>): Promise<boolean> {
+  return diskId === ((await readSoleDisk(folder).catch(noop)) ?? '');
+}
+
+/** The disk that went on alone, unless both did. */
 async function findDiskAhead(folders: Folder[], labels: (Label | undefined)[]) {
-  const notes = await Promise.all(folders.map((folder) => readSoleDisk(folder).catch(() => '')));
-  const claims = notes.filter((note, index) => note && note === labels[index]?.diskId);
+  const claims = [];
+  for (const [index, folder] of folders.entries()) {
+    const diskId = labels[index]?.diskId;
+    if (await wentOnAlone({ folder, diskId })) claims.push(diskId);
+  }
   return claims.length === 1 ? claims : undefined;
 }
 

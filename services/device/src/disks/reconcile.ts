@@ -3,6 +3,7 @@ import { noop } from 'es-toolkit';
 import { checksumOf, readNote, SELF_CHECKED, withNote, writeNote } from './checksums';
 import { draftOf, writeAll } from './folder';
 import { kindOf } from './kinds';
+import { wentOnAlone } from './labels';
 import { JOURNAL_RESERVE_BYTES, soundestFirst } from './mirror';
 import { deviceFull, type Member, noSoundDisk, type Pair } from './pair';
 import { paths } from './paths';
@@ -19,6 +20,8 @@ export interface FileFacts {
   isCondemned?: boolean;
   /** The catalog needs it, so it stays even if only a disk that is behind has it. */
   isPrecious?: boolean;
+  /** A password's or recovery code's file, whose changes the catalog does not record. */
+  isPassphrase?: boolean;
 }
 
 /** `unsettled`: no copy could be shown to be good, and none was harmed. */
@@ -141,6 +144,21 @@ function expectedOf({ path, copies }: Job, copy: Copy, facts: FileFacts) {
   return copies.filter((other) => mayUseAny || other.isCurrent).map((other) => other.note);
 }
 
+/** Of two disks that were used apart, the one that is behind may have the later password or code. */
+async function preferLater(job: Job): Promise<void> {
+  const [own, other] = job.copies;
+  if (!own?.size || !other?.size || other.isCurrent || own.note === other.note) return;
+  if (!(await wentOnAlone(other.disk))) return;
+  const timeOf = ({ disk }: Copy) => disk.folder.writtenAtMs(job.path);
+  await measure(job, other);
+  const isGood = other.note !== undefined && other.checksum === other.note;
+  if (!isGood || (await timeOf(other)) <= (await timeOf(own))) return;
+  job.copies = [
+    { ...other, isCurrent: true },
+    { ...own, isCurrent: false },
+  ];
+}
+
 async function settle(job: Job, facts: FileFacts, isThorough: boolean): Promise<Outcome> {
   const { path, copies } = job;
   const kind = kindOf(path);
@@ -211,6 +229,8 @@ export function reconcile(
     pair.assertSound();
     const disks = soundestFirst(pair.working);
     const copies = await Promise.all(disks.map((disk) => find(pair, disk, path)));
-    return settle({ pair, path, turn, copies, signal }, facts, isThorough);
+    const job = { pair, path, turn, copies, signal };
+    if (facts.isPassphrase) await preferLater(job);
+    return settle(job, facts, isThorough);
   });
 }

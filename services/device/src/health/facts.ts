@@ -32,9 +32,10 @@ export async function findFacts({ db, catalog }: Context, filePaths: string[]) {
     const id = idIn(path);
     const isErased =
       erased === 'account' || (erased === 'library' && placeOf(path).area !== 'keys');
-    const isNeeded =
-      kindOf(path) === 'original' || KEPT_WRAP.test(path) || fates.phones.includes(id);
+    const isPassphrase = KEPT_WRAP.test(path);
+    const isNeeded = kindOf(path) === 'original' || isPassphrase || fates.phones.includes(id);
     return {
+      isPassphrase,
       checksum: fates.checksums?.[id],
       isCondemned: isErased || buried.has(id),
       // Nothing is thrown away of an account that the database has never heard of.

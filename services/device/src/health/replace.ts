@@ -4,12 +4,14 @@ import {
   MIN_FREE_BYTES,
   type Replacement,
   type ReplaceRequest,
+  type SetupDisk,
 } from '@hearthroll/contracts';
-import { isEqual, noop } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 import type { Context } from '../context';
 import type { DiskCare } from '../disks/care';
-import { assertEmpty, readOwnDiskId, writeLabel } from '../disks/labels';
+import { assertEmpty, readLabel, writeLabel } from '../disks/labels';
 import type { Member } from '../disks/pair';
+import { paths } from '../disks/paths';
 import { planCheck } from './check';
 import type { HealthRecord } from './record';
 import type { Watch } from './watch';
@@ -59,6 +61,16 @@ export function createReplacer(
     return { source, neededBytes: Math.min(neededBytes, kept.sizeBytes), offers };
   }
 
+  /** Rejects, so that nothing is erased, if the disk may hold a library and does not say whose. */
+  async function mountToReadLabel(disk: SetupDisk, { folder }: Member) {
+    await care.prepare(disk, folder.root, { keep: true });
+    const label = await readLabel(folder);
+    if (label) return label;
+    const isUnused = !(await folder.list(paths.accounts));
+    if (isUnused && (await care.examine(folder.root))?.id === disk.id) return undefined;
+    throw new Error('Its label cannot be read');
+  }
+
   async function replace(number: 1 | 2, { disk, acceptsLoss }: ReplaceRequest): Promise<void> {
     const { source, offers } = await survey(number);
     const { old, other, source: sourceNow } = sidesOf(number);
@@ -72,10 +84,8 @@ export function createReplacer(
     try {
       if (disk.holds === 'hearthroll' && !offer.isOld) {
         // One of this device's own may hold photos that the other never had. It just comes back.
-        await care.prepare(disk, old.folder.root, { keep: true }).catch(noop);
-        const isMounted = (await care.examine(old.folder.root))?.id === disk.id;
-        const ownId = isMounted && (await readOwnDiskId(old.folder, deviceId));
-        if (ownId && ownId !== other.diskId) return;
+        const label = await mountToReadLabel(disk, old);
+        if (label?.deviceId === deviceId && label.diskId !== other.diskId) return;
       }
       await care.prepare(disk, old.folder.root);
       await assertEmpty(old.folder);

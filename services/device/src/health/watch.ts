@@ -36,7 +36,7 @@ export type Watch = ReturnType<typeof createWatch>;
 
 /** Keeps up with the disks themselves: whether they are there, how full, and how worn. */
 export function createWatch(
-  { deviceId, mirror, log }: Context,
+  { deviceId, mirror, catalog, log }: Context,
   care: DiskCare,
   record: HealthRecord,
   onReturn: () => void,
@@ -93,6 +93,12 @@ export function createWatch(
     if (!diskId || pair.working.some((other) => other.diskId === diskId)) {
       disk.refusesWrites = false;
       return;
+    }
+    try {
+      // One that knows more must not be written to until it has been merged.
+      await catalog.assertLevelWith({ ...disk, diskId });
+    } catch (error) {
+      return log.fault('A disk was not taken back yet', error);
     }
     try {
       await removeRepairDrafts(folder);

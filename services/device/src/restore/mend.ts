@@ -27,6 +27,39 @@ const PART_NAMESAKES = /* sql */ `
       and (later.created_at, later.id) > (accounts.created_at, accounts.id)
   )`;
 
+/**
+ * Phones send a stale disk whatever it lacks, so in a merge many files are there twice. The later
+ * copy stays, unless someone has worked on the earlier. If on both, their assets share one file.
+ */
+const JOIN_TWINS = /* sql */ `
+  create temp table twins on commit drop as
+  with twin as (
+    select id, account_id, hash_key, files.cmin::text::bigint as loaded from files
+    join (select account_id, hash_key from files group by 1, 2 having count(*) > 1) doubled
+      using (account_id, hash_key)
+  ), worked_on as (
+    select distinct file_id from asset_parts
+    join twin on twin.id = file_id
+    join assets on assets.id = asset_id and deleted_at is null
+    where asset_id in (
+      select id from assets where favourite
+      union all select asset_id from album_assets
+      union all select asset_id from grant_items
+      union all select asset_id from asset_versions where edit is not null
+    )
+  )
+  select id, file_id is not null as is_worked_on,
+    first_value(id) over (partition by account_id, hash_key order by file_id is null, loaded desc) as kept
+  from twin left join worked_on on file_id = id;
+  delete from twins where id = kept;
+  analyze twins;
+
+  update grant_items set sealed = null from asset_versions version
+  join twins on twins.id = file_id where version.id = version_id;
+  update asset_parts set file_id = kept from twins where twins.id = file_id and is_worked_on;
+  update asset_versions set file_id = kept from twins where twins.id = file_id and is_worked_on;
+  delete from files using twins where twins.id = files.id;`;
+
 const DROP_EMPTY_ASSETS = /* sql */ `
   delete from assets
   where not exists (select from asset_parts where asset_id = assets.id and role = 'original')`;
@@ -70,6 +103,7 @@ export async function mend(tx: Database, load: Load): Promise<void> {
   await run(`analyze ${CATALOGUED_TABLES.join()}`);
   await run(OBEY_TOMBSTONES);
   await run(PART_NAMESAKES);
+  await run(JOIN_TWINS);
   await load.prune();
   if ((await run(DROP_EMPTY_ASSETS)).numAffectedRows) await load.prune();
   await run(COMPLETE_ASSETS);

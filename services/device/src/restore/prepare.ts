@@ -2,6 +2,7 @@ import { HearthrollError } from '@hearthroll/contracts';
 import { isEqual, maxBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { Logger } from 'pino';
+import { listAccountIds } from '../accounts/queries';
 import {
   assertLevel,
   assertNoRowsLost,
@@ -71,6 +72,17 @@ async function examine({ db, deviceId, bootMedium }: Storage, heads: DiskHead[])
   return { migrated, epoch: claim.epoch };
 }
 
+/** While the disk that has every change is away, even a corrupt database knows more than the rest. */
+async function assertNothingIsLost({ db, disks }: Storage): Promise<void> {
+  if (disks.some((disk) => disk.state === 'ok')) return;
+  const accountIds = await listAccountIds(db).catch((error: unknown) => void asReason(error));
+  if (!accountIds?.length) return;
+  throw new Error(
+    'The database has to be rebuilt, but the disk that has every change is missing. Plug it in ' +
+      'or, if it is lost for good, give the server an empty database.',
+  );
+}
+
 /** A new board has no note of which disk is behind, and the other's keys are the ones in force. */
 async function rankDisks({ bootMedium, disks }: Storage, heads: DiskHead[]): Promise<void> {
   const [first, second] = disks.map((disk) =>
@@ -91,6 +103,7 @@ export async function prepareDatabase(storage: Storage) {
   const found = await examine(storage, heads).catch(asReason);
   if (!('reason' in found)) return { ...found, heads };
 
+  await assertNothingIsLost(storage);
   const { code } = withoutPlaintext(found.reason);
   storage.logger.warn({ code }, 'The database is being rebuilt from the disks');
   await rankDisks(storage, heads);

@@ -11,7 +11,7 @@ import { listCounters } from '../catalog/queries';
 import { migrate } from '../database/connect';
 import { SCHEMA_VERSION } from '../database/migrations';
 import type { Database } from '../database/tables';
-import type { Disk } from '../disks/labels';
+import { type Disk, readLabel } from '../disks/labels';
 import { beginLoad, type Load } from './load';
 import { mend } from './mend';
 import { weigh } from './merge';
@@ -45,18 +45,38 @@ async function readSides(disks: Disk[], accountId: string, heads: DiskHead[]) {
   );
 }
 
+/** A catalog's reader skips what it cannot read, and a snapshot would make that loss a lasting one. */
+const diskDroppedOut = () =>
+  new Error('A disk stopped answering during the rebuild. See to its cable, and start again.');
+
+/** The history, rejecting if it comes to give fewer batches than it has been seen to hold. */
+const heldTo = (history: History, batchCount: number): History => ({
+  ...history,
+  async *batches() {
+    let missing = batchCount;
+    for await (const batch of history.batches()) {
+      missing -= 1;
+      yield batch;
+    }
+    if (missing > 0) throw diskDroppedOut();
+  },
+});
+
 /** One history if it has all that the other has, and otherwise both. */
 async function chooseAmong(sides: Awaited<ReturnType<typeof readSides>>) {
   const claims = furthestOf(...sides.map((side) => side.claims));
   const wholes = [];
-  for (const { history } of sides.toReversed()) {
-    const { whole, isDamaged } = await history.survey();
+  const histories = [];
+  for (const side of sides.toReversed()) {
+    const { whole, isDamaged, batchCount } = await side.history.survey();
+    const history = heldTo(side.history, batchCount);
     if (!isDamaged && covers(whole, claims))
       return { histories: [history], past: whole, isWhole: true };
     wholes.push(whole);
+    histories.unshift(history);
   }
   const past = furthestOf(...wholes);
-  return { histories: sides.map((side) => side.history), past, isWhole: covers(past, claims) };
+  return { histories, past, isWhole: covers(past, claims) };
 }
 
 async function replay(
@@ -140,6 +160,9 @@ export function rebuildDatabase(rebuild: Rebuild): Promise<string> {
       load = await beginLoad(tx);
       for (const account of Object.entries(groupBy(rebuild.heads, (head) => head.accountId))) {
         await replay(rebuild, { tx, load }, account);
+      }
+      for (const { folder, diskId } of rebuild.disks) {
+        if (diskId && (await readLabel(folder))?.diskId !== diskId) throw diskDroppedOut();
       }
       await sql`
         insert into tombstones

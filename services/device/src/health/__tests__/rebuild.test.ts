@@ -229,8 +229,12 @@ test('a disk that was replaced returns as a stale one, and is taken back unerase
     sizeBytes: 4e12,
     holds: 'hearthroll',
   };
-  vi.spyOn(diskCare, 'list').mockResolvedValueOnce([disk]);
-  vi.spyOn(diskCare, 'prepare').mockImplementationOnce(async () => setDisk(0, 'sound'));
+  vi.spyOn(diskCare, 'list').mockResolvedValueOnce([disk]).mockResolvedValueOnce([disk]);
+  const prepare = vi.spyOn(diskCare, 'prepare').mockRejectedValueOnce(new Error('Not mounted.'));
+  expect(await replace(1, { disk })).toMatch('DISK_PREPARE_FAILED');
+  expect(prepare.mock.calls).toEqual([[disk, root, { keep: true }]]);
+
+  prepare.mockImplementationOnce(async () => setDisk(0, 'sound'));
   expect(await replace(1, { disk })).toBe('200');
   await untilWhole();
   expect(existsSync(home.originalOn(1, onlyHere))).toBe(true);

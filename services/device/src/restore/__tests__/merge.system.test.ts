@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { PHONE_KEY_HEADER, phoneIdOf } from '@hearthroll/contracts';
@@ -124,3 +124,41 @@ test.each(['at a start', 'while the device runs'])(
     }
   },
 );
+
+test('a merge keeps what was done with photos that were sent again, and the later password', async () => {
+  const files = { filed: randomBytes(100), onBoth: randomBytes(100), plain: randomBytes(100) };
+  const addAll = () => Promise.all(Object.entries(files).map(([name, bytes]) => add(name, bytes)));
+  const [route, password] = [`/account/passwords/${randomUUID()}`, 'pelican ribbon thaw 41'];
+  const signsIn = async (secret) => {
+    const json = { proof: 'password', secret, phoneName: 'New' };
+    return (await home.api.call('POST', '/sign-in/phone', { json })).ok;
+  };
+  const plugIn = [];
+  await home.idle();
+  await home.device.restart(async () => {
+    plugIn[1] = await home.shelve(1);
+    await home.pull(1);
+  });
+  const assetIds = (await addAll()).slice(0, 2).map(({ id }) => id);
+  const album = await made('/albums', { title: 'Summer', assetIds });
+  await home.api.call('PUT', route, { json: { password } });
+  await home.api.post(`${route}/keep`);
+
+  await home.device.restart(async () => {
+    plugIn[0] = await home.shelve(0);
+    await Promise.all([home.pull(0), plugIn[1](), forgetAll()]);
+  });
+  const [, liked] = await addAll();
+  await home.api.post('/assets/favourite', { assetIds: [liked.id], favourite: true });
+
+  await home.device.restart(plugIn[0]);
+  await home.idle();
+  expect(await names()).toEqual(['filed', 'onBoth', 'onBoth', 'plain']);
+  const { assets } = await home.api.get(`/albums/${album.id}/assets`);
+  expect(assets.map(({ id }) => id).sort()).toEqual(assetIds.sort());
+  expect(await home.api.get(`/assets/${liked.id}`)).toMatchObject({ favourite: true });
+  for (const asset of await home.api.list()) {
+    expect(await home.api.bytes(pathOf(asset))).toEqual(files[asset.fileName]);
+  }
+  expect([await signsIn(password), await signsIn(home.api.password)]).toEqual([true, false]);
+});
