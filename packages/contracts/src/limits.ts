@@ -17,6 +17,10 @@ export const MAX_UNFINISHED_UPLOADS = 1000;
 export const MIN_FREE_BYTES = 500 * MIB;
 export const ABANDONED_UPLOAD_DAYS = 14;
 export const MAX_PICTURE_PIXELS = 300_000_000;
+/** A larger HEIC is shown, but is not decoded at its full size, as an edit needs. */
+export const MAX_WHOLE_HEIC_PIXELS = 70_000_000;
+/** Photos and RAW files are decoded from memory. Videos never are. */
+export const MAX_PICTURE_BYTES = 256 * MIB;
 
 export const THUMBNAIL_SHORT_EDGE_PX = 250;
 export const PREVIEW_SHORT_EDGE_PX = 1440;
