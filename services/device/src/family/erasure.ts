@@ -6,7 +6,7 @@ import type { AuthService } from '../auth/service';
 import type { Context } from '../context';
 import type { Database, Tables } from '../database/tables';
 import { daysBefore } from '../days';
-import { clearAccount, clearAllAccounts } from '../disks/clear-account';
+import { clearAccount, clearErasedAccounts } from '../disks/clear-account';
 import { enqueueUnpairings } from '../feed/telling';
 import { buryUnnamedOriginals } from '../health/bury-unnamed';
 import { dropJobs, enqueue, type Jobs } from '../jobs/queue';
@@ -62,7 +62,7 @@ export function createErasure(
     if (buried.length === 0) return;
     // No job runs on a device that waits for setup. If this fails, the next claim sees to it.
     await Promise.all(buried.map(({ id }) => tellCloud({ accountId: id }))).catch(noop);
-    await clearAllAccounts(mirror);
+    await clearErasedAccounts(mirror, buried);
     onAbandoned?.();
   }
 

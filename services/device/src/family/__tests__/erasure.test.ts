@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { existsSync } from 'node:fs';
+import { existsSync, mkdirSync } from 'node:fs';
 import { rename } from 'node:fs/promises';
 import { join } from 'node:path';
 import { PassThrough } from 'node:stream';
@@ -127,6 +127,11 @@ test('when its last account goes the device is abandoned, and says so again at e
   });
   expect(home.device.diskDirs.filter((disk) => existsSync(join(disk, 'accounts')))).toEqual([]);
 
-  await home.device.restart(async () => onAbandoned.mockClear());
+  const unknown = join(home.device.diskDirs[0], 'accounts', 'never-erased', 'originals');
+  await home.device.restart(async () => {
+    onAbandoned.mockClear();
+    mkdirSync(unknown, { recursive: true });
+  });
   expect(onAbandoned).toHaveBeenCalled();
+  expect(existsSync(unknown)).toBe(true);
 });
