@@ -1,3 +1,4 @@
+import { groupBy } from 'es-toolkit';
 import type { Feature } from '../feature';
 
 export type Tasks = ReturnType<typeof allTasks>;
@@ -7,7 +8,11 @@ export function allTasks(features: Feature[]) {
   return {
     async tasksOf(account: { accountId: string }) {
       const lists = await Promise.all(features.map(async (feature) => feature.tasksOf?.(account)));
-      return lists.flatMap((tasks) => tasks ?? []);
+      const all = lists.flatMap((tasks) => tasks ?? []);
+      // Where two features work at one task, it is shown as the one that is further behind.
+      return Object.values(groupBy(all, (task) => task.id)).map((parts) =>
+        parts.reduce((shown, part) => (part.remaining >= shown.remaining ? part : shown)),
+      );
     },
     newsOf: (account: { accountId: string }) =>
       Promise.all(features.flatMap((feature) => feature.newsOf?.(account) ?? [])),
