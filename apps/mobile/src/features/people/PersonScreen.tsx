@@ -14,7 +14,7 @@ import { Badge, EmptyState, Screen, showToast, Text } from '../../components';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAccountServices } from '../../services';
 import { QuickAction } from '../albums/QuickAction';
-import { useChange } from '../albums/use-change';
+import { useChange } from '../actions/use-change';
 import { AssetGrid, SelectButton, usePagedAssets, useSelectionHeader } from '../grid';
 import { Portrait } from './Portrait';
 import { PEOPLE, usePeople } from './queries';

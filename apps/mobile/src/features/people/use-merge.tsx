@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Dialog, showToast } from '../../components';
-import { useChange } from '../albums/use-change';
+import { useChange } from '../actions/use-change';
 import { Portrait } from './Portrait';
 import { usePeople } from './queries';
 
