@@ -1,4 +1,4 @@
-import { utimes } from 'node:fs/promises';
+import { readdir, utimes } from 'node:fs/promises';
 import { join } from 'node:path';
 import { startTestDevice } from '@hearthroll/dev/testing/device';
 import { makeJpeg } from '@hearthroll/dev/testing/media-files';
@@ -49,4 +49,9 @@ test('import --folder keeps versions in the order of their saving, and a second 
   await run('import', join(card, 'final'), '--folder', 'Best', '--wait=previews');
   const copy = { contentHash: sha256(files['final/DSCF1.jpg']), pictureState: 'ready' };
   expect(await json('list', '--json')).toMatchObject([copy, copy]);
+
+  const exported = join(card, 'exported');
+  expect(await run('export', exported)).toMatchObject({ exitCode: 0 });
+  const names = await readdir(exported, { recursive: true });
+  expect(names.filter((name) => /\.jpg$/i.test(name))).toHaveLength(2);
 });

@@ -8,13 +8,13 @@ import { useTranslation } from 'react-i18next';
 import { Screen, useTabBarInset } from '../../components';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAccountServices } from '../../services';
+import { useChange } from '../actions/use-change';
 import { CoverButton } from './CoverButton';
 import { describeAlbum } from './describe-album';
 import { Pending } from './Pending';
 import { TitleForm } from './TitleForm';
 import { finishAdding, tellAdded } from './use-add-to-album';
 import { useAlbumList, useAlbums } from './use-albums';
-import { useChange } from './use-change';
 
 export function AddToAlbumScreen({ route, navigation }: RootScreenProps<'AddToAlbum'>) {
   const { t } = useTranslation();

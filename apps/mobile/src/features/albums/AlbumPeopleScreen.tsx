@@ -18,11 +18,11 @@ import {
 } from '../../components';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAccountServices } from '../../services';
+import { useChange } from '../actions/use-change';
+import { useLeaveGuard } from '../actions/use-leave-guard';
 import { describeCount } from './describe-album';
 import { useAlbums } from './use-albums';
 import { Pending } from './Pending';
-import { useChange } from './use-change';
-import { useLeaveGuard } from './use-leave-guard';
 import { WithAlbum } from './WithAlbum';
 
 export function AlbumPeopleScreen({ route, navigation }: RootScreenProps<'AlbumPeople'>) {

@@ -13,6 +13,7 @@ import { EmptyState, Screen, showToast, Text } from '../../components';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAccountServices } from '../../services';
 import type { AssetAction } from '../actions/asset-action';
+import { useChange } from '../actions/use-change';
 import {
   AssetGrid,
   SelectButton,
@@ -27,7 +28,6 @@ import { PhotoMark } from './PhotoMark';
 import { QuickAction } from './QuickAction';
 import { tellAdded } from './use-add-to-album';
 import { useAlbums } from './use-albums';
-import { useChange } from './use-change';
 import { WithAlbum } from './WithAlbum';
 
 const idsOf = (assets: Asset[]) => assets.map((asset) => asset.id);
@@ -94,7 +94,7 @@ function OpenAlbum({ album }: { album: AlbumSummary }) {
 
   return (
     <Screen
-      title={album.title}
+      title=""
       onBack={navigation.goBack}
       scroll={false}
       actions={
@@ -112,6 +112,9 @@ function OpenAlbum({ album }: { album: AlbumSummary }) {
         tileMark={members.length > 0 ? markOwner : undefined}
         header={
           <>
+            <Text role="heading" variant="section" style={styles.line}>
+              {album.title}
+            </Text>
             <View style={styles.actions}>
               <QuickAction
                 icon={ImagePlus}
@@ -132,7 +135,7 @@ function OpenAlbum({ album }: { album: AlbumSummary }) {
               )}
             </View>
             {album.assetCount > 0 && (
-              <Text variant="row" tone="neutral" style={styles.count}>
+              <Text variant="row" tone="neutral" style={styles.line}>
                 {describeAlbum(album, account.id)}
               </Text>
             )}
@@ -159,6 +162,6 @@ function OpenAlbum({ album }: { album: AlbumSummary }) {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', gap: spacing.snug, paddingTop: spacing.snug },
-  count: { paddingHorizontal: spacing.tight, paddingTop: spacing.tight },
+  actions: { flexDirection: 'row', gap: spacing.snug },
+  line: { paddingHorizontal: spacing.tight, paddingTop: spacing.tight },
 });

@@ -3,7 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
 import { Dialog, IconButton, Menu, type MenuItem } from '../../components';
-import { useChange } from './use-change';
+import { useChange } from '../actions/use-change';
 
 interface CollectionMenuProps {
   label: string;

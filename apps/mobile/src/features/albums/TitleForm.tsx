@@ -4,9 +4,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Notice } from '../../components';
 import { describeError } from '../../i18n';
+import { useChange } from '../actions/use-change';
+import { useLeaveGuard } from '../actions/use-leave-guard';
 import { FormField } from '../onboarding/FormField';
-import { useChange } from './use-change';
-import { useLeaveGuard } from './use-leave-guard';
 
 const schema = newAlbumSchema.pick({ title: true });
 

@@ -11,9 +11,10 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { Button, ProgressBar, showError, showToast, Text } from '../../components';
 import { useAnnouncement } from '../../components/use-announcement';
-import { assertReachable, useAccountServices, useRefresh } from '../../services';
+import { useAccountServices } from '../../services';
 import { makeStyles } from '../../theme';
-import { useLeaveGuard } from '../albums/use-leave-guard';
+import { useChange } from '../actions/use-change';
+import { useLeaveGuard } from '../actions/use-leave-guard';
 import { EditorBar } from './EditorBar';
 import { SaveSheet } from './SaveSheet';
 import { useRevert } from './use-edit-actions';
@@ -45,7 +46,7 @@ export function Workbench({ subject, edit, isChanged, tools, onSaving, children 
   const styles = useStyles();
   const navigation = useNavigation();
   const { session } = useAccountServices();
-  const refresh = useRefresh();
+  const { change } = useChange();
   const revertAction = useRevert();
   const frame = useSafeAreaFrame();
   const isSideways = frame.width > frame.height;
@@ -55,9 +56,7 @@ export function Workbench({ subject, edit, isChanged, tools, onSaving, children 
 
   const save = useMutation({
     async mutationFn(mode: SaveMode) {
-      assertReachable(session);
-      await session.media.edit(subject.base.id, { edit, mode, requestId });
-      await refresh();
+      await change(() => session.media.edit(subject.base.id, { edit, mode, requestId }));
       showToast(t(mode === 'copy' ? 'editor.save.copied' : 'editor.save.done'));
     },
     onError: showError,

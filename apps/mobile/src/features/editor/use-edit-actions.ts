@@ -4,31 +4,18 @@ import Crop from 'lucide-react-native/icons/crop';
 import Scissors from 'lucide-react-native/icons/scissors';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useTranslation } from 'react-i18next';
-import { showError, showToast } from '../../components';
-import { assertReachable, useAccountServices, useRefresh } from '../../services';
+import { showToast } from '../../components';
+import { useAccountServices } from '../../services';
 import type { AssetAction } from '../actions/asset-action';
+import { useChange } from '../actions/use-change';
 
 export const isEdited = (asset: Asset) => asset.currentVersionId !== asset.originalVersionId;
-
-function useAttempt() {
-  const { session } = useAccountServices();
-  return async (work: () => unknown): Promise<boolean> => {
-    try {
-      assertReachable(session);
-      await work();
-      return true;
-    } catch (error) {
-      showError(error);
-      return false;
-    }
-  };
-}
 
 /** The viewer's Edit: the photo editor, or the trimmer. */
 export function useEdit(asset: Asset) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const attempt = useAttempt();
+  const { attempt } = useChange();
   return {
     label: t('editor.edit'),
     icon: asset.kind === 'video' ? Scissors : Crop,
@@ -40,15 +27,13 @@ export function useEdit(asset: Asset) {
 export function useRevert(): AssetAction {
   const { t } = useTranslation();
   const { media } = useAccountServices().session;
-  const refresh = useRefresh();
-  const attempt = useAttempt();
+  const { tryChange } = useChange();
 
   async function bringBack(versions: AssetVersion[]) {
     for (const { id, assetId, edit, baseVersionId } of versions) {
       await media.revert(assetId, baseVersionId ?? id);
       if (edit) await media.edit(assetId, { edit, mode: 'replaceThis' });
     }
-    await refresh();
   }
 
   async function revert(assets: Asset[]) {
@@ -58,10 +43,13 @@ export function useRevert(): AssetAction {
       shownBefore.push(...versions.filter(({ id }) => id === currentVersionId));
       await media.revert(asset.id);
     }
-    await refresh();
-    const onPress = () => void attempt(() => bringBack(shownBefore));
+    const onPress = () => void tryChange(() => bringBack(shownBefore));
     showToast(t('editor.reverted'), { action: { label: t('actions.undo'), onPress } });
   }
 
-  return { label: t('editor.revert'), icon: Undo2, run: (assets) => attempt(() => revert(assets)) };
+  return {
+    label: t('editor.revert'),
+    icon: Undo2,
+    run: (assets) => tryChange(() => revert(assets)),
+  };
 }

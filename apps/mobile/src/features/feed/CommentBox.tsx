@@ -19,7 +19,7 @@ import { COLUMN_WIDTH } from '../../components/Screen';
 import { describeError } from '../../i18n';
 import { useAccountServices } from '../../services';
 import { makeStyles } from '../../theme';
-import { useLeaveGuard } from '../albums/use-leave-guard';
+import { useLeaveGuard } from '../actions/use-leave-guard';
 import { Counter } from './Counter';
 import { useFeedAction, usePairedFriends } from './use-feed';
 

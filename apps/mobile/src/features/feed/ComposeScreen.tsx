@@ -6,7 +6,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button, Screen, TextField } from '../../components';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAccountServices } from '../../services';
-import { useLeaveGuard } from '../albums/use-leave-guard';
+import { useLeaveGuard } from '../actions/use-leave-guard';
 import { Attachments } from './Attachments';
 import { Audience, RouteWarning } from './Audience';
 import { Counter } from './Counter';

@@ -19,7 +19,7 @@ import {
 } from '../../components';
 import type { RootScreenProps } from '../../navigation/routes';
 import { assertReachable, useAccountServices } from '../../services';
-import { useLeaveGuard } from '../albums/use-leave-guard';
+import { useLeaveGuard } from '../actions/use-leave-guard';
 import { FormField } from '../onboarding/FormField';
 import { useFeedAction, useFeedState } from './use-feed';
 

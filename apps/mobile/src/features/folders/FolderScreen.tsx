@@ -85,7 +85,7 @@ function OpenFolder({ folder }: { folder: CameraFolder }) {
 
   return (
     <Screen
-      title={name}
+      title=""
       onBack={navigation.goBack}
       scroll={false}
       actions={
@@ -101,17 +101,19 @@ function OpenFolder({ folder }: { folder: CameraFolder }) {
         tileMark={markVersions}
         header={
           <>
+            <Text role="heading" variant="section" style={styles.line}>
+              {name}
+            </Text>
             <Button
               icon={CardSim}
               variant="secondary"
               label={t('folders.import.action')}
               busy={isPicking}
               onPress={() => importFiles(id)}
-              style={styles.import}
             />
             <FolderImportCard folderId={id} />
             {assetCount > 0 && (
-              <Text variant="row" tone="neutral" style={styles.count}>
+              <Text variant="row" tone="neutral" style={styles.line}>
                 {t('folders.summary', { items: describeCount(assetCount), count: keepVersions })}
               </Text>
             )}
@@ -130,6 +132,5 @@ function OpenFolder({ folder }: { folder: CameraFolder }) {
 }
 
 const styles = StyleSheet.create({
-  import: { marginTop: spacing.snug },
-  count: { paddingHorizontal: spacing.tight, paddingTop: spacing.tight },
+  line: { paddingHorizontal: spacing.tight, paddingTop: spacing.tight },
 });

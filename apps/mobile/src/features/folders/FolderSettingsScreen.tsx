@@ -15,8 +15,8 @@ import { z } from 'zod';
 import { Button, Card, Dialog, Notice, Screen } from '../../components';
 import { describeError } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/routes';
-import { useChange } from '../albums/use-change';
-import { useLeaveGuard } from '../albums/use-leave-guard';
+import { useChange } from '../actions/use-change';
+import { useLeaveGuard } from '../actions/use-leave-guard';
 import { FormField } from '../onboarding/FormField';
 import { useFolders } from './use-folders';
 

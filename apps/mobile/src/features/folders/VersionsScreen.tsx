@@ -10,9 +10,9 @@ import { Badge, Button, Screen, Section, showToast } from '../../components';
 import type { RootScreenProps } from '../../navigation/routes';
 import { FOLLOWS_LIBRARY, useAccountServices } from '../../services';
 import { formatBytes } from '../../utils/format';
+import { useChange } from '../actions/use-change';
 import { CoverButton } from '../albums/CoverButton';
 import { Pending } from '../albums/Pending';
-import { useChange } from '../albums/use-change';
 import { useAssetList } from '../grid';
 import { formatMoment } from '../progress/format-moment';
 

@@ -1,11 +1,12 @@
 import { showError } from '../../components';
 import { assertReachable, useAccountServices, useRefresh } from '../../services';
 
-/** Ways to change something on the device. Both resolve once every list shows the change. */
+/** Ways to change something on the device. Each is refused while that is out of reach. */
 export function useChange() {
   const { session } = useAccountServices();
   const refresh = useRefresh();
 
+  /** Resolves once every list shows the change. */
   async function change<Result>(work: () => Promise<Result>): Promise<Result> {
     assertReachable(session);
     const result = await work();
@@ -13,10 +14,11 @@ export function useChange() {
     return result;
   }
 
-  /** Shows a failure itself, and resolves to whether the change was made. */
-  async function tryChange(work: () => Promise<unknown>): Promise<boolean> {
+  /** Shows a failure itself, and resolves to whether the work was done. */
+  async function attempt(work: () => unknown): Promise<boolean> {
     try {
-      await change(work);
+      assertReachable(session);
+      await work();
       return true;
     } catch (error) {
       showError(error);
@@ -24,5 +26,6 @@ export function useChange() {
     }
   }
 
-  return { change, tryChange };
+  const tryChange = (work: () => Promise<unknown>) => attempt(() => change(work));
+  return { change, attempt, tryChange };
 }
