@@ -117,6 +117,8 @@ interface HeifContent {
   width: number;
   height: number;
   quarterTurns: number;
+  /** The size of a grid that repeats the picture as its tiles. */
+  tiledTo?: { width: number; height: number };
   colourSpace: Buffer | [primaries: number, transfer: number];
 }
 
@@ -124,7 +126,8 @@ const FIRST_PARAMETER_SET_TYPE = 32;
 /** Main profile, 8 bits, 4:2:0, four-byte lengths. */
 const HEVC_CONFIGURATION = Buffer.from('0101600000009000000000005df000fcfdf8f800000f', 'hex');
 
-export function heifOf({ stream, exif, width, height, quarterTurns, colourSpace }: HeifContent) {
+export function heifOf(content: HeifContent) {
+  const { stream, exif, width, height, quarterTurns, colourSpace, tiledTo } = content;
   const units = stream
     .toString('latin1')
     .replaceAll('\0\0\0\x01', '\0\0\x01')
@@ -138,6 +141,13 @@ export function heifOf({ stream, exif, width, height, quarterTurns, colourSpace 
   );
   const exifItem = Buffer.concat([u32(6), exif]);
 
+  const whole = tiledTo ?? content;
+  const [rows, columns] = [Math.ceil(whole.height / height), Math.ceil(whole.width / width)];
+  const tileIds = Array.from({ length: tiledTo ? rows * columns : 0 }, (_, index) => 3 + index);
+  const grid = Buffer.concat(
+    tiledTo ? [u8(0, 0, rows - 1, columns - 1), u16(whole.width, whole.height)] : [],
+  );
+
   const properties = [
     box(
       'hvcC',
@@ -150,6 +160,7 @@ export function heifOf({ stream, exif, width, height, quarterTurns, colourSpace 
       ? box('colr', 'prof', colourSpace)
       : box('colr', 'nclx', u16(...colourSpace, 6), u8(0x80)),
     box('irot', u8(quarterTurns)),
+    ...(tiledTo ? [box('ispe', u32(0, whole.width, whole.height))] : []),
   ];
   const item = (id: number, type: string) => box('infe', u8(2, 0, 0, 0), u16(id, 0), `${type}\0`);
   const extent = (id: number, at: number, { length }: Buffer) => [u16(id, 0, 1), u32(at, length)];
@@ -164,18 +175,39 @@ export function heifOf({ stream, exif, width, height, quarterTurns, colourSpace 
         box(
           'iloc',
           u32(0),
-          u16(0x4400, 2),
-          ...extent(1, dataAt, picture),
+          u16(0x4400, 2 + tileIds.length),
+          ...(tiledTo
+            ? extent(1, dataAt + picture.length + exifItem.length, grid)
+            : extent(1, dataAt, picture)),
           ...extent(2, dataAt + picture.length, exifItem),
+          ...tileIds.flatMap((id) => extent(id, dataAt, picture)),
         ),
-        box('iinf', u32(0), u16(2), item(1, 'hvc1'), item(2, 'Exif')),
-        box('iref', u32(0), box('cdsc', u16(2, 1, 1))),
+        box(
+          'iinf',
+          u32(0),
+          u16(2 + tileIds.length),
+          item(1, tiledTo ? 'grid' : 'hvc1'),
+          item(2, 'Exif'),
+          ...tileIds.map((id) => item(id, 'hvc1')),
+        ),
+        box(
+          'iref',
+          u32(0),
+          box('cdsc', u16(2, 1, 1)),
+          tiledTo ? box('dimg', u16(1, tileIds.length, ...tileIds)) : '',
+        ),
         box(
           'iprp',
           box('ipco', ...properties),
-          box('ipma', u32(0, 1), u16(1), u8(properties.length, 0x81, 2, 3, 0x84)),
+          box(
+            'ipma',
+            u32(0, 1 + tileIds.length),
+            u16(1),
+            tiledTo ? u8(3, 5, 3, 0x84) : u8(4, 0x81, 2, 3, 0x84),
+            ...tileIds.flatMap((id) => [u16(id), u8(3, 0x81, 2, 3)]),
+          ),
         ),
       ),
     ]);
-  return Buffer.concat([header(header(0).length + 8), box('mdat', picture, exifItem)]);
+  return Buffer.concat([header(header(0).length + 8), box('mdat', picture, exifItem, grid)]);
 }

@@ -165,18 +165,28 @@ export async function makeVideo(options: VideoOptions = {}): Promise<Buffer> {
 export interface HeicOptions extends PhotoOptions {
   /** The container's rotation, anticlockwise: 3 is the turn that orientation 6 describes. */
   quarterTurns?: number;
+  /** Repeats the picture as the tiles of a grid of this size. */
+  tiledTo?: { width: number; height: number };
   /** An ICC profile, or H.273's codes for primaries and transfer. */
   colourSpace?: Buffer | [primaries: number, transfer: number];
 }
 
 export async function makeHeic(options: HeicOptions = {}): Promise<Buffer> {
-  const { width = 400, height = 300, quarterTurns = 0, colourSpace = [1, 13] } = options;
+  const { width = 400, height = 300, quarterTurns = 0, colourSpace = [1, 13], tiledTo } = options;
   const stream = await convertWithFfmpeg(
     await paint(options).png().toBuffer(),
     ['-c:v', 'libx265', '-pix_fmt', 'yuvj420p', '-x265-params', 'log-level=none:info=0:qp=10'],
     'hevc',
   );
-  return heifOf({ stream, exif: exifBlock(options), width, height, quarterTurns, colourSpace });
+  return heifOf({
+    stream,
+    exif: exifBlock(options),
+    width,
+    height,
+    quarterTurns,
+    colourSpace,
+    tiledTo,
+  });
 }
 
 /** A HEIC and a MOV that share a content identifier. */

@@ -11,8 +11,6 @@ export const TIME_LIMIT_MS = 120_000;
 export const MEMORY_LIMIT_BYTES = 1280 * MIB;
 /** A worker that still holds this much after a file is replaced. */
 export const RESTING_MEMORY_BYTES = 600 * MIB;
-/** Photos and RAW files are decoded from memory. Videos never are. */
-export const MAX_PICTURE_BYTES = 256 * MIB;
 
 /** What the serving process hands to a worker. It holds no name. */
 export interface Job {
@@ -75,4 +73,6 @@ export interface Reply<Product> {
 }
 
 /** Sent while the worker is at work, so that the facts outlive a decoder that hangs or crashes. */
-export type Notice = { started: true } | { facts: Facts } | { outOfMemory: true };
+export type Notice = { started: true } | { facts: Facts } | { memoryBytes: number };
+
+export const notify = (notice: Notice) => process.send?.(notice);

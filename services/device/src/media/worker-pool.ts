@@ -4,13 +4,17 @@ import { invariant, noop, pick } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { Tinypool } from 'tinypool';
 import { ProblemError } from './decode/problem';
-import { NO_FACTS, RESTING_MEMORY_BYTES, TIME_LIMIT_MS } from './job';
+import { MEMORY_LIMIT_BYTES, NO_FACTS, RESTING_MEMORY_BYTES, TIME_LIMIT_MS } from './job';
 import type { Facts, Job, Notice, Outcome, Products, Reply } from './job';
+import { forgetMemory, noteMemory, type Standing } from './memory-budget';
 import { withRangeUrl } from './range-server';
 import { withScanLimit } from './scan-limit';
 import type { MediaSource } from './types';
 
 const IDLE_MS = 15_000;
+
+/** For files that gave way to others' need of memory, in whichever pool. */
+const oneAtATime = pLimit(1);
 
 type Task = Omit<Job, 'url' | 'size'>;
 type Result<Product> = Outcome<Product> & { facts: Facts };
@@ -51,9 +55,15 @@ export function createWorkerPool(concurrency: number): WorkerPool {
   const filename = createRequire(import.meta.url).resolve('#workers/media');
   const slots = Array.from({ length: concurrency }, createSlot);
   const busy = new Set<Tinypool>();
+  const recycling = new Map<Tinypool, Promise<void>>();
   // Files wait here and not in the pool, so that waiting does not count against their time.
   const limit = pLimit(concurrency);
   const closing = new AbortController();
+
+  function rest(slot: Tinypool, bytes: number): void {
+    const giveWay = () => recycling.set(slot, slot.recycleWorkers().catch(noop));
+    noteMemory(slot, { bytes, standing: 'resting', giveWay });
+  }
 
   async function attempt<Product>(
     slot: Tinypool,
@@ -61,20 +71,27 @@ export function createWorkerPool(concurrency: number): WorkerPool {
     source: MediaSource,
     task: Task,
     isLast: boolean,
+    standing: Standing = 'working',
   ): Promise<Result<Product>> {
+    forgetMemory(slot);
+    await recycling.get(slot);
     let hasStarted = false;
     let facts = NO_FACTS;
-    let stopped: { problem: PictureProblem } | { error: unknown } | undefined;
+    let stopped: { problem: PictureProblem } | { error: unknown } | { gaveWay: true } | undefined;
     const kill = new AbortController();
     const stop = (reason: typeof stopped) => {
       stopped ??= reason;
       kill.abort();
     };
+    function weigh(bytes: number): void {
+      if (bytes > MEMORY_LIMIT_BYTES) stop({ problem: 'TOO_LARGE' });
+      if (!stopped) noteMemory(slot, { bytes, standing, giveWay: () => stop({ gaveWay: true }) });
+    }
     const channel = {
       postMessage(notice: Notice) {
         if ('started' in notice) hasStarted = true;
         if ('facts' in notice) facts = notice.facts;
-        if ('outOfMemory' in notice) stop({ problem: 'TOO_LARGE' });
+        if ('memoryBytes' in notice) weigh(notice.memoryBytes);
       },
     };
 
@@ -90,20 +107,24 @@ export function createWorkerPool(concurrency: number): WorkerPool {
           .catch((failure: unknown) => ({ failure }))
           .finally(() => clearTimeout(timer));
       },
-    );
+    ).finally(() => forgetMemory(slot));
 
     closing.signal.throwIfAborted();
+    if (stopped && 'gaveWay' in stopped) {
+      return oneAtATime(() => attempt<Product>(slot, name, source, task, isLast, 'insisting'));
+    }
     if (stopped && 'error' in stopped) throw stopped.error;
     if (!hasStarted) throw new Error('The media worker did not start', { cause: reply });
     if (stopped) return { facts, product: null, problem: stopped.problem };
     if ('outcome' in reply) {
       if (reply.memoryBytes > RESTING_MEMORY_BYTES) await slot.recycleWorkers();
+      else rest(slot, reply.memoryBytes);
       return { facts, ...reply.outcome };
     }
     // The worker died. A shutdown's signal or another program's memory can do that to any file.
     return isLast
       ? { facts, product: null, problem: 'DAMAGED' }
-      : attempt(slot, name, source, task, true);
+      : attempt(slot, name, source, task, true, standing);
   }
 
   return {
@@ -121,6 +142,7 @@ export function createWorkerPool(concurrency: number): WorkerPool {
     },
     async close() {
       closing.abort(new Error('The media processor is closed'));
+      slots.forEach(forgetMemory);
       await Promise.all(slots.map((slot) => slot.destroy()));
     },
   };

@@ -6,25 +6,23 @@ import { open } from '../media/decode/open';
 import { problemOf } from '../media/decode/problem';
 import { fullTarget, PREVIEW, type Target } from '../media/decode/sizes';
 import { renderEdit } from '../media/edit/render';
-import { MEMORY_LIMIT_BYTES } from '../media/job';
-import type { Job, Notice, Outcome, Reply } from '../media/job';
+import { type Job, notify, type Outcome, type Reply } from '../media/job';
 import { readMovieIndex } from '../media/metadata/video-tags';
 import { cutMovie, startsIn } from '../media/trim/cut-movie';
 import { readMovie } from '../media/trim/read-movie';
 import { writeMovie } from '../media/trim/write-movie';
 
-const MEMORY_CHECK_MS = 100;
+const MEMORY_CHECK_MS = 50;
 
 // This process prints into the server's log, and libraries' complaints can quote the file.
 Object.assign(console, { log: noop, warn: noop, error: noop });
 
-const notify = (notice: Notice) => process.send?.(notice);
-
 async function make<Product>(work: () => Promise<Product>): Promise<Reply<Product>> {
   notify({ started: true });
-  const watch = setInterval(() => {
-    if (process.memoryUsage.rss() > MEMORY_LIMIT_BYTES) notify({ outOfMemory: true });
-  }, MEMORY_CHECK_MS);
+  const watch = setInterval(
+    () => notify({ memoryBytes: process.memoryUsage.rss() }),
+    MEMORY_CHECK_MS,
+  );
   let outcome: Outcome<Product>;
   try {
     outcome = { product: await work(), problem: null };

@@ -1,6 +1,7 @@
+import { MAX_PICTURE_BYTES } from '@hearthroll/contracts';
 import type { Sharp } from 'sharp';
 import { identify } from '../format';
-import { MAX_PICTURE_BYTES, type Facts, type Job } from '../job';
+import type { Facts, Job } from '../job';
 import { openPicture } from './picture';
 import { ProblemError } from './problem';
 import { openRaw } from './raw';

@@ -52,10 +52,11 @@ export async function decodePicture(
   const isHeic = header.compression === 'hevc';
   // sharp converts colours before it shrinks, which for a preview is several times the work.
   const convertsLast = isHeic || (target === PREVIEW && header.space === 'srgb');
+  const size = sizeFor(target, header.autoOrient);
   const whole = isHeic
-    ? await decodeHeic(bytes, header)
+    ? await decodeHeic(bytes, header, size)
     : sharp(bytes, { ...loadOptions(header), ignoreIcc: convertsLast });
-  const image = opaque(whole).resize(sizeFor(target, header.autoOrient));
+  const image = opaque(whole).resize(size);
 
   if (header.icc) return convertsLast ? applyProfile(image, header.icc) : image;
   if (header.format === 'heif') return toSrgb(image, heifColourSpace(bytes));

@@ -1,5 +1,10 @@
 /** Turns and crops a photo, in a worker. */
-import { type Edit, keptPixels, MAX_PICTURE_PIXELS } from '@hearthroll/contracts';
+import {
+  type Edit,
+  keptPixels,
+  MAX_PICTURE_BYTES,
+  MAX_PICTURE_PIXELS,
+} from '@hearthroll/contracts';
 import sharp, { type Metadata, type Sharp } from 'sharp';
 import { applyProfile, toSrgb } from '../decode/colour';
 import { decodeHeic, heifColourSpace } from '../decode/heif';
@@ -10,7 +15,7 @@ import { ProblemError } from '../decode/problem';
 import { readRange } from '../decode/read-range';
 import { fullTarget, shortEdge, type Size } from '../decode/sizes';
 import { identify } from '../format';
-import { type Job, MAX_PICTURE_BYTES } from '../job';
+import type { Job } from '../job';
 import { withOrientation, withTagsOf } from './tags';
 
 /** Optimised coding holds the whole picture in memory. */
