@@ -21,7 +21,7 @@ export async function pack(
   folder: string,
   paths: string[],
   file: string,
-  isLeftOut = (_file: string) => false,
+  isLeftOut: (path: string) => boolean = () => false,
 ): Promise<Archive> {
   let unpackedBytes = 0;
   await create(

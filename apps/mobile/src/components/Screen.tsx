@@ -49,6 +49,7 @@ export function Screen({ title, onBack, actions, scroll = true, footer, children
             {onBack && <IconButton icon={ChevronLeft} label={t('common.back')} onPress={onBack} />}
             <Text
               role="heading"
+              aria-hidden={title === ''}
               variant={onBack ? 'section' : 'title'}
               maxFontSizeMultiplier={MAX_TITLE_SCALE}
               numberOfLines={2}

@@ -19,7 +19,8 @@ export function Text({ variant = 'body', tone, centered, style, ...rest }: TextP
       maxFontSizeMultiplier={MAX_SCALE[variant]}
       style={[
         typeScale[variant],
-        { color: tone ? tones[tone].ink : colors.text },
+        // Unlike a phone, a browser would make a row as wide as its longest word.
+        { color: tone ? tones[tone].ink : colors.text, minWidth: 0 },
         centered && { textAlign: 'center' },
         style,
       ]}

@@ -3,6 +3,7 @@ import { isEqual, noop } from 'es-toolkit';
 import { AppState } from 'react-native';
 import { showError } from '../components/Toasts';
 import { startAutomaticBackup } from '../features/backup/automatic-backup';
+import { clearGonePictures } from '../features/feed/clear-gone-pictures';
 import { keepImporting } from '../features/folders/attend-imports';
 import type { Platform, Unsubscribe } from '../platform/types';
 import type { AccountServices } from './account-services';
@@ -25,6 +26,7 @@ function goLive(platform: Platform, account: AccountServices | null): Unsubscrib
       if (isBack || !isEqual(live.mark, before.mark)) void library.refresh();
     }),
     session.listen(),
+    clearGonePictures(account),
     account.feed.follow(),
     account.feed.onRefused(showError),
     keepImporting({ platform, ...account }),
