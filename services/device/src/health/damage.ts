@@ -114,10 +114,10 @@ export function createDamage(
       return { damagedCount: count, damageMark: latest?.toISOString() ?? '', damagedSecrets };
     },
 
-    async list(
+    list: async (
       { accountId, key }: Caller,
       { limit, cursor }: { limit: number; cursor?: string },
-    ): Promise<DamagedPage> {
+    ): Promise<DamagedPage> => {
       const found = await queries.damagedPage(db, accountId, limit + 1, cursor);
       const rows = found.slice(0, limit);
       const assetIds = rows.map((row) => row.asset_id);

@@ -151,10 +151,10 @@ export function damagedPage(db: Database, accountId: string, limit: number, afte
 export function summariseDamage(db: Database, accountId: string) {
   return db
     .selectFrom(damagedInLibrary(db, accountId).select('confirmed_at').as('shown'))
-    .select(({ fn, exists }) => [
-      fn.countAll<number>().as('count'),
-      fn.max('confirmed_at').as('latest'),
-      exists(confirmedOf(db, accountId).select('id')).as('has_any'),
+    .select((row) => [
+      row.fn.countAll<number>().as('count'),
+      row.fn.max('confirmed_at').as('latest'),
+      row.exists(confirmedOf(db, accountId).select('id')).as('has_any'),
     ])
     .executeTakeFirstOrThrow();
 }
