@@ -4,25 +4,16 @@ import { serveTinySiglip } from '@hearthroll/dev/testing/tiny-siglip';
 import { createModels } from '@hearthroll/device';
 import { noop } from 'es-toolkit';
 import sharp from 'sharp';
-import { vi } from 'vitest';
-import { expect, test as base } from './support';
-import { startRig } from './support/rig';
+import { afterAll, vi } from 'vitest';
+import { testOnDevice } from './own-device';
+import { expect } from './support';
 
 const WHILE_MODELS_RUN = { timeout: 200_000 };
 const onDownload = vi.fn();
 const source = await serveTinySiglip(onDownload);
+afterAll(() => source.stop());
 
-const test = base.extend({
-  rig: [
-    // eslint-disable-next-line no-empty-pattern -- Vitest reads what a fixture needs from this.
-    async ({}, use) => {
-      const rig = await startRig({ createModels, freeTextSource: { url: source.url } });
-      await use(rig);
-      await rig.stop().finally(source.stop);
-    },
-    { scope: 'file' },
-  ],
-});
+const test = testOnDevice({ createModels, freeTextSource: { url: source.url } });
 
 test('no People until face recognition is on; then they are named, corrected, merged and hidden', async ({
   rig,

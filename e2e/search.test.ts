@@ -1,6 +1,12 @@
+import { librarySearch } from '@hearthroll/client';
 import { makeJpeg, makePng } from '@hearthroll/dev/testing/media-files';
-import { expect, test, type Phone } from './support';
+import { groupPhoto } from '@hearthroll/dev/testing/portraits';
+import { createModels } from '@hearthroll/device';
+import { testOnDevice } from './own-device';
+import { expect, type Phone } from './support';
 import { tileOf, viewerOf } from './viewer-screen';
+
+const test = testOnDevice({ createModels });
 
 const LISBON = { lat: 38.7139, lon: -9.1394 };
 const WINDSOR = { lat: 42.3175, lon: -83.039 };
@@ -47,18 +53,29 @@ test('two members search one device, and each finds only their own photos', asyn
       }),
       { fileName: 'Screenshot.png', content: await makePng({ width: 72, height: 96 }) },
     ]),
-    backUp(ben, [photo('castle.jpg', { gps: LISBON })]),
+    backUp(ben, [
+      photo('castle.jpg', { gps: LISBON }),
+      { fileName: 'IMG_1.jpg', content: await groupPhoto(3).resize(480).toBuffer() },
+    ]),
   ]);
+  for (const { account } of [anna, ben]) {
+    await expect.poll(librarySearch(account.session).countUnindexed, { timeout: 200_000 }).toBe(0);
+  }
 
   const bens = await searchTabOf(ben);
   await expect.poll(bens.places).toEqual(['See all places', 'Lisbon, Portugal, 1 item']);
   await bens.field.fill('lisbon 2023');
   await expect.poll(bens.results).toEqual(['castle.jpg']);
+  await bens.field.fill('person');
+  await expect.poll(bens.results).toEqual(['IMG_1.jpg']);
   await bens.field.fill('windsor');
   await bens.heading('No results').waitFor();
   expect(await bens.suggestions()).toEqual([]);
 
   const annas = await searchTabOf(anna);
+  await annas.field.fill('person');
+  await annas.heading('No results').waitFor();
+  expect(await annas.suggestions()).toEqual([]);
   await annas.field.fill('lisbon 2023');
   await expect.poll(annas.results).toEqual(['tram.jpg']);
   await annas.field.fill('canon wi');

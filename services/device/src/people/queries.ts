@@ -57,14 +57,36 @@ const SHELVES = {
   hidden: sql<boolean>`is_hidden`,
 };
 
+/**
+ * Counts `shownFaces` as all faces less the others, which only a deletion or an edit can leave.
+ * Looking up the asset of every face would read the whole library.
+ */
+const shownCounts = (accountId: string) => sql<{ person_id: string; face_count: number }>`(
+  select person_id, seen - coalesce(unshown, 0) as face_count
+  from (
+    select person_id, count(*) as seen from faces where account_id = ${accountId} group by person_id
+  ) everyone
+  left join (
+    select person_id, count(*) as unshown from faces
+    where asset_id = any(array(
+      select id from assets where account_id = ${accountId}
+        and (deleted_at is not null or current_version_id <> original_version_id)
+      union all
+      select asset_id from faces where account_id = ${accountId} and is_from_edit
+    )) and (
+      select deleted_at is not null or current_version_id <> faces.version_id
+      from assets where id = faces.asset_id
+    )
+    group by person_id
+  ) others using (person_id)
+)`;
+
 /** One more than the limit, if there are so many. */
 export function listPeople(db: Database, accountId: string, query: PeopleQuery) {
-  const counts = shownFaces(db, accountId)
-    .select(({ fn }) => ['person_id', fn.countAll<number>().as('face_count')])
-    .groupBy('person_id');
   return peopleWithCovers(db, accountId)
-    .innerJoin(counts.as('counts'), 'counts.person_id', 'people.id')
+    .innerJoin(shownCounts(accountId).as('counts'), 'counts.person_id', 'people.id')
     .select('face_count')
+    .where('face_count', '>', 0)
     .where(SHELVES[query.shelf])
     .orderBy(sql`people.sealed is null, face_count desc, people.id`)
     .offset(query.cursor)

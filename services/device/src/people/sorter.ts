@@ -4,8 +4,9 @@ import pLimit from 'p-limit';
 import { findAsset } from '../assets/queries';
 import type { Context, KeyHolder } from '../context';
 import type { Database } from '../database/tables';
+import { keptOpen } from '../vault/kept-open';
 import type { Subject } from '../vision/backlog';
-import { inPages, keptOpen } from '../vision/kept-open';
+import { inPages } from '../vision/in-pages';
 import type { FoundFace } from '../vision/types';
 import { packVector, unpackVector } from '../vision/vectors';
 import { createGroups, type Group, type Groups, lone, pairOff } from './groups';
@@ -19,9 +20,9 @@ const SAME_FACE_DISTANCE = 0.4;
 export type Sorter = ReturnType<typeof createSorter>;
 
 /** Sorts each picture's faces among an account's people, and leaves every other face where it is. */
-export function createSorter({ db, catalog }: Pick<Context, 'db' | 'catalog'>) {
+export function createSorter({ db, catalog, vault }: Context) {
   const turnsOf = memoize((_accountId: string) => pLimit(1));
-  const groupsOf = keptOpen(GROUPS_IDLE_MS, async ({ accountId, key }) => {
+  const groupsOf = keptOpen(vault, GROUPS_IDLE_MS, async ({ accountId, key }) => {
     const groups = createGroups();
     for await (const rows of inPages((...page) => queries.facesAfter(db, accountId, ...page))) {
       for (const row of rows) {
@@ -45,13 +46,13 @@ export function createSorter({ db, catalog }: Pick<Context, 'db' | 'catalog'>) {
   async function record(
     tx: Database,
     { accountId, key, groups }: KeyHolder & { groups: Groups },
-    { assetId, versionId }: Subject,
+    { assetId, versionId, isEdit }: Subject & { isEdit: boolean },
     found: FoundFace[],
   ): Promise<void> {
     async function put(face: FoundFace, id: string, person_id: string, group_id: string) {
       const sealed = key.sealBytes('faces', id, packVector(face.vector));
       const seen = { asset_id: assetId, version_id: versionId, size_px: face.sizePx, sealed };
-      const row = { id, account_id: accountId, person_id, group_id, ...seen };
+      const row = { id, account_id: accountId, person_id, group_id, is_from_edit: isEdit, ...seen };
       await putFace(tx, row, key.sealBytes('face_crops', id, face.crop));
     }
 
@@ -96,12 +97,13 @@ export function createSorter({ db, catalog }: Pick<Context, 'db' | 'catalog'>) {
         try {
           await catalog.commit(accountId, async (tx) => {
             const isOn = await queries.isRecognitionOn(tx, accountId);
-            if (isOn && (await findAsset(tx, accountId, subject.assetId))) {
-              await record(tx, { ...holder, groups }, subject, found);
-            }
+            const asset = isOn && (await findAsset(tx, accountId, subject.assetId));
+            if (!asset) return;
+            const isEdit = subject.versionId !== asset.original_version_id;
+            await record(tx, { ...holder, groups }, { ...subject, isEdit }, found);
           });
         } catch (error) {
-          groupsOf.drop(holder);
+          groupsOf.drop(accountId);
           throw error;
         }
       }),
@@ -109,7 +111,7 @@ export function createSorter({ db, catalog }: Pick<Context, 'db' | 'catalog'>) {
     /** For every other change to people or faces, after which the groups are read afresh. */
     change: <T>(holder: KeyHolder, work: (tx: Database) => Promise<T>) =>
       turnsOf(holder.accountId)(() => {
-        groupsOf.drop(holder);
+        groupsOf.drop(holder.accountId);
         return catalog.commit(holder.accountId, work);
       }),
 

@@ -1,8 +1,7 @@
 import { groupBy, once } from 'es-toolkit';
-import { LRUCache } from 'lru-cache';
-import type { KeyHolder } from '../context';
-import type { Database } from '../database/tables';
+import type { Context, KeyHolder } from '../context';
 import { countryName } from '../places/place';
+import { keptOpen } from '../vault/kept-open';
 import { albumsIn, foldersIn } from './collections';
 import { facetCounts, sealedFacets } from './queries';
 import type { Facet } from './tables';
@@ -12,7 +11,6 @@ import { vocabulary } from './vocabulary';
 
 /** An account's names stay open for this long after its last search. */
 const KEPT_MS = 5 * 60_000;
-const MAX_ACCOUNTS_KEPT = 16;
 
 /** Those that the vocabulary lacks. */
 const TOPIC_KINDS: Partial<Record<string, Topic['kind']>> = {
@@ -49,38 +47,38 @@ function topicOf({ id, name, aliases = [], countryCode }: Facet): Topic[] {
 }
 
 /** Knows what each account's library has in it, and by what names. */
-export function createDictionary(db: Database) {
+export function createDictionary({ db, catalog, vault }: Context) {
   const collections = new Map<Topic['kind'], Collections>([
     ['album', albumsIn(db)],
     ['folder', foldersIn(db)],
   ]);
   /** A term always stands for the same facet, so nothing here goes stale. */
-  const openedByAccount = new LRUCache<
-    string,
-    Map<number, { facet: Facet; topics: () => Topic[] }>
-  >({
-    max: MAX_ACCOUNTS_KEPT,
-    ttl: KEPT_MS,
-    ttlAutopurge: true,
-    updateAgeOnGet: true,
-    memoMethod: () => new Map(),
-  });
+  const openedOf = keptOpen(
+    vault,
+    KEPT_MS,
+    async () => new Map<number, { facet: Facet; topics: () => Topic[] }>(),
+  );
 
-  async function openFacets({ accountId, key }: KeyHolder) {
-    const opened = openedByAccount.memo(accountId);
+  const countedOf = keptOpen(vault, KEPT_MS, async (holder) => {
+    const { accountId, key } = holder;
+    const opened = await openedOf.get(holder);
     const rows = await facetCounts(db, accountId);
     const unopened = rows.map((row) => row.term).filter((term) => !opened.has(term));
     for (const { term, sealed } of await sealedFacets(db, accountId, unopened)) {
       const facet = key.open('search_facets', { id: String(term), sealed });
       opened.set(term, { facet, topics: once(() => topicOf(facet)) });
     }
-    return rows.flatMap(({ term, count, cover_id: coverId }) => {
+    const present = rows.flatMap(({ term, count, cover_id: coverId }) => {
       const known = opened.get(term);
-      return known ? { topics: known.topics, facet: { ...known.facet, count, coverId } } : [];
+      return known ? { topics: known.topics, facet: { count, coverId, ...known.facet } } : [];
     });
-  }
+    return {
+      facets: new Map<string, CountedFacet>(present.map(({ facet }) => [facet.id, facet])),
+      topics: once(() => present.flatMap(({ topics }) => topics())),
+    };
+  });
 
-  async function collectionTopics(holder: KeyHolder): Promise<Topic[]> {
+  const namedOf = keptOpen(vault, KEPT_MS, async (holder): Promise<Topic[]> => {
     const lists = [...collections].map(async ([kind, source]) =>
       (await source.named(holder)).map(({ id, name }) => ({
         kind,
@@ -90,10 +88,17 @@ export function createDictionary(db: Database) {
       })),
     );
     return (await Promise.all(lists)).flat();
-  }
+  });
+  catalog.onChange(namedOf.drop);
 
   return {
-    usePeople: (people: Collections) => void collections.set('person', people),
+    usePeople: (people: Collections) => {
+      collections.set('person', people);
+      namedOf.dropAll();
+    },
+
+    /** For after each write to an account's index. */
+    forgetCounts: countedOf.drop,
 
     /** The facets that these assets have from the people, albums and folders that hold them. */
     async membershipsOf(accountId: string, assetIds: string[]) {
@@ -106,15 +111,15 @@ export function createDictionary(db: Database) {
     },
 
     async facetsOf(holder: KeyHolder): Promise<CountedFacet[]> {
-      return (await openFacets(holder)).map(({ facet }) => facet);
+      return [...(await countedOf.get(holder)).facets.values()];
     },
 
     async read(holder: KeyHolder) {
-      const [opened, named] = await Promise.all([openFacets(holder), collectionTopics(holder)]);
-      return {
-        facets: new Map<string, CountedFacet>(opened.map(({ facet }) => [facet.id, facet])),
-        topics: [...vocabulary(), ...opened.flatMap(({ topics }) => topics()), ...named],
-      };
+      const [{ facets, topics }, named] = await Promise.all([
+        countedOf.get(holder),
+        namedOf.get(holder),
+      ]);
+      return { facets, topics: [...vocabulary(), ...topics(), ...named] };
     },
   };
 }

@@ -7,7 +7,7 @@ import { createSearchService } from './service';
 import type { SearchIndex } from './types';
 
 export function searchFeature(context: Context, parts: IndexerParts) {
-  const dictionary = createDictionary(context.db);
+  const dictionary = createDictionary(context);
   const indexer = createIndexer(context, dictionary, parts);
   const search = createSearchService(context, dictionary, indexer);
   const { describe, tasksOf, onTasksChange, close } = indexer;

@@ -54,8 +54,10 @@ export function createIndexer(
     if (!key || isClosed) return false;
     await addChanges(db, accountId, await catalog.markOf(accountId));
     const count = await indexBatch(db, { places, dictionary }, { accountId, key });
+    if (count === 0) return false;
+    dictionary.forgetCounts(accountId);
     finishedCounts.set(accountId, (finishedCounts.get(accountId) ?? 0) + count);
-    if (count > 0) for (const listener of listeners) listener();
+    for (const listener of listeners) listener();
     return count === BATCH_SIZE;
   }
 
@@ -105,7 +107,7 @@ export function createIndexer(
       if (remaining === 0) return [];
       const finished = finishedCounts.get(accountId) ?? 0;
       const progress = Math.floor((100 * finished) / (finished + remaining));
-      return [{ id: 'search', kind: 'index', state: 'running', progress, remaining }];
+      return [{ id: 'index', kind: 'index', state: 'running', progress, remaining }];
     },
     onTasksChange: (listener: () => void) => void listeners.push(listener),
 

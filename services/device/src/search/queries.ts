@@ -45,7 +45,18 @@ const passesAll = (key: AccountKey, clauses: Clause[]) =>
   sql<boolean>`(${sql.join([sql`true`, ...clauses.map((clause) => passes(key, clause))], sql` and `)})`;
 
 /**
- * Planned by itself, and with no word of the account, which the terms imply: PostgreSQL would
+ * The same test, put so that one scan of the facets' index answers for all the clauses. Given
+ * "facet or word" for each, PostgreSQL reads every match of one clause to check the others.
+ */
+function passesAllByIndex(key: AccountKey, clauses: Clause[]): Condition {
+  if (clauses.length < 2) return passesAll(key, clauses);
+  const byFacets = clauses.map((clause) => clause.filter((meaning) => 'facets' in meaning));
+  const anyWord = clauses.flat().filter((meaning) => 'words' in meaning);
+  return some([passesAll(key, byFacets), passesAll(key, [anyWord, ...clauses])]);
+}
+
+/**
+ * `offset 0` has it planned with no word of the account, which the terms imply: PostgreSQL would
  * otherwise walk the account's whole timeline in the hope of meeting enough matches early.
  */
 const withMatches = (
@@ -53,9 +64,12 @@ const withMatches = (
   clauses: Clause[],
   columns: RawBuilder<unknown>,
 ) => sql`
-  with found as materialized (
-    select id, account_id, ${columns} from search_entries where ${passesAll(key, clauses)}
-  ), matches as (select * from found where account_id = ${accountId})`;
+  with matches as (
+    select * from (
+      select id, account_id, ${columns} from search_entries
+      where ${passesAllByIndex(key, clauses)} offset 0
+    ) found where account_id = ${accountId}
+  )`;
 
 /** In timeline order. Common words fill a page from the next entries; rare ones need the indexes. */
 export async function findMatches(

@@ -9,7 +9,7 @@ export interface Sighting {
 }
 
 /**
- * Sets of assets, such as people or albums. Their names are read for each query. What they hold
+ * Sets of assets, such as people or albums. Their names are read after each commit. What they hold
  * is indexed, so the table that says it needs `reindexOnChangeOf`.
  */
 export interface Collections {

@@ -43,6 +43,7 @@ export function createVault(
 ) {
   const worker = createPassphraseWorker();
   const unlocked = new Map<string, AccountKey>();
+  const lockListeners: ((accountId: string) => void)[] = [];
   const unlockListeners: ((accountId: string) => void)[] = [];
 
   /** What is wrapped is an age identity file, so `age -d -i password.age` reads originals. */
@@ -138,11 +139,15 @@ export function createVault(
       unlocked.set(accountId, key);
       for (const listener of unlockListeners) listener(accountId);
     },
-    lock: (accountId: string) => void unlocked.delete(accountId),
+    lock(accountId: string): void {
+      unlocked.delete(accountId);
+      for (const listener of lockListeners) listener(accountId);
+    },
 
     /** Undefined from a restart until one of the account's phones calls. */
     keyOf: (accountId: string) => unlocked.get(accountId),
     onUnlock: (listener: (accountId: string) => void) => void unlockListeners.push(listener),
+    onLock: (listener: (accountId: string) => void) => void lockListeners.push(listener),
     close: worker.close,
   };
 }

@@ -16,6 +16,8 @@ export interface VisionTables {
     asset_id: string;
     /** The last version in which it was seen. It shows only while that is the current one. */
     version_id: string;
+    /** Whether that version is not the original. */
+    is_from_edit: Generated<boolean>;
     person_id: string;
     /** Faces that look alike. A merge gives a person several groups, such as one for each age. */
     group_id: string;

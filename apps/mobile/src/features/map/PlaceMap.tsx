@@ -1,5 +1,6 @@
 import type { Asset } from '@hearthroll/contracts';
 import { radii, spacing } from '@hearthroll/design-tokens';
+import { useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
@@ -8,7 +9,6 @@ import { Text } from '../../components';
 import { usePlatform } from '../../services';
 import { makeStyles, useTheme } from '../../theme';
 import { regionAround, TILE_PIXELS, TILE_POINTS, ZOOM, type Point } from './projection';
-import { sceneAround } from './scene';
 
 const HEIGHT = 176;
 const PIN = { width: 32, height: 42 };
@@ -49,10 +49,18 @@ function Ground({ lat, lon, width }: Point & { width: number }) {
   const { TileMap } = usePlatform();
   const { scheme } = useTheme();
   const styles = useStyles();
+  // The tiles are some megabytes, which the app's start must not wait for.
+  const { data: sceneAround } = useQuery({
+    queryKey: ['map'],
+    queryFn: async () => (await import('./scene')).sceneAround,
+    staleTime: Infinity,
+  });
   const tiles = useMemo(
-    () => sceneAround({ lat, lon }, width, HEIGHT, scheme),
-    [lat, lon, width, scheme],
+    () => sceneAround?.({ lat, lon }, width, HEIGHT, scheme),
+    [sceneAround, lat, lon, width, scheme],
   );
+  if (!tiles) return null;
+
   const hasRoom = ({ left, top }: { left: number; top: number }) => {
     const aside = Math.abs(left - width / 2);
     const above = HEIGHT / 2 - top;

@@ -41,8 +41,11 @@ function useTyping() {
 
 export function SearchScreen({ route, navigation }: TabScreenProps<'Search'>) {
   const { t } = useTranslation();
-  const { people: chosenPeople = [], places = [] } = route.params ?? {};
-  const people = useVisionStatus().data?.faceRecognition === false ? [] : chosenPeople;
+  const { people = [], places = [] } = route.params ?? {};
+  const arePeopleGone = useVisionStatus().data?.faceRecognition === false && people.length > 0;
+  useEffect(() => {
+    if (arePeopleGone) navigation.setParams({ people: [] });
+  }, [arePeopleGone, navigation]);
   const { text, q, isTyping, change } = useTyping();
   const recent = useRecentSearches();
   const unindexed = useUnindexedCount();

@@ -17,13 +17,18 @@ create table faces (
   account_id text not null,
   asset_id uuid not null references assets on delete cascade,
   version_id uuid not null,
+  is_from_edit boolean not null default false,
   person_id uuid not null references people on delete cascade,
   group_id uuid not null,
   size_px integer not null,
   sealed bytea not null
 );
 create index on faces (account_id, id);
+create index on faces (account_id, person_id);
 create index on faces (asset_id);
+create index on faces (account_id) where is_from_edit;
+create index assets_deleted_or_edited on assets (account_id)
+  where deleted_at is not null or current_version_id <> original_version_id;
 create index on faces (person_id, size_px desc, id);
 ${recordChangesOf('people')}
 ${recordChangesOf('faces')}

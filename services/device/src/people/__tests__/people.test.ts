@@ -122,6 +122,7 @@ test('twins in one picture stay two, and a moved face stays moved through edits 
     expect(await me.photosOf(twin)).toEqual([first, together, third].sort());
     expect((await me.search('ines')).sort()).toEqual([second, together, fourth].sort());
     expect(await me.facesOf(sister)).toContainEqual(wrong);
+    expect((await me.people())[0]).toMatchObject({ name: 'Ines', faceCount: 3 });
     expect((await me.get(`/faces/${wrong.id}/picture`)).uri).toMatch(
       /^data:image\/webp;base64,UklGR/,
     );
@@ -132,6 +133,7 @@ test('twins in one picture stay two, and a moved face stays moved through edits 
   await me.post(`/assets/${second}/edits`, onlyBen);
   expect(await me.search('ines')).not.toContain(second);
   await me.idle();
+  expect((await me.people())[0]).toMatchObject({ name: 'Ines', faceCount: 2 });
   expect(await outcomeOf(me.call('GET', `/faces/${wrong.id}/picture`))).toBe('404 NOT_FOUND');
   await me.post(`/assets/${second}/revert`, {});
   await expectBothRight();
@@ -139,4 +141,18 @@ test('twins in one picture stay two, and a moved face stays moved through edits 
   await home.device.restart(home.loseDatabase);
   await expectBothRight();
   expect(await me.search('dog')).toHaveLength(5);
+});
+
+test('someone who was seen only in an edit is not listed once it is reverted', async () => {
+  const me = await member('petra');
+  findFaces.mockResolvedValueOnce([]);
+  const [id] = await me.show(pictureOf('ada', 'ben'));
+  const closeUp = { edit: { crop: { x: 0.5, y: 0, w: 0.5, h: 1 } }, mode: 'replaceThis' };
+  await me.post(`/assets/${id}/edits`, closeUp);
+  await me.idle();
+  expect(await me.people('seenOnce')).toHaveLength(1);
+
+  findFaces.mockResolvedValueOnce([]);
+  await me.post(`/assets/${id}/revert`, {});
+  expect(await me.people('seenOnce')).toEqual([]);
 });

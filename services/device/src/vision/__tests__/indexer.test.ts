@@ -8,7 +8,8 @@ import { sightOf } from './support';
 
 const models = { ...standInModels(), findObjects: vi.fn(async () => ['dog']), release: vi.fn() };
 const home = useHome({ createModels: () => models });
-const indexTask = async () => (await sightOf(home.api).tasks()).find(({ id }) => id === 'index');
+const indexTasks = async () =>
+  (await sightOf(home.api).tasks()).filter(({ kind }) => kind === 'index');
 beforeEach(() => void vi.resetAllMocks());
 
 test('work shows with its progress, waits for the key after a restart, and repeats nothing', async () => {
@@ -19,10 +20,11 @@ test('work shows with its progress, waits for the key after a restart, and repea
   );
   models.release.mockImplementation(() => waiting.pop()?.reject(new LookError('INTERRUPTED')));
   await Promise.all(range(4).map(async () => home.api.add(await pictureOf('ada'))));
-  expect(await indexTask()).toMatchObject({ state: 'running', progress: 0, remaining: 4 });
+  expect(await indexTasks()).toHaveLength(1);
+  await expect.poll(indexTasks).toMatchObject([{ state: 'running', progress: 0, remaining: 4 }]);
   await expect.poll(() => waiting).toHaveLength(1);
   waiting.pop().resolve(['cat']);
-  await expect.poll(indexTask).toMatchObject({ kind: 'index', progress: 25, remaining: 3 });
+  await expect.poll(indexTasks).toMatchObject([{ progress: 25, remaining: 3 }]);
 
   await home.device.restart(async () => models.findObjects.mockReset());
   await sightOf(await home.join('member')).show(pictureOf('ben'));

@@ -1,7 +1,8 @@
 import { difference } from 'es-toolkit';
 import type { Context, KeyHolder } from '../../context';
+import { keptOpen } from '../../vault/kept-open';
 import type { Subject } from '../backlog';
-import { inPages, keptOpen } from '../kept-open';
+import { inPages } from '../in-pages';
 import { packVector, readPacked } from '../vectors';
 import * as queries from './queries';
 import { createVectorTable } from './table';
@@ -15,10 +16,10 @@ const MIN_COSINE = 0.0875;
 
 /** Keeps each picture's vector, and finds those that are like a description. */
 export function createRanker(
-  { db }: Pick<Context, 'db'>,
+  { db, vault }: Pick<Context, 'db' | 'vault'>,
   embed: (words: string) => Promise<Float32Array>,
 ) {
-  const tableOf = keptOpen(VECTORS_IDLE_MS, async ({ accountId, key }) => {
+  const tableOf = keptOpen(vault, VECTORS_IDLE_MS, async ({ accountId, key }) => {
     const table = createVectorTable();
     for await (const rows of inPages((...page) => queries.vectorsAfter(db, accountId, ...page))) {
       for (const row of rows) table.put(row.id, readPacked(key.openBytes('picture_vectors', row)));
@@ -26,7 +27,11 @@ export function createRanker(
     return table;
   });
   /** A search is asked again for each page, and whenever the library changes. */
-  const lastSearchOf = keptOpen(VECTORS_IDLE_MS, async () => new Map<string, Float32Array>());
+  const lastSearchOf = keptOpen(
+    vault,
+    VECTORS_IDLE_MS,
+    async () => new Map<string, Float32Array>(),
+  );
 
   async function vectorOf(holder: KeyHolder, words: string) {
     const last = await lastSearchOf.get(holder);
@@ -47,7 +52,7 @@ export function createRanker(
       const sealed = holder.key.sealBytes('picture_vectors', id, packed);
       const row = { id, account_id: holder.accountId, version_id: versionId, sealed };
       await queries.putVector(db, row);
-      (await tableOf.peek(holder))?.put(id, readPacked(packed));
+      (await tableOf.peek(holder.accountId))?.put(id, readPacked(packed));
     },
 
     async rank(holder: KeyHolder, words: string): Promise<string[]> {
