@@ -13,6 +13,15 @@ export const MAX_PEER_LISTING_BYTES = 64 * 1024;
 export const MAX_PEER_PICTURE_BYTES = { thumbnail: MIB, preview: 12 * MIB, large: 32 * MIB };
 export const MAX_KEPT_POSTS_PER_FRIEND = 20_000;
 
+/** An answer has `answerMs`, and then as long as its size takes at the slowest speed. */
+export const PEER_TIME_LIMITS = {
+  connectMs: 10_000,
+  silenceMs: 20_000,
+  answerMs: 20_000,
+  slowestBytesPerMs: 32,
+  longestAnswerMs: 6 * 3_600_000,
+};
+
 /** `friendBytes` and `deviceBytes` hold for originals, and once more for thumbnails and previews. */
 export const FEED_COPY_LIMITS = {
   fileBytes: GIB,

@@ -11,6 +11,7 @@ import {
   deviceIdOfPin,
   hasErrorCode,
   parseRouteUrl,
+  PEER_TIME_LIMITS,
   relayServerName,
   tunnelProofSchema,
   tunnelStatement,
@@ -20,11 +21,6 @@ import type { Away } from '../vault/pair-key';
 import { friendUnreachable, notGiven } from './faults';
 import { isOnTheInternet } from './peer-address';
 
-const CONNECT_TIMEOUT_MS = 10_000;
-const SILENCE_TIMEOUT_MS = 20_000;
-/** An answer has the time of silence, and then as long as its size takes at this speed. */
-const SLOWEST_BYTES_PER_MS = 32;
-const LONGEST_ANSWER_MS = 6 * 3_600_000;
 const MAX_CONNECTIONS = 6;
 const MAX_PROOF_BYTES = 4096;
 const TUNNEL_PROOF_LASTS_MS = 60_000;
@@ -37,6 +33,7 @@ export interface LineOptions {
   signal: AbortSignal;
   /** Who may certify a tunnel's name, in place of the public authorities. */
   ca?: string;
+  limits?: typeof PEER_TIME_LIMITS;
 }
 
 export interface Question {
@@ -53,7 +50,8 @@ const idOf = (certificate?: X509Certificate) =>
  * HTTPS to a friend's device, at an address that the friend chose. It reaches nothing but the
  * internet, follows no redirect, and says nothing of a grant until the device has proved its id.
  */
-export function openLine({ deviceId, away, isVouchedFor, signal, ca }: LineOptions) {
+export function openLine(options: LineOptions) {
+  const { deviceId, away, isVouchedFor, signal, ca, limits = PEER_TIME_LIMITS } = options;
   const isTunnel = away.kind === 'tunnel';
   let provenAtMs = -Infinity;
 
@@ -74,7 +72,7 @@ export function openLine({ deviceId, away, isVouchedFor, signal, ca }: LineOptio
       ca,
     }).on('error', noop);
     try {
-      await once(socket, 'secureConnect', { signal: AbortSignal.timeout(CONNECT_TIMEOUT_MS) });
+      await once(socket, 'secureConnect', { signal: AbortSignal.timeout(limits.connectMs) });
       if (isTunnel || idOf(socket.getPeerX509Certificate()) === deviceId) return socket;
       throw friendUnreachable();
     } catch (error) {
@@ -84,7 +82,7 @@ export function openLine({ deviceId, away, isVouchedFor, signal, ca }: LineOptio
   }
 
   const agent = Object.assign(
-    new Agent({ keepAlive: true, maxSockets: MAX_CONNECTIONS, timeout: SILENCE_TIMEOUT_MS }),
+    new Agent({ keepAlive: true, maxSockets: MAX_CONNECTIONS, timeout: limits.silenceMs }),
     {
       createConnection(_: unknown, done: (error: unknown, socket?: TLSSocket) => void) {
         dial().then((socket) => done(null, socket), done);
@@ -94,7 +92,7 @@ export function openLine({ deviceId, away, isVouchedFor, signal, ca }: LineOptio
   signal.addEventListener('abort', () => agent.destroy());
 
   async function* send({ path, headers, body, maxBytes }: Question): AsyncGenerator<Buffer> {
-    const allowedMs = SILENCE_TIMEOUT_MS + Math.ceil(maxBytes / SLOWEST_BYTES_PER_MS);
+    const allowedMs = limits.answerMs + Math.ceil(maxBytes / limits.slowestBytesPerMs);
     let answer: IncomingMessage | undefined;
     try {
       const asking = request({
@@ -103,10 +101,12 @@ export function openLine({ deviceId, away, isVouchedFor, signal, ca }: LineOptio
         path: API_PREFIX + path,
         method: body ? 'POST' : 'GET',
         headers: { ...headers, ...(body && { 'content-type': 'application/json' }) },
-        timeout: SILENCE_TIMEOUT_MS,
-        signal: AbortSignal.timeout(Math.min(allowedMs, LONGEST_ANSWER_MS)),
+        signal: AbortSignal.timeout(Math.min(allowedMs, limits.longestAnswerMs)),
       });
-      asking.on('error', noop).on('timeout', () => asking.destroy(friendUnreachable()));
+      // Node leaves a `timeout` option to whatever makes the socket, which here is `dial`.
+      asking
+        .on('error', noop)
+        .setTimeout(limits.silenceMs, () => asking.destroy(friendUnreachable()));
       asking.end(body && JSON.stringify(body));
       [answer] = (await once(asking, 'response', { signal })) as [IncomingMessage];
       const { statusCode = 0 } = answer;

@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:https';
 import { buffer } from 'node:stream/consumers';
-import { MAX_PEER_PICTURE_BYTES, MAX_POST_ASSETS } from '@hearthroll/contracts';
+import { MAX_PEER_PICTURE_BYTES, MAX_POST_ASSETS, PEER_TIME_LIMITS } from '@hearthroll/contracts';
 import { makeDeviceKey } from '@hearthroll/dev/testing/relay';
+import { mapValues, noop } from 'es-toolkit';
 import { expect, onTestFinished, test } from 'vitest';
 import { makeCertificate } from '../../../../../packages/client/src/connection/__tests__/tunnel-proxy';
 import { proveTunnel } from '../../remote/tunnel';
@@ -35,7 +36,7 @@ const [friend, impostor, tunnel] = [
 ];
 
 /** A server of the test's own, where the friend's device is said to be. */
-async function peerThat(answer, { kind = 'relay', tls = friend.tls } = {}) {
+async function peerThat(answer, { kind = 'relay', tls = friend.tls, limits } = {}) {
   const asked = [];
   const server = createServer(tls, (request, response) => {
     const url = new URL(request.url, away.url);
@@ -46,7 +47,7 @@ async function peerThat(answer, { kind = 'relay', tls = friend.tls } = {}) {
   const cut = new AbortController();
   onTestFinished(() => (cut.abort(), server.close().closeAllConnections()));
   const away = { kind, url: `https://127.0.0.1:${server.address().port}` };
-  const terms = { isVouchedFor: true, signal: cut.signal, ca: tunnel.cert };
+  const terms = { isVouchedFor: true, signal: cut.signal, ca: tunnel.cert, limits };
   return { asked, cut, ...openPeerOffers({ deviceId: friend.deviceId, away, ...terms }) };
 }
 
@@ -108,6 +109,23 @@ test('odd details give way to harmless ones', async () => {
   const [[item]] = await list(await peerThat(listing([{ ...ITEM, ...odd }])));
   const fileName = `${'n'.repeat(251)}.jpg`;
   expect(item).toEqual({ ...ITEM, mimeType: 'application/octet-stream', fileName, width: null });
+});
+
+function drip(response) {
+  const dripping = setInterval(() => response.write(' '), 20);
+  response.on('close', () => clearInterval(dripping));
+}
+
+test.each([
+  ['never finishes the handshake', 'connectMs', noop, { ...friend.tls, SNICallback: noop }],
+  ['never answers', 'silenceMs', noop, friend.tls],
+  ['falls silent half-way', 'silenceMs', (response) => response.write('{'), friend.tls],
+  ['drips its answer', 'answerMs', drip, friend.tls],
+  ['never ends its answer', 'longestAnswerMs', drip, friend.tls],
+])('a peer that %s is given up after %s', async (_, limit, answer, tls) => {
+  const limits = { ...mapValues(PEER_TIME_LIMITS, () => 1e9), [limit]: 200 };
+  const peer = await peerThat(answer, { tls, limits });
+  await expect(list(peer)).rejects.toMatchObject(UNREACHABLE);
 });
 
 test('hanging up ends an answer that has stalled', async () => {

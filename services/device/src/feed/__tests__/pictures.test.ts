@@ -210,3 +210,12 @@ test('a friend cannot point the device at its own machine', async () => {
   await setRoute(loft.api, 'home');
   expect(await look()).toEqual({ obstacle: 'ownRoute', assets: [] });
 });
+
+test("two people on one Home only device see each other's pictures", async () => {
+  await setRoute(loft.api, 'home');
+  const [lodger, bytes] = [await loft.join('lodger'), randomBytes(100)];
+  const { post } = await pair(loft.api, lodger);
+  const { look } = await post(await loft.api.add(bytes));
+  const { obstacle, assets } = await look();
+  expect([obstacle, await lodger.bytes(pathOf(assets[0]))]).toEqual([null, bytes]);
+});
