@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
-import { noop } from 'es-toolkit';
+import { noop, retry } from 'es-toolkit';
 import { createCleanup } from '../cleanup';
 import { FRIEND_LOGIN, TEST_LOGINS, type TestLogin } from '../logins';
 import type { CameraRoll } from '../preview/server/camera-roll';
@@ -8,6 +8,9 @@ import { planShots } from '../samples/trips';
 import { openFeedPhone, pairFriends, type FeedPhone } from '../testing/feed';
 import { addPhone, type Home } from './accounts';
 import { inDevDir } from './dev-dir';
+
+/** A Cloud Function's first call can outlast the app's patience on a busy computer. */
+const RETRIES = 3;
 
 /** The oldest first, each with the pictures of one of the sample trips. */
 const POSTS = [
@@ -44,14 +47,19 @@ async function upload(
   return status.assetId;
 }
 
-/** Once for each DEV_DIR: puts the first home on the relay, pairs the two owners, and posts. */
-export async function ensureSamplePosts(
-  homes: { own: Home; friends: Home },
-  roll: CameraRoll,
-  signal: AbortSignal,
-) {
-  const marker = inDevDir('friend-home/posted');
-  if (existsSync(marker)) return;
+async function pairAfresh(owner: FeedPhone, friend: FeedPhone) {
+  for (const { feed } of [owner, friend]) {
+    await feed.refresh();
+    for (const { id, state } of feed.state.getState().friends) {
+      if (state === 'invited') await feed.friends.remove(id);
+    }
+  }
+  return pairFriends(owner, friend, ['Robin', 'Noor']);
+}
+
+type Homes = Record<'own' | 'friends', Home>;
+
+async function postSamples(homes: Homes, roll: CameraRoll, signal: AbortSignal) {
   const cleanup = createCleanup();
   async function signIn(home: Home, login: TestLogin) {
     signal.throwIfAborted();
@@ -65,11 +73,11 @@ export async function ensureSamplePosts(
     const owner = await signIn(homes.own, TEST_LOGINS.owner);
     const friend = await signIn(homes.friends, FRIEND_LOGIN);
     await owner.session.routes.choose({ route: 'relay' });
-    // An earlier start may have been stopped half-way.
+    // An earlier try may have ended half-way.
     const earlier = await friend.until((state) => state.source === 'live' && state);
     const pairId =
       earlier.friends.find(({ state }) => state === 'paired')?.id ??
-      (await pairFriends(owner, friend, ['Robin', 'Noor']));
+      (await pairAfresh(owner, friend));
 
     for (const { trip, text, talk } of POSTS) {
       if (earlier.posts.some((post) => post.text === text)) continue;
@@ -87,8 +95,15 @@ export async function ensureSamplePosts(
         for (const phone of [owner, friend]) await phone.until(({ outbox }) => outbox.length === 0);
       }
     }
-    await writeFile(marker, '');
   } finally {
     await cleanup.run();
   }
+}
+
+/** Once for each DEV_DIR: puts the first home on the relay, pairs the two owners, and posts. */
+export async function ensureSamplePosts(homes: Homes, roll: CameraRoll, signal: AbortSignal) {
+  const marker = inDevDir('friend-home/posted');
+  if (existsSync(marker)) return;
+  await retry(() => postSamples(homes, roll, signal), { retries: RETRIES, signal });
+  await writeFile(marker, '');
 }

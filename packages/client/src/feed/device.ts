@@ -1,5 +1,6 @@
 import {
   friendListSchema,
+  hasErrorCode,
   pairingStartSchema,
   postGrantsSchema,
   postPicturesSchema,
@@ -10,11 +11,16 @@ import {
   type ReceivedPost,
   type ReceivedPosts,
 } from '@hearthroll/contracts';
+import { compact } from 'es-toolkit';
 import type { z } from 'zod';
 import { readReply } from '../connection/replies';
 import type { Session } from '../session/types';
 
 export type FeedDevice = ReturnType<typeof createFeedDevice>;
+
+function unlessGone(error: unknown): undefined {
+  if (!hasErrorCode(error, 'NOT_FOUND')) throw error;
+}
 
 /** The home device's part of the feed: it keeps the pairs' keys, and gives and fetches pictures. */
 export function createFeedDevice(session: Session) {
@@ -34,6 +40,12 @@ export function createFeedDevice(session: Session) {
       read(postGrantsSchema, 'PUT', `/posts/${postId}`, { friendIds, assetIds }),
     revoke: (postId: string) => session.call('DELETE', `/posts/${postId}`),
     ownPictures: (postId: string) => read(postPicturesSchema, 'GET', `/posts/${postId}/pictures`),
+    /** For a post that has not landed, which may have no grant left. */
+    async draftPictures(assetIds: string[]) {
+      const finding = assetIds.map((id) => session.media.getAsset(id).catch(unlessGone));
+      const assets = compact(await Promise.all(finding));
+      return { pictures: assets.map((asset) => ({ postedId: asset.id, asset })), obstacle: null };
+    },
 
     follow: (id: string, posts: ReceivedPosts) =>
       session.call('PUT', `/friends/${id}/posts`, posts),

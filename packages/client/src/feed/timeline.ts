@@ -90,7 +90,9 @@ export function createTimeline(context: FeedContext, onStored: (ids: string[]) =
 
   const windows = createWindows({ store, onPage, onChange });
 
-  function askForPictures({ id, isOwn, friendIds, createdAtMs }: FeedPost): Promise<PostPictures> {
+  function askForPictures(post: FeedPost): Promise<PostPictures> {
+    const { id, isOwn, friendIds, createdAtMs } = post;
+    if (post.delivery) return device.draftPictures(post.assetIds);
     if (isOwn) return device.ownPictures(id);
     const [friendId = ''] = friendIds;
     const received = receivedOf({ path: feedPaths.post(friendId, id), id, createdAtMs });

@@ -1,5 +1,6 @@
 import { outgoingPosts, type FeedPost } from '@hearthroll/client';
 import { spacing } from '@hearthroll/design-tokens';
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { uniqBy } from 'es-toolkit';
 import MessageCircleHeart from 'lucide-react-native/icons/message-circle-heart';
@@ -8,7 +9,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState, IconButton, Loading, Notice, Screen, useTabBarInset } from '../../components';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useAccountServices } from '../../services';
@@ -43,6 +44,12 @@ export function FeedScreen({ navigation }: TabScreenProps<'Feed'>) {
   useEffect(() => {
     if (isLoading && posts.length <= countAtEnd) feed.showMore();
   }, [feed, isLoading, posts, countAtEnd]);
+
+  // With no friend nothing listens, and another of one's phones may have paired the first.
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused && !hasFriends) void feed.refresh();
+  }, [feed, isFocused, hasFriends]);
 
   const refresh = useMutation({
     async mutationFn() {

@@ -8,7 +8,7 @@ import { useAccountServices } from '../../services';
 import { PostActions } from './PostActions';
 import { PostHeader } from './PostHeader';
 import { PostPictures, type ViewPictures } from './PostPictures';
-import { useFeedAction, useFriendNames, useReactions } from './use-feed';
+import { useFeedAction, useFriendNames, usePairedFriends, useReactions } from './use-feed';
 
 /** In the timeline a longer text is cut to these lines. */
 const SHORT_TEXT = { chars: 400, lines: 6 };
@@ -21,14 +21,17 @@ function RefusedActions({ post }: { post: FeedPost }) {
   const { t } = useTranslation();
   const { feed } = useAccountServices();
   const sending = useFeedAction(() => feed.sendAgain(post.id));
+  const hasAudience = usePairedFriends().some(({ id }) => post.friendIds.includes(id));
   return (
     <View style={[styles.padded, styles.buttons]}>
-      <Button
-        compact
-        label={t('common.tryAgain')}
-        busy={sending.isPending}
-        onPress={sending.mutate}
-      />
+      {hasAudience && (
+        <Button
+          compact
+          label={t('common.tryAgain')}
+          busy={sending.isPending}
+          onPress={sending.mutate}
+        />
+      )}
       <Button
         compact
         variant="danger"
@@ -62,7 +65,7 @@ export const PostCard = memo(function PostCard({ post, isNew, onView, onOpen }: 
         <View>
           <Text
             variant="lead"
-            selectable={!onOpen}
+            selectable={!open}
             numberOfLines={isCut ? SHORT_TEXT.lines : undefined}
             style={styles.padded}
           >

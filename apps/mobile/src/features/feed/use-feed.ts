@@ -15,6 +15,8 @@ import { useAccountServices } from '../../services';
 export const PICTURES_QUERY = 'post-pictures';
 /** How soon a post on screen follows its author's edits, or their device's return. */
 const RECHECK_PICTURES_MS = 30_000;
+/** For a photo that was posted before its thumbnail was made. */
+const RECHECK_PENDING_MS = 4000;
 
 export function useFeedState<Part>(select: (state: FeedState) => Part): Part {
   return useStore(useAccountServices().feed.state, select);
@@ -57,14 +59,15 @@ export function useReactions(post: FeedPost) {
 export function usePictures(post: FeedPost) {
   const { feed } = useAccountServices();
   const isLive = useFeedState(({ source }) => source === 'live');
+  const shown = useFeedState(({ pictures }) => pictures[post.key]);
+  const isPending = shown?.assets.some(({ pictureState }) => pictureState === 'pending');
   const { isError } = useQuery({
     queryKey: [PICTURES_QUERY, post.key],
     queryFn: () => feed.loadPictures(post).then(() => null),
-    enabled: isLive && post.delivery !== 'refused',
-    refetchInterval: RECHECK_PICTURES_MS,
+    enabled: isLive,
+    refetchInterval: isPending && !shown?.obstacle ? RECHECK_PENDING_MS : RECHECK_PICTURES_MS,
     subscribed: useIsFocused(),
   });
   const isOutOfReach = useFeedState((state) => state.isOutOfReach);
-  const shown = useFeedState(({ pictures }) => pictures[post.key]);
   return { shown, hasFailed: isError || (isOutOfReach && !isLive) };
 }

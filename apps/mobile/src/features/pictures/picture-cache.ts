@@ -41,6 +41,8 @@ export interface PictureCache {
   stepOf(picture: Picture): PictureStep;
   /** For a file that would not show, as when the system has emptied the cache. */
   replace(picture: Picture): Promise<void>;
+  /** Removes every rendition of a version that is no longer this person's to see. */
+  forget(versionId: string): Promise<void>;
   /** Tries what has failed again now: the device is back. */
   retry(): void;
   /** Stops every download and removes all of the account's cached files. */
@@ -62,9 +64,11 @@ interface PictureCacheOptions {
   accountId: string;
 }
 
-const keyOf = ({ rendition, versionId }: Picture) => `${rendition}/${versionId}`;
+type Stored = Omit<Picture, 'assetId'>;
+
+const keyOf = ({ rendition, versionId }: Stored) => `${rendition}/${versionId}`;
 // iOS appends ".png" to a name with no extension. Both systems tell the format by content.
-const fileNameOf = ({ versionId }: Picture) => `${encodeURIComponent(versionId)}.picture`;
+const fileNameOf = ({ versionId }: Stored) => `${encodeURIComponent(versionId)}.picture`;
 const rankOf = ({ watchers }: Want) =>
   Math.min(...[...watchers].map(({ urgency }) => URGENCIES.indexOf(urgency)));
 
@@ -162,6 +166,12 @@ export function createPictureCache({ cache, media, accountId }: PictureCacheOpti
 
   const uriOf = (picture: Picture) => shelves[picture.rendition].peek(fileNameOf(picture));
 
+  async function replace(picture: Stored) {
+    await shelves[picture.rendition].remove(fileNameOf(picture));
+    const want = wants.get(keyOf(picture));
+    if (want) fail(want);
+  }
+
   return {
     watch(picture, urgency, onChange) {
       const want = wants.get(keyOf(picture)) ?? addWant(picture);
@@ -181,10 +191,14 @@ export function createPictureCache({ cache, media, accountId }: PictureCacheOpti
       return step === 'looking' && uriOf(picture) ? 'found' : step;
     },
 
-    async replace(picture) {
-      await shelves[picture.rendition].remove(fileNameOf(picture));
-      const want = wants.get(keyOf(picture));
-      if (want) fail(want);
+    replace,
+
+    async forget(versionId) {
+      for (const rendition of Object.keys(shelves) as Rendition[]) {
+        const want = wants.get(keyOf({ rendition, versionId }));
+        if (want) await downloads.get(want);
+        await replace({ rendition, versionId });
+      }
     },
 
     retry() {

@@ -17,7 +17,7 @@ import { range } from 'es-toolkit';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { apiFor, filesUnder } from '../../../../../services/device/src/__tests__/support';
 import { callCloud } from '../../cloud';
-import { countNews } from '../views';
+import { countNews, outgoingPosts } from '../views';
 
 const cleanup = createCleanup();
 const kept = (thing, stop = 'stop') => (cleanup.add(() => thing[stop]()), thing);
@@ -276,6 +276,22 @@ test.each([
   await relaunched.until(({ outbox }) => outbox.length === 0);
   await sees(ada, text);
   expect(stateOf(ada).posts.filter((post) => post.text === text)).toHaveLength(1);
+  await relaunched.close();
+});
+
+test('a post that the server refused waits with its pictures, also after a restart', async () => {
+  const write = () => Promise.reject(new HearthrollError('FEED_REFUSED', 'Refused'));
+  const first = await cy.again({ through: (store) => ({ ...store, write }) });
+  const id = await postPhoto(first, [withCy], 'Turned away');
+  await expect.poll(() => [...first.saved.values()].join()).toContain('"refused"');
+  await first.close();
+
+  const relaunched = await cy.again({ saved: first.saved });
+  await relaunched.until(({ source }) => source === 'live');
+  const [post] = outgoingPosts(stateOf(relaunched).outbox, cy.id);
+  await relaunched.feed.loadPictures(post);
+  expect(stateOf(relaunched).pictures[post.key].assets).toMatchObject([{ id }]);
+  expect([post.delivery, await dump(post.id)]).toEqual(['refused', []]);
   await relaunched.close();
 });
 
