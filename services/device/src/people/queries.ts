@@ -120,7 +120,7 @@ export function findCrop(db: Database, accountId: string, faceId: string) {
   return db
     .selectFrom('face_crops')
     .selectAll()
-    .where(({ and }) => and({ id: faceId, account_id: accountId }))
+    .where((eb) => eb.and({ id: faceId, account_id: accountId }))
     .executeTakeFirst();
 }
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { memoize, sortBy, zip } from 'es-toolkit';
-import pLimit from 'p-limit';
+import pLimit, { type LimitFunction } from 'p-limit';
 import { findAsset } from '../assets/queries';
 import type { Context, KeyHolder } from '../context';
 import type { Database } from '../database/tables';
@@ -21,7 +21,7 @@ export type Sorter = ReturnType<typeof createSorter>;
 
 /** Sorts each picture's faces among an account's people, and leaves every other face where it is. */
 export function createSorter({ db, catalog, vault }: Context) {
-  const turnsOf = memoize((_accountId: string) => pLimit(1));
+  const turnsOf = memoize<(accountId: string) => LimitFunction>(() => pLimit(1));
   const groupsOf = keptOpen(vault, GROUPS_IDLE_MS, async ({ accountId, key }) => {
     const groups = createGroups();
     for await (const rows of inPages((...page) => queries.facesAfter(db, accountId, ...page))) {

@@ -65,8 +65,12 @@ export async function deleteEveryone(tx: Database, accountId: string): Promise<v
 
 export async function deleteFaceless(tx: Database, accountId: string): Promise<void> {
   await peopleOf(tx, accountId)
-    .where(({ not, exists, selectFrom }) =>
-      not(exists(selectFrom('faces').select('faces.id').whereRef('person_id', '=', 'people.id'))),
+    .where((eb) =>
+      eb.not(
+        eb.exists(
+          eb.selectFrom('faces').select('faces.id').whereRef('person_id', '=', 'people.id'),
+        ),
+      ),
     )
     .execute();
 }

@@ -77,7 +77,7 @@ export async function markDone(db: Database, { asset_id, pass, version_id }: Loo
   await db
     .updateTable('looks')
     .set({ is_done: true })
-    .where(({ and }) => and({ asset_id, pass, version_id }))
+    .where((eb) => eb.and({ asset_id, pass, version_id }))
     .execute();
 }
 

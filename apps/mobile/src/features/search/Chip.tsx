@@ -1,4 +1,4 @@
-import { radii, sizes, spacing } from '@hearthroll/design-tokens';
+import { radii, sizes } from '@hearthroll/design-tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import X from 'lucide-react-native/icons/x';
 import { Pressable } from 'react-native';

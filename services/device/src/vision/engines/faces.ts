@@ -36,6 +36,7 @@ const tensorOf = ({ data, width, height }: Pixels) =>
 
 /** The library declares a tensor type of its own, though it uses TensorFlow's. */
 function feed<T>(tensor: tf.Tensor, net: (input: faceApi.TNetInput) => Promise<T>): Promise<T> {
+  // eslint-disable-next-line @typescript-eslint/no-unnecessary-type-assertion -- Needed with DOM types.
   return net(tensor as unknown as faceApi.TNetInput).finally(() => tensor.dispose());
 }
 
