@@ -9,6 +9,11 @@ const FIRST_BEFORE_ITS_COPIES = sql`(
   select min(created_at) from asset_versions where asset_id = assets.id
 )`;
 
+/** The asset holds the file only as a version, which a revert or pruning would take. */
+const IS_PASSING = sql<boolean>`(asset_parts.role = 'earlier' or asset_parts.role = 'edit' and exists (
+  select from asset_versions where asset_id = assets.id and file_id = files.id and edit is not null
+))`;
+
 export async function insertFile(tx: Database, file: Insertable<Tables['files']>): Promise<void> {
   await tx.insertInto('files').values(file).execute();
 }
@@ -22,6 +27,7 @@ function heldFiles(db: Database, accountId: string) {
     .where('files.account_id', '=', accountId)
     .distinctOn('files.id')
     .orderBy('files.id')
+    .orderBy(IS_PASSING)
     .orderBy('assets.deleted_at', (order) => order.desc().nullsFirst())
     .orderBy(FIRST_BEFORE_ITS_COPIES)
     .select([
@@ -30,6 +36,7 @@ function heldFiles(db: Database, accountId: string) {
       'files.byte_size',
       'asset_parts.asset_id',
       'assets.deleted_at',
+      IS_PASSING.as('is_passing'),
     ]);
 }
 

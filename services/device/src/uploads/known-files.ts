@@ -38,9 +38,14 @@ export function statusOfStored(file: HeldFile): Progress {
   };
 }
 
-/** The file as the folder holds it, if it does. With no folder, any asset that holds it will do. */
-async function heldIn(db: Database, file: HeldFile, folderId?: string) {
-  if (!folderId) return file;
+/**
+ * The file as the folder holds it, if it does. With no folder, any asset that holds it will do;
+ * but a phone is told "done" only of a file that will stay.
+ */
+async function heldIn(db: Database, file: HeldFile, metadata: UploadMetadata) {
+  const { folderId, intent, partOf } = metadata;
+  if (partOf) return file;
+  if (!folderId) return intent === 'backup' && file.is_passing ? undefined : file;
   const holder = await findHolderIn(db, folderId, file.id);
   return holder && { ...file, ...holder };
 }
@@ -59,7 +64,7 @@ export async function reuseFile(
   metadata: UploadMetadata,
   now: Date,
 ): Promise<string> {
-  const { partOf, role, intent, filename, folderId } = metadata;
+  const { partOf, role, intent, filename } = metadata;
   const arrival = { fileId: file.id, now };
   if (partOf && role) {
     const details = await detailsOf(tx, holder, file, filename);
@@ -68,7 +73,7 @@ export async function reuseFile(
     return assetId;
   }
 
-  const held = await heldIn(tx, file, folderId);
+  const held = await heldIn(tx, file, metadata);
   if (!held) {
     const details = await detailsOf(tx, holder, file, filename);
     const kind = kindOfName(filename) ?? 'photo';
@@ -106,7 +111,7 @@ export async function skipIfKnown(
   const hostId = metadata.partOf && (await hostOf(db, holder, metadata.partOf));
   const folderId = hostId ? undefined : metadata.folderId;
   const seen = await findFileByHash(db, accountId, hashKey);
-  const held = seen && (await heldIn(db, seen, folderId));
+  const held = seen && (await heldIn(db, seen, metadata));
   if (folderId && !held) await assertWanted(db, accountId, folderId, hashKey);
 
   if (!seen) {

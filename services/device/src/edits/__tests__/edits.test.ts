@@ -159,3 +159,14 @@ test('what is impossible gets a clear error and changes nothing', async () => {
   }
   expect(await home.api.list()).toEqual(before);
 });
+
+test('an edit that was saved to a phone and backed up from there outlasts a revert', async () => {
+  const photo = await home.api.add(await makeJpeg());
+  const bytes = await home.api.bytes(pathOf(await save(photo, { crop: HALF })));
+  const saved = await home.api.add(bytes, { intent: 'backup' });
+  expect((await home.api.add(bytes, { intent: 'backup' })).id).toBe(saved.id);
+
+  await revert(photo);
+  expect(await reread(saved)).toMatchObject({ contentHash: sha256(bytes), width: 200 });
+  expect(sha256(await home.api.bytes(pathOf(saved)))).toBe(sha256(bytes));
+});
