@@ -7,6 +7,7 @@ export * from './device';
 export * from './device-id';
 export * from './discovery';
 export * from './disks';
+export * from './durations';
 export * from './edits';
 export * from './errors';
 export * from './events';

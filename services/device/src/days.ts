@@ -1,4 +1,4 @@
-const DAY_MS = 24 * 60 * 60_000;
+import { DAY_MS } from '@hearthroll/contracts';
 
 export function daysBefore(epochMs: number, days: number): Date {
   return new Date(epochMs - days * DAY_MS);

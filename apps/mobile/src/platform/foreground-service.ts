@@ -4,12 +4,12 @@
  * a day has passed, and then crashes a service that has not stopped. Notifee does not listen for
  * that, so the time is counted here, across restarts.
  */
+import { HOUR_MS } from '@hearthroll/contracts';
 import notifee from '@notifee/react-native';
 import { noop } from 'es-toolkit';
 import { AppState } from 'react-native';
 import { installNotes } from './storage';
 
-const HOUR_MS = 60 * 60_000;
 const ALLOWANCE_MS = 5.5 * HOUR_MS;
 const ALLOWANCE_RENEWS_MS = 24 * HOUR_MS;
 const METER_INTERVAL_MS = 60_000;

@@ -2,7 +2,7 @@
  * Numbers and dates in the app's language. A `takenAt` is shown by the clock where it was taken,
  * which its own first 19 characters give: the phone's zone plays no part.
  */
-import { dayOf } from '@hearthroll/contracts';
+import { DAY_MS, dayOf } from '@hearthroll/contracts';
 import { memoize } from 'es-toolkit';
 import prettyBytes from 'pretty-bytes';
 import { i18n } from '../i18n';
@@ -10,7 +10,6 @@ import { i18n } from '../i18n';
 const MINUTE_S = 60;
 const HOUR_MIN = 60;
 const DAY_MIN = 24 * HOUR_MIN;
-const DAY_MS = 86_400_000;
 
 const numberFormat = memoize((language: string) => new Intl.NumberFormat(language));
 

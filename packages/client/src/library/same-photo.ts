@@ -1,7 +1,6 @@
-import type { Asset, AssetPart } from '@hearthroll/contracts';
+import { MINUTE_MS, type Asset, type AssetPart } from '@hearthroll/contracts';
 import type { UploadJob } from '../backup/types';
 
-const MINUTE_MS = 60_000;
 /** A file that states no zone may be read in any, and zones lie a quarter of an hour apart. */
 const ZONE_STEP_MS = 15 * MINUTE_MS;
 const ZONE_SPAN_MS = 26 * 60 * MINUTE_MS;

@@ -1,4 +1,5 @@
 import {
+  MINUTE_MS,
   type DiskProblem,
   type DiskReport,
   hasErrorCode,
@@ -16,7 +17,6 @@ import { removeRepairDrafts } from '../disks/survey';
 import type { HealthRecord } from './record';
 import { wearOf } from './wear';
 
-const MINUTE_MS = 60_000;
 /** Asking wakes a disk that sleeps. */
 const EXAMINE_EVERY_MS = 6 * 60 * MINUTE_MS;
 const REMOUNT_EVERY_MS = 5 * MINUTE_MS;

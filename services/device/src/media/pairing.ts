@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@hearthroll/contracts';
 import type { Facts } from './job';
 import { isPlausible } from './taken-at';
 import type { Timestamp } from './timestamp';
@@ -7,8 +8,6 @@ const CAMERA_STILLS = ['image/jpeg', 'image/heic', 'image/heif'];
 
 /** The extension, and what Pixel phones put before it: `.RAW-01.MP.COVER.jpg`, `.NIGHT.jpg`. */
 const ENDING = /(\.raw-\d+\..*|(\.(mp|night|portrait))*\.[^.]*)$/;
-
-const HOUR_MS = 3_600_000;
 
 /**
  * Many pictures share a day that was typed in, as for scans, and the start of the year from which

@@ -1,12 +1,9 @@
-import type { DateHints } from '@hearthroll/contracts';
+import { DAY_MS, MINUTE_MS, type DateHints } from '@hearthroll/contracts';
 import { clamp } from 'es-toolkit';
 import { DateTime, FixedOffsetZone, IANAZone, type Zone } from 'luxon';
 import { timeInName } from './name-time';
 import { parseOffset, type Timestamp } from './timestamp';
 import type { TakenAt } from './types';
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 /** The years 1826 to 2200, in every zone. */
 const EARLIEST_MS = Date.UTC(1826, 0, 2);

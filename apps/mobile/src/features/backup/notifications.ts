@@ -1,11 +1,11 @@
 import type { BackupEngine, BackupStatus } from '@hearthroll/client';
+import { DAY_MS } from '@hearthroll/contracts';
 import { noop, throttle } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { i18n } from '../../i18n';
 import type { Notifier } from '../../platform/types';
 import { fractionOf, stateOf } from './backup-state';
 
-const DAY_MS = 24 * 60 * 60_000;
 const REMIND_AFTER_MS = 3 * DAY_MS;
 const UPDATE_EVERY_MS = 1000;
 

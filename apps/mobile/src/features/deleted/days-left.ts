@@ -1,7 +1,5 @@
-import { RECENTLY_DELETED_DAYS } from '@hearthroll/contracts';
+import { DAY_MS, RECENTLY_DELETED_DAYS } from '@hearthroll/contracts';
 import { clamp } from 'es-toolkit';
-
-const DAY_MS = 86_400_000;
 
 /** To the nearest day, and 0 for less than one: nobody is promised a day that they do not have. */
 export function daysLeft(deletedAt: string, nowMs: number): number {
