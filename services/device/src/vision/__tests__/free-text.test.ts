@@ -99,7 +99,7 @@ describe('from a folder', () => {
   });
 });
 
-test('packed and interleaved, thousands of vectors rank as they would one by one', async () => {
+test('packed in blocks, thousands of vectors rank as they would one by one', async () => {
   const numbers = fc.int16Array({ minLength: 64, maxLength: 64 });
   const [query, ...vectors] = fc
     .sample(fc.noBias(numbers), { seed: 6, numRuns: 4999 })
