@@ -2,6 +2,7 @@
 const usedFiles = (cpu: string): [folder: RegExp, used: RegExp][] => [
   [/^onnxruntime-node\/bin\//, new RegExp(`/linux/${cpu}/`)],
   [/^(onnxruntime-web|core-js)\//, /^$/],
+  [/^usearch\//, new RegExp(`/javascript/dist/|/prebuilds/linux-${cpu}/`)],
   [/^@huggingface\/transformers\//, /\.node\.mjs$/],
   [/^@tensorflow\//, /\.(node\.js|wasm)$/],
   [/^@vladmandic\/human-models\//, /\/nanodet\./],
