@@ -216,6 +216,8 @@ test('only its author deletes a post, which takes its comments, likes and copies
   await expect.poll(() => copiesOf(ben)).toEqual([]);
   await ben.until(({ posts }) => posts.every(({ id }) => id !== post.id));
 
+  // A write that has landed stays in the outbox for a moment, if no listener shows it.
+  await expect.poll(() => [ada, ben].flatMap((person) => stateOf(person).outbox)).toEqual([]);
   const refused = new Promise((resolve) => ben.feed.onRefused(resolve));
   await ben.feed.comment(post, withBen, 'Too late');
   expect(await refused).toEqual(refusal('FEED_REFUSED'));
