@@ -84,6 +84,8 @@ export function createMemoryCatalog() {
         lat: null,
         lon: null,
         placeName: null,
+        caption: null,
+        uncorrected: {},
         folderId: null,
         originalVersionId: versionId,
         currentVersionId: versionId,

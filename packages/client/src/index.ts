@@ -3,6 +3,7 @@ export * from './albums';
 export * from './backup';
 export * from './cloud';
 export * from './connection';
+export * from './corrections';
 export * from './disks';
 export * from './family';
 export * from './feed';

@@ -85,6 +85,16 @@ export const assetSchema = z.object({
   lat: z.number().nullable(),
   lon: z.number().nullable(),
   placeName: z.string().nullable(),
+  caption: z.string().nullable().default(null),
+  /** What it came with, for each of these that its owner has since corrected. */
+  uncorrected: z
+    .object({
+      takenAt: z.string().optional(),
+      place: z
+        .object({ lat: z.number(), lon: z.number(), placeName: z.string().nullable() })
+        .nullish(),
+    })
+    .default({}),
   folderId: z.string().nullable(),
   originalVersionId: z.string(),
   currentVersionId: z.string(),

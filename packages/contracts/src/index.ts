@@ -3,6 +3,7 @@ export * from './address';
 export * from './albums';
 export * from './assets';
 export * from './cloud';
+export * from './corrections';
 export * from './device';
 export * from './device-id';
 export * from './discovery';

@@ -9,6 +9,8 @@ export function toSharedAsset(item: SharedItem, accountId: string): Asset {
     lat: null,
     lon: null,
     placeName: null,
+    caption: null,
+    uncorrected: {},
     folderId: null,
     originalVersionId: item.currentVersionId,
     currentPartId: null,

@@ -38,6 +38,8 @@ export function toAsset(key: AccountKey, row: AssetRow): Asset {
     lat,
     lon,
     placeName,
+    caption: null,
+    uncorrected: {},
     folderId: row.folder_id,
     originalVersionId: row.original_version_id,
     currentVersionId: row.current_version_id,

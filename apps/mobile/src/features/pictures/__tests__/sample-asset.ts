@@ -15,6 +15,8 @@ export function sampleAsset(id: string, change: Partial<Asset> = {}): Asset {
     lat: null,
     lon: null,
     placeName: null,
+    caption: null,
+    uncorrected: {},
     originalVersionId: `${id}-1`,
     currentVersionId: `${id}-1`,
     parts: [],
