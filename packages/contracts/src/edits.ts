@@ -20,9 +20,15 @@ export const editSchema = z.strictObject({
   crop: cropSchema.nullish(),
   trimStartMs: z.int().nullish(),
   trimEndMs: z.int().nullish(),
+  /** The file names no place. Left out of a request, it stays as it is; `false` undoes it. */
+  withoutLocation: z.boolean().optional(),
 });
 export type Edit = z.infer<typeof editSchema>;
 export type Rotation = NonNullable<Edit['rotate']>;
+
+/** Whether a saved edit does more than remove the location. */
+export const changesPicture = (edit: Edit | null): boolean =>
+  Boolean(edit?.rotate || edit?.crop || edit?.trimEndMs);
 
 export interface Trim {
   trimStartMs: number;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { assetPartSchema, assetSchema, idSchema } from './assets';
+import { assetIdsSchema, assetPartSchema, assetSchema, idSchema } from './assets';
 import { editSchema } from './edits';
 
 /** How long the device holds a call for slow work before it answers 202: ask again. */
@@ -53,6 +53,25 @@ export const editRequestSchema = z.object({
 });
 export type EditRequest = z.infer<typeof editRequestSchema>;
 export type SaveMode = EditRequest['mode'];
+
+export const locationRequestSchema = assetIdsSchema.extend({ withoutLocation: z.boolean() });
+
+/** The assets that stay as they were. `NO_PICTURE` is one that the device has not read yet. */
+export const locationResultSchema = z.object({
+  failed: z.array(
+    z.object({
+      assetId: z.string(),
+      code: z.enum([
+        'LOCATION_NOT_REMOVABLE',
+        'NOT_EDITABLE',
+        'NO_PICTURE',
+        'NOT_FOUND',
+        'FILE_DAMAGED',
+      ]),
+    }),
+  ),
+});
+export type LocationResult = z.infer<typeof locationResultSchema>;
 
 /** With no version named, the original. */
 export const revertRequestSchema = z.object({ versionId: idSchema.optional() }).nullish();

@@ -3,8 +3,11 @@ import {
   hasErrorCode,
   HearthrollError,
   keyframesSchema,
+  locationResultSchema,
+  MAX_BATCH_SIZE,
   versionListSchema,
 } from '@hearthroll/contracts';
+import { chunk } from 'es-toolkit';
 import { v4 as uuid } from 'uuid';
 import type { DeviceLink } from '../connection/link';
 import { readReply } from '../connection/replies';
@@ -19,7 +22,7 @@ export const newRequestId = (): string => uuid();
 export function createEdits(
   link: DeviceLink,
   describe: MediaStore['describe'],
-): Pick<MediaStore, 'edit' | 'revert' | 'listVersions' | 'keyframes'> {
+): Pick<MediaStore, 'edit' | 'revert' | 'setWithoutLocation' | 'listVersions' | 'keyframes'> {
   /** The device holds each call for some seconds, so there is no need to wait between them. */
   async function untilDone(...request: Parameters<DeviceLink['call']>) {
     for (;;) {
@@ -40,6 +43,14 @@ export function createEdits(
     },
     revert: async (assetId, versionId) =>
       readReply(assetSchema, await link.call('POST', routeOf(assetId, 'revert'), { versionId })),
+    async setWithoutLocation(all, withoutLocation) {
+      const failed = [];
+      for (const assetIds of chunk(all, MAX_BATCH_SIZE)) {
+        const reply = await untilDone('POST', '/assets/location', { assetIds, withoutLocation });
+        failed.push(...readReply(locationResultSchema, reply).failed);
+      }
+      return { failed };
+    },
     listVersions: async (assetId) =>
       readReply(versionListSchema, await link.call('GET', routeOf(assetId, 'versions'))),
     async keyframes(assetId, versionId) {

@@ -6,6 +6,7 @@ import type {
   EditRequest,
   HomeDevice,
   KnownFile,
+  LocationResult,
   PageQuery,
   Rendition,
   Timeline,
@@ -50,8 +51,13 @@ export interface MediaStore {
    * repeated with its `requestId` changes nothing more.
    */
   edit(assetId: string, request: EditRequest): Promise<Asset>;
-  /** Makes a version current: the original, unless another is named. */
+  /** Shows a version: the original, unless another is named. A removed location stays removed. */
   revert(assetId: string, versionId?: string): Promise<Asset>;
+  /**
+   * Gives each asset a version whose file names no place, or undoes that. One that fails stays as
+   * it was, and does not stop the others. Calling it again does only what is left.
+   */
+  setWithoutLocation(assetIds: string[], withoutLocation: boolean): Promise<LocationResult>;
   listVersions(assetId: string): Promise<VersionList>;
   /** Where a trim of a video can start, in milliseconds. */
   keyframes(assetId: string, versionId: string): Promise<number[]>;
