@@ -32,6 +32,7 @@ export interface Facts
   type?: MediaType;
   /** Shared by the still and the clip of a Live Photo. */
   contentId: string | null;
+  isScreenshot?: boolean;
 }
 
 export const NO_FACTS: Facts = {

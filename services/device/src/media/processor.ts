@@ -24,6 +24,7 @@ export function createMediaProcessor({ concurrency, now }: MediaProcessorOptions
       return {
         ...type,
         ...pick(facts, ['width', 'height', 'durationMs', 'exif', 'lat', 'lon', 'embeddedClip']),
+        isScreenshot: facts.isScreenshot,
         takenAt: resolveTakenAt(facts, hints, now()),
         pairing: pairingClues(type, facts, hints.filename),
         shot: shotOf(facts, hints.filename, now()),

@@ -47,6 +47,8 @@ export interface MediaReport extends MediaType {
   lon: number | null;
   /** Where a motion photo keeps its MP4. */
   embeddedClip: { offset: number; length: number } | null;
+  /** Whether the file calls itself one. */
+  isScreenshot?: boolean;
   pairing: PairingClue[];
   /** Null where a file has no capture time. */
   shot: Shot | null;

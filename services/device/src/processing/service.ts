@@ -51,7 +51,16 @@ export function createProcessingService(context: Context, media: MediaProcessor,
       return [];
     }
     const { hints } = holder.key.open('assets', asset);
-    const details = { hints, exif, lat, lon, placeName, embeddedClip, pairing: report.pairing };
+    const details = {
+      hints,
+      exif,
+      lat,
+      lon,
+      placeName,
+      embeddedClip,
+      pairing: report.pairing,
+      isScreenshot: report.isScreenshot,
+    };
     const sealed = holder.key.seal('assets', assetId, details);
     await updateAsset(tx, assetId, { kind, ...takenAtColumns(takenAt), sealed });
     const keptId = await joinVersions(tx, holder, asset, report);

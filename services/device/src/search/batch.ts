@@ -48,6 +48,7 @@ async function makeEntries(
     const { facets, words } = entryOf(asset, {
       ...(sighting && key.open('search_sightings', sighting)),
       place: placeOf.get(asset.id),
+      hasScreenshotTag: key.open('assets', asset.row).isScreenshot,
       memberships: memberships[asset.id]?.map(({ facetId }) => facetId),
     });
     for (const facet of facets) {

@@ -4,18 +4,18 @@ import { compact, uniq, uniqBy } from 'es-toolkit';
 import { countryId, countryName, type Place, townId } from '../places/place';
 import type { ListedTown } from '../places/town-list';
 import { dateFacets } from './dates';
+import { isScreenshot } from './screenshots';
 import type { Facet } from './tables';
 import type { Sighting } from './types';
 import type { MediaType } from './vocabulary';
 import { keysOf, piecesOfRuns } from './words';
 
 /** An index of another format is made again. */
-export const INDEX_FORMAT = 1;
+export const INDEX_FORMAT = 2;
 
 /** About two closely printed pages. */
 const MAX_TEXT_LENGTH = 8000;
 const PANORAMA_RATIO = 2.5;
-const SCREENSHOT_NAME = /screen ?shot|截屏|截图|截圖/i;
 
 const COUNTRY_ALIASES: Record<string, string[]> = {
   AE: ['UAE'],
@@ -27,8 +27,8 @@ const COUNTRY_ALIASES: Record<string, string[]> = {
   US: ['USA', 'US', 'America', 'United States of America'],
 };
 
-function typesOf(asset: Asset): Record<MediaType, boolean> {
-  const { kind, exif, fileName, width, height } = asset;
+function typesOf(asset: Asset, hasScreenshotTag?: boolean): Record<MediaType, boolean> {
+  const { kind, exif, width, height } = asset;
   return {
     photo: kind !== 'video',
     video: kind === 'video',
@@ -38,8 +38,7 @@ function typesOf(asset: Asset): Record<MediaType, boolean> {
     edited: asset.currentVersionId !== asset.originalVersionId,
     selfie: /\bfront\b/i.test(exif.lens ?? ''),
     panorama: kind !== 'video' && Boolean(width && height && width / height >= PANORAMA_RATIO),
-    // An iPhone names its screenshots as it does its photos.
-    screenshot: SCREENSHOT_NAME.test(fileName) || (/^IMG_\d+\.png$/i.test(fileName) && !exif.model),
+    screenshot: isScreenshot(asset, hasScreenshotTag),
   };
 }
 
@@ -78,14 +77,17 @@ interface Findings extends Sighting {
   place?: Place | null;
   /** Facet ids. */
   memberships?: string[];
+  hasScreenshotTag?: boolean;
 }
 
 export function entryOf(
   asset: Asset,
-  { place, memberships = [], labels = [], text = [] }: Findings,
+  { place, memberships = [], labels = [], text = [], hasScreenshotTag }: Findings,
 ) {
   const ids = [
-    ...Object.entries(typesOf(asset)).flatMap(([type, holds]) => (holds ? `type/${type}` : [])),
+    ...Object.entries(typesOf(asset, hasScreenshotTag)).flatMap(([type, holds]) =>
+      holds ? `type/${type}` : [],
+    ),
     ...dateFacets(dayOf(asset.takenAt), asset.lat),
     ...memberships,
     ...labels.map((label) => `thing/${label}`),

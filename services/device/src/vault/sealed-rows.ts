@@ -25,6 +25,8 @@ export interface SealedRows
     /** Whoever sets the coordinates sets this too, from `places.nameAt`. */
     placeName?: string | null;
     embeddedClip: { offset: number; length: number } | null;
+    /** Whether the file calls itself one. */
+    isScreenshot?: boolean;
   };
   asset_versions: { thumbHash: string };
   asset_parts: Omit<AssetPart, 'id' | 'role'>;

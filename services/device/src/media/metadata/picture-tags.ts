@@ -13,7 +13,7 @@ type Groups = Partial<Record<'exif' | 'xmp' | 'pngText', Group>>;
 const EXIF_TAGS = (
   'Make Model LensModel ExposureTime FNumber ISOSpeedRatings FocalLength MakerNote ' +
   'DateTime DateTimeOriginal DateTimeDigitized OffsetTime OffsetTimeOriginal OffsetTimeDigitized ' +
-  'SubSecTimeOriginal SubSecTimeDigitized InteroperabilityIndex ' +
+  'SubSecTimeOriginal SubSecTimeDigitized InteroperabilityIndex UserComment ' +
   'GPSLatitude GPSLatitudeRef GPSLongitude GPSLongitudeRef GPSDateStamp GPSTimeStamp'
 ).split(' ');
 
@@ -127,6 +127,9 @@ export async function readPictureTags(bytes: Buffer): Promise<PictureTags> {
         iso: listOf(exif.ISOSpeedRatings?.value)[0] ?? xmp.ISOSpeedRatings?.description,
         focalMm: ratio(value('FocalLength')),
       }),
+      isScreenshot: [exif, xmp].some(
+        (tags) => cleanText(tags.UserComment?.description) === 'Screenshot',
+      ),
       contentId: Array.isArray(makerNote) ? contentIdInMakerNote(Buffer.from(makerNote)) : null,
     },
   };
