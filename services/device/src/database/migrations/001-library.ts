@@ -68,6 +68,8 @@ create table assets (
   change bigint not null
 );
 create index assets_timeline on assets (account_id, day, taken_at, id) where deleted_at is null;
+create index assets_favourite on assets (account_id, day, taken_at, id)
+  where favourite and deleted_at is null;
 create index assets_deleted on assets (account_id, deleted_at, id) where deleted_at is not null;
 create index assets_changed on assets (account_id, change);
 
