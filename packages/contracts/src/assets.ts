@@ -91,7 +91,13 @@ export const assetSchema = z.object({
     .object({
       takenAt: z.string().optional(),
       place: z
-        .object({ lat: z.number(), lon: z.number(), placeName: z.string().nullable() })
+        .object({
+          lat: z.number(),
+          lon: z.number(),
+          placeName: z.string().nullable(),
+          /** Else a sidecar gave it. */
+          isInFile: z.boolean(),
+        })
         .nullish(),
     })
     .default({}),

@@ -63,6 +63,6 @@ export const correctionRequestSchema = z.object({
 });
 export type CorrectionRequest = z.infer<typeof correctionRequestSchema>;
 
-/** The assets that were not found. All others were corrected. */
-export const correctionReplySchema = z.object({ missingIds: z.array(z.string()) });
+/** The index of each correction whose asset was not found. All others were made. */
+export const correctionReplySchema = z.object({ missing: z.array(z.int()) });
 export type CorrectionReply = z.infer<typeof correctionReplySchema>;

@@ -81,6 +81,8 @@ export const townSchema = z.object({
   country: z.string(),
   lat: z.number(),
   lon: z.number(),
+  /** An IANA name. */
+  timeZone: z.string(),
 });
 export type Town = z.infer<typeof townSchema>;
 export const townListSchema = z.object({ towns: z.array(townSchema) });

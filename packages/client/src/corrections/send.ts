@@ -1,6 +1,5 @@
 import {
   type Correction,
-  type CorrectionReply,
   correctionReplySchema,
   type CorrectionSource,
   MAX_BATCH_SIZE,
@@ -34,11 +33,12 @@ export async function correctAssets(
   session: Pick<Session, 'call'>,
   source: CorrectionSource,
   all: Correction[],
-): Promise<CorrectionReply> {
+): Promise<{ missingIds: string[] }> {
   const missingIds: string[] = [];
   for (const corrections of batchesOf(all)) {
     const reply = await session.call('POST', '/assets/corrections', { source, corrections });
-    missingIds.push(...readReply(correctionReplySchema, reply).missingIds);
+    const { missing } = readReply(correctionReplySchema, reply);
+    missingIds.push(...missing.flatMap((at) => corrections[at]?.assetId ?? []));
   }
   return { missingIds };
 }

@@ -4,16 +4,18 @@ import { type AssetKind, type DateHints, EMPTY_EXIF, type PartRole } from '@hear
 import { pick } from 'es-toolkit';
 import { passAlbumsOn } from '../albums/writes';
 import type { KeyHolder } from '../context';
+import { passCorrectionsOn } from '../corrections/rows';
 import type { Database } from '../database/tables';
 import { showArrival } from '../edits/show-arrival';
 import { findFileByHash, findPartFiles } from '../files/queries';
 import { noteArrival } from '../folders/history';
 import { findFolder, moveIntoFolder } from '../folders/queries';
 import { enqueueAnalysis } from '../jobs/queue';
-import { guessTakenAt, type TakenAt } from '../media';
+import { guessTakenAt } from '../media';
 import { notFound } from '../not-found';
 import type { SealedRows } from '../vault/sealed-rows';
 import { findLoneHolders } from './queries';
+import { takenAtColumns } from './record';
 import {
   insertAsset,
   insertPart,
@@ -29,10 +31,6 @@ interface Placement {
   assetId: string;
   fileId: string;
   now: Date;
-}
-
-export function takenAtColumns({ epochMs, offsetMinutes }: TakenAt) {
-  return { taken_at: new Date(epochMs), taken_offset_minutes: offsetMinutes };
 }
 
 /** The asset that holds the original with this hash. */
@@ -106,17 +104,21 @@ export async function addAsset(
   return assetId;
 }
 
-/** Removes assets that have become one with `heirId`, which gets their albums and favourite mark. */
+/**
+ * Removes assets that have become one with `heirId`, which gets their albums, corrections and
+ * favourite mark.
+ */
 export async function replaceAssets(
   tx: Database,
-  accountId: string,
-  assets: { id: string; favourite: boolean }[],
+  holder: KeyHolder,
+  assets: { id: string; favourite: boolean; sealed: Buffer }[],
   heirId: string,
 ): Promise<void> {
   const ids = assets.map((asset) => asset.id);
   if (ids.length > 0) {
     await passAlbumsOn(tx, ids, heirId);
-    await removeAssets(tx, accountId, ids);
+    await passCorrectionsOn(tx, holder, assets, heirId);
+    await removeAssets(tx, holder.accountId, ids);
   }
   await updateAsset(tx, heirId, assets.some((asset) => asset.favourite) ? { favourite: true } : {});
 }
@@ -142,7 +144,7 @@ export async function addPart(
   const lone = await findLoneHolders(tx, fileId, assetId);
   const folderId = lone.find((asset) => asset.folder_id)?.folder_id;
   const absorbed = lone.filter((asset) => !asset.folder_id || asset.folder_id === folderId);
-  await replaceAssets(tx, accountId, absorbed, assetId);
+  await replaceAssets(tx, holder, absorbed, assetId);
 
   const moved = folderId && (await moveIntoFolder(tx, assetId, folderId));
   if (!moved) return;

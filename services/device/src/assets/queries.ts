@@ -168,8 +168,8 @@ export const mayJoin = (folderId: Expression<unknown>, hostId: Expression<unknow
  * holds it too. None can while the host is in Recently deleted.
  */
 export async function findLoneHolders(db: Database, fileId: string, hostId: string) {
-  const { rows } = await sql<{ id: string; favourite: boolean; folder_id: string | null }>`
-    select assets.id, favourite, folder_id
+  const { rows } = await sql<Pick<AssetRow, 'id' | 'favourite' | 'folder_id' | 'sealed'>>`
+    select assets.id, favourite, folder_id, assets.sealed
     from asset_parts join assets on assets.id = asset_id
     where file_id = ${fileId} and deleted_at is null
       and (select count(*) from asset_parts where asset_id = assets.id) = 1

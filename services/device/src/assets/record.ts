@@ -1,14 +1,21 @@
-import type { Asset, AssetPart } from '@hearthroll/contracts';
-import { DateTime, FixedOffsetZone } from 'luxon';
+import { type Asset, type AssetPart, changesPicture } from '@hearthroll/contracts';
+import { correctedFields } from '../corrections/ranking';
+import type { TakenAt } from '../media';
+import { formatTakenAt } from '../media/taken-at';
 import type { AccountKey } from '../vault/account-key';
 import type { AssetRow } from './queries';
 
-export function takenAtOf(row: Pick<AssetRow, 'taken_at' | 'taken_offset_minutes'>): string {
-  const zone = FixedOffsetZone.instance(row.taken_offset_minutes);
-  const local = DateTime.fromJSDate(row.taken_at, { zone }) as DateTime<true>;
-  // `Z` would say that the place's offset is not known.
-  return local.toISO({ suppressMilliseconds: true }).replace('Z', '+00:00');
+type DateColumns = Pick<AssetRow, 'taken_at' | 'taken_offset_minutes'>;
+
+export function takenAtColumns({ epochMs, offsetMinutes }: TakenAt): DateColumns {
+  return { taken_at: new Date(epochMs), taken_offset_minutes: offsetMinutes };
 }
+
+export function takenAtIn(row: DateColumns): TakenAt {
+  return { epochMs: row.taken_at.getTime(), offsetMinutes: row.taken_offset_minutes };
+}
+
+export const takenAtOf = (row: DateColumns): string => formatTakenAt(takenAtIn(row));
 
 /** Opens a row's sealed columns and gives the record that the API speaks of. */
 export function toAsset(key: AccountKey, row: AssetRow): Asset {
@@ -21,7 +28,8 @@ export function toAsset(key: AccountKey, row: AssetRow): Asset {
   }
   if (!original) throw new Error('An asset has no original');
 
-  const { exif, lat, lon, placeName = null, embeddedClip } = key.open('assets', row);
+  const described = key.open('assets', row);
+  const { exif, embeddedClip } = described;
   const shown =
     row.version_sealed &&
     key.open('asset_versions', { id: row.current_version_id, sealed: row.version_sealed });
@@ -35,11 +43,7 @@ export function toAsset(key: AccountKey, row: AssetRow): Asset {
     height: row.height,
     durationMs: row.duration_ms,
     exif,
-    lat,
-    lon,
-    placeName,
-    caption: null,
-    uncorrected: {},
+    ...correctedFields(described, row.edit),
     folderId: row.folder_id,
     originalVersionId: row.original_version_id,
     currentVersionId: row.current_version_id,
@@ -50,7 +54,9 @@ export function toAsset(key: AccountKey, row: AssetRow): Asset {
     favourite: row.favourite,
     parts,
     // The clip is neither turned nor cropped, so it waits for Revert to Original.
-    hasMotion: !row.edit && (embeddedClip !== null || parts.some(({ role }) => role === 'motion')),
+    hasMotion:
+      !changesPicture(row.edit) &&
+      (embeddedClip !== null || parts.some(({ role }) => role === 'motion')),
     pictureState: row.picture_state,
     pictureProblem: row.picture_problem,
     thumbHash: shown?.thumbHash ?? null,

@@ -48,7 +48,13 @@ export function findAssetsOfShot(tx: Database, shotKey: Buffer) {
   return tx
     .selectFrom('folder_files')
     .innerJoin('assets', 'assets.id', 'asset_id')
-    .select(['assets.id', 'original_version_id', 'current_version_id', 'favourite'])
+    .select([
+      'assets.id',
+      'original_version_id',
+      'current_version_id',
+      'favourite',
+      'assets.sealed',
+    ])
     .select(({ fn }) => [fn.max('turn').as('last_turn'), fn.max('millisecond').as('millisecond')])
     .where('shot_key', '=', shotKey)
     .where('deleted_at', 'is', null)

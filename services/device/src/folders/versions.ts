@@ -2,11 +2,13 @@
  * A camera folder's version history. A re-saved file becomes its asset's original, and the file
  * before it an earlier version. Each function runs inside `catalog.commit`.
  */
-import { isNotNil, maxBy, uniq } from 'es-toolkit';
-import { replaceAssets, takenAtColumns } from '../assets/intake';
+import { isNotNil, maxBy, omit, uniq } from 'es-toolkit';
+import { replaceAssets } from '../assets/intake';
 import { findAsset } from '../assets/queries';
+import { takenAtColumns } from '../assets/record';
 import { updateAsset } from '../assets/writes';
 import type { KeyHolder } from '../context';
+import { correctedTakenAt } from '../corrections/ranking';
 import type { Database } from '../database/tables';
 import { dropVersions } from '../edits/drop-versions';
 import { showArrival } from '../edits/show-arrival';
@@ -17,16 +19,18 @@ import * as history from './history';
 
 async function makeOriginal(
   tx: Database,
-  { key }: KeyHolder,
+  { accountId, key }: KeyHolder,
   assetId: string,
   file: history.Arrival,
 ) {
-  const { kind, takenAt, details } = key.open('folder_files', file);
+  const { kind, takenAt, details: own } = key.open('folder_files', file);
+  const asset = (await findAsset(tx, accountId, assetId)) ?? notFound('asset');
+  const details = { ...own, corrections: key.open('assets', asset).corrections };
   await history.setOriginalPart(tx, assetId, file.part_id);
   await updateAsset(tx, assetId, {
     original_version_id: file.id,
     kind,
-    ...takenAtColumns(takenAt),
+    ...takenAtColumns(correctedTakenAt(details) ?? takenAt),
     sealed: key.seal('assets', assetId, details),
   });
 }
@@ -68,7 +72,7 @@ export async function joinVersions(
   const asset = (await findAsset(tx, accountId, assetId)) ?? notFound('asset');
   const versionId = asset.original_version_id;
   const shotKey = key.keyedHash('pairing', `${folderId}/${shot.key}`);
-  const details = key.open('assets', asset);
+  const details = omit(key.open('assets', asset), ['corrections']);
   const sealed = key.seal('folder_files', versionId, { kind, takenAt, details });
   const hasArrived = await history.describeFile(tx, versionId, {
     shot_key: shotKey,
@@ -86,7 +90,7 @@ export async function joinVersions(
     const unread = await history.moveHistory(tx, id, first.id);
     for (const unreadId of unread) await enqueueAnalysis(tx, accountId, unreadId);
   }
-  await replaceAssets(tx, accountId, later, first.id);
+  await replaceAssets(tx, holder, later, first.id);
   const shown = await history.findArrival(tx, first.id, last.original_version_id);
   await makeOriginal(tx, holder, first.id, shown ?? notFound('version'));
   await showArrival(tx, first.id, last.current_version_id);

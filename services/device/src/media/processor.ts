@@ -1,7 +1,7 @@
 import { pick } from 'es-toolkit';
 import { formatOf } from './format';
 import { pairingClues, shotOf } from './pairing';
-import { resolveTakenAt } from './taken-at';
+import { dateOf } from './taken-at';
 import type { MediaProcessor } from './types';
 import { createWorkerPool } from './worker-pool';
 
@@ -25,7 +25,7 @@ export function createMediaProcessor({ concurrency, now }: MediaProcessorOptions
         ...type,
         ...pick(facts, ['width', 'height', 'durationMs', 'exif', 'lat', 'lon', 'embeddedClip']),
         isScreenshot: facts.isScreenshot,
-        takenAt: resolveTakenAt(facts, hints, now()),
+        ...dateOf(facts, hints, now()),
         pairing: pairingClues(type, facts, hints.filename),
         shot: shotOf(facts, hints.filename, now()),
         pictures: product,

@@ -1,13 +1,19 @@
-import { DAY_MS, MINUTE_MS, type DateHints } from '@hearthroll/contracts';
+import {
+  DAY_MS,
+  EARLIEST_YEAR,
+  LATEST_YEAR,
+  MINUTE_MS,
+  type DateHints,
+} from '@hearthroll/contracts';
 import { clamp } from 'es-toolkit';
 import { DateTime, FixedOffsetZone, IANAZone, type Zone } from 'luxon';
 import { timeInName } from './name-time';
 import { parseOffset, type Timestamp } from './timestamp';
-import type { TakenAt } from './types';
+import type { MediaReport, TakenAt } from './types';
 
-/** The years 1826 to 2200, in every zone. */
-const EARLIEST_MS = Date.UTC(1826, 0, 2);
-const LATEST_MS = Date.UTC(2200, 11, 30);
+/** Within those years in every zone. */
+const EARLIEST_MS = Date.UTC(EARLIEST_YEAR, 0, 2);
+const LATEST_MS = Date.UTC(LATEST_YEAR, 11, 30);
 
 /** Generous, because a board with no battery runs behind until it reaches a time server. */
 const MAX_AHEAD_MS = 365 * DAY_MS;
@@ -35,7 +41,7 @@ export function isPlausible({ clockMs, clock }: Timestamp, nowMs: number): boole
 /** Holds only real zones, by lower-case name, so that senders cannot make it grow. */
 const namedZones = new Map<string, Zone>();
 
-function parseZone(text: string | null | undefined): Zone | undefined {
+export function parseZone(text: string | null | undefined): Zone | undefined {
   if (!text) return undefined;
   const offset = parseOffset(text);
   if (offset !== null) return FixedOffsetZone.instance(offset);
@@ -46,7 +52,19 @@ function parseZone(text: string | null | undefined): Zone | undefined {
   return namedZones.get(name);
 }
 
-function place({ clockMs, clock }: Timestamp, zone: Zone): TakenAt {
+/** The first of these that names a zone or has an offset, or else UTC. */
+export function firstZoneOf(...sources: (Timestamp | string | null | undefined)[]): Zone {
+  for (const source of sources) {
+    if (typeof source === 'string') {
+      const zone = parseZone(source);
+      if (zone) return zone;
+    } else if (typeof source?.clock === 'number') return FixedOffsetZone.instance(source.clock);
+  }
+  return FixedOffsetZone.utcInstance;
+}
+
+/** A time that has an offset of its own keeps it. */
+export function inZone({ clockMs, clock }: Timestamp, zone: Zone): TakenAt {
   // Before standard time, zones were not whole minutes from UTC.
   const whole = (minutes: number) => Math.round(minutes) || 0;
   if (clock === 'utc') return { epochMs: clockMs, offsetMinutes: whole(zone.offset(clockMs)) };
@@ -56,34 +74,48 @@ function place({ clockMs, clock }: Timestamp, zone: Zone): TakenAt {
   return { epochMs: clockMs - offsetMinutes * MINUTE_MS, offsetMinutes };
 }
 
-const instant = (epochMs = NaN): Timestamp => ({ clockMs: Math.round(epochMs), clock: 'utc' });
+export const timestampOf = ({ epochMs, offsetMinutes }: TakenAt): Timestamp => ({
+  clockMs: epochMs + offsetMinutes * MINUTE_MS,
+  clock: offsetMinutes,
+});
 
-const dayOf = ({ epochMs, offsetMinutes }: TakenAt) =>
-  Math.floor((epochMs + offsetMinutes * MINUTE_MS) / DAY_MS);
+export function formatTakenAt({ epochMs, offsetMinutes }: TakenAt): string {
+  const zone = FixedOffsetZone.instance(offsetMinutes);
+  const local = DateTime.fromMillis(epochMs, { zone }) as DateTime<true>;
+  // `Z` would say that the place's offset is not known.
+  return local.toISO({ suppressMilliseconds: true }).replace('Z', '+00:00');
+}
+
+const instant = (epochMs = NaN): Timestamp => ({ clockMs: Math.round(epochMs), clock: 'utc' });
 
 /**
  * The date is the first of: the file's, the phone's library's, the name's, the file time, now.
  * The zone is the first of: the file's, that of its coordinates, the sender's, UTC.
  */
-export function resolveTakenAt(file: FileDates, hints: DateHints, nowMs: number): TakenAt {
-  const zone =
-    parseZone(file.placeZone) ?? parseZone(hints.timeZone) ?? FixedOffsetZone.utcInstance;
-  const firstOf = (...times: (Timestamp | null)[]) => {
-    const time = times.find((candidate) => candidate && isPlausible(candidate, nowMs));
-    return time ? place(time, zone) : null;
-  };
+export function dateOf(
+  file: FileDates,
+  hints: DateHints,
+  nowMs: number,
+): Pick<MediaReport, 'takenAt' | 'dating'> {
+  const zone = firstZoneOf(file.placeZone, hints.timeZone);
+  const firstOf = (...times: (Timestamp | null)[]) =>
+    times.find((candidate) => candidate && isPlausible(candidate, nowMs));
+  const dayOf = (time: Timestamp) => Math.floor(timestampOf(inZone(time, zone)).clockMs / DAY_MS);
 
-  const stated = firstOf(...file.times, instant(hints.libraryTimeMs));
-  if (stated) return stated;
+  function guess(): Timestamp {
+    const nameTime = timeInName(hints.filename);
+    const named = firstOf(nameTime);
+    const modified = firstOf(instant(hints.fileTimeMs));
+    if (nameTime?.dayOnly && named && modified && dayOf(named) === dayOf(modified)) return modified;
+    return named ?? modified ?? instant(clamp(nowMs, EARLIEST_MS, LATEST_MS));
+  }
 
-  const nameTime = timeInName(hints.filename);
-  const named = firstOf(nameTime);
-  const modified = firstOf(instant(hints.fileTimeMs));
-  if (nameTime?.dayOnly && named && modified && dayOf(named) === dayOf(modified)) return modified;
-  return named ?? modified ?? place(instant(clamp(nowMs, EARLIEST_MS, LATEST_MS)), zone);
+  const captured = firstOf(...file.times);
+  const time = captured ?? firstOf(instant(hints.libraryTimeMs)) ?? guess();
+  return { takenAt: inZone(time, zone), dating: { time, isInFile: Boolean(captured) } };
 }
 
 /** The date to show until the file has been read. */
 export function guessTakenAt(hints: DateHints, nowMs: number): TakenAt {
-  return resolveTakenAt({ times: [], placeZone: null }, hints, nowMs);
+  return dateOf({ times: [], placeZone: null }, hints, nowMs).takenAt;
 }

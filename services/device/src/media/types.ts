@@ -1,4 +1,5 @@
 import type { AssetKind, DateHints, Exif, PictureProblem } from '@hearthroll/contracts';
+import type { Timestamp } from './timestamp';
 
 /** A stored file's plaintext, which must never reach a disk, a log or a command line. */
 export interface MediaSource {
@@ -21,6 +22,13 @@ export interface TakenAt {
   offsetMinutes: number;
 }
 
+/** The time that a `TakenAt` was made from, before it was put in a zone. */
+export interface Dating {
+  time: Timestamp;
+  /** A capture time, and no guess. */
+  isInFile: boolean;
+}
+
 export interface Pictures {
   /** WebP. */
   thumbnail: Uint8Array;
@@ -38,6 +46,7 @@ export interface PairingClue {
 
 export interface MediaReport extends MediaType {
   takenAt: TakenAt;
+  dating: Dating;
   /** As displayed, after orientation. */
   width: number | null;
   height: number | null;

@@ -7,6 +7,10 @@ export interface Point {
   lon: number;
 }
 
+export interface NamedPoint extends Point {
+  placeName: string | null;
+}
+
 export interface Place {
   countryCode: string;
   /** Null far from any. */

@@ -1,10 +1,11 @@
 import { createRequire } from 'node:module';
 import type { Town } from '@hearthroll/contracts';
-import { pick } from 'es-toolkit';
+import zoneAt from '@photostructure/tz-lookup';
+import { pick, uniqBy } from 'es-toolkit';
 import { Tinypool } from 'tinypool';
 import type { Log } from '../log';
 import type * as worker from '../workers/places';
-import { countryName, placeName, type Point, townId } from './place';
+import { countryName, type NamedPoint, placeName, type Point, townId } from './place';
 
 const IDLE_MS = 10_000;
 
@@ -45,11 +46,24 @@ export function createPlaces(log: Log) {
       return place ? placeName(place) : null;
     },
 
+    /** Looks these up at once, and resolves to a function that gives any of them its name. */
+    async namerOf(points: Point[]): Promise<(point: Point) => NamedPoint> {
+      const keyOf = ({ lat, lon }: Point) => `${lat} ${lon}`;
+      const distinct = uniqBy(points, keyOf);
+      const found = await at(distinct);
+      const placeOf = new Map(distinct.map((point, index) => [keyOf(point), found[index]]));
+      return (point) => {
+        const place = placeOf.get(keyOf(point));
+        return { lat: point.lat, lon: point.lon, placeName: place ? placeName(place) : null };
+      };
+    },
+
     async findTowns(text: string): Promise<Town[]> {
       return (await run('townsNamed', text)).map((town) => ({
         ...pick(town, ['name', 'region', 'lat', 'lon']),
         id: townId(town),
         country: countryName(town.countryCode),
+        timeZone: zoneAt(town.lat, town.lon),
       }));
     },
 

@@ -1,8 +1,10 @@
 import { type DeviceTask, hasErrorCode } from '@hearthroll/contracts';
-import { correctType, takenAtColumns } from '../assets/intake';
+import { correctType } from '../assets/intake';
 import { findAsset } from '../assets/queries';
+import { takenAtColumns } from '../assets/record';
 import { updateAsset, updateVersion } from '../assets/writes';
 import type { Context, KeyHolder } from '../context';
+import { correctedTakenAt } from '../corrections/ranking';
 import type { Database } from '../database/tables';
 import { findVersionFile } from '../files/queries';
 import { openStoredFile, picturePaths } from '../files/stored-file';
@@ -50,9 +52,11 @@ export function createProcessingService(context: Context, media: MediaProcessor,
       await updateAsset(tx, assetId);
       return [];
     }
-    const { hints } = holder.key.open('assets', asset);
+    const { hints, corrections } = holder.key.open('assets', asset);
     const details = {
       hints,
+      corrections,
+      dating: report.dating,
       exif,
       lat,
       lon,
@@ -62,7 +66,11 @@ export function createProcessingService(context: Context, media: MediaProcessor,
       isScreenshot: report.isScreenshot,
     };
     const sealed = holder.key.seal('assets', assetId, details);
-    await updateAsset(tx, assetId, { kind, ...takenAtColumns(takenAt), sealed });
+    await updateAsset(tx, assetId, {
+      kind,
+      ...takenAtColumns(correctedTakenAt(details) ?? takenAt),
+      sealed,
+    });
     const keptId = await joinVersions(tx, holder, asset, report);
     return pairUp(tx, holder, keptId, report.pairing, new Date(now()));
   }

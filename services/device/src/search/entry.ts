@@ -98,7 +98,7 @@ export function entryOf(
     ...cameraFacets(asset.exif),
   ];
   const names = [asset, ...asset.parts].map((file) => file.fileName).join('\n');
-  const lines = text.join('\n').slice(0, MAX_TEXT_LENGTH);
+  const lines = `${asset.caption ?? ''}\n${text.join('\n').slice(0, MAX_TEXT_LENGTH)}`;
   const written = `${names}\n${lines}`;
   const splitAtCapitals = written.replace(/(?<=\p{Ll})(?=\p{Lu})/gu, ' ');
   return {

@@ -1,9 +1,10 @@
 import type { AssetPart, DateHints, Exif, UploadMetadata } from '@hearthroll/contracts';
 import type { AlbumSealed } from '../albums/tables';
+import type { Corrections } from '../corrections/layers';
 import type { FeedSealed } from '../feed/tables';
 import type { SharingSealed } from '../grants/tables';
 
-import type { PairingClue } from '../media';
+import type { Dating, PairingClue } from '../media';
 import type { SearchSealed } from '../search/tables';
 import type { VisionSealed } from '../vision/tables';
 
@@ -17,6 +18,9 @@ export interface SealedRows
   assets: {
     /** What the sender knew of the date, for when the file itself does not say. */
     hints: DateHints;
+    dating?: Dating;
+    /** All else here is the file's own. `corrections/ranking.ts` says what shows. */
+    corrections?: Corrections;
     /** From which `pairing_clues` is filled again after a restore. */
     pairing?: PairingClue[];
     exif: Exif;

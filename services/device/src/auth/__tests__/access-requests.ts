@@ -11,11 +11,11 @@ import { z } from 'zod';
 
 /** What each id names. In a path, `{id}` goes by the segment before it. */
 const KINDS = {
-  asset: ['assets', 'assetIds', 'coverAssetId'],
+  asset: ['assets', 'assetId', 'assetIds', 'coverAssetId'],
   version: ['versionId', 'currentVersionId'],
   part: ['partId'],
   file: ['cursor'],
-  contentHash: ['contentHashes', 'partOf'],
+  contentHash: ['contentHash', 'contentHashes', 'partOf'],
   upload: ['uploads'],
   album: ['albums'],
   folder: ['folders', 'folderId'],

@@ -1,0 +1,69 @@
+/** What a user and a sidecar have said of an asset. It is sealed beside what the file says. */
+import {
+  type Correction,
+  EARLIEST_YEAR,
+  HearthrollError,
+  LATEST_YEAR,
+} from '@hearthroll/contracts';
+import { isUndefined, omit, omitBy } from 'es-toolkit';
+import { inZone, isPlausible, parseZone, timestampOf } from '../media/taken-at';
+import { parseTimestamp, type Timestamp } from '../media/timestamp';
+import type { NamedPoint } from '../places/place';
+
+interface Layer {
+  takenAt?: Timestamp;
+  place?: NamedPoint | null;
+  caption?: string;
+}
+
+export interface Corrections {
+  user?: Layer;
+  /** `favourite` says that the mark has been set once, whatever became of it. */
+  sidecar?: Layer & { favourite?: true };
+}
+
+/** A correction whose time has been checked, and whose place has its name. */
+export type Change = Layer & Pick<Correction, 'favourite' | 'reset'>;
+
+function refuse(message: string): never {
+  throw new HearthrollError('BAD_REQUEST', message);
+}
+
+export function timeIn({ takenAt, timeZone }: Correction): Timestamp | undefined {
+  if (!takenAt) return timeZone ? refuse('timeZone goes with takenAt.') : undefined;
+  const time = parseTimestamp(takenAt) ?? refuse('takenAt is not in the calendar.');
+  if (time.clock === 'local' && /[+-]\d\d:\d\d$/.test(takenAt)) {
+    refuse('No time zone is more than 14 hours from UTC.');
+  }
+  if (!timeZone) return time;
+  const zone = parseZone(timeZone) ?? refuse('timeZone is neither an IANA name nor an offset.');
+  return timestampOf(inZone(time, zone));
+}
+
+export function withUserChange(before: Corrections, change: Change): Corrections {
+  const { takenAt, place, caption, reset = [] } = change;
+  const year = takenAt && new Date(takenAt.clockMs).getUTCFullYear();
+  if (year !== undefined && (year < EARLIEST_YEAR || year > LATEST_YEAR)) {
+    refuse(`A date must lie in the years ${EARLIEST_YEAR} to ${LATEST_YEAR}.`);
+  }
+  const given = omitBy({ takenAt, place, caption }, isUndefined);
+  return { ...before, user: { ...omit(before.user ?? {}, reset), ...given } };
+}
+
+/** Where a tool has no value, it writes a zero date, 0/0 or an empty text. */
+export function withSidecarChange(before: Corrections, change: Change, nowMs: number): Corrections {
+  const { takenAt, place } = change;
+  const given = {
+    takenAt: takenAt && isPlausible(takenAt, nowMs) ? takenAt : undefined,
+    place: place?.lat || place?.lon ? place : undefined,
+    caption: change.caption || undefined,
+    favourite: change.favourite || undefined,
+  };
+  return { ...before, sidecar: { ...before.sidecar, ...omitBy(given, isUndefined) } };
+}
+
+/** Of two assets that become one. Where both have a value, the heir's stays. */
+export const joined = (heir: Corrections, other: Corrections): Corrections => ({
+  user: { ...other.user, ...heir.user },
+  sidecar: { ...other.sidecar, ...heir.sidecar },
+});
