@@ -19,10 +19,12 @@ export function split(name: string): Name {
   return { stem: name.slice(0, name.length - ending.length), ending };
 }
 
-export function safeName(fileName: string): Name {
+/** With a `suffix`, it leaves room for that after any number. */
+export function safeName(fileName: string, suffix = ''): Name {
+  const spareBytes = suffix ? NUMBER_BYTES + suffix.length : 0;
   const { stem, ending } = split(fileName);
   // Shortened here, as the library would cut the ending off.
-  const short = truncate(stem, MAX_NAME_BYTES - utf8ToBytes(ending).length) + ending;
+  const short = truncate(stem, MAX_NAME_BYTES - spareBytes - utf8ToBytes(ending).length) + ending;
   const clean = (name: string) => split(sanitize(name, { replacement: '_' }) || '_');
   // A name that Windows reserves, such as AUX.JPG, would be replaced whole.
   return ending && !clean(short).ending ? clean(`_${short}`) : clean(short);

@@ -24,6 +24,10 @@ export const uploadMetadataSchema = z
     /** The hash of the original that this file belongs to. That file must be stored first. */
     partOf: contentHashSchema.optional(),
     role: partRoleSchema.optional(),
+    /** Of several assets with that original, the one that is meant. By default the first. */
+    hostId: idSchema.optional(),
+    /** For bytes that the account has: `copy` makes one more asset of them, outside any folder. */
+    ifKnown: z.enum(['skip', 'copy']).optional(),
     /** The camera folder to put it in. */
     folderId: idSchema.optional(),
   })

@@ -1,3 +1,4 @@
+import type { UploadMetadata } from '@hearthroll/contracts';
 import DataLoader from 'dataloader';
 import { type Insertable, sql } from 'kysely';
 import { anyOf } from '../assets/writes';
@@ -44,6 +45,22 @@ export type HeldFile = NonNullable<Awaited<ReturnType<typeof findFileByHash>>>;
 
 export function findFileByHash(db: Database, accountId: string, hashKey: Buffer) {
   return heldFiles(db, accountId).where('files.hash_key', '=', hashKey).executeTakeFirst();
+}
+
+/** The asset that a part joins: the first that holds its original, unless one of them is named. */
+export async function findHostId(
+  db: Database,
+  { accountId, key }: KeyHolder,
+  { partOf, hostId }: Pick<UploadMetadata, 'partOf' | 'hostId'>,
+) {
+  if (!partOf) return undefined;
+  let hosts = heldFiles(db, accountId).where(
+    'files.hash_key',
+    '=',
+    key.keyedHash('content', partOf),
+  );
+  if (hostId) hosts = hosts.where('assets.id', '=', hostId);
+  return (await hosts.executeTakeFirst())?.asset_id;
 }
 
 export function findFileById(db: Database, accountId: string, fileId: string) {

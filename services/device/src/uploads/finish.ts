@@ -2,7 +2,7 @@ import type { UploadMetadata } from '@hearthroll/contracts';
 import { addAsset, addPart } from '../assets/intake';
 import type { Context, KeyHolder } from '../context';
 import { paths } from '../disks/paths';
-import { findFileByHash, insertFile } from '../files/queries';
+import { findFileByHash, findHostId, insertFile } from '../files/queries';
 import { enqueue } from '../jobs/queue';
 import { guessType } from '../media';
 import type { IncomingFile } from './incoming-file';
@@ -21,7 +21,7 @@ export async function finishUpload(
   metadata: UploadMetadata,
 ): Promise<string> {
   const { accountId, key } = holder;
-  const { sha256: contentHash, filename: fileName, partOf, role } = metadata;
+  const { sha256: contentHash, filename: fileName, role } = metadata;
   const { kind, mimeType } = await guessType(file.head, fileName);
   const details = { contentHash, fileName, mimeType, byteSize: file.size };
   const hashKey = key.keyedHash('content', contentHash);
@@ -47,9 +47,10 @@ export async function finishUpload(
       checksum: file.checksum,
     });
     // A part whose original was purged meanwhile is kept as an asset of its own.
-    const host = partOf && (await findFileByHash(tx, accountId, key.keyedHash('content', partOf)));
-    if (!host || !role) return addAsset(tx, holder, { ...arrival, kind, hints: metadata }, details);
-    await addPart(tx, holder, { ...arrival, assetId: host.asset_id, role }, details);
-    return host.asset_id;
+    const assetId = await findHostId(tx, holder, metadata);
+    if (!assetId || !role)
+      return addAsset(tx, holder, { ...arrival, kind, hints: metadata }, details);
+    await addPart(tx, holder, { ...arrival, assetId, role }, details);
+    return assetId;
   });
 }

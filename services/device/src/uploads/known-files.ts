@@ -6,13 +6,14 @@ import {
   type UploadMetadata,
   type UploadStatus,
 } from '@hearthroll/contracts';
-import { addAsset, addPart, hostOf } from '../assets/intake';
+import { addAsset, addPart } from '../assets/intake';
 import { setDeletedAt } from '../assets/writes';
 import type { Context, KeyHolder } from '../context';
 import type { Database } from '../database/tables';
 import {
   findFileByHash,
   findFilesWithProgress,
+  findHostId,
   findPartFiles,
   findPurgedHashes,
   type HeldFile,
@@ -26,6 +27,9 @@ const deletedOnDevice = () =>
     'DELETED_ON_DEVICE',
     'This was deleted on the home device. Import it to bring it back.',
   );
+
+const hostOf = async (...args: Parameters<typeof findHostId>) =>
+  (await findHostId(...args)) ?? notFound('original for this part');
 
 export type Progress = UploadStatus & { size: number; metadata?: UploadMetadata };
 
@@ -45,6 +49,7 @@ export function statusOfStored(file: HeldFile): Progress {
 async function heldIn(db: Database, file: HeldFile, metadata: UploadMetadata) {
   const { folderId, intent, partOf } = metadata;
   if (partOf) return file;
+  if (!folderId && metadata.ifKnown === 'copy') return undefined;
   if (!folderId) return intent === 'backup' && file.is_passing ? undefined : file;
   const holder = await findHolderIn(db, folderId, file.id);
   return holder && { ...file, ...holder };
@@ -68,7 +73,7 @@ export async function reuseFile(
   const arrival = { fileId: file.id, now };
   if (partOf && role) {
     const details = await detailsOf(tx, holder, file, filename);
-    const assetId = await hostOf(tx, holder, partOf);
+    const assetId = await hostOf(tx, holder, metadata);
     await addPart(tx, holder, { ...arrival, assetId, role }, details);
     return assetId;
   }
@@ -108,7 +113,7 @@ export async function skipIfKnown(
 ): Promise<UploadStatus | undefined> {
   const { accountId } = holder;
   const hashKey = holder.key.keyedHash('content', metadata.sha256);
-  const hostId = metadata.partOf && (await hostOf(db, holder, metadata.partOf));
+  const hostId = metadata.partOf && (await hostOf(db, holder, metadata));
   const folderId = hostId ? undefined : metadata.folderId;
   const seen = await findFileByHash(db, accountId, hashKey);
   const held = seen && (await heldIn(db, seen, metadata));
