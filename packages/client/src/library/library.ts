@@ -41,10 +41,14 @@ export function createLibrary({ media, backup, storage }: LibraryOptions): Libra
     publish();
   }
 
-  function countOn(day: string): number {
+  function countOnDevice(day: string): number {
     const copy = held.get(day);
     const told = copy?.current ? 0 : (device.outline?.days.get(day)?.count ?? 0);
-    return Math.max(copy?.assets.size ?? 0, told) + phone.countOn(day);
+    return Math.max(copy?.assets.size ?? 0, told);
+  }
+
+  function countOn(day: string): number {
+    return countOnDevice(day) + phone.countOn(day);
   }
 
   function publish(): void {
@@ -108,6 +112,7 @@ export function createLibrary({ media, backup, storage }: LibraryOptions): Libra
       const position = day ? items.on(day.day).findIndex((item) => item.key === key) : -1;
       return day && position >= 0 ? day.start + position : -1;
     },
+    countOnDevice,
     async load(first, last) {
       await followJobs();
       await device.load(daysBetween(state.getState().days, first, last));

@@ -46,6 +46,8 @@ export interface Library {
   itemAt(index: number): TimelineItem | undefined;
   /** Where a loaded item now stands; -1 once it has gone. */
   indexOf(key: string): number;
+  /** A day's count without what is on this phone alone. The day need not be loaded. */
+  countOnDevice(day: string): number;
   /**
    * Loads the items from `first` to `last`: from the saved copy, else from the device. It never
    * rejects. The last few ranges asked for stay loaded; earlier ones may be given up.

@@ -1,13 +1,13 @@
-import type { Context, KeyHolder } from '../context';
+import type { Context } from '../context';
 import type { Feature } from '../feature';
-import { type CountedFacet, createDictionary } from './dictionary';
-import { createIndexer, type IndexerParts } from './indexer';
+import { createDictionary, type Dictionary } from './dictionary';
+import { createIndexer, type Indexer, type IndexerParts } from './indexer';
 import { searchRoutes } from './routes';
 import { createSearchService } from './service';
 import type { SearchIndex } from './types';
 
-/** What the index has counted in a library, once it has caught up with the latest changes. */
-export type CountFacets = (holder: KeyHolder) => Promise<CountedFacet[]>;
+/** For browsing by what the index has counted in a library. */
+export type FacetCounts = Pick<Indexer, 'catchUp'> & Pick<Dictionary, 'facetsOf'>;
 
 export function searchFeature(context: Context, parts: IndexerParts) {
   const dictionary = createDictionary(context);
@@ -16,14 +16,14 @@ export function searchFeature(context: Context, parts: IndexerParts) {
   const { describe, tasksOf, onTasksChange, close } = indexer;
   return {
     index: { describe, usePeople: dictionary.usePeople, useRanker: search.useRanker },
-    countFacets: async (holder: KeyHolder) => {
-      await indexer.catchUp(holder.accountId);
-      return dictionary.facetsOf(holder);
+    counts: {
+      catchUp: (accountId) => indexer.catchUp(accountId),
+      facetsOf: (holder) => dictionary.facetsOf(holder),
     },
     routes: (api) => searchRoutes(api, search, parts.places),
     jobs: {},
     tasksOf,
     onTasksChange,
     close,
-  } satisfies Feature & { index: SearchIndex; countFacets: CountFacets };
+  } satisfies Feature & { index: SearchIndex; counts: FacetCounts };
 }

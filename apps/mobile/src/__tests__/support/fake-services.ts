@@ -92,6 +92,7 @@ export function fakeLibrary() {
     state: createStore(() => ({ phase: 'ready', days: [], count: 0, revision: 0 })),
     itemAt: jest.fn(),
     indexOf: jest.fn(() => -1),
+    countOnDevice: jest.fn(() => 0),
     ...asyncMocks('load', 'refresh', 'close'),
   };
 }

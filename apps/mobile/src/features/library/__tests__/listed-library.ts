@@ -55,6 +55,8 @@ export function listedLibrary(first: TimelineItem[]) {
     show,
     itemAt: (index: number) => items[index],
     indexOf: (key: string) => items.findIndex((item) => item?.key === key),
+    // So that no memory turns up on the anniversary of a test's photos.
+    countOnDevice: () => 0,
     load: jest.fn<Promise<void>, [number, number]>(async () => {}),
     refresh: jest.fn(async () => {}),
     close: async () => {},
