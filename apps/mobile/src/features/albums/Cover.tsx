@@ -1,6 +1,7 @@
 import type { Asset } from '@hearthroll/contracts';
 import { radii } from '@hearthroll/design-tokens';
 import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles, useTheme } from '../../theme';
 import { blurUri } from '../pictures/blur';
@@ -17,18 +18,33 @@ interface CoverProps {
   large?: boolean;
 }
 
-export function Cover({ asset, icon: Icon, large }: CoverProps) {
-  const { ink } = useTheme().tones.info;
-  const styles = useStyles();
+/** Fills its parent. */
+export function CoverPicture({
+  asset,
+  large,
+  fallback,
+}: Omit<CoverProps, 'icon'> & { fallback?: ReactNode }) {
   const thumbnail = usePicture(asset, 'thumbnail', 'tile');
   const { layer: preview } = usePicture(large && thumbnail.layer ? asset : null, 'preview', 'tile');
   return (
+    <PictureStack
+      id={asset?.currentVersionId ?? ''}
+      blurUri={blurUri(asset?.thumbHash, thumbnail.step)}
+      layers={[thumbnail.layer, preview && { ...preview, keepsEveryPixel: false }]}
+      resizeMode="cover"
+      fallback={fallback}
+    />
+  );
+}
+
+export function Cover({ asset, icon: Icon, large }: CoverProps) {
+  const { ink } = useTheme().tones.info;
+  const styles = useStyles();
+  return (
     <View aria-hidden style={[styles.cover, large ? styles.large : styles.small]}>
-      <PictureStack
-        id={asset?.currentVersionId ?? ''}
-        blurUri={blurUri(asset?.thumbHash, thumbnail.step)}
-        layers={[thumbnail.layer, preview && { ...preview, keepsEveryPixel: false }]}
-        resizeMode="cover"
+      <CoverPicture
+        asset={asset}
+        large={large}
         fallback={<Icon size={large ? 36 : 24} strokeWidth={1.6} color={ink} />}
       />
     </View>
