@@ -17,6 +17,7 @@ import onboarding from './onboarding.json';
 import people from './people.json';
 import pictures from './pictures.json';
 import progress from './progress.json';
+import rediscover from './rediscover.json';
 import route from './route.json';
 import search from './search.json';
 import settings from './settings.json';
@@ -44,6 +45,7 @@ export const en = {
   people,
   pictures,
   progress,
+  rediscover,
   route,
   search,
   settings,
