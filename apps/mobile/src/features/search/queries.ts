@@ -7,19 +7,11 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { Language } from '../../i18n';
 import { FOLLOWS_LIBRARY, useAccountServices } from '../../services';
+import { today } from '../../utils/today';
 import { usePagedAssets } from '../grid';
-
-const MS_PER_MINUTE = 60_000;
 
 const useLibrarySearch = () => librarySearch(useAccountServices().session);
 const useLanguage = () => useTranslation().i18n.language as Language;
-
-function today(): string {
-  const now = new Date();
-  return new Date(now.getTime() - now.getTimezoneOffset() * MS_PER_MINUTE)
-    .toISOString()
-    .slice(0, 10);
-}
 
 export function useResults(search: Search, options: { enabled: boolean }) {
   const { assets } = useLibrarySearch();
@@ -59,7 +51,7 @@ export function usePlaces(query: Partial<PlaceQuery>) {
 }
 
 /** Indexing changes what a search finds without changing the library, so its end is watched for. */
-export function useUnindexedCount(): number {
+export function useRefetchOnceIndexed(): void {
   const { live } = useAccountServices().session;
   const queries = useQueryClient();
   useEffect(
@@ -70,5 +62,9 @@ export function useUnindexedCount(): number {
       }),
     [live, queries],
   );
-  return useStore(live, ({ tasks }) => countUnindexed(tasks));
+}
+
+export function useUnindexedCount(): number {
+  useRefetchOnceIndexed();
+  return useStore(useAccountServices().session.live, ({ tasks }) => countUnindexed(tasks));
 }
