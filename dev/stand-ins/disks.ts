@@ -86,7 +86,7 @@ export function createStandInDisks() {
     rmdir: guard(real.rmdir, 'rmdir', true),
     rm: guard(real.rm, 'rm', true),
     async open(path, flags, mode) {
-      await pass('open', path, { writes: flags !== 'r' });
+      await pass('open', path, { writes: flags === 'w' || flags === 'r+' });
       return guardHandle(await real.open(path, flags, mode), path);
     },
     async statfs(path) {

@@ -65,12 +65,12 @@ export function createForgetfulDisk({
     if (sync.existsSync(folder) && !sync.existsSync(noted(listingOf(folder)))) noteNames(folder);
   }
 
-  async function open(path: string, flags: 'r' | 'w' | 'r+', mode?: number) {
+  async function open(path: string, flags: 'r' | 'w' | 'r+' | number, mode?: number) {
     if (flags === 'w') {
       beforeRenaming(path);
       sync.closeSync(sync.openSync(path, 'a', mode));
     }
-    const inode = flags === 'r' ? undefined : pin(path);
+    const inode = flags === 'w' || flags === 'r+' ? pin(path) : undefined;
     if (inode && !sync.existsSync(noted(`${inode}.bytes`))) noteBytes(inode);
 
     const file = await fs.open(path, flags, mode);

@@ -32,5 +32,6 @@ export * from './tickets';
 export * from './timeline';
 export * from './updates';
 export * from './uploads';
+export * from './verification';
 export * from './versions';
 export * from './vision';

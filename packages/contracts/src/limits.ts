@@ -46,3 +46,9 @@ export const MAX_UPLOAD_ATTEMPTS = 5;
 export const RETRY_DELAYS_MS = [60_000, 5 * 60_000, 30 * 60_000] as const;
 
 export const RECENTLY_DELETED_DAYS = 30;
+
+/** One call verifies this much of each disk, or for this long, and then says how far it came. */
+export const MAX_VERIFY_BYTES = 64 * MIB;
+export const MAX_VERIFY_MS = 3000;
+/** Android refuses to prompt for more. */
+export const MAX_REMOVALS_PER_PROMPT = 2000;

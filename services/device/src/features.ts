@@ -1,6 +1,7 @@
 import { albumsFeature } from './albums/feature';
 import type { AuthService } from './auth/service';
 import type { Context } from './context';
+import { correctionsFeature } from './corrections/feature';
 import type { DeviceOptions } from './device';
 import { editsFeature } from './edits/feature';
 import type { Erasure } from './family/erasure';
@@ -18,6 +19,7 @@ import type { RemoteService } from './remote/service';
 import { restoreFeature } from './restore/feature';
 import { searchFeature } from './search/feature';
 import type { UploadService } from './uploads/service';
+import { verificationFeature } from './verification/feature';
 import { visionFeature } from './vision/feature';
 
 interface Parts {
@@ -49,6 +51,7 @@ export function createFeatures(context: Context, library: Parts) {
     playback,
     grants,
     edits,
+    correctionsFeature(context, parts),
     albums,
     folders,
     links,
@@ -57,6 +60,7 @@ export function createFeatures(context: Context, library: Parts) {
     feed,
     health,
     restore,
+    verificationFeature(context),
   ];
   const jobs = {
     ...edits.jobs,

@@ -3,7 +3,8 @@ import * as fs from 'node:fs/promises';
 
 /** All that the device asks of the system about its disks and boot medium, as Node names it. */
 export interface FileSystem {
-  open: (path: string, flags: 'r' | 'w' | 'r+', mode?: number) => Promise<fs.FileHandle>;
+  /** Flags are given as a number only for reading. */
+  open: (path: string, flags: 'r' | 'w' | 'r+' | number, mode?: number) => Promise<fs.FileHandle>;
   readFile: (path: string) => Promise<Buffer>;
   writeFile: (
     path: string,

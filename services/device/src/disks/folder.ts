@@ -86,7 +86,7 @@ export class Folder {
     return (await this.entries(path))?.map((entry) => entry.name);
   }
 
-  open(path: string, mode: 'r' | 'w' | 'r+'): Promise<FileHandle> {
+  open(path: string, mode: 'r' | 'w' | 'r+' | number): Promise<FileHandle> {
     const open = () => this.#fs.open(this.#at(path), mode, OWNER_ONLY_FILE);
     return mode === 'w' ? this.#inItsFolder(path, open) : open();
   }
