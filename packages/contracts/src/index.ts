@@ -20,6 +20,7 @@ export * from './languages';
 export * from './limits';
 export * from './media-names';
 export * from './people';
+export * from './rediscover';
 export * from './relay';
 export * from './routes';
 export * from './search';
