@@ -15,6 +15,7 @@ import type { MediaProcessor } from './media';
 import type { Places } from './places/service';
 import { createPlayback } from './playback/service';
 import type { ProcessingService } from './processing/service';
+import { rediscoverFeature } from './rediscover/feature';
 import type { RemoteService } from './remote/service';
 import { restoreFeature } from './restore/feature';
 import { searchFeature } from './search/feature';
@@ -43,6 +44,7 @@ export function createFeatures(context: Context, library: Parts) {
   const folders = foldersFeature(context);
   const links = linksFeature(context, parts);
   const search = searchFeature(context, parts);
+  const rediscover = rediscoverFeature(context, search.counts);
   const vision = visionFeature(context, { ...parts, search: search.index });
   const feed = feedFeature(context, parts);
   const health = healthFeature(context, parts);
@@ -56,6 +58,7 @@ export function createFeatures(context: Context, library: Parts) {
     folders,
     links,
     search,
+    rediscover,
     vision,
     feed,
     health,

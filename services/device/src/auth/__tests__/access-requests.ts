@@ -43,6 +43,7 @@ const SAMPLES = {
   secretHalf: undefined,
   invitation: undefined,
   sha256: '0'.repeat(64),
+  today: '2030-06-15',
   username: 'newcomer',
   version: '9.9.9',
   'upload-length': '9',
