@@ -39,6 +39,7 @@ const TIFF_TAGS = {
   DateTimeOriginal: 36867,
   OffsetTimeOriginal: 36881,
   FocalLength: 37386,
+  UserComment: 0x9286,
   MakerNote: 37500,
   PhotoshopLayers: 37724,
   Interop: 40965,

@@ -14,6 +14,8 @@ interface Canvas {
   height?: number;
   /** Random unless given. The stored top left quarter is white, to show which way is up. */
   colour?: Rgb;
+  /** The path of a picture to show instead. */
+  picture?: string;
 }
 
 export interface PhotoOptions extends Canvas {
@@ -25,6 +27,8 @@ export interface PhotoOptions extends Canvas {
   make?: string;
   model?: string;
   lens?: string;
+  /** An iPhone writes `Screenshot`. */
+  comment?: string;
   /** EXIF's, 1 to 8. */
   orientation?: number;
   /** A Live Photo's identifier. */
@@ -33,7 +37,8 @@ export interface PhotoOptions extends Canvas {
   adobeRgb?: boolean;
 }
 
-function paint({ width = 400, height = 300, colour }: Canvas): Sharp {
+function paint({ width = 400, height = 300, colour, picture }: Canvas): Sharp {
+  if (picture) return sharp(picture).resize(width, height);
   const fill = colour ?? [randomInt(200), randomInt(200), randomInt(200)];
   const data = Buffer.alloc(width * height * 3, Buffer.from(fill));
   for (let row = 0; row < height >> 1; row++) {
@@ -62,6 +67,7 @@ function exifFields(options: PhotoOptions): TiffFields {
         DateTimeOriginal: takenAt?.replaceAll('-', ':').replace('T', ' '),
         OffsetTimeOriginal: offset,
         LensModel: lens,
+        UserComment: options.comment && Buffer.from(`ASCII\0\0\0${options.comment}`),
         MakerNote: contentId && appleMakerNote(contentId),
         ImageUniqueID: randomUUID().replaceAll('-', ''),
         Interop: options.adobeRgb ? { fields: { InteropIndex: 'R03' } } : undefined,
