@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import type { LocalPage, PreparedFile } from '@hearthroll/client';
+import type { LocalPage, LocalStanding, PreparedFile } from '@hearthroll/client';
 import { HearthrollError } from '@hearthroll/contracts';
 import type { PhoneAlbum } from '@hearthroll/mobile/src/platform/types';
 import { countBy, memoize, omit } from 'es-toolkit';
@@ -33,6 +33,7 @@ const pageQuerySchema = z.object({
   cursor: z.coerce.number().int().min(0).default(0),
 });
 const addressSchema = z.object({ host: z.string(), port: z.coerce.number() });
+const idsSchema = z.object({ localIds: z.array(z.string()) });
 const receivedFileSchema = z.object({ fileName: z.string().min(1), receipt: z.int() });
 const newItemSchema = z.object({
   original: receivedFileSchema,
@@ -111,6 +112,24 @@ export function phoneApi({ state, roll, forwarder, ...hooks }: Parts): Router {
     const parts = motion && [{ role: 'motion' as const, ...redeem(motion) }];
     await roll.add([{ ...file, ...details, ...(await readLibraryDetails(file.content)), parts }]);
     response.status(201).json({});
+  });
+
+  api.post('/roll/standings', express.json(), (request, response) => {
+    const wanted = new Set(idsSchema.parse(request.body).localIds);
+    const found = visibleItems().filter(({ localId }) => wanted.has(localId));
+    response.json(
+      found.map(({ localId, modifiedMs }): LocalStanding => ({
+        localId,
+        modifiedMs,
+        isRemovable: true,
+        hasUnlistedFiles: false,
+      })),
+    );
+  });
+
+  api.delete('/roll', express.json(), async (request, response) => {
+    await roll.remove(idsSchema.parse(request.body).localIds);
+    response.json({});
   });
 
   api.get('/roll/:localId', (request, response) => {

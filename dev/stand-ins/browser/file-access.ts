@@ -4,8 +4,7 @@ import { delay } from 'es-toolkit';
 import { PHONE_API, SLOW_BYTES_PER_MS, type RollItemDetails } from '../../preview/protocol';
 import { exchange, headersOf } from './exchange';
 import { PICKED_PREFIX, pickedFile } from './file-picker';
-import { askPhone, failingAs, phoneState } from './phone-state';
-import { assertPhotoAccess } from './photo-library';
+import { askPhone, assertPhotoAccess, failingAs, phoneState } from './phone-state';
 
 const FILE_GONE = 'The file is no longer there.';
 const SLOW_PROGRESS_MS = 250;

@@ -13,6 +13,12 @@ export const phoneState = await new Promise<StoreApi<PhoneState>>((resolve) => {
   };
 });
 
+export function assertPhotoAccess(): void {
+  if (!['full', 'limited'].includes(phoneState.getState().access.level)) {
+    throw new HearthrollError('PHOTO_ACCESS_DENIED', 'The app may not read this phone’s photos.');
+  }
+}
+
 /** Runs `work`, and turns a browser's own failure into the one that a port promises. */
 export async function failingAs<T>(
   code: ErrorCode,

@@ -1,9 +1,17 @@
-import { HearthrollError } from '@hearthroll/contracts';
+import { HearthrollError, MAX_REMOVALS_PER_PROMPT } from '@hearthroll/contracts';
 import type { PhotoAccess, PhotoLibrary } from '@hearthroll/mobile/src/platform/types';
 import { isEqual } from 'es-toolkit';
 import { PHONE_API, SAVED_ALBUM } from '../../preview/protocol';
+import { files } from './file-access';
 import { cachedFileAt, keepInCache } from './file-cache';
-import { askPhone, failingAs, phoneState, setConditions, tellPhone } from './phone-state';
+import {
+  askPhone,
+  assertPhotoAccess,
+  failingAs,
+  phoneState,
+  setConditions,
+  tellPhone,
+} from './phone-state';
 
 const ANSWERS = {
   full: 'Allow full access',
@@ -11,29 +19,27 @@ const ANSWERS = {
   denied: 'Don’t allow',
 };
 
-/** Stands in for the system's prompt, and for the app's page in the system's settings. */
-async function askForAccess(question: string): Promise<void> {
+/** Stands in for a prompt of the system's. Escape answers with nothing. */
+async function prompt<Answer extends string>(question: string, labels: Record<Answer, string>) {
   const dialog = document.body.appendChild(document.createElement('dialog'));
   dialog.className = 'system-prompt';
   dialog.ariaLabel = question;
   dialog.appendChild(document.createElement('p')).textContent = question;
-  for (const [level, label] of Object.entries(ANSWERS)) {
+  for (const [answer, label] of Object.entries<string>(labels)) {
     const button = dialog.appendChild(document.createElement('button'));
     button.textContent = label;
-    button.onclick = () => dialog.close(level);
+    button.onclick = () => dialog.close(answer);
   }
   dialog.showModal();
   await new Promise((resolve) => (dialog.onclose = resolve));
   dialog.remove();
-
-  const level = dialog.returnValue as PhotoAccess['level'] | '';
-  if (level) await setConditions({ access: { level, keepsLocation: true } });
+  return dialog.returnValue as Answer | '';
 }
 
-export function assertPhotoAccess(): void {
-  if (!['full', 'limited'].includes(phoneState.getState().access.level)) {
-    throw new HearthrollError('PHOTO_ACCESS_DENIED', 'The app may not read this phone’s photos.');
-  }
+/** Also stands in for the app's page in the system's settings. */
+async function askForAccess(question: string): Promise<void> {
+  const level = await prompt(question, ANSWERS);
+  if (level) await setConditions({ access: { level, keepsLocation: true } });
 }
 
 async function handOver(file: File) {
@@ -79,6 +85,26 @@ export const photos: PhotoLibrary = {
   async list({ albumId = '', cursor = '0' }) {
     assertPhotoAccess();
     return askPhone(`/roll?${new URLSearchParams({ albumId, cursor })}`, 'FILE_UNREADABLE');
+  },
+
+  async inspect(localIds) {
+    assertPhotoAccess();
+    return tellPhone('POST', '/roll/standings', { localIds });
+  },
+
+  measure: (ref, options) => files.prepare(ref, { ...options, allowNetwork: false }),
+
+  async remove(localIds) {
+    if (localIds.length > MAX_REMOVALS_PER_PROMPT) {
+      throw new HearthrollError('REMOVAL_FAILED', 'Too many items for one prompt.');
+    }
+    const these = localIds.length === 1 ? 'this item' : `${localIds.length} items`;
+    const answer = await prompt(`Allow “Hearthroll” to delete ${these}?`, {
+      decline: 'Don’t allow',
+      remove: 'Delete',
+    });
+    if (answer === 'remove') await tellPhone('DELETE', '/roll', { localIds });
+    return answer === 'remove';
   },
 
   pictureUri: (localId) => `${location.origin}${PHONE_API}/roll/${localId}/picture`,

@@ -8,6 +8,7 @@ export * from './disks';
 export * from './family';
 export * from './feed';
 export * from './folders';
+export * from './free-space';
 export * from './library';
 export * from './links';
 export * from './playback';

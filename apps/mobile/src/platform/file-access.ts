@@ -12,7 +12,7 @@ export const STAGING_FOLDER = 'staging';
 
 const EXTENSION = /\.[^.]*$/;
 
-async function requireOriginals(): Promise<void> {
+export async function requireOriginals(): Promise<void> {
   if ((await requireAccess()).keepsLocation) return;
   throw new HearthrollError(
     'LOCATION_ACCESS_MISSING',

@@ -11,6 +11,7 @@ import { installNotes } from './storage';
 import type { PhotoAccess } from './types';
 
 const ANDROID_10 = 29;
+const ANDROID_11 = 30;
 const ANDROID_13 = 33;
 const ANDROID_14 = 34;
 
@@ -41,6 +42,11 @@ const allPhotos = (): Permission[] =>
 /** Before Android 10, adding to the library means writing into a shared folder. */
 export const savesToSharedFolder = () => Platform.OS === 'android' && !isAtLeast(ANDROID_10);
 
+/** Before Android 11, an app that may write removes photos with no prompt at all. */
+export const promptsToRemove = () => Platform.OS === 'ios' || isAtLeast(ANDROID_11);
+
+const askToWrite = async () => (await PermissionsAndroid.request(WRITING)) === 'granted';
+
 const android = {
   async level(): Promise<PhotoAccess['level']> {
     const granted = await Promise.all(allPhotos().map(has));
@@ -61,8 +67,7 @@ const android = {
     await installNotes.setItem(HAS_ASKED, 'yes');
   },
 
-  askToAdd: async () =>
-    !savesToSharedFolder() || (await PermissionsAndroid.request(WRITING)) === 'granted',
+  askToAdd: async () => !savesToSharedFolder() || askToWrite(),
 };
 
 const ios: typeof android = {
@@ -92,6 +97,10 @@ export async function requireAccess(): Promise<PhotoAccess> {
   const access = await readAccess();
   if (!allowsUse(access.level)) throw refused();
   return access;
+}
+
+export async function requireWriting(): Promise<void> {
+  if (!(await askToWrite())) throw refused();
 }
 
 export async function requireAdding(): Promise<void> {

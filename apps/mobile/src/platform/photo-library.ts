@@ -3,8 +3,9 @@ import { noop } from 'es-toolkit';
 import { Linking, Platform } from 'react-native';
 import { NativeHearthroll } from '../../specs/NativeHearthroll';
 import { callNative } from './faults';
-import { files, STAGING_FOLDER } from './file-access';
+import { files, requireOriginals, STAGING_FOLDER } from './file-access';
 import { absolute, copyIn } from './file-cache';
+import { runJob } from './native-job';
 import {
   askForAccess,
   readAccess,
@@ -12,7 +13,8 @@ import {
   requireAdding,
   savesToSharedFolder,
 } from './photo-access';
-import { listAlbums, listPage } from './photo-listing';
+import { inspectItems, listAlbums, listPage } from './photo-listing';
+import { removeItems } from './photo-removal';
 import type { PhotoLibrary } from './types';
 
 async function readLibrary<Result>(read: () => Promise<Result>): Promise<Result> {
@@ -29,6 +31,17 @@ export const photos: PhotoLibrary = {
 
   list: (query) => readLibrary(() => listPage(query)),
   albums: () => readLibrary(listAlbums),
+  inspect: (localIds) => readLibrary(() => inspectItems(localIds)),
+  remove: (...args) => callNative('REMOVAL_FAILED', () => removeItems(...args)),
+
+  async measure(ref, options) {
+    await requireOriginals();
+    return runJob(
+      options.signal,
+      (job) => NativeHearthroll.measure(job, ref),
+      ({ fraction }) => options.onProgress('hashing', fraction),
+    );
+  },
 
   // `<Image>` and the player both open ph:// and content:// URIs, and show a video's first frame.
   pictureUri: (localId) => localId,

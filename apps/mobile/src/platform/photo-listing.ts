@@ -1,4 +1,4 @@
-import type { LocalItem, LocalPage, LocalSource } from '@hearthroll/client';
+import type { LocalItem, LocalPage, LocalSource, LocalStanding } from '@hearthroll/client';
 import {
   CameraRoll,
   type GetPhotosParams,
@@ -52,9 +52,25 @@ function positionAfter(after: string | undefined, { node }: PhotoIdentifier): Po
   return isIos && node.timestamp > 0 ? { after, toTime } : { after };
 }
 
+/**
+ * iOS moves its modification date for a favourite or a face scan, but never changes an original.
+ * Following that date would download a library from iCloud again and again.
+ */
+const modifiedMsOf = ({ hasEdit, modifiedMs }: ItemDetails) =>
+  isIos && !hasEdit ? 0 : Math.round(modifiedMs);
+
+export async function inspectItems(localIds: string[]): Promise<LocalStanding[]> {
+  return (await NativeHearthroll.describeItems(localIds)).map((details) => ({
+    localId: details.uri,
+    modifiedMs: modifiedMsOf(details),
+    isRemovable: details.isRemovable,
+    hasUnlistedFiles: details.hasUnlistedFiles,
+  }));
+}
+
 function toItem({ node }: PhotoIdentifier, details: ItemDetails): LocalItem {
   const isVideo = /^video/.test(node.type);
-  const fileTimeMs = Math.round(node.modificationTimestamp * 1000);
+  const fileTimeMs = Math.round(details.modifiedMs);
   const takenMs = details.takenMs === undefined ? null : Math.round(details.takenMs);
   return {
     localId: node.image.uri,
@@ -63,9 +79,7 @@ function toItem({ node }: PhotoIdentifier, details: ItemDetails): LocalItem {
     byteSize: node.image.fileSize,
     // For a file with no date, camera-roll gives the day it was added, and old Androids its time.
     libraryTimeMs: !isIos && takenMs === fileTimeMs ? null : takenMs,
-    // iOS moves its modification date for a favourite or a face scan, but never changes an
-    // original. Following that date would download a library from iCloud again and again.
-    modifiedMs: isIos && !details.hasEdit ? 0 : fileTimeMs,
+    modifiedMs: modifiedMsOf(details),
     durationMs: isVideo && details.durationMs > 0 ? Math.round(details.durationMs) : null,
   };
 }

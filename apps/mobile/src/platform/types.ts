@@ -3,9 +3,9 @@ import type {
   ClientPorts,
   FilePicker,
   FeedPorts,
+  FreeableLibrary,
   PhoneRadio,
   KeyValueStore,
-  LocalSource,
   NetworkKind,
   Resource,
 } from '@hearthroll/client';
@@ -26,7 +26,14 @@ export interface PhoneAlbum {
   count: number;
 }
 
-export interface PhotoLibrary extends LocalSource {
+export interface RemovalQuestion {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel: string;
+}
+
+export interface PhotoLibrary extends FreeableLibrary {
   access(): Promise<PhotoAccess>;
   /** Shows the system's prompt, where it will still show one. */
   requestAccess(): Promise<PhotoAccess>;
@@ -41,6 +48,11 @@ export interface PhotoLibrary extends LocalSource {
   copyToCache(ref: string, path: string, signal: AbortSignal): Promise<void>;
   /** Adds a downloaded file to the phone's library, unchanged, with its Live clip if it has one. */
   save(file: { uri: string; kind: 'photo' | 'video'; motionUri?: string }): Promise<void>;
+  /**
+   * Removes up to `MAX_REMOVALS_PER_PROMPT` items through the system's prompt. False if the person
+   * declines. Before Android 11 the system has no such prompt, so `question` is asked instead.
+   */
+  remove(localIds: string[], question: RemovalQuestion): Promise<boolean>;
 }
 
 export interface NetworkMonitor {

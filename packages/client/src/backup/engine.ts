@@ -202,6 +202,20 @@ export function createBackupEngine(options: BackupOptions): BackupEngine & Manua
       ),
     remove: (localIds) => replaceJobs(localIds, []),
 
+    forget(localIds) {
+      // A scan under way may have listed them before they left, and would queue them as new.
+      scanning.interrupt();
+      return replaceJobs(localIds, []);
+    },
+
+    sendAgain(localIds) {
+      const queuedAtMs = Date.now();
+      for (const job of localIds.map((localId) => queue.jobs.get(localId))) {
+        if (job?.state === 'done') queue.put(newJob(job, queuedAtMs, job.contentHash));
+      }
+      advance();
+    },
+
     async run(signal) {
       if (signal?.aborted) return;
       await new Promise<void>((resolve) => {

@@ -23,8 +23,6 @@ export interface Job extends UploadJob {
   staged: StagedPart | null;
   /** The parts of an unfinished job that the device already holds. */
   stored: readonly StoredPart[];
-  /** The hashes of a finished job's further parts. */
-  partHashes: readonly string[];
 }
 
 const NONE = [] as const;

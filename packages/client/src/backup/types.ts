@@ -34,6 +34,8 @@ export interface UploadJob extends LocalItem {
   assetId: string | null;
   /** The original's hash, once it is known. */
   contentHash: string | null;
+  /** The hashes of a finished job's further parts. */
+  partHashes: readonly string[];
   bytesSent: number;
   total: number;
   state: 'queued' | 'sending' | 'paused' | 'done' | 'failed';
@@ -153,4 +155,8 @@ export interface BackupEngine {
   updateSettings(change: Partial<BackupSettings>): Promise<void>;
   /** Tries one faulted job again now, or all of them. */
   retry(localId?: string): void;
+  /** Starts those of the jobs afresh that are done, since they turned out not to be. */
+  sendAgain(localIds: string[]): void;
+  /** Drops the jobs of items that have left the phone, which a scan with limited access cannot. */
+  forget(localIds: string[]): Promise<void>;
 }

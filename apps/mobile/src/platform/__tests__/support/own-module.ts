@@ -52,6 +52,7 @@ export function ownModule(phone: Phone) {
     onLibraryChange: emitter('onLibraryChange'),
     watchLibrary: jest.fn(),
     saveToLibrary: jest.fn(async () => {}),
+    removeFromLibrary: jest.fn(async () => true),
     isNetworkMetered: jest.fn(async () => false),
     startHeadlessTask: jest.fn(),
     keepScreenAwake: jest.fn(),
@@ -64,12 +65,15 @@ export function ownModule(phone: Phone) {
       const wanted = new Set(uris);
       // Neither system answers in the order that it was asked in.
       const found = phone.items.filter(({ uri }) => wanted.has(uri)).reverse();
-      return found.map(({ uri, kind, files, takenMs, durationMs }) => ({
+      return found.map(({ uri, kind, files, takenMs, durationMs, modifiedMs }) => ({
         uri,
         fileName: files[kind]?.fileName,
         takenMs,
         durationMs,
         hasEdit: 'fullSizePhoto' in files,
+        modifiedMs,
+        isRemovable: true,
+        hasUnlistedFiles: 'fullSizePhoto' in files && 'pairedVideo' in files,
       }));
     },
 
@@ -92,6 +96,12 @@ export function ownModule(phone: Phone) {
       fs.writeFileSync(staged(sha256(ref)), bytes);
       return { ...prepared, handle: sha256(ref) };
     }),
+
+    async measure(_job: string, ref: string) {
+      const { bytes, isInCloud } = fileAt(ref);
+      if (isInCloud) throw nativeError('FILE_IN_CLOUD', 'PHPhotosErrorDomain 3164');
+      return { size: bytes.length, sha256: sha256(bytes) };
+    },
 
     sendRange: jest.fn(
       async (

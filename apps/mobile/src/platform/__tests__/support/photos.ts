@@ -124,6 +124,7 @@ export function photoModules(phone: Phone) {
           count: phone.items.filter(({ album }) => album === title).length,
           ...(phone.os === 'ios' && { type: 'Album' }),
         })),
+      deletePhotos: jest.fn(async () => 'Files successfully deleted'),
       saveToCameraRoll: jest.fn(async () => ({ node: {} })),
     },
 
