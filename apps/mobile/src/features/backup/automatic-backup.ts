@@ -6,6 +6,7 @@ import type { ImportServices } from '../folders/attend-imports';
 import { attend } from './attendant';
 import { runInBackground } from './background-run';
 import { stateOf } from './backup-state';
+import { setScreenAwake } from './screen-awake';
 
 /** A burst of shots, or an import, announces itself many times a second. */
 const RESCAN_EVERY_MS = 2000;
@@ -18,7 +19,6 @@ export function startAutomaticBackup(services: ImportServices): Unsubscribe {
   const inOrder = pLimit(1);
   let isStopped = false;
   let isScheduled: boolean | undefined;
-  let isAwake = false;
 
   function lookForPhotos() {
     attendant.refresh().then(() => isStopped || backup.start(), noop);
@@ -32,10 +32,7 @@ export function startAutomaticBackup(services: ImportServices): Unsubscribe {
     inOrder(() => (wanted ? background.schedule(wake) : background.unschedule())).catch(noop);
   }
 
-  function setAwake(wanted: boolean) {
-    if (wanted !== isAwake) background.keepScreenAwake(wanted);
-    isAwake = wanted;
-  }
+  const setAwake = (wanted: boolean) => setScreenAwake(background, 'backup', wanted);
 
   // Asked when there is first something to notify of, so that the question makes sense.
   const askToNotify = once(() => void notifier.requestPermission().catch(noop));

@@ -1,4 +1,4 @@
-import type { UploadJob } from '@hearthroll/client';
+import type { LocalItem } from '@hearthroll/client';
 import Film from 'lucide-react-native/icons/film';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { Image, StyleSheet, View } from 'react-native';
@@ -7,7 +7,7 @@ import { usePlatform } from '../../services';
 import { PICTURE_SIZE } from './WorkRow';
 
 /** The item's thumbnail, over an icon that shows where the phone has none to give. */
-export function JobPicture({ job }: { job: UploadJob }) {
+export function JobPicture({ job }: { job: LocalItem }) {
   const uri = usePlatform().photos.pictureUri(job.localId);
   return (
     <View aria-hidden>

@@ -8,7 +8,7 @@ export const PICTURE_SIZE = 44;
 interface WorkRowProps {
   picture: ReactNode;
   title: string;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** A row with room under its title for a bar, or for a reason and a button. */

@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { compact, sumBy } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 import Activity from 'lucide-react-native/icons/activity';
+import BrushCleaning from 'lucide-react-native/icons/brush-cleaning';
 import HardDriveUpload from 'lucide-react-native/icons/hard-drive-upload';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
@@ -49,6 +50,12 @@ export function BackupSection() {
         title={t('settings.backup.title')}
         subtitle={describeSettings(t, settings)}
         onPress={() => navigation.navigate('Backup')}
+      />
+      <Row
+        icon={BrushCleaning}
+        title={t('space.title')}
+        subtitle={t('space.summary')}
+        onPress={() => navigation.navigate('FreeSpace')}
       />
       <Row
         icon={Trash}
