@@ -1,4 +1,5 @@
 import { Readable } from 'node:stream';
+import { dayOf, rememberedDays } from '@hearthroll/contracts';
 import { makeJpeg, makePng, makeVideo } from '@hearthroll/dev/testing/media-files';
 import { range } from 'es-toolkit';
 import { expect, test, type Phone } from './support';
@@ -61,7 +62,8 @@ test('photos sit under the day where they were taken, on any phone, and arrive l
           /^IMG-20200914-WA0003.jpg, Monday, September 14, 2020, .*, Backed up$/,
         ].map((label) => expect.stringMatching(label)),
       );
-    expect(await grid(phone).getByRole('heading').allTextContents()).toEqual([
+    const headings = grid(phone).getByRole('heading').filter({ hasNotText: 'On this day' });
+    expect(await headings.allTextContents()).toEqual([
       ...['March 2025', 'Sat, Mar 8'],
       ...['December 2023', 'Sat, Dec 9'],
       ...['September 2020', 'Mon, Sep 14'],
@@ -119,8 +121,11 @@ test('the scrubber reaches a far month without loading those between', async ({ 
   await expect.poll(() => pictureWidth(tileOf(phone, '35.jpg'))).toBeGreaterThan(0);
 
   const { assets } = await media.listAssets({ from: '2021-01-01', to: '2021-12-31' });
+  // On its anniversary a photo is fetched for On this day.
+  const memories = rememberedDays(dayOf(new Date().toISOString()));
+  const between = assets.filter(({ takenAt }) => !memories.includes(dayOf(takenAt)));
   const fetched = () =>
-    assets.filter(({ id }) => phone.requests.some(({ path }) => path.includes(id)));
+    between.filter(({ id }) => phone.requests.some(({ path }) => path.includes(id)));
   expect(fetched()).toEqual([]);
 
   await scrubber.click();

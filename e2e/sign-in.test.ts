@@ -2,22 +2,13 @@ import { formatAddress } from '@hearthroll/client';
 import { API_PREFIX, SIGN_IN_TIMEOUT_MS } from '@hearthroll/contracts';
 import { mintEmulatorToken } from '@hearthroll/dev/stand-ins/emulator-token-verifier';
 import { makeJpeg } from '@hearthroll/dev/testing/media-files';
+import { keysIn } from './phone-stores';
 import { expect, test, type Phone } from './support';
 
 const field = ({ page }: Phone, label: string) => page.getByLabel(label, { exact: true });
 const alert = ({ page }: Phone, hasText: string) => page.getByRole('alert').filter({ hasText });
 const tab = ({ page }: Phone, name: string) => page.getByRole('tab', { name });
 const welcome = ({ page }: Phone) => page.getByText('Connect to an existing device');
-
-/** The keys in the preview's storage, keychain or file cache. */
-const keysIn = ({ page }: Phone, store: 'storage' | 'keychain' | 'file-cache') =>
-  page.evaluate(async (store) => {
-    const resultOf = (request) =>
-      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    const { name } = (await indexedDB.databases()).find((each) => each.name.startsWith(store));
-    const database = await resultOf(indexedDB.open(name));
-    return resultOf(database.transaction(store).objectStore(store).getAllKeys());
-  }, store);
 
 async function choosePassword(phone: Phone, password: string) {
   await field(phone, 'New password').fill(password);
