@@ -16,6 +16,7 @@ export * from './media-store';
 export type * from './observable';
 export * from './people';
 export type * from './ports';
+export * from './rediscover';
 export * from './search';
 export * from './session';
 export * from './setup';
