@@ -84,6 +84,7 @@ export function createMemoryCatalog() {
         lat: null,
         lon: null,
         placeName: null,
+        fileHasLocation: false,
         caption: null,
         uncorrected: {},
         folderId: null,

@@ -15,6 +15,7 @@ import { radio } from './radio';
 import { secrets, storage } from './storage';
 import { background, locale, network, notifier, sharing } from './system';
 import { transport } from './transport';
+import { ClockPicker } from './ClockPicker';
 import { VideoPlayer } from './VideoPlayer';
 
 async function pbkdf2(password: string, salt: string, iterations: number): Promise<string> {
@@ -51,5 +52,6 @@ export const browserPlatform: Platform = {
   picker,
   radio,
   locale,
+  ClockPicker,
   VideoPlayer,
 };

@@ -85,19 +85,15 @@ export const assetSchema = z.object({
   lat: z.number().nullable(),
   lon: z.number().nullable(),
   placeName: z.string().nullable(),
+  /** Whether the file that links give holds coordinates, whatever place the library shows. */
+  fileHasLocation: z.boolean().default(false),
   caption: z.string().nullable().default(null),
   /** What it came with, for each of these that its owner has since corrected. */
   uncorrected: z
     .object({
       takenAt: z.string().optional(),
       place: z
-        .object({
-          lat: z.number(),
-          lon: z.number(),
-          placeName: z.string().nullable(),
-          /** Else a sidecar gave it. */
-          isInFile: z.boolean(),
-        })
+        .object({ lat: z.number(), lon: z.number(), placeName: z.string().nullable() })
         .nullish(),
     })
     .default({}),

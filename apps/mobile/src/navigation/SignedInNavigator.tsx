@@ -10,6 +10,7 @@ import { AlbumPeopleScreen } from '../features/albums/AlbumPeopleScreen';
 import { AlbumScreen } from '../features/albums/AlbumScreen';
 import { AlbumTitleScreen } from '../features/albums/AlbumTitleScreen';
 import { BackupScreen } from '../features/backup/BackupScreen';
+import { CorrectScreen } from '../features/corrections/CorrectScreen';
 import { RecentlyDeletedScreen } from '../features/deleted/RecentlyDeletedScreen';
 import { DiagnosticsScreen } from '../features/diagnostics/DiagnosticsScreen';
 import { DamagedFilesScreen } from '../features/disks/DamagedFilesScreen';
@@ -92,6 +93,7 @@ export function SignedInNavigator() {
         <Stack.Screen name="PairFriend" component={PairFriendScreen} />
         <Stack.Screen name="FriendInvitation" component={InvitationScreen} />
         <Stack.Screen name="Edit" component={EditScreen} options={IN_PLACE} />
+        <Stack.Screen name="Correct" component={CorrectScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />
         <Stack.Screen name="ChangeWifi" component={ChangeWifiScreen} />
         <Stack.Screen name="RestoreDevice" component={RestoreDeviceScreen} />

@@ -1,5 +1,5 @@
 import type { FoundDevice, Pairing } from '@hearthroll/client';
-import type { Asset, CameraFolder } from '@hearthroll/contracts';
+import type { Asset, CameraFolder, Correctable } from '@hearthroll/contracts';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
@@ -43,6 +43,7 @@ export type RootRoutes = FeedRoutes & {
   CameraImport: { folderId: string } | undefined;
   Versions: { assetId: string };
   Edit: { asset: Asset };
+  Correct: { what: Correctable; assets: Asset[] };
   Backup: undefined;
   ChangeWifi: undefined;
   RestoreDevice: undefined;

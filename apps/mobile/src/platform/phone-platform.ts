@@ -9,6 +9,7 @@ import { Platform as System } from 'react-native';
 import { NativeHearthroll } from '../../specs/NativeHearthroll';
 import { createAuth } from './auth';
 import { background } from './background';
+import { ClockPicker } from './ClockPicker';
 import { discovery } from './discovery';
 import { callNative } from './faults';
 import { files } from './file-access';
@@ -58,6 +59,7 @@ export function createPhonePlatform(firebase: FirebaseOptions): Platform {
     sharing,
     storage,
     transport,
+    ClockPicker,
     TileMap,
     VideoPlayer,
   };

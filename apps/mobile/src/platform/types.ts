@@ -9,7 +9,7 @@ import type {
   NetworkKind,
   Resource,
 } from '@hearthroll/client';
-import type { ComponentType, Ref } from 'react';
+import type { ComponentType, ReactNode, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 export type Unsubscribe = () => void;
@@ -121,6 +121,17 @@ export interface Locale {
   timeZone(): string;
 }
 
+export interface ClockPickerProps {
+  mode: 'date' | 'time';
+  /** What a clock showed, counted as if it were UTC. */
+  value: Date;
+  label: string;
+  scheme: 'light' | 'dark';
+  onChange: (value: Date) => void;
+  /** For a system whose picker is a dialog, which the app must open. */
+  renderButton: (open: () => void) => ReactNode;
+}
+
 export interface TileMapProps {
   /** Each `png` is in base 64. */
   tiles: { x: number; y: number; png: string }[];
@@ -158,6 +169,7 @@ export interface Platform extends ClientPorts, FeedPorts {
   picker: FilePicker;
   radio: PhoneRadio;
   locale: Locale;
+  ClockPicker: ComponentType<ClockPickerProps>;
   VideoPlayer: ComponentType<VideoPlayerProps>;
   /** The system's map view, where it can show the app's own tiles and no others. */
   TileMap?: ComponentType<TileMapProps>;

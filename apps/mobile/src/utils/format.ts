@@ -93,6 +93,12 @@ export function formatDate(takenAt: string): string {
   return fullDate(dayOf(takenAt));
 }
 
+/** `UTC−08:00`, from the end of a `takenAt`. */
+export function formatOffset(takenAt: string): string {
+  const offset = /[+-]\d\d:\d\d$/.exec(takenAt)?.[0] ?? '';
+  return offset.endsWith('00:00') ? 'UTC' : `UTC${offset.replace('-', '−')}`;
+}
+
 /** `8:45 PM` */
 export function formatTime(takenAt: string): string {
   return timeOfDay(dayOf(takenAt), takenAt.slice(11, 19));

@@ -1,1 +1,3 @@
+export * from './dates';
+export * from './places';
 export * from './send';

@@ -200,11 +200,12 @@ export class DeviceDays {
     });
   }
 
-  /** The device may date a photo otherwise than the phone did; its tile must not be lost. */
+  /** The device, or a correction, may give a photo another day; its tile must not be lost. */
   private daysMovedTo(deltas: Delta[]): Set<string> {
+    const { held, phone } = this.parts;
     const moved = deltas
       .flatMap(({ assets }) => assets)
-      .filter((asset) => this.watched.has(this.parts.phone.dayShowing(asset) ?? ''));
+      .filter((asset) => this.watched.has(phone.dayShowing(asset) ?? held.dayOf(asset.id) ?? ''));
     return new Set(moved.map(({ takenAt }) => dayOf(takenAt)));
   }
 

@@ -20,7 +20,7 @@ export function nameKey(fileName: string): string {
 export function matchingFile(job: UploadJob, asset: Asset): StoredFile | undefined {
   return filesOf(asset).find((file) =>
     job.contentHash === null
-      ? looksAlike(job, file, asset.takenAt)
+      ? looksAlike(job, file, asset.uncorrected.takenAt ?? asset.takenAt)
       : file.contentHash === job.contentHash,
   );
 }

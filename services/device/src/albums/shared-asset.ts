@@ -9,6 +9,7 @@ export function toSharedAsset(item: SharedItem, accountId: string): Asset {
     lat: null,
     lon: null,
     placeName: null,
+    fileHasLocation: false,
     caption: null,
     uncorrected: {},
     folderId: null,

@@ -19,11 +19,11 @@ interface Layer {
 export interface Corrections {
   user?: Layer;
   /** `favourite` says that the mark has been set once, whatever became of it. */
-  sidecar?: Layer & { favourite?: true };
+  sidecar?: Layer & Pick<Correction, 'overrules'> & { favourite?: true };
 }
 
 /** A correction whose time has been checked, and whose place has its name. */
-export type Change = Layer & Pick<Correction, 'favourite' | 'reset'>;
+export type Change = Layer & Pick<Correction, 'favourite' | 'overrules' | 'reset'>;
 
 function refuse(message: string): never {
   throw new HearthrollError('BAD_REQUEST', message);
@@ -52,14 +52,19 @@ export function withUserChange(before: Corrections, change: Change): Corrections
 
 /** Where a tool has no value, it writes a zero date, 0/0 or an empty text. */
 export function withSidecarChange(before: Corrections, change: Change, nowMs: number): Corrections {
-  const { takenAt, place } = change;
+  const { takenAt, place, overrules = [] } = change;
+  const isRemoved = place === null && overrules.includes('place');
   const given = {
     takenAt: takenAt && isPlausible(takenAt, nowMs) ? takenAt : undefined,
-    place: place?.lat || place?.lon ? place : undefined,
+    place: place?.lat || place?.lon || isRemoved ? place : undefined,
     caption: change.caption || undefined,
     favourite: change.favourite || undefined,
   };
-  return { ...before, sidecar: { ...before.sidecar, ...omitBy(given, isUndefined) } };
+  const standing = (['takenAt', 'place'] as const).filter((field) =>
+    (given[field] === undefined ? before.sidecar?.overrules : overrules)?.includes(field),
+  );
+  const sidecar = { ...before.sidecar, ...omitBy(given, isUndefined) };
+  return { ...before, sidecar: { ...sidecar, overrules: standing.length > 0 ? standing : undefined } };
 }
 
 /** Of two assets that become one. Where both have a value, the heir's stays. */

@@ -42,7 +42,7 @@ export function correctedTakenAt(details: Details): TakenAt | undefined {
 export function correctedFields(
   details: Details,
   edit: Asset['edit'],
-): Pick<Asset, 'lat' | 'lon' | 'placeName' | 'caption' | 'uncorrected'> {
+): Pick<Asset, 'lat' | 'lon' | 'placeName' | 'fileHasLocation' | 'caption' | 'uncorrected'> {
   const { user = {}, sidecar } = details.corrections ?? {};
   const cameWith = uncorrectedPlace(details);
   const isMoved = user.place !== undefined || edit?.withoutLocation === true;
@@ -50,10 +50,11 @@ export function correctedFields(
   const takenAt = user.takenAt && uncorrectedTakenAt(details);
   return {
     ...(place ?? { lat: null, lon: null, placeName: null }),
+    fileHasLocation: hasPoint(details) && !edit?.withoutLocation,
     caption: (user.caption ?? sidecar?.caption) || null,
     uncorrected: {
       ...(takenAt && { takenAt: formatTakenAt(takenAt) }),
-      ...(isMoved && { place: cameWith && { ...cameWith, isInFile: hasPoint(details) } }),
+      ...(isMoved && { place: cameWith }),
     },
   };
 }

@@ -54,6 +54,7 @@ export function fakePlatform(overrides: Partial<Platform> = {}): Platform {
       pasteText: jest.fn(async () => ''),
     },
     locale: { languages: jest.fn(() => ['en-US']), timeZone: jest.fn(() => 'UTC') },
+    ClockPicker: jest.fn(() => null),
     VideoPlayer: jest.fn(() => null),
     ...overrides,
   } as Platform;

@@ -4,6 +4,7 @@ import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
 import { useAccountServices } from '../../services';
 import { useAddToAlbum } from '../albums/use-add-to-album';
+import { useCorrections } from '../corrections/use-corrections';
 import { useShareToFeed } from '../feed/use-share-to-feed';
 import { isEdited, useRevert } from '../editor/use-edit-actions';
 import { hasHistory, useVersionHistory } from '../folders/use-version-history';
@@ -21,11 +22,13 @@ export function useMoreActions(assets: Asset[]) {
   const areOwn = assets.every(({ accountId }) => accountId === account.id);
   const [addToAlbum, versionHistory] = [useAddToAlbum(), useVersionHistory()];
   const revert = useRevert();
+  const corrections = Object.values(useCorrections());
   const actions: AssetAction[] = compact([
     areOwn && addToAlbum,
     areOwn && shareToFeed,
     areOwn && assets.length === 1 && assets.every(hasHistory) && versionHistory,
     { label: t('actions.saveToPhone'), icon: Download, run: saveToPhone },
+    ...(areOwn ? corrections : []),
     areOwn && assets.every(isEdited) && revert,
   ]);
   return actions;

@@ -4,14 +4,11 @@ import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components';
 import { i18n } from '../../i18n';
+import { createScreenAnswer } from '../../navigation/screen-answer';
 import type { AssetAction } from '../actions/asset-action';
 
-let answer: ((isAdded: boolean) => void) | undefined;
-
-export function finishAdding(isAdded: boolean): void {
-  answer?.(isAdded);
-  answer = undefined;
-}
+const wasAdded = createScreenAnswer(false);
+export const finishAdding = wasAdded.give;
 
 export function tellAdded({ title }: AlbumSummary, count: number): void {
   if (count > 0) showToast(i18n.t('albums.add.done', { count, title }));
@@ -26,9 +23,7 @@ export function useAddToAlbum(): AssetAction {
     label: t('albums.add.title'),
     icon: ImagePlus,
     run: (assets) =>
-      new Promise((resolve) => {
-        finishAdding(false);
-        answer = resolve;
+      wasAdded.waitAfter(() => {
         navigation.navigate('AddToAlbum', { assetIds: assets.map((asset) => asset.id) });
       }),
   };

@@ -1,6 +1,7 @@
 import type { Asset } from '@hearthroll/contracts';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { createScreenAnswer } from '../../navigation/screen-answer';
 
 export interface PickOptions {
   title: string;
@@ -9,23 +10,14 @@ export interface PickOptions {
   max?: number;
 }
 
-let answer: ((assets: Asset[] | null) => void) | undefined;
-
-export function finishPicking(assets: Asset[] | null): void {
-  answer?.(assets);
-  answer = undefined;
-}
+const picked = createScreenAnswer<Asset[] | null>(null);
+export const finishPicking = picked.give;
 
 /** Opens the library to choose from. Resolves to null if the person goes back instead. */
 export function usePickAssets() {
   const navigation = useNavigation();
   return useCallback(
-    (options: PickOptions) =>
-      new Promise<Asset[] | null>((resolve) => {
-        finishPicking(null);
-        answer = resolve;
-        navigation.navigate('PickAssets', options);
-      }),
+    (options: PickOptions) => picked.waitAfter(() => navigation.navigate('PickAssets', options)),
     [navigation],
   );
 }

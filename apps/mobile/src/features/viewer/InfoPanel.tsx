@@ -2,6 +2,7 @@ import type { TimelineItem } from '@hearthroll/client';
 import type { Asset } from '@hearthroll/contracts';
 import { radii, spacing } from '@hearthroll/design-tokens';
 import Download from 'lucide-react-native/icons/download';
+import Pencil from 'lucide-react-native/icons/pencil';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -9,11 +10,12 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-import { Button, IconButton, IconTile, Text } from '../../components';
+import { Button, IconButton, IconTile, Notice, Text } from '../../components';
 import { COLUMN_WIDTH } from '../../components/Screen';
 import { useAccountServices } from '../../services';
 import { makeStyles } from '../../theme';
 import { useAssetActions } from '../actions/use-asset-actions';
+import { useCorrections } from '../corrections/use-corrections';
 import { PlaceMap } from '../map/PlaceMap';
 import { factsOf, type Fact } from './facts';
 import { pullDirection } from './geometry';
@@ -32,9 +34,10 @@ export function InfoPanel({ stage, item, height, isOpen, onOpenChange }: InfoPan
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const { backup } = useAccountServices();
+  const { backup, session } = useAccountServices();
   const { info } = stage;
   const faulted = item?.local?.fault ? item.local : null;
+  const isOwn = item?.asset?.accountId === session.account.id;
 
   const rise = useAnimatedStyle(() => ({
     display: info.get() > 0 ? 'flex' : 'none',
@@ -76,8 +79,8 @@ export function InfoPanel({ stage, item, height, isOpen, onOpenChange }: InfoPan
         contentContainerStyle={[styles.facts, { paddingBottom: bottom + spacing.gutter }]}
       >
         {item &&
-          factsOf(item).map((fact, position) => (
-            <FactRow key={position} {...fact} asset={item.asset} />
+          factsOf(item, isOwn).map((fact, position) => (
+            <FactRow key={position} {...fact} asset={item.asset} isOwn={isOwn} />
           ))}
         {faulted && (
           <Button
@@ -92,10 +95,22 @@ export function InfoPanel({ stage, item, height, isOpen, onOpenChange }: InfoPan
   );
 }
 
-function FactRow(props: Fact & { asset: Asset | null }) {
-  const { icon, tone, title, detail, figures = [], part, asset } = props;
+function FactRow(props: Fact & { asset: Asset | null; isOwn: boolean }) {
+  const {
+    icon,
+    tone,
+    title,
+    detail,
+    figures = [],
+    part,
+    warning,
+    correctable,
+    asset,
+    isOwn,
+  } = props;
   const { t } = useTranslation();
   const { saveToPhone } = useAssetActions();
+  const corrections = useCorrections();
   const styles = useStyles();
   return (
     <View style={styles.fact}>
@@ -120,7 +135,17 @@ function FactRow(props: Fact & { asset: Asset | null }) {
             onPress={() => void saveToPhone([asset], part)}
           />
         )}
+        {asset && isOwn && correctable && (
+          <IconButton
+            icon={Pencil}
+            label={corrections[correctable].label}
+            variant="plain"
+            tone="info"
+            onPress={() => void corrections[correctable].run([asset])}
+          />
+        )}
       </View>
+      {warning !== undefined && <Notice tone="warning" message={warning} />}
       {asset && props.hasMap && <PlaceMap asset={asset} />}
       {figures.length > 0 && (
         <View style={styles.figures}>

@@ -17,6 +17,7 @@ import { useAndroidBack } from '../actions/use-android-back';
 import { shownLists, type Items } from '../grid/asset-list';
 import { isVideo, spokenName } from '../pictures/item-facts';
 import { Bar } from './Bar';
+import { Caption } from './Caption';
 import { createCursor } from './cursor';
 import { Filmstrip } from './Filmstrip';
 import { doubleTapScale, fitWithin, isZoomed } from './geometry';
@@ -202,6 +203,7 @@ function Viewer({ items, listActions, itemKey, onClose }: ViewerProps) {
           edges={['bottom', 'left', 'right']}
           style={[styles.shade, isSideways && styles.row]}
         >
+          {!isSideways && item?.asset?.caption && <Caption text={item.asset.caption} />}
           <View style={isSideways && styles.half}>
             <Filmstrip stage={stage} slot={slot} nearby={nearby} onPick={pick} />
           </View>

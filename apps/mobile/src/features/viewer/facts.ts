@@ -1,6 +1,12 @@
 /** What the info panel says of an item. Whatever the file does not state is left out. */
-import type { TimelineItem } from '@hearthroll/client';
-import type { Asset, AssetPart, Exif } from '@hearthroll/contracts';
+import { isWithoutLocation, type TimelineItem } from '@hearthroll/client';
+import {
+  type Asset,
+  type AssetPart,
+  changesPicture,
+  type Correctable,
+  type Exif,
+} from '@hearthroll/contracts';
 import { compact, round } from 'es-toolkit';
 import type { LucideIcon } from 'lucide-react-native';
 import Calendar from 'lucide-react-native/icons/calendar';
@@ -11,11 +17,19 @@ import Clock from 'lucide-react-native/icons/clock';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Layers from 'lucide-react-native/icons/layers';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Video from 'lucide-react-native/icons/video';
 import { describeError, i18n } from '../../i18n';
 import type { Tone } from '../../theme';
-import { formatBytes, formatDate, formatDuration, formatTime } from '../../utils/format';
+import {
+  formatBytes,
+  formatDate,
+  formatDuration,
+  formatOffset,
+  formatTime,
+} from '../../utils/format';
 import { isVideo } from '../pictures/item-facts';
 import { pixelsOf } from './showing';
 
@@ -26,17 +40,14 @@ export interface Fact {
   detail: string;
   figures?: { label: string; value: string }[];
   hasMap?: boolean;
+  warning?: string;
+  /** What its owner can change here. */
+  correctable?: Correctable;
   /** The file that this tells of, where it is kept beside the original. */
   part?: AssetPart;
 }
 
 const joined = (...pieces: (string | 0 | false | null)[]) => compact(pieces).join(' · ');
-
-/** `UTC−08:00`, from the end of a `takenAt`. */
-export function formatOffset(takenAt: string): string {
-  const offset = /[+-]\d\d:\d\d$/.exec(takenAt)?.[0] ?? '';
-  return offset.endsWith('00:00') ? 'UTC' : `UTC${offset.replace('-', '−')}`;
-}
 
 /** Many cameras repeat their maker in the model: `NIKON CORPORATION`, `NIKON D70`. */
 export function cameraName({ make, model }: Pick<Exif, 'make' | 'model'>): string {
@@ -96,17 +107,40 @@ function cameraFact({ exif }: Asset): Fact | null {
   };
 }
 
-function placeFact({ lat, lon, placeName }: Asset): Fact | null {
-  if (lat === null || lon === null) return null;
-  const title = placeName ?? i18n.t('viewer.info.location');
-  return { icon: MapPin, title, detail: formatCoordinates(lat, lon), hasMap: true };
+function placeFact(asset: Asset, isOwn: boolean): Fact | null {
+  const { t } = i18n;
+  const { lat, lon, placeName, uncorrected, fileHasLocation } = asset;
+  const differsFromFile = uncorrected.place !== undefined && fileHasLocation;
+  const warning = differsFromFile ? t('corrections.place.keepHint') : undefined;
+  const fact = { icon: MapPin, correctable: 'place', warning } as const;
+  if (lat !== null && lon !== null) {
+    const title = placeName ?? t('viewer.info.location');
+    return { ...fact, title, detail: formatCoordinates(lat, lon), hasMap: true };
+  }
+  if (isWithoutLocation(asset)) {
+    const title = t('corrections.place.isRemoved');
+    return { ...fact, icon: MapPinOff, title, detail: t('corrections.place.sharedWithout') };
+  }
+  return isOwn
+    ? { ...fact, tone: 'neutral', title: t('corrections.place.none'), detail: '' }
+    : null;
 }
 
-function partFacts({ parts }: Asset): Fact[] {
+function captionFact({ caption }: Asset, isOwn: boolean): Fact | null {
+  const fact = { icon: MessageSquareText, correctable: 'caption', detail: '' } as const;
+  if (caption) return { ...fact, title: caption };
+  return isOwn ? { ...fact, tone: 'neutral', title: i18n.t('corrections.caption.none') } : null;
+}
+
+function partFacts({ parts, edit, currentPartId }: Asset): Fact[] {
+  const roleOf = ({ id, role }: AssetPart) =>
+    id === currentPartId && edit && !changesPicture(edit)
+      ? i18n.t('corrections.place.part')
+      : i18n.t(`viewer.info.part.${role}`);
   return parts.map((part) => ({
     icon: Layers,
     title: part.fileName,
-    detail: joined(i18n.t(`viewer.info.part.${part.role}`), formatBytes(part.byteSize)),
+    detail: joined(roleOf(part), formatBytes(part.byteSize)),
     part,
   }));
 }
@@ -129,13 +163,16 @@ export function backupFact({ uploadState, asset, local }: TimelineItem): Fact {
   };
 }
 
-export function factsOf(item: TimelineItem): Fact[] {
+/** One's own asset also has a line for a caption or place that it lacks. */
+export function factsOf(item: TimelineItem, isOwn = false): Fact[] {
   const { takenAt, asset } = item;
-  const time = joined(formatTime(takenAt), formatOffset(takenAt));
-  return compact([
-    { icon: Calendar, title: formatDate(takenAt), detail: time },
+  const mark = asset?.uncorrected.takenAt ? i18n.t('corrections.takenAt.isChanged') : null;
+  const time = joined(formatTime(takenAt), formatOffset(takenAt), mark);
+  return compact<Fact | null>([
+    asset && captionFact(asset, isOwn),
+    { icon: Calendar, title: formatDate(takenAt), detail: time, correctable: 'takenAt' },
     fileFact(item),
-    ...(asset ? [cameraFact(asset), placeFact(asset), ...partFacts(asset)] : []),
+    ...(asset ? [cameraFact(asset), placeFact(asset, isOwn), ...partFacts(asset)] : []),
     backupFact(item),
   ]);
 }

@@ -15,6 +15,7 @@ export function sampleAsset(id: string, change: Partial<Asset> = {}): Asset {
     lat: null,
     lon: null,
     placeName: null,
+    fileHasLocation: false,
     caption: null,
     uncorrected: {},
     originalVersionId: `${id}-1`,

@@ -1,6 +1,7 @@
 import { EMPTY_EXIF } from '@hearthroll/contracts';
 import { itemOf, sampleAsset } from '../../pictures/__tests__/sample-asset';
-import { cameraName, factsOf, formatCoordinates, formatOffset } from '../facts';
+import { formatOffset } from '../../../utils/format';
+import { cameraName, factsOf, formatCoordinates } from '../facts';
 import { closeUpRendition, mayBeAnimated } from '../showing';
 
 const lines = (item) =>

@@ -3,6 +3,7 @@ import actions from './actions.json';
 import albums from './albums.json';
 import backup from './backup.json';
 import common from './common.json';
+import corrections from './corrections.json';
 import deleted from './deleted.json';
 import discovery from './discovery.json';
 import disks from './disks.json';
@@ -31,6 +32,7 @@ export const zhHant = {
   albums,
   backup,
   common,
+  corrections,
   deleted,
   discovery,
   disks,

@@ -1,0 +1,28 @@
+import { radii, sizes, spacing } from '@hearthroll/design-tokens';
+import type { ClockPickerProps } from '@hearthroll/mobile/src/platform/types';
+
+export function ClockPicker({ mode, value, label, scheme, onChange }: ClockPickerProps) {
+  const written = value.toISOString();
+  const shown = { date: written.slice(0, 10), time: written.slice(11, 16) };
+  return (
+    <input
+      type={mode}
+      aria-label={label}
+      defaultValue={shown[mode]}
+      max={mode === 'date' ? '9999-12-31' : undefined}
+      onChange={({ currentTarget }) => {
+        const { date, time } = { ...shown, [mode]: currentTarget.value };
+        if (date && time) onChange(new Date(`${date}T${time}Z`));
+      }}
+      style={{
+        colorScheme: scheme,
+        height: sizes.touchTarget,
+        padding: `0 ${spacing.snug}px`,
+        border: 0,
+        borderRadius: radii.control,
+        background: 'color-mix(in srgb, currentColor 8%, transparent)',
+        font: '16px system-ui',
+      }}
+    />
+  );
+}
