@@ -32,6 +32,7 @@ import { FriendsScreen } from '../features/feed/FriendsScreen';
 import { InvitationScreen } from '../features/feed/InvitationScreen';
 import { PairFriendScreen } from '../features/feed/PairFriendScreen';
 import { PostScreen } from '../features/feed/PostScreen';
+import { FreeSpaceScreen } from '../features/free-space/FreeSpaceScreen';
 import { PickAssetsScreen } from '../features/grid/PickAssetsScreen';
 import { MergePersonScreen } from '../features/people/MergePersonScreen';
 import { MoveFacesScreen } from '../features/people/MoveFacesScreen';
@@ -95,6 +96,7 @@ export function SignedInNavigator() {
         <Stack.Screen name="Edit" component={EditScreen} options={IN_PLACE} />
         <Stack.Screen name="Correct" component={CorrectScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="FreeSpace" component={FreeSpaceScreen} />
         <Stack.Screen name="ChangeWifi" component={ChangeWifiScreen} />
         <Stack.Screen name="RestoreDevice" component={RestoreDeviceScreen} />
         <Stack.Screen name="ConnectionRoute" component={ConnectionRouteScreen} />

@@ -45,6 +45,7 @@ export type RootRoutes = FeedRoutes & {
   Edit: { asset: Asset };
   Correct: { what: Correctable; assets: Asset[] };
   Backup: undefined;
+  FreeSpace: undefined;
   ChangeWifi: undefined;
   RestoreDevice: undefined;
   ConnectionRoute: { isFirstRun?: boolean } | undefined;

@@ -23,6 +23,7 @@ import route from './route.json';
 import search from './search.json';
 import settings from './settings.json';
 import setup from './setup.json';
+import space from './space.json';
 import update from './update.json';
 import viewer from './viewer.json';
 
@@ -52,6 +53,7 @@ export const zhHans = {
   search,
   settings,
   setup,
+  space,
   update,
   viewer,
 };
