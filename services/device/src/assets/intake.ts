@@ -7,12 +7,11 @@ import type { KeyHolder } from '../context';
 import { passCorrectionsOn } from '../corrections/rows';
 import type { Database } from '../database/tables';
 import { showArrival } from '../edits/show-arrival';
-import { findFileByHash, findPartFiles } from '../files/queries';
+import { findPartFiles } from '../files/queries';
 import { noteArrival } from '../folders/history';
 import { findFolder, moveIntoFolder } from '../folders/queries';
 import { enqueueAnalysis } from '../jobs/queue';
 import { guessTakenAt } from '../media';
-import { notFound } from '../not-found';
 import type { SealedRows } from '../vault/sealed-rows';
 import { findLoneHolders } from './queries';
 import { takenAtColumns } from './record';
@@ -31,12 +30,6 @@ interface Placement {
   assetId: string;
   fileId: string;
   now: Date;
-}
-
-/** The asset that holds the original with this hash. */
-export async function hostOf(db: Database, { accountId, key }: KeyHolder, contentHash: string) {
-  const file = await findFileByHash(db, accountId, key.keyedHash('content', contentHash));
-  return file?.asset_id ?? notFound('original for this part');
 }
 
 async function newVersion(tx: Database, accountId: string, id: string, place: Placement) {
