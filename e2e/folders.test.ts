@@ -12,7 +12,9 @@ test('a camera import outlives the app, and an earlier version is viewed and res
 }) => {
   const { page, press } = phone;
   const sees = (text) => page.getByText(text).filter({ visible: true }).first().waitFor();
-  const stored = async () => (await phone.account.media.listAssets()).assets;
+  // A version that is saved to the phone is backed up as an asset of its own, outside the folder.
+  const stored = async () =>
+    (await phone.account.media.listAssets()).assets.filter(({ folderId }) => folderId);
   async function choose(label, files) {
     const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(label)]);
     await chooser.setFiles(
