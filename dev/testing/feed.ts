@@ -6,7 +6,6 @@ import {
   type DeviceAddress,
   type FeedState,
   type FeedStore,
-  type KeyValueStore,
 } from '@hearthroll/client';
 import { createFeedStore } from '@hearthroll/client/firestore';
 import { findFriendCode, type PhoneGrant } from '@hearthroll/contracts';
@@ -18,6 +17,7 @@ import { adminAuth, hasLogin } from '../firebase/admin';
 import { authEmulatorUrl, firestoreEmulatorUrl, functionsEmulatorUrl } from '../firebase/emulators';
 import { emulatedFirestore } from '../firebase/firestore';
 import { DEMO_PROJECT_ID, mintEmulatorToken } from '../stand-ins/emulator-token-verifier';
+import { storageOver } from './memory-storage';
 
 const PATIENCE_MS = 90_000;
 
@@ -27,13 +27,6 @@ interface FeedPhoneOptions {
   /** Stands between the feed and Firestore, to count or to hold what passes. */
   through?: (store: FeedStore) => FeedStore;
 }
-
-const storageOver = (saved: Map<string, string>): KeyValueStore => ({
-  getMany: async (keys) => Object.fromEntries(keys.map((key) => [key, saved.get(key) ?? null])),
-  setMany: async (entries) => Object.entries(entries).forEach((entry) => saved.set(...entry)),
-  removeMany: async (keys) => keys.forEach((key) => saved.delete(key)),
-  getAllKeys: async () => [...saved.keys()],
-});
 
 export type FeedPhone = Awaited<ReturnType<typeof openFeedPhone>>;
 
