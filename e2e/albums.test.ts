@@ -84,7 +84,7 @@ test('an album is made, filled in three ways, renamed and deleted', async ({ pho
   await phone.setNetwork('wifi');
   await expect
     .poll(
-      () => phone.requests.findLast(({ path }) => path.endsWith('/timeline'))?.status,
+      () => phone.requests.findLast(({ path }) => path.includes('/timeline'))?.status,
       PATIENTLY,
     )
     .toBe(200);

@@ -15,6 +15,7 @@ export * from './events';
 export * from './family';
 export * from './feed';
 export * from './folders';
+export * from './follow-timeline';
 export * from './headers';
 export * from './languages';
 export * from './limits';

@@ -3,6 +3,7 @@ import { assetSchema } from './assets';
 import { DEFAULT_PAGE_SIZE, MAX_PAGE_SIZE } from './limits';
 
 const limitSchema = z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE);
+const sinceSchema = z.coerce.number().int().min(0);
 
 export const daySchema = z.iso.date().regex(/^(?!0000)/, 'There is no year 0');
 
@@ -17,8 +18,15 @@ export type LibraryMark = z.infer<typeof libraryMarkSchema>;
 export const timelineSchema = libraryMarkSchema.extend({
   /** `change` is that of the last change to the day, so it tells whether a saved copy is stale. */
   days: z.array(z.object({ day: z.string(), count: z.int(), change: z.int() })),
+  /**
+   * The count of all days together. It is there if `days` holds only those that changed after
+   * `since`, among them the ones that are empty now.
+   */
+  total: z.int().optional(),
 });
 export type Timeline = z.infer<typeof timelineSchema>;
+
+export const timelineQuerySchema = z.object({ since: sinceSchema.optional() });
 
 export const pageQuerySchema = z.object({
   cursor: z.string().max(200).optional(),
@@ -40,7 +48,7 @@ export const assetPageSchema = z.object({
 export type AssetPage = z.infer<typeof assetPageSchema>;
 
 export const deltaQuerySchema = z.object({
-  since: z.coerce.number().int().min(0),
+  since: sinceSchema,
   limit: limitSchema,
 });
 export type DeltaQuery = z.infer<typeof deltaQuerySchema>;

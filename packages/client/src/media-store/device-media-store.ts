@@ -2,6 +2,7 @@ import {
   assetPageSchema,
   assetSchema,
   deltaSchema,
+  followTimeline,
   hasErrorCode,
   homeDeviceSchema,
   lookupReplySchema,
@@ -67,7 +68,7 @@ export function createDeviceMediaStore(link: DeviceLink, files: FileAccess): Med
     getAsset: (assetId) => read(assetSchema, `/assets/${encodeURIComponent(assetId)}`),
     listAssets: (query) => read(assetPageSchema, '/assets', query),
     listDeleted: (query) => read(assetPageSchema, '/assets/deleted', query),
-    timeline: () => read(timelineSchema, '/timeline'),
+    timeline: followTimeline((since) => read(timelineSchema, '/timeline', { since })),
     changes: (since) => read(deltaSchema, '/changes', { since }),
 
     setFavourite: (assetIds, favourite) => change('favourite', assetIds, { favourite }),

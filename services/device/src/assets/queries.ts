@@ -1,4 +1,4 @@
-import type { PartRole } from '@hearthroll/contracts';
+import type { PartRole, Timeline } from '@hearthroll/contracts';
 import { type Expression, type InferResult, sql, type SqlBool } from 'kysely';
 import type { Database } from '../database/tables';
 import { anyOf } from './writes';
@@ -92,14 +92,22 @@ export function deletedPage(db: Database, accountId: string, { after, limit }: P
     .execute();
 }
 
-export function timelineDays(db: Database, accountId: string) {
+/** One statement, so that a client can build on the days with deltas from that change. */
+export function timelineDays(db: Database, accountId: string, since?: number) {
+  const days = sql`timeline_days where account_id = ${accountId}`;
+  const isWanted = since === undefined ? sql`count > 0` : sql`change > ${since}`;
   return db
-    .selectFrom('timeline_days')
-    .select(['day', 'count', 'change'])
-    .where('account_id', '=', accountId)
-    .where('count', '>', 0)
-    .orderBy('day', 'desc')
-    .execute();
+    .selectNoFrom([
+      sql<number>`coalesce(
+        (select change from change_counters where account_id = ${accountId}), 0
+      )`.as('change'),
+      sql<Timeline['days']>`to_json(array(
+        select wanted from (select day, count, change from ${days} and ${isWanted}) wanted
+        order by day desc
+      ))`.as('days'),
+      sql<number>`(select coalesce(sum(count), 0) from ${days})`.as('total'),
+    ])
+    .executeTakeFirstOrThrow();
 }
 
 /** The change in which the `count`th asset after `since` changed or went, if there are so many. */

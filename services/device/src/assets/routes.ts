@@ -7,6 +7,7 @@ import {
   favouriteRequestSchema,
   idSchema,
   pageQuerySchema,
+  timelineQuerySchema,
   timelineSchema,
 } from '@hearthroll/contracts';
 import { z } from 'zod';
@@ -16,8 +17,14 @@ import type { AssetService } from './service';
 export function assetRoutes(api: Api, assets: AssetService): void {
   api.get(
     '/timeline',
-    { schema: { summary: 'How many assets each day has', response: { 200: timelineSchema } } },
-    ({ caller }) => assets.timeline(caller),
+    {
+      schema: {
+        summary: 'How many assets each day has',
+        querystring: timelineQuerySchema,
+        response: { 200: timelineSchema },
+      },
+    },
+    ({ caller, query }) => assets.timeline(caller, query.since),
   );
 
   api.get(

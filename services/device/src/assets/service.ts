@@ -1,4 +1,11 @@
-import type { Asset, AssetQuery, Delta, DeltaQuery, Timeline } from '@hearthroll/contracts';
+import {
+  type Asset,
+  type AssetQuery,
+  type Delta,
+  type DeltaQuery,
+  followTimeline,
+  type Timeline,
+} from '@hearthroll/contracts';
 import type { Caller, Context } from '../context';
 import type { Database } from '../database/tables';
 import { notFound } from '../not-found';
@@ -27,6 +34,13 @@ export function changeAssets(
 
 export function createAssetService(context: Context) {
   const { db, catalog } = context;
+  /** By key, so that they go when it does. */
+  const timelines = new WeakMap<Caller['key'], () => Promise<Timeline>>();
+
+  async function readTimeline(accountId: string, since?: number): Promise<Timeline> {
+    const { total, ...found } = await queries.timelineDays(db, accountId, since);
+    return { epoch: catalog.epoch, ...found, ...(since !== undefined && { total }) };
+  }
 
   return {
     list: (caller: Caller, query: AssetQuery) => listAssets(db, caller, query),
@@ -36,15 +50,12 @@ export function createAssetService(context: Context) {
       return toAsset(key, (await queries.findAsset(db, accountId, assetId)) ?? notFound('asset'));
     },
 
-    /** The mark and the days are of one moment, so that a client can build on them with deltas. */
-    timeline: ({ accountId }: Caller): Promise<Timeline> =>
-      db
-        .transaction()
-        .setIsolationLevel('repeatable read')
-        .execute(async (tx) => ({
-          ...(await catalog.markOf(accountId, tx)),
-          days: await queries.timelineDays(tx, accountId),
-        })),
+    timeline({ accountId, key }: Caller, since?: number): Promise<Timeline> {
+      if (since !== undefined) return readTimeline(accountId, since);
+      const whole = timelines.get(key) ?? followTimeline((last) => readTimeline(accountId, last));
+      timelines.set(key, whole);
+      return whole();
+    },
 
     async changes({ accountId, key }: Caller, { since, limit }: DeltaQuery): Promise<Delta> {
       const { epoch, change: latest } = await catalog.markOf(accountId);

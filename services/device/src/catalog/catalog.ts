@@ -48,6 +48,8 @@ export function createCatalog(db: Database, mirror: Mirror, outset: Outset) {
     /** Rejects if the disk knows anything that the database does not, which calls for a rebuild. */
     assertLevelWith: async (disk: Disk) => assertLevel(db, outset.epoch, await readHeads([disk])),
 
+    epoch: outset.epoch,
+
     async markOf(accountId: string, asSeenBy = db): Promise<LibraryMark> {
       return { epoch: outset.epoch, change: await lastChange(asSeenBy, accountId) };
     },

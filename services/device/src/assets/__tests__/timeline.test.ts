@@ -70,6 +70,16 @@ test('days keep their counts, and tell which of them changed', async () => {
     before.days[2],
     { day: '1998-07-04', count: 1, change: before.change + 2 },
   ]);
+  expect(await home.api.get(`/timeline?since=${before.change}`)).toEqual({
+    epoch: before.epoch,
+    change: before.change + 2,
+    total: 5,
+    days: [
+      { day: '2024-03-02', count: 0, change: before.change + 1 },
+      { day: '2024-03-01', count: 3, change: before.change + 1 },
+      { day: '1998-07-04', count: 1, change: before.change + 2 },
+    ],
+  });
 });
 
 test('deltas bring a copy up to date, and never split one change', async () => {
