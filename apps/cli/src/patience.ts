@@ -26,6 +26,11 @@ export class DeviceGoneError extends Error {
   override readonly message = 'The device stopped answering.';
 }
 
+/** Whether the next file would fail in the same way. */
+export const stopsAllWork = (error: unknown): boolean =>
+  error instanceof DeviceGoneError ||
+  hasErrorCode(error, 'SIGNED_OUT', 'DEVICE_MISMATCH', 'DEVICE_FULL', 'NO_SOUND_DISK');
+
 /** Tries `work` again after a brief drop of the network or a restart of the device. */
 export async function ridingOutDrops<Result>(media: MediaStore, work: () => Promise<Result>) {
   for (let tries = 1; ; tries += 1) {

@@ -10,6 +10,7 @@ import {
   flipByte,
   useHome,
 } from '../../../../services/device/src/__tests__/support';
+import { readXmp } from '../sidecars/xmp';
 import { folderOf, hearthroll, sha256 } from './support';
 
 const home = useHome();
@@ -29,6 +30,12 @@ const ALL = {
   'Camera folders/Fuji/DSCF1.mp4': carded,
   'Recently deleted/oops.mp4': binned,
 };
+const CORRECTED = {
+  takenAt: '2021-07-05T09:00:00+09:00',
+  place: { lat: 35.5, lon: 138.75 },
+  caption: 'At the lake',
+  favourite: true,
+};
 const fileIds = new Map();
 
 beforeAll(async () => {
@@ -42,6 +49,10 @@ beforeAll(async () => {
   await add(older, 'IMG_1.jpg');
   await add(video, '../../film.mp4');
   await api.post('/albums', { title: 'Lake: 2021/夏', assetIds });
+  await api.post('/assets/corrections', {
+    source: 'user',
+    corrections: [{ assetId: assetIds[0], ...CORRECTED }],
+  });
   const folder = await (await api.post('/folders', { name: 'Fuji' })).json();
   await add(carded, 'DSCF1.mp4', { folderId: folder.id });
   await api.post('/assets/delete', { assetIds: [await add(binned, 'oops.mp4')] });
@@ -62,10 +73,8 @@ async function awayFromHome() {
 }
 
 async function hashesUnder(folder) {
-  const entries = (await filesUnder(folder)).map(async (path) => [
-    relative(folder, path),
-    sha256(await readFile(path)),
-  ]);
+  const paths = (await filesUnder(folder)).filter((path) => !path.endsWith('.xmp'));
+  const entries = paths.map(async (path) => [relative(folder, path), sha256(await readFile(path))]);
   return Object.fromEntries(await Promise.all(entries));
 }
 
@@ -76,6 +85,15 @@ test('one disk and a recovery code give the originals with their names, dates an
   expect(await recover(typed)).toMatchObject({ exitCode: 0, stdout: '6 recovered.\n', stderr: '' });
   expect(await hashesUnder(out)).toEqual(mapValues(ALL, sha256));
   expect((await stat(join(out, 'Library/IMG_1.jpg'))).mtime).toEqual(new Date('2019-07-04T08:30Z'));
+  const { takenAt, place, ...rest } = CORRECTED;
+  for (const path of ['Library/IMG_1 (2).jpg.xmp', 'Albums/Lake_ 2021_夏/IMG_1.jpg.xmp']) {
+    expect(readXmp(await readFile(join(out, path)))).toEqual({
+      ...rest,
+      time: { kind: 'zoned', takenAt },
+      location: place,
+      fileName: 'IMG_1.jpg',
+    });
+  }
 
   const again = await recover(home.api.password, '--username', 'Owner');
   expect(again.stdout).toBe('0 recovered, 6 already there.\n');

@@ -31,9 +31,10 @@ export async function folderOf(files: Record<string, Uint8Array | string> = {}) 
   return folder;
 }
 
+/** Of all but sidecars and an export's manifest. */
 export async function hashesIn(folder: string) {
   const hashes: Record<string, string> = {};
-  for (const name of await readdir(folder))
+  for (const name of (await readdir(folder)).filter((each) => !/\.(xmp|jsonl)$/.test(each)))
     hashes[name] = sha256(await readFile(join(folder, name)));
   return hashes;
 }
@@ -96,13 +97,17 @@ export function sessionOf(client: Client) {
 }
 
 /** Making an account's key is slow by design, so the tests of one device share an account. */
-const loginOn = memoize((device: TestDevice) => device.signUp('anna'));
+const loginsOn = memoize((device: TestDevice) => memoize((name: string) => device.signUp(name)));
 
 /** A computer that is signed in to an empty library, and cannot reach Firebase. */
-export async function signedInComputer(device: TestDevice, address = device.address) {
+export async function signedInComputer(
+  device: TestDevice,
+  address = device.address,
+  name = 'anna',
+) {
   const { address: nowhere } = await listenOnLoopback((socket) => socket.destroy());
   const ports = await newComputer(`http://${nowhere.host}:${nowhere.port}`);
-  const { account, phoneKey, token } = await loginOn(device);
+  const { account, phoneKey, token } = await loginsOn(device)(name);
   await createSessionStorage(ports.secrets).save({
     device: { id: device.id, name: 'Test device', address },
     account,

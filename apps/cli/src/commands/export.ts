@@ -1,97 +1,110 @@
+import { createWriteStream } from 'node:fs';
+import { mkdir, rename } from 'node:fs/promises';
 import { join } from 'node:path';
-import { hasErrorCode, partPath, renditionPath, type Asset } from '@hearthroll/contracts';
-import { pick, sumBy } from 'es-toolkit';
-import pLimit from 'p-limit';
-import { allAssets } from '../all-assets';
+import { pipeline } from 'node:stream/promises';
+import { createFolders } from '@hearthroll/client';
+import type { Timeline } from '@hearthroll/contracts';
+import { noop, sumBy } from 'es-toolkit';
+import { pMapIterable } from 'p-map';
 import type { CommandContext, ExitCode } from '../context';
-import { download, type RemoteFile } from '../export/download';
-import { createNamer, type Placement } from '../export/names';
-import { isOutOfRoom, withStagingDir } from '../export/save';
+import { readAlbums } from '../export/albums';
+import { type EarlierRun, readEarlierRun } from '../export/earlier-run';
+import { FORMAT, type ManifestLine, manifestName } from '../export/manifest';
+import { withStagingDir } from '../export/save';
+import { walkLibrary } from '../export/walk';
+import { createWriter, type Writer } from '../export/writer';
 import { printLine, summarise } from '../output';
-import { DeviceGoneError, ridingOutDrops } from '../patience';
-import { reasonOf } from '../platform/files';
+import { ridingOutDrops } from '../patience';
+import { hashFile } from '../platform/files';
 import { withProgress, type ShowProgress } from '../progress';
 
-const DOWNLOADS_AT_ONCE = 4;
+/** Small files go on while a long video arrives. */
+const ASSETS_AT_ONCE = { concurrency: 16, backpressure: 1000 };
 
-function filesOf(asset: Asset): RemoteFile[] {
-  const original = { ...asset, path: renditionPath(asset.id, asset.originalVersionId, 'file') };
-  const parts = asset.parts.map((part) => ({ ...part, path: partPath(asset.id, part.id) }));
-  return [original, ...parts].map((file) => ({
-    ...pick(file, ['fileName', 'contentHash', 'byteSize', 'path']),
-    takenAt: asset.takenAt,
-  }));
+interface Run {
+  context: CommandContext;
+  folder: string;
+  timeline: Timeline;
+  writer: Writer;
+  earlier: EarlierRun;
 }
 
-const stopsEveryFile = (error: unknown) =>
-  error instanceof DeviceGoneError ||
-  hasErrorCode(error, 'SIGNED_OUT', 'DEVICE_MISMATCH') ||
-  isOutOfRoom(error);
-
-async function plan({ session }: CommandContext, folder: string, show: ShowProgress) {
-  const assets = (await allAssets(session.media)).map(filesOf);
-  const nameFiles = await createNamer(folder);
-  const placements: Placement<RemoteFile>[] = [];
-  const planned = new Set<string>();
-  const identityOf = (file: RemoteFile) => `${file.contentHash}/${file.fileName}`;
-  // Oldest first, so that the first photo to bear a name keeps it.
-  for (const [index, files] of assets.reverse().entries()) {
-    // An edited copy adds its edit, and not the same original once more.
-    const unseen = files.filter((file) => !planned.has(identityOf(file)));
-    for (const file of unseen) planned.add(identityOf(file));
-    placements.push(...(await nameFiles(unseen)));
-    show(index / assets.length, '');
+/** Saves the library, and gives each line of its manifest once that is true. */
+async function* saveLibrary(run: Run, show: ShowProgress): AsyncGenerator<ManifestLine> {
+  const { folder, timeline, writer, earlier } = run;
+  const { session } = run.context;
+  const albums = await readAlbums(session);
+  const cameraFolders = await ridingOutDrops(session.media, createFolders(session).list);
+  yield { type: 'start', format: FORMAT };
+  for (const { id, name, keepVersions } of cameraFolders) {
+    yield { type: 'folder', id, name, keepVersions };
   }
-  return placements;
-}
+  yield* albums.all.map((album) => album.record);
 
-async function downloadAll(
-  context: CommandContext,
-  wanted: Placement<RemoteFile>[],
-  { folder, stagingDir }: { folder: string; stagingDir: string },
-  show: ShowProgress,
-) {
-  const totalBytes = sumBy(wanted, ({ file }) => file.byteSize);
-  const failures: string[] = [];
-  let writtenCount = 0;
-  let writtenBytes = 0;
-  let hasGivenUp = false;
-
-  await pLimit(DOWNLOADS_AT_ONCE).map(wanted, async ({ file, name }) => {
-    if (hasGivenUp) return;
-    try {
-      const paths = { stagingDir, target: join(folder, name) };
-      await ridingOutDrops(context.session.media, () => download(context, file, paths));
-      writtenCount += 1;
-      writtenBytes += file.byteSize;
-      show(writtenBytes / totalBytes, `${writtenCount} of ${wanted.length} files`);
-    } catch (error) {
-      failures.push(`Not exported: ${name}: ${reasonOf(error)}`);
-      hasGivenUp ||= stopsEveryFile(error);
+  // Oldest first, so that the first photo to bear a name keeps it.
+  async function* plans() {
+    for await (const asset of walkLibrary(session.media, timeline)) {
+      if (writer.hasGivenUp()) return;
+      yield await writer.plan(asset, albums.holding(asset.id));
     }
-  });
-  if (hasGivenUp) failures.push('The export stopped early. Run it again to fetch the rest.');
-  return { writtenCount, failures };
+  }
+  const total = sumBy(timeline.days, (day) => day.count);
+  let doneCount = 0;
+  for await (const record of pMapIterable(plans(), writer.save, ASSETS_AT_ONCE)) {
+    show(++doneCount / total, `${doneCount} of ${total}`);
+    if (record) yield record;
+  }
+  if (writer.hasGivenUp()) return;
+
+  await writer.finish();
+  yield* earlier.leftOvers();
+  for (const { folder: path } of albums.all) {
+    await mkdir(join(folder, path), { recursive: true }).catch((error) => writer.fail(path, error));
+  }
+  yield { type: 'end' };
 }
 
-export function exportLibrary(context: CommandContext, folder: string): Promise<ExitCode> {
-  const { terminal } = context;
-  return withStagingDir(folder, async (stagingDir) => {
-    const placements = await withProgress(terminal, 'Comparing', (show) =>
-      plan(context, folder, show),
-    );
-    const wanted = placements.filter(({ isPresent }) => !isPresent);
-    const { writtenCount, failures } = await withProgress(terminal, 'Exporting', (show) =>
-      downloadAll(context, wanted, { folder, stagingDir }, show),
-    );
+async function* asText(lines: AsyncIterable<ManifestLine>) {
+  for await (const line of lines) yield `${JSON.stringify(line)}\n`;
+}
 
-    for (const failure of failures) await printLine(terminal.stderr, failure);
-    const summary = summarise({
-      exported: writtenCount,
-      'already there': placements.length - wanted.length,
-      'not exported': wanted.length - writtenCount,
-    });
-    await printLine(terminal.stdout, summary);
+async function isSameFile(...paths: [string, string]): Promise<boolean> {
+  const [one, other] = await Promise.all(paths.map((path) => hashFile(path).catch(noop)));
+  return one?.sha256 === other?.sha256;
+}
+
+export function exportLibrary(
+  context: CommandContext,
+  folder: string,
+  { verify }: { verify?: boolean } = {},
+): Promise<ExitCode> {
+  const { terminal, session } = context;
+  return withStagingDir(folder, async (stagingDir) => {
+    // A device that is away from the start is reported at once.
+    const timeline = await session.media.timeline();
+    const name = manifestName(session.account.id);
+    const [manifest, partial] = [join(folder, name), join(stagingDir, name)];
+    const earlier = await readEarlierRun(folder, manifest, verify);
+    const writer = await createWriter(context, { folder, stagingDir }, earlier);
+    await withProgress(terminal, 'Exporting', (show) =>
+      pipeline(
+        asText(saveLibrary({ context, folder, timeline, writer, earlier }, show)),
+        createWriteStream(partial, { flush: true }),
+      ),
+    ).catch(writer.giveUp);
+
+    const { counts, failures, sidecars } = writer;
+    failures.sort();
+    if (writer.hasGivenUp()) {
+      failures.push('The export stopped early. Run it again to fetch the rest.');
+    } else if (earlier.hasHashed() || !(await isSameFile(partial, manifest))) {
+      // The manifest's time vouches for what was hashed, so that the next run need not.
+      await rename(partial, manifest);
+    }
+    for (const line of [...sidecars.notices.sort(), ...failures]) {
+      await printLine(terminal.stderr, line);
+    }
+    await printLine(terminal.stdout, summarise({ ...counts, ...sidecars.counts }));
     return failures.length > 0 ? 1 : 0;
   });
 }

@@ -10,11 +10,12 @@ import {
 import { memoize, sumBy } from 'es-toolkit';
 import pLimit from 'p-limit';
 import type { ExitCode, Terminal } from '../context';
+import { ALBUMS_FOLDER } from '../export/manifest';
 import { withStagingDir } from '../export/save';
 import { printLine, summarise } from '../output';
 import { reasonOf } from '../platform/files';
 import { withProgress, type ShowProgress } from '../progress';
-import { createPlaces, type Places } from '../recover/places';
+import { createPlaces, type Place, type Places } from '../recover/places';
 import { unlockAccount, type UnlockOptions } from '../recover/unlock';
 import { createWriter, type Writer } from '../recover/writer';
 
@@ -63,15 +64,22 @@ async function writeAll(survey: Survey, places: Places, writer: Writer, show: Sh
       })
       .finally(limit.clearQueue);
 
+  const titles = new Map<string, string[]>();
+  for (const { title, assetIds } of survey.albums) {
+    for (const id of assetIds) titles.set(id, (titles.get(id) ?? []).concat(title));
+  }
+  const describe = (place: Place<DiskFile>, asset: DiskAsset) =>
+    writer.describe(place, asset, titles.get(asset.id) ?? []);
+
   /** By asset: where its whole files are, for its albums. */
-  const shown = new Map<string, (DiskFile & { path: string })[]>();
-  const inAlbums = new Set(survey.albums.flatMap((album) => album.assetIds));
+  const shown = new Map<string, { asset: DiskAsset; files: (DiskFile & { path: string })[] }>();
   for (const asset of survey.assets) {
-    if (inAlbums.has(asset.id) && !asset.isDeleted) shown.set(asset.id, []);
+    if (titles.has(asset.id) && !asset.isDeleted) shown.set(asset.id, { asset, files: [] });
     for (const place of await places.place(folderOf(asset), asset.files)) {
       planned.push(async () => {
-        const isWhole = await writer.named(place, asset.takenAtMs);
-        if (isWhole) shown.get(asset.id)?.push({ ...place.file, path: place.path });
+        if (!(await writer.named(place, asset.takenAtMs))) return;
+        shown.get(asset.id)?.files.push({ ...place.file, path: place.path });
+        await describe(place, asset);
       });
     }
     if (planned.length >= FILES_PLANNED_AHEAD) await runPlanned();
@@ -82,13 +90,11 @@ async function writeAll(survey: Survey, places: Places, writer: Writer, show: Sh
   await runPlanned();
 
   for (const { title, assetIds } of survey.albums) {
-    const folder = places.folderFor('Albums', title);
-    for (const assetId of assetIds) {
-      for (const { file, path, isPresent } of await places.place(
-        folder,
-        shown.get(assetId) ?? [],
-      )) {
-        if (!isPresent) await writer.repeat(file.path, path);
+    const folder = places.folderFor(ALBUMS_FOLDER, title);
+    for (const { asset, files } of assetIds.flatMap((id) => shown.get(id) ?? [])) {
+      for (const place of await places.place(folder, files)) {
+        const isThere = place.isPresent || (await writer.repeat(place.file.path, place.path));
+        if (isThere) await describe(place, asset);
       }
     }
   }
@@ -102,7 +108,7 @@ export async function recover(
 ): Promise<ExitCode> {
   const account = await unlockAccount(await openForReading(diskDir, folder), terminal, options);
   const survey = await withProgress(terminal, 'Reading the catalog', () => account.survey());
-  const { counts, problems } = await withStagingDir(folder, async (stagingDir) => {
+  const { counts, problems, notices } = await withStagingDir(folder, async (stagingDir) => {
     const writer = createWriter(account, folder, stagingDir);
     await withProgress(terminal, 'Recovering', (show) =>
       writeAll(survey, createPlaces(folder), writer, show),
@@ -114,7 +120,7 @@ export async function recover(
   if (survey.isDamaged) {
     problems.push("This disk's catalog is damaged or missing, so some names and albums are lost.");
   }
-  for (const problem of problems.sort()) await printLine(terminal.stderr, problem);
+  for (const line of [...notices, ...problems].sort()) await printLine(terminal.stderr, line);
   if (problems.length > 0) {
     await printLine(
       terminal.stderr,

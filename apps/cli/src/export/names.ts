@@ -1,8 +1,11 @@
-import { lstat, readdir } from 'node:fs/promises';
+import { lstat, opendir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fold, type Name, numbered, safeName, split } from '@hearthroll/contracts/file-names';
-import { memoize } from 'es-toolkit';
+import { groupBy, memoize, noop } from 'es-toolkit';
 import { hashFile } from '../platform/files';
+
+/** It follows the whole name of the file that it describes. */
+export const SIDECAR_ENDING = '.xmp';
 
 export interface StoredFile {
   fileName: string;
@@ -21,7 +24,7 @@ export interface Placement<File> {
 function groupByStem<File extends StoredFile>(files: File[]) {
   const groups: (Name & { file: File })[][] = [];
   for (const file of files) {
-    const name = safeName(file.fileName);
+    const name = safeName(file.fileName, SIDECAR_ENDING);
     const pairs = (other: Name) =>
       fold(other.stem) === fold(name.stem) && fold(other.ending) !== fold(name.ending);
     const group = groups.find((members) => members.every(pairs));
@@ -31,36 +34,56 @@ function groupByStem<File extends StoredFile>(files: File[]) {
   return groups;
 }
 
-/** Gives a function that names one asset's files in `folder`. Call it for one asset at a time. */
-export async function createNamer(folder: string) {
-  const existing = new Map<string, { name: string; size: number | undefined }>();
-  /** The numbers in use for a name and size, so a second run hashes only likely matches. */
-  const numbersInUse = new Map<string, number[]>();
-  const lastNumbers = new Map<string, number>();
-  const claimed = new Set<string>();
-  const familyOf = (name: Name, size: number | undefined) => `${fold(numbered(name, 0))}/${size}`;
+/** Gives a function that finds a title a folder in `parent` which no earlier title has been given. */
+export function createFolderNamer() {
+  const folders = new Set<string>();
+  return (parent: string, title: string): string => {
+    const name = safeName(title);
+    for (let number = 1; ; number++) {
+      const folder = `${parent}/${numbered({ stem: name.stem + name.ending, ending: '' }, number)}`;
+      if (folders.has(fold(folder))) continue;
+      folders.add(fold(folder));
+      return folder;
+    }
+  };
+}
 
-  for (const name of await readdir(folder)) {
-    const size = (await lstat(join(folder, name)).catch(() => undefined))?.size;
-    existing.set(fold(name), { name, size });
+const hasherIn = (folder: string) => async (name: string) =>
+  (await hashFile(join(folder, name)).catch(noop))?.sha256;
+
+/** Gives a function that names one asset's files in `folder`. Call it for one asset at a time. */
+export async function createNamer(folder: string, hashOfName = hasherIn(folder)) {
+  /** By folded name: what is in the folder, or null once a file has been given that name. */
+  const names = new Map<string, string | null>();
+  /** The numbered files of one name and size, so a second run hashes only likely matches. */
+  const families = new Map<string, { name: string; number: number }[]>();
+  const lastNumbers = new Map<string, number>();
+  const familyOf = (name: Name, size: number | undefined) => `${fold(numbered(name, 0))}/${size}`;
+  const sizeOf = async (name: string) => (await lstat(join(folder, name)).catch(noop))?.size;
+
+  for await (const { name } of await opendir(folder, { bufferSize: 1000 })) {
+    names.set(fold(name), name);
     const { stem, ending } = split(name);
     const [, bareStem, number] = /^(.*) \((\d+)\)$/.exec(stem) ?? [];
     if (bareStem === undefined) continue;
-    const family = familyOf({ stem: bareStem, ending }, size);
-    if (!numbersInUse.has(family)) numbersInUse.set(family, []);
-    numbersInUse.get(family)?.push(Number(number));
+    const family = familyOf({ stem: bareStem, ending }, await sizeOf(name));
+    if (!families.has(family)) families.set(family, []);
+    families.get(family)?.push({ name, number: Number(number) });
   }
 
-  const hashOf = memoize(async (name: string) => {
-    return (await hashFile(join(folder, name)).catch(() => undefined))?.sha256;
+  const hashOf = memoize(hashOfName);
+  const numbersByHash = memoize(async (family: string) => {
+    const members = [];
+    for (const { name, number } of families.get(family) ?? []) {
+      members.push({ number, hash: (await hashOf(name)) ?? '' });
+    }
+    return groupBy(members, (member) => member.hash);
   });
 
   async function canUse(name: string, file: StoredFile): Promise<boolean> {
-    if (claimed.has(fold(name))) return false;
-    const there = existing.get(fold(name));
-    return (
-      !there || (there.size === file.byteSize && (await hashOf(there.name)) === file.contentHash)
-    );
+    const there = names.get(fold(name));
+    if (!there) return there === undefined;
+    return (await sizeOf(there)) === file.byteSize && (await hashOf(there)) === file.contentHash;
   }
 
   async function numberFor(group: (Name & { file: StoredFile })[]): Promise<number> {
@@ -70,16 +93,17 @@ export async function createNamer(folder: string) {
       }
       return true;
     };
-    const earlier = group.flatMap((member) => [
-      ...(existing.has(fold(numbered(member, 1))) ? [1] : []),
-      ...(numbersInUse.get(familyOf(member, member.file.byteSize)) ?? []),
-    ]);
-    for (const number of earlier) if (await fits(number)) return number;
+    for (const { file, ...name } of group) {
+      if (names.has(fold(numbered(name, 1))) && (await fits(1))) return 1;
+      const family = familyOf(name, file.byteSize);
+      const earlier = families.has(family) ? (await numbersByHash(family))[file.contentHash] : [];
+      for (const { number } of earlier ?? []) if (await fits(number)) return number;
+    }
 
     const key = group.map((member) => fold(numbered(member, 1))).join('/');
     let number = (lastNumbers.get(key) ?? 0) + 1;
     while (!(await fits(number))) number += 1;
-    lastNumbers.set(key, number);
+    if (number > 1) lastNumbers.set(key, number);
     return number;
   }
 
@@ -89,8 +113,10 @@ export async function createNamer(folder: string) {
       const number = await numberFor(group);
       for (const member of group) {
         const name = numbered(member, number);
-        claimed.add(fold(name));
-        placements.push({ file: member.file, name, isPresent: existing.has(fold(name)) });
+        const there = names.get(fold(name));
+        names.set(fold(name), null);
+        if (there) hashOf.cache.delete(there);
+        placements.push({ file: member.file, name: there ?? name, isPresent: Boolean(there) });
       }
     }
     return placements;

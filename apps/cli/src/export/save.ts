@@ -1,7 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { createWriteStream, existsSync, rmSync } from 'node:fs';
-import { link, mkdir, mkdtemp, rename, rm, utimes } from 'node:fs/promises';
-import { join } from 'node:path';
+import { createReadStream, createWriteStream, existsSync, rmSync } from 'node:fs';
+import { link, mkdir, mkdtemp, rename, rm, stat, utimes } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { noop } from 'es-toolkit';
 import { reasonOf } from '../platform/files';
@@ -70,4 +70,15 @@ export async function saveFile(
   } finally {
     await rm(partial, { force: true });
   }
+}
+
+/** A link takes no room. Where there are none, the file is copied. */
+export async function repeatFile(stagingDir: string, source: string, target: string) {
+  await mkdir(dirname(target), { recursive: true });
+  await link(source, target).catch(async (error: NodeJS.ErrnoException) => {
+    if (error.code === 'EEXIST') throw error;
+    await saveFile(stagingDir, (await stat(source)).mtime, (receive) =>
+      receive(createReadStream(source)).then(() => target),
+    );
+  });
 }

@@ -1,8 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
-import { fold, numbered, safeName } from '@hearthroll/contracts/file-names';
 import { memoize } from 'es-toolkit';
-import { createNamer, type StoredFile } from '../export/names';
+import { createFolderNamer, createNamer, type StoredFile } from '../export/names';
 
 export type Places = ReturnType<typeof createPlaces>;
 
@@ -16,22 +15,13 @@ export interface Place<File> {
 
 /** Finds each file a name of its own in the folders under `root`, as an export does in one. */
 export function createPlaces(root: string) {
-  const folders = new Set<string>();
   const namerOf = memoize(async (folder: string) => {
     await mkdir(join(root, folder), { recursive: true });
     return createNamer(join(root, folder));
   });
 
   return {
-    /** A folder in `parent` that no earlier title has been given. */
-    folderFor(parent: string, title: string): string {
-      for (let number = 1; ; number++) {
-        const folder = join(parent, numbered(safeName(title), number));
-        if (folders.has(fold(folder))) continue;
-        folders.add(fold(folder));
-        return folder;
-      }
-    },
+    folderFor: createFolderNamer(),
 
     /** For the files of one asset at a time. */
     async place<File extends StoredFile>(folder: string, files: File[]): Promise<Place<File>[]> {

@@ -1,10 +1,11 @@
-import { createReadStream, existsSync } from 'node:fs';
-import { link, mkdir, stat } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { mkdir } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import type { DiskFile, OfflineAccount } from '@hearthroll/device/recovery';
+import type { DiskAsset, DiskFile, OfflineAccount } from '@hearthroll/device/recovery';
 import { noop } from 'es-toolkit';
 import prettyBytes from 'pretty-bytes';
-import { isOutOfRoom, saveFile } from '../export/save';
+import { isOutOfRoom, repeatFile, saveFile } from '../export/save';
+import { createSidecars, factsOf } from '../export/sidecar';
 import { reasonOf } from '../platform/files';
 import type { Place } from './places';
 
@@ -18,6 +19,7 @@ type Source = Awaited<ReturnType<OfflineAccount['open']>>;
 export function createWriter(account: OfflineAccount, root: string, stagingDir: string) {
   const counts = { recovered: 0, 'already there': 0, damaged: 0, 'not recovered': 0 };
   const problems: string[] = [];
+  const sidecars = createSidecars(root, stagingDir);
 
   async function prepare(path: string): Promise<string> {
     await mkdir(dirname(join(root, path)), { recursive: true });
@@ -69,6 +71,7 @@ export function createWriter(account: OfflineAccount, root: string, stagingDir: 
   return {
     counts,
     problems,
+    notices: sidecars.notices,
 
     /** Resolves to whether the file is now whole in its place. */
     async named({ file, path, isPresent }: Place<DiskFile>, takenAtMs?: number): Promise<boolean> {
@@ -82,16 +85,20 @@ export function createWriter(account: OfflineAccount, root: string, stagingDir: 
 
     unnamed: (id: string) => saveUnnamed(id).catch((error) => fail(`${id}.age`, error)),
 
-    /** A link takes no room. Where there are none, the file is copied. */
-    async repeat(from: string, to: string): Promise<void> {
-      const [source, target] = [join(root, from), join(root, to)];
-      const copy = async () =>
-        saveFile(stagingDir, (await stat(source)).mtime, (receive) =>
-          receive(createReadStream(source)).then(() => target),
-        );
-      await link(source, target)
-        .catch(copy)
-        .catch((error) => note(`Not put in its album: ${to}`, error));
+    /** Resolves to whether it is now there too. */
+    repeat: (from: string, to: string): Promise<boolean> =>
+      repeatFile(stagingDir, join(root, from), join(root, to)).then(
+        () => true,
+        (error) => note(`Not put in its album: ${to}`, error),
+      ),
+
+    async describe({ file, path }: Place<DiskFile>, asset: DiskAsset, albumTitles: string[]) {
+      try {
+        if (!asset.describe) return;
+        await sidecars.save(path, factsOf(asset.describe(), file.fileName, albumTitles));
+      } catch (error) {
+        note(`No sidecar for ${path}`, error);
+      }
     },
   };
 }

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { DOMImplementation, type Element, XMLSerializer } from '@xmldom/xmldom';
-import { compact } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 import type { Sidecar } from './types';
 import { FAVOURITE_RATING } from './xmp';
 import { NAMESPACES, resolveName, type XmpName } from './xmp-names';
@@ -45,7 +45,7 @@ export function writeXmp(facts: XmpFacts): string {
   }
 
   const inAnyLanguage = (text: string) => element('rdf:li', text, { 'xml:lang': 'x-default' });
-  const keywords = albumTitles.map((title) => element('rdf:li', title));
+  const keywords = uniq(albumTitles).map((title) => element('rdf:li', title));
   const properties = compact([
     element('exif:DateTimeOriginal', takenAt),
     element('photoshop:DateCreated', takenAt),

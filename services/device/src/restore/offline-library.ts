@@ -1,8 +1,11 @@
+import type { Asset } from '@hearthroll/contracts';
 import { groupBy, sortBy } from 'es-toolkit';
+import { takenAtOf } from '../assets/record';
 import { openCopy } from '../catalog/copy';
 import { idOf, type Row } from '../catalog/format';
 import { openHistory } from '../catalog/history';
 import type { KeyHolder } from '../context';
+import { correctedFields } from '../corrections/ranking';
 import type { Folder } from '../disks/folder';
 import type { SealedRows } from '../vault/sealed-rows';
 
@@ -20,6 +23,8 @@ export interface DiskAsset {
   takenAtMs?: number;
   isDeleted?: boolean;
   folderName?: string;
+  /** Unseals what a sidecar tells. */
+  describe?: () => Pick<Asset, 'takenAt' | 'favourite'> & ReturnType<typeof correctedFields>;
   /** The original first. */
   files: DiskFile[];
 }
@@ -43,7 +48,12 @@ export async function readLibrary(folder: Folder, { accountId, key }: KeyHolder)
       takenAtMs: Date.parse(String(row.taken_at)),
       isDeleted: row.deleted_at !== null,
       folderId: String(row.folder_id),
+      offsetMinutes: Number(row.taken_offset_minutes),
+      favourite: row.favourite === true,
+      versionId: String(row.current_version_id),
+      sealed: sealedOf(row),
     })),
+    asset_versions: table((row) => row.edit as Asset['edit']),
     asset_parts: table((row) => {
       const { fileName, contentHash, byteSize } = open('asset_parts', row);
       const file: DiskFile = { id: String(row.file_id), fileName, contentHash, byteSize };
@@ -74,9 +84,18 @@ export async function readLibrary(folder: Folder, { accountId, key }: KeyHolder)
   for (const { file } of parts) file.row = tables.files.rows.get(file.id);
   const assets = Object.entries(groupBy(parts, (part) => part.assetId)).map(
     ([id, own]): DiskAsset => {
-      const { folderId = '', ...row } = tables.assets.rows.get(id) ?? {};
       const files = sortBy(own, ['isCompanion']).map((part) => part.file);
-      return { id, ...row, folderName: tables.camera_folders.rows.get(folderId), files };
+      const row = tables.assets.rows.get(id);
+      if (!row) return { id, files };
+      const { takenAtMs, isDeleted, offsetMinutes, favourite, sealed } = row;
+      const edit = tables.asset_versions.rows.get(row.versionId) ?? null;
+      const describe = () => ({
+        takenAt: takenAtOf({ taken_at: new Date(takenAtMs), taken_offset_minutes: offsetMinutes }),
+        favourite,
+        ...correctedFields(key.open('assets', { id, sealed }), edit),
+      });
+      const folderName = tables.camera_folders.rows.get(row.folderId);
+      return { id, takenAtMs, isDeleted, folderName, describe, files };
     },
   );
   const members = groupBy([...tables.album_assets.rows.values()], (member) => member.albumId);
