@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { assetSchema, idSchema } from './assets';
+import { assetSchema, contentHashSchema, idSchema } from './assets';
 import { HearthrollError } from './errors';
+import { MAX_BATCH_SIZE } from './limits';
 import { titleSchema } from './titles';
 
 export const MAX_ALBUM_TITLE_CHARS = 80;
@@ -57,6 +58,12 @@ export const albumChangeSchema = z
 export type AlbumChange = z.infer<typeof albumChangeSchema>;
 
 export const albumAssetsSchema = z.object({ assetIds: assetIdListSchema.min(1) });
+/** An album of another library, or some of it, by the hashes of its files. */
+export const albumImportSchema = z.object({
+  title: albumTitleSchema,
+  contentHashes: z.array(contentHashSchema).min(1).max(MAX_BATCH_SIZE),
+});
+export type AlbumImport = z.infer<typeof albumImportSchema>;
 /** Those that the album had already do not count. */
 export const albumAdditionSchema = z.object({ addedCount: z.int() });
 

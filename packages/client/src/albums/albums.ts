@@ -4,9 +4,11 @@ import {
   albumListSchema,
   albumSchema,
   MAX_ALBUM_ASSETS,
+  MAX_BATCH_SIZE,
   relativeListSchema,
   type AlbumChange,
 } from '@hearthroll/contracts';
+import { chunk } from 'es-toolkit';
 import { readReply } from '../connection/replies';
 import { change, readPage, type Caller } from './calls';
 
@@ -37,6 +39,12 @@ export function createAlbums(session: Caller) {
         assetIds: fitting(assetIds),
       });
       return readReply(albumAdditionSchema, reply).addedCount;
+    },
+    /** Puts each file under that title only once, so a repeat undoes nothing that was done since. */
+    async import(title: string, hashes: string[]): Promise<void> {
+      for (const contentHashes of chunk(hashes, MAX_BATCH_SIZE)) {
+        await change(session, 'POST', '/albums/imports', { title, contentHashes });
+      }
     },
     remove: (id: string, assetIds: string[]) =>
       change(session, 'POST', `/albums/${id}/assets/remove`, { assetIds }),

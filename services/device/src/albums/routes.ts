@@ -2,6 +2,7 @@ import {
   albumAdditionSchema,
   albumAssetsSchema,
   albumChangeSchema,
+  albumImportSchema,
   albumListSchema,
   albumMembersSchema,
   albumSchema,
@@ -43,6 +44,18 @@ export function albumRoutes(api: Api, albums: AlbumService, reader: AlbumReader)
       schema: { summary: 'Make an album', body: newAlbumSchema, response: { 200: albumSchema } },
     },
     async ({ caller, body }) => reader.get(caller, await albums.create(caller, body)),
+  );
+
+  api.post(
+    '/albums/imports',
+    {
+      schema: {
+        summary: 'Put stored files in an imported album, unless they were put there before',
+        body: albumImportSchema,
+        response: NO_CONTENT,
+      },
+    },
+    ({ caller, body }, reply) => noContent(reply, albums.import(caller, body)),
   );
 
   api.get(

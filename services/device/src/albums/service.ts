@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   type AlbumChange,
   albumFull,
+  type AlbumImport,
   HearthrollError,
   MAX_ALBUM_ASSETS,
   MAX_ALBUMS,
@@ -9,8 +10,10 @@ import {
 } from '@hearthroll/contracts';
 import type { Caller, Context } from '../context';
 import type { Database } from '../database/tables';
+import { findFilesWithProgress } from '../files/queries';
 import { notFound } from '../not-found';
 import { dropAlbumRow, type FamilyAlbums } from './family';
+import { findImportedAlbumId, findImportedFileIds, noteImports } from './imports';
 import { countEntries, countOwnAlbums, findHoldingRows, namesStranger } from './queries';
 import { type AlbumView, assertMaker, viewAlbum, viewOwnAlbum } from './view';
 import { addEntries, insertAlbum, removeEntries, updateAlbum } from './writes';
@@ -32,24 +35,69 @@ function titleColumns(caller: Caller, { id, key, places }: AlbumView, title: str
 }
 
 export function createAlbumService({ db, catalog, now }: Context, family: FamilyAlbums) {
+  async function createEmpty(tx: Database, caller: Caller, title: string, importKey?: Buffer) {
+    if ((await countOwnAlbums(tx, caller.accountId)) >= MAX_ALBUMS) {
+      throw new HearthrollError('TOO_MANY_ALBUMS', `You can have ${MAX_ALBUMS} albums.`, {
+        max: MAX_ALBUMS,
+      });
+    }
+    const id = randomUUID();
+    await insertAlbum(tx, {
+      id,
+      account_id: caller.accountId,
+      created_at: new Date(now()),
+      import_key: importKey,
+      sealed: caller.key.seal('albums', id, { title }),
+    });
+    return id;
+  }
+
+  async function add(tx: Database, caller: Caller, id: string, assetIds: string[]) {
+    const album = await viewAlbum(tx, caller, id);
+    await family.ensureOwnRow(tx, caller, album);
+    const addedCount = await addOwn(tx, caller, album.ownRowId, assetIds);
+    if ((await countEntries(tx, album.rowIds)) > MAX_ALBUM_ASSETS) throw albumFull();
+    return addedCount;
+  }
+
   return {
     /** Resolves to its id. */
     create: (caller: Caller, { title, assetIds }: NewAlbum) =>
       catalog.commit(caller.accountId, async (tx) => {
-        if ((await countOwnAlbums(tx, caller.accountId)) >= MAX_ALBUMS) {
-          throw new HearthrollError('TOO_MANY_ALBUMS', `You can have ${MAX_ALBUMS} albums.`, {
-            max: MAX_ALBUMS,
-          });
-        }
-        const id = randomUUID();
-        await insertAlbum(tx, {
-          id,
-          account_id: caller.accountId,
-          created_at: new Date(now()),
-          sealed: caller.key.seal('albums', id, { title }),
-        });
+        const id = await createEmpty(tx, caller, title);
         await addOwn(tx, caller, id, assetIds);
         return id;
+      }),
+
+    /** It never adds to an album that the user made, which others may be able to see. */
+    import: (caller: Caller, { title, contentHashes }: AlbumImport) =>
+      catalog.commit(caller.accountId, async (tx) => {
+        const { accountId, key } = caller;
+        const titleKey = key.keyedHash('import', title);
+        const hashKeys = contentHashes.map((hash) => key.keyedHash('content', hash));
+        const stored = await findFilesWithProgress(tx, accountId, hashKeys);
+        const before = await findImportedFileIds(
+          tx,
+          titleKey,
+          stored.map((file) => file.id),
+        );
+        const fresh = stored.filter((file) => !before.has(file.id));
+        if (fresh.length === 0) return;
+        const id =
+          (await findImportedAlbumId(tx, accountId, titleKey)) ??
+          (await createEmpty(tx, caller, title, titleKey));
+        await add(
+          tx,
+          caller,
+          id,
+          fresh.map((file) => file.asset_id),
+        );
+        await noteImports(
+          tx,
+          accountId,
+          titleKey,
+          fresh.map((file) => file.id),
+        );
       }),
 
     change: (caller: Caller, id: string, { title, coverAssetId }: AlbumChange) =>
@@ -77,13 +125,7 @@ export function createAlbumService({ db, catalog, now }: Context, family: Family
 
     /** Resolves to how many were new to the album. */
     add: (caller: Caller, id: string, assetIds: string[]) =>
-      catalog.commit(caller.accountId, async (tx) => {
-        const album = await viewAlbum(tx, caller, id);
-        await family.ensureOwnRow(tx, caller, album);
-        const addedCount = await addOwn(tx, caller, album.ownRowId, assetIds);
-        if ((await countEntries(tx, album.rowIds)) > MAX_ALBUM_ASSETS) throw albumFull();
-        return addedCount;
-      }),
+      catalog.commit(caller.accountId, (tx) => add(tx, caller, id, assetIds)),
 
     /** Anyone may take their own assets out, and the album's maker everyone's. */
     async remove(caller: Caller, id: string, assetIds: string[]): Promise<void> {

@@ -19,9 +19,13 @@ export interface AlbumTables {
     grant_id: string | null;
     /** That grant's token, under the album's key. */
     offering: Buffer | null;
+    /** The keyed hash of the title under which an import made it. */
+    import_key: Buffer | null;
     sealed: Buffer;
   };
   album_assets: { id: Generated<string>; account_id: string; album_id: string; asset_id: string };
+  /** That an import once put a file under a title. It outlasts the entry, and the album too. */
+  album_imports: { id: Generated<string>; account_id: string; title_key: Buffer; file_id: string };
   /**
    * A person's place in a family album, the maker's too. It is the maker's row, and has the id
    * that the person's row in `albums` has or will have.

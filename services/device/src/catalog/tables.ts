@@ -9,6 +9,7 @@ export const CATALOGUED_TABLES = [
   'asset_parts',
   'albums',
   'album_assets',
+  'album_imports',
   'album_members',
   'folder_files',
   'grants',

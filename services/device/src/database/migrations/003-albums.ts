@@ -9,6 +9,7 @@ create table albums (
   shared_album_id uuid,
   grant_id uuid,
   offering bytea,
+  import_key bytea,
   sealed bytea not null
 );
 create index on albums (account_id);
@@ -21,6 +22,14 @@ create table album_assets (
   unique (album_id, asset_id)
 );
 create index on album_assets (asset_id);
+
+create table album_imports (
+  id uuid primary key default gen_random_uuid(),
+  account_id text not null,
+  title_key bytea not null,
+  file_id uuid not null references files on delete cascade,
+  unique (file_id, title_key)
+);
 
 create table album_members (
   id uuid primary key,
@@ -58,7 +67,7 @@ create table folder_files (
 create index on folder_files (asset_id);
 create index on folder_files (hash_key);
 create index on folder_files (shot_key);
-${['albums', 'album_assets', 'album_members', 'camera_folders', 'folder_files']
+${['albums', 'album_assets', 'album_imports', 'album_members', 'camera_folders', 'folder_files']
   .map((table) => recordChangesOf(table))
   .join('')}
 `;

@@ -32,7 +32,9 @@ test('all that a family has made comes back from one disk on a new board, with i
   const shot = { takenAt: '2021-07-04 10:30:00', make: 'Fuji', model: 'X' };
   const inFolder = { filename: 'DSCF1.jpg', folderId: folder.id };
   await api.add(await makeJpeg(shot), inFolder);
-  const { id } = await api.add(await makeJpeg(shot), inFolder);
+  const { id, contentHash } = await api.add(await makeJpeg(shot), inFolder);
+  const imported = { title: 'Moved in', contentHashes: [contentHash] };
+  await api.call('POST', '/albums/imports', { json: imported });
   await send('POST', `/assets/${id}/edits`, { edit: { rotate: 90 }, mode: 'replaceThis' });
   const album = await send('POST', '/albums', { title: 'Lake', assetIds: [id, ...portraits] });
   await api.call('PUT', `/albums/${album.id}/members`, { json: { accountIds: [kit.account.id] } });
