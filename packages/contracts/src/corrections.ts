@@ -44,14 +44,20 @@ export const correctionSchema = z.strictObject({
   place: pointSchema.nullish(),
   caption: captionSchema.optional(),
   favourite: z.boolean().optional(),
+  /** A sidecar's values that win over the file's own where they clearly differ, as corrected ones do. */
+  overrules: z
+    .array(correctableSchema.exclude(['caption']))
+    .max(2)
+    .optional(),
   /** Takes back the user's own corrections of these. */
   reset: z.array(correctableSchema).max(correctableSchema.options.length).optional(),
 });
 export type Correction = z.infer<typeof correctionSchema>;
 
 /**
- * `user` wins over everything. `sidecar` gives way to the user and to the file's own capture time
- * and coordinates, never takes a value away, and marks a favourite only once.
+ * `user` wins over everything. `sidecar` gives way to the user and, but for `overrules`, to the
+ * file's own capture time and coordinates. It never takes back an earlier sidecar's value, and
+ * marks a favourite only once.
  */
 export const correctionSourceSchema = z.enum(['user', 'sidecar']);
 export type CorrectionSource = z.infer<typeof correctionSourceSchema>;

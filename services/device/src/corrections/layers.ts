@@ -64,7 +64,10 @@ export function withSidecarChange(before: Corrections, change: Change, nowMs: nu
     (given[field] === undefined ? before.sidecar?.overrules : overrules)?.includes(field),
   );
   const sidecar = { ...before.sidecar, ...omitBy(given, isUndefined) };
-  return { ...before, sidecar: { ...sidecar, overrules: standing.length > 0 ? standing : undefined } };
+  return {
+    ...before,
+    sidecar: { ...sidecar, overrules: standing.length > 0 ? standing : undefined },
+  };
 }
 
 /** Of two assets that become one. Where both have a value, the heir's stays. */

@@ -1,16 +1,22 @@
-/** Which value shows: the user's, else the file's own, else a sidecar's, else a guess. */
+/**
+ * Which value shows: the user's, else one corrected in another program, else the file's own, else
+ * a sidecar's, else a guess.
+ */
 import type { Asset } from '@hearthroll/contracts';
 import zoneAt from '@photostructure/tz-lookup';
 import type { TakenAt } from '../media';
 import { firstZoneOf, formatTakenAt, inZone } from '../media/taken-at';
 import { hasPoint } from '../places/service';
 import type { SealedRows } from '../vault/sealed-rows';
+import { restatesPoint, restatesTime } from './restating';
 
 type Details = SealedRows['assets'];
 
 function uncorrectedPlace({ lat, lon, placeName = null, corrections }: Details) {
   const inFile = { lat, lon, placeName };
-  return hasPoint(inFile) ? inFile : (corrections?.sidecar?.place ?? null);
+  const { place = null, overrules } = corrections?.sidecar ?? {};
+  if (!hasPoint(inFile)) return place;
+  return overrules?.includes('place') && !(place && restatesPoint(place, inFile)) ? place : inFile;
 }
 
 /** A place that the user chose has no say, so that choosing one never moves the photo in time. */
@@ -27,7 +33,15 @@ function zoneOf(details: Details) {
 
 function uncorrectedTakenAt(details: Details): TakenAt | undefined {
   const { dating, corrections } = details;
-  const time = dating?.isInFile ? dating.time : (corrections?.sidecar?.takenAt ?? dating?.time);
+  const { takenAt, overrules } = corrections?.sidecar ?? {};
+  const mayOverrule = takenAt && dating?.isInFile && overrules?.includes('takenAt');
+  if (mayOverrule && !restatesTime(takenAt, dating.time)) {
+    // The file's offset was that of another day, or of the place where it was scanned.
+    const place = uncorrectedPlace(details);
+    const placeZone = place && zoneAt(place.lat, place.lon);
+    return inZone(takenAt, firstZoneOf(placeZone, dating.time, details.hints.timeZone));
+  }
+  const time = dating?.isInFile ? dating.time : (takenAt ?? dating?.time);
   return time && inZone(time, zoneOf(details));
 }
 
