@@ -12,6 +12,7 @@ export const UPLOAD_BLOCK_BYTES = 64 * KIB;
 export const UPLOAD_CHUNK_BYTES = 8 * MIB;
 export const MAX_FILE_BYTES = 256 * GIB;
 export const MAX_FILE_NAME_CHARS = 255;
+export const MAX_SIDECAR_BYTES = 16 * MIB;
 export const MAX_UNFINISHED_UPLOADS = 1000;
 /** Uploads pause rather than leave a disk with less than this. */
 export const MIN_FREE_BYTES = 500 * MIB;

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
 import { constants, open, stat } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { Readable } from 'node:stream';
@@ -55,9 +55,26 @@ export async function hashFile(path: string, onProgress?: (fraction: number) => 
   return { size: stats.size, sha256: hash.digest('hex') };
 }
 
+export interface RangeReader {
+  read(range: FileRange): AsyncIterable<Buffer>;
+  close(): void;
+}
+
+export interface NodeFiles extends FileAccess {
+  /** A handle for bytes that have no path. Discarding it closes the reader. */
+  adopt(reader: RangeReader): string;
+}
+
 /** A computer's files. A local id, a ref and a handle are all the file's path. */
-export function createNodeFiles(transport: NodeTransport): FileAccess {
+export function createNodeFiles(transport: NodeTransport): NodeFiles {
+  const adopted = new Map<string, RangeReader>();
   return {
+    adopt(reader) {
+      const handle = randomUUID();
+      adopted.set(handle, reader);
+      return handle;
+    },
+
     listParts: async (path) => [
       { ref: path, role: 'original', fileName: readableName(basename(path)) },
     ],
@@ -73,7 +90,7 @@ export function createNodeFiles(transport: NodeTransport): FileAccess {
     async sendRange(range, { url, headers }, options) {
       async function* countedBytes() {
         let sentBytes = 0;
-        for await (const bytes of readRange(range)) {
+        for await (const bytes of adopted.get(range.handle)?.read(range) ?? readRange(range)) {
           sentBytes += bytes.length;
           options.onProgress?.(sentBytes);
           yield bytes;
@@ -92,6 +109,9 @@ export function createNodeFiles(transport: NodeTransport): FileAccess {
     },
 
     // Files are read in place, so there is no copy to remove.
-    async discard() {},
+    async discard(handle) {
+      adopted.get(handle)?.close();
+      adopted.delete(handle);
+    },
   };
 }

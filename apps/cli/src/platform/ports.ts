@@ -2,7 +2,7 @@ import { pbkdf2 } from 'node:crypto';
 import { hostname } from 'node:os';
 import { promisify } from 'node:util';
 import type { ClientPorts } from '@hearthroll/client';
-import { createNodeFiles } from './files';
+import { createNodeFiles, type NodeFiles } from './files';
 import { renewToken } from './renew-token';
 import { createSecretFiles } from './secrets';
 import { createNodeTransport, type NodeTransport } from './transport';
@@ -11,6 +11,7 @@ const SHA256_BYTES = 32;
 
 export interface NodePorts extends ClientPorts {
   transport: NodeTransport;
+  files: NodeFiles;
 }
 
 export async function nodePbkdf2(password: string, salt: string, rounds: number): Promise<string> {
