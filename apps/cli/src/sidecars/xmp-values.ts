@@ -20,7 +20,8 @@ function readDate(text: string) {
   const wallClock = `${day}T${clock ?? '00:00:00'}${milliseconds}`;
   const takenAt = offsetHours ? `${wallClock}${offsetHours}:${offsetMinutes}` : wallClock;
   const isInRange = Number(year) >= EARLIEST_YEAR && Number(year) <= LATEST_YEAR;
-  if (!isInRange || !dateTimeSchema.safeParse(takenAt).success) return undefined;
+  const isOnEarth = Math.abs(Number(offsetHours ?? 0)) + Number(offsetMinutes) / 60 <= 14;
+  if (!isInRange || !isOnEarth || !dateTimeSchema.safeParse(takenAt).success) return undefined;
 
   let time: SidecarTime = { kind: 'local', wallClock };
   if (offsetHours) time = { kind: 'zoned', takenAt };
