@@ -11,8 +11,8 @@ export function ClockPicker({ mode, value, label, scheme, onChange }: ClockPicke
       defaultValue={shown[mode]}
       max={mode === 'date' ? '9999-12-31' : undefined}
       onChange={({ currentTarget }) => {
-        const { date, time } = { ...shown, [mode]: currentTarget.value };
-        if (date && time) onChange(new Date(`${date}T${time}Z`));
+        const typed = { ...shown, [mode]: currentTarget.value };
+        if (typed[mode]) onChange(new Date(`${typed.date}T${typed.time}Z`));
       }}
       style={{
         colorScheme: scheme,
