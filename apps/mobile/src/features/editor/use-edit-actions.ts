@@ -1,4 +1,4 @@
-import type { Asset, AssetVersion } from '@hearthroll/contracts';
+import { type Asset, type AssetVersion, changesPicture } from '@hearthroll/contracts';
 import { useNavigation } from '@react-navigation/native';
 import Crop from 'lucide-react-native/icons/crop';
 import Scissors from 'lucide-react-native/icons/scissors';
@@ -9,7 +9,11 @@ import { useAccountServices } from '../../services';
 import type { AssetAction } from '../actions/asset-action';
 import { useChange } from '../actions/use-change';
 
-export const isEdited = (asset: Asset) => asset.currentVersionId !== asset.originalVersionId;
+/** A removed location outlasts Revert, so it counts only over a phone's edit. */
+export const isEdited = (asset: Asset) =>
+  asset.edit && !changesPicture(asset.edit)
+    ? asset.parts.some(({ id, role }) => role === 'edit' && id !== asset.currentPartId)
+    : asset.currentVersionId !== asset.originalVersionId;
 
 /** The viewer's Edit: the photo editor, or the trimmer. */
 export function useEdit(asset: Asset) {
