@@ -41,6 +41,10 @@ import { PersonFacesScreen } from '../features/people/PersonFacesScreen';
 import { PersonNameScreen } from '../features/people/PersonNameScreen';
 import { PersonScreen } from '../features/people/PersonScreen';
 import { InProgressScreen } from '../features/progress/InProgressScreen';
+import { CategoryScreen } from '../features/rediscover/CategoryScreen';
+import { CountriesScreen } from '../features/rediscover/CountriesScreen';
+import { MemoryScreen } from '../features/rediscover/MemoryScreen';
+import { PlaceScreen } from '../features/rediscover/PlaceScreen';
 import { ConnectionRouteScreen } from '../features/route/ConnectionRouteScreen';
 import { PlacesScreen } from '../features/search/PlacesScreen';
 import { ChangeWifiScreen } from '../features/setup/ChangeWifiScreen';
@@ -86,6 +90,10 @@ export function SignedInNavigator() {
         <Stack.Screen name="FolderSettings" component={FolderSettingsScreen} />
         <Stack.Screen name="CameraImport" component={CameraImportScreen} />
         <Stack.Screen name="Versions" component={VersionsScreen} />
+        <Stack.Screen name="Category" component={CategoryScreen} />
+        <Stack.Screen name="Countries" component={CountriesScreen} />
+        <Stack.Screen name="Memory" component={MemoryScreen} />
+        <Stack.Screen name="Place" component={PlaceScreen} />
         <Stack.Screen name="Places" component={PlacesScreen} />
         <Stack.Screen name="FeedCompose" component={ComposeScreen} />
         <Stack.Screen name="FeedPost" component={PostScreen} />

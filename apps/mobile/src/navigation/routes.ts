@@ -5,6 +5,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { FeedRoutes } from '../features/feed/routes';
 import type { PickOptions } from '../features/grid/use-pick-assets';
+import type { RediscoverRoutes } from '../features/rediscover/routes';
 
 export type TabRoutes = {
   Library: undefined;
@@ -17,7 +18,9 @@ export type TabRoutes = {
   Settings: undefined;
 };
 
-export type RootRoutes = FeedRoutes & {
+type FeatureRoutes = FeedRoutes & RediscoverRoutes;
+
+export type RootRoutes = FeatureRoutes & {
   Welcome: undefined;
   Setup: { address: string } | undefined;
   Connect: undefined;
@@ -55,7 +58,8 @@ export type RootRoutes = FeedRoutes & {
   DamagedFiles: undefined;
   Diagnostics: undefined;
   InProgress: undefined;
-  Places: undefined;
+  /** With a country to browse, a place opens by itself. Otherwise it is searched for. */
+  Places: { browse: string } | undefined;
   People: undefined;
   Person: { id: string };
   PersonName: { id: string };

@@ -18,18 +18,20 @@ const LEAST_COLUMNS = 2;
 const COLUMN_POINTS = 116;
 
 /** Every town in the library, or one country and its towns. */
-export function PlacesScreen({ navigation }: RootScreenProps<'Places'>) {
+export function PlacesScreen({ route, navigation }: RootScreenProps<'Places'>) {
   const { t } = useTranslation();
   const paddingBottom = useTabBarInset();
-  const [within, setWithin] = useState<string>();
+  const [within, setWithin] = useState(route.params?.browse);
   const { data: countries = [] } = usePlaces({ level: 'country', limit: MAX_PAGE_SIZE });
   const towns = usePlaces({ within });
   const shown = compact([countries.find(({ id }) => id === within), ...(towns.data ?? [])]);
 
   const [width, setWidth] = useState(0);
   const columns = Math.max(LEAST_COLUMNS, Math.floor(width / COLUMN_POINTS));
-  const searchIn = ({ id, name }: VisitedPlace) =>
-    navigation.popTo('Tabs', { screen: 'Search', params: { places: [{ id, name }] } });
+  const open = ({ id, name, detail }: VisitedPlace) =>
+    route.params
+      ? navigation.navigate('Place', { id, name, detail })
+      : navigation.popTo('Tabs', { screen: 'Search', params: { places: [{ id, name }] } });
 
   return (
     <Screen scroll={false} title={t('search.places.title')} onBack={() => navigation.goBack()}>
@@ -61,11 +63,7 @@ export function PlacesScreen({ navigation }: RootScreenProps<'Places'>) {
               keyExtractor={({ id }) => id}
               renderItem={({ item }) => (
                 <View style={styles.cell}>
-                  <PlaceTile
-                    place={item}
-                    size={width / columns - spacing.snug}
-                    onPress={searchIn}
-                  />
+                  <PlaceTile place={item} size={width / columns - spacing.snug} onPress={open} />
                 </View>
               )}
               contentContainerStyle={{ paddingBottom }}
