@@ -23,6 +23,8 @@ import {
 import type { TabScreenProps } from '../../navigation/routes';
 import { useAccountServices } from '../../services';
 import { useFolderList } from '../folders/use-folders';
+import { OfflineNotice } from '../library/OfflineNotice';
+import { CategoryCards } from '../rediscover/CategoryCards';
 import { CoverButton, type Covered } from './CoverButton';
 import { describeAlbum, describeCount } from './describe-album';
 import { Pending } from './Pending';
@@ -123,6 +125,17 @@ export function AlbumsScreen({ navigation }: TabScreenProps<'Albums'>) {
             ...chunk(folderCards, columns),
           ]}
           renderItem={renderLine}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              <OfflineNotice />
+              <CategoryCards columns={columns} />
+              {albumCards.length > 0 && (
+                <Text role="heading" variant="section" style={styles.albumsHeading}>
+                  {t('albums.heading')}
+                </Text>
+              )}
+            </View>
+          }
           getItemType={(line) => (typeof line === 'string' ? line : 'cards')}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingTop: spacing.snug, paddingBottom }}
@@ -145,6 +158,8 @@ export function AlbumsScreen({ navigation }: TabScreenProps<'Albums'>) {
 }
 
 const styles = StyleSheet.create({
+  header: { gap: spacing.gap, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gap },
+  albumsHeading: { paddingTop: spacing.gap },
   heading: { gap: spacing.gap, padding: spacing.gutter, paddingTop: spacing.snug },
   cards: {
     flexDirection: 'row',

@@ -1,16 +1,15 @@
 import { createFolders } from '@hearthroll/client';
-import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
-import { FOLLOWS_LIBRARY, useAccountServices } from '../../services';
+import { folderListSchema } from '@hearthroll/contracts';
+import { useAccountServices } from '../../services';
+import { useSavedQuery } from '../../services/use-saved-query';
 
 export const useFolders = () => createFolders(useAccountServices().session);
 
 export function useFolderList() {
-  return useQuery({
+  return useSavedQuery({
+    name: 'folders',
+    schema: folderListSchema.shape.folders,
     queryKey: ['folders'],
     queryFn: useFolders().list,
-    meta: FOLLOWS_LIBRARY,
-    subscribed: useIsFocused(),
-    gcTime: Infinity,
   });
 }

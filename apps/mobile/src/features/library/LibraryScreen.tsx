@@ -12,6 +12,7 @@ import { BackupNotices } from '../backup/BackupNotices';
 import { BackupStatusLine } from '../backup/BackupStatusLine';
 import { useSelectionHeader } from '../grid/SelectButton';
 import { DiskNotices } from '../disks/DiskNotices';
+import { OnThisDay } from '../rediscover/OnThisDay';
 import { RestartNotice } from '../route/RestartNotice';
 import { GridControls } from './GridControls';
 import { GRID_GUTTER } from './layout';
@@ -53,6 +54,7 @@ export function LibraryScreen() {
       <DiskNotices />
       <BackupNotices />
       {hasItems && <OfflineNotice />}
+      {hasItems && <OnThisDay isSelecting={isSelecting} />}
     </View>
   );
 
