@@ -33,6 +33,7 @@ export interface PhotoOptions extends Canvas {
   orientation?: number;
   /** A Live Photo's identifier. */
   contentId?: string;
+  makerNote?: Buffer;
   /** Marked as cameras do it, with no profile. */
   adobeRgb?: boolean;
 }
@@ -68,7 +69,7 @@ function exifFields(options: PhotoOptions): TiffFields {
         OffsetTimeOriginal: offset,
         LensModel: lens,
         UserComment: options.comment && Buffer.from(`ASCII\0\0\0${options.comment}`),
-        MakerNote: contentId && appleMakerNote(contentId),
+        MakerNote: contentId ? appleMakerNote(contentId) : options.makerNote,
         ImageUniqueID: randomUUID().replaceAll('-', ''),
         Interop: options.adobeRgb ? { fields: { InteropIndex: 'R03' } } : undefined,
         ...(make && {

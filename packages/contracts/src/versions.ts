@@ -55,6 +55,7 @@ export type EditRequest = z.infer<typeof editRequestSchema>;
 export type SaveMode = EditRequest['mode'];
 
 export const locationRequestSchema = assetIdsSchema.extend({ withoutLocation: z.boolean() });
+export type LocationRequest = z.infer<typeof locationRequestSchema>;
 
 /** The assets that stay as they were. `NO_PICTURE` is one that the device has not read yet. */
 export const locationResultSchema = z.object({

@@ -42,7 +42,7 @@ export function createEdits(
       }
     },
     revert: async (assetId, versionId) =>
-      readReply(assetSchema, await link.call('POST', routeOf(assetId, 'revert'), { versionId })),
+      readReply(assetSchema, await untilDone('POST', routeOf(assetId, 'revert'), { versionId })),
     async setWithoutLocation(all, withoutLocation) {
       const failed = [];
       for (const assetIds of chunk(all, MAX_BATCH_SIZE)) {

@@ -36,6 +36,7 @@ export async function findHistory(db: Database, { accountId, key }: KeyHolder, a
     assetId,
     isVideo: asset.kind === 'video',
     isDeleted: asset.deleted_at !== null,
+    isWithoutLocation: current.edit?.withoutLocation ?? false,
     versions,
     versionOf,
     current,

@@ -1,5 +1,5 @@
 import { extname } from 'node:path';
-import { type Edit, MAX_FILE_NAME_CHARS, type Trim } from '@hearthroll/contracts';
+import { changesPicture, type Edit, MAX_FILE_NAME_CHARS, trimOf } from '@hearthroll/contracts';
 import { pick } from 'es-toolkit';
 import pLimit from 'p-limit';
 import type { Context, KeyHolder } from '../context';
@@ -46,11 +46,13 @@ async function* reporting(bytes: Bytes, expectedBytes: number, onProgress: OnPro
   }
 }
 
+export type Renderer = ReturnType<typeof createRenderer>;
+
 export function createRenderer(context: Context, media: MediaProcessor) {
   const { mirror, catalog } = context;
   const editor = createMediaEditor();
   const videos = new Map<string, Promise<Trimmable>>();
-  const oneTrimAtATime = pLimit(1);
+  const oneVideoAtATime = pLimit(1);
 
   const discard = (accountId: string, fileId: string) =>
     mirror.remove([
@@ -60,7 +62,7 @@ export function createRenderer(context: Context, media: MediaProcessor) {
     ]);
 
   /** The file is read back and decoded, so that one which does not open never replaces anything. */
-  async function store(holder: KeyHolder, history: History, bytes: Bytes) {
+  async function store(holder: KeyHolder, history: History, bytes: Bytes, filename = '') {
     const { accountId, key } = holder;
     const fileId = madeFileId();
     const path = paths.incoming(accountId, fileId);
@@ -68,7 +70,7 @@ export function createRenderer(context: Context, media: MediaProcessor) {
     try {
       await mirror.move(path, paths.original(accountId, fileId));
       const file = openFile(context, { accountId, fileId, size, key: fileKey });
-      const report = await media.analyse(file, { filename: '' });
+      const report = await media.analyse(file, { filename });
       const { pictures, problem, mimeType } = report;
       if (!pictures) throw new ProblemError(problem ?? 'DAMAGED');
       await file.writePictures(pictures);
@@ -107,20 +109,26 @@ export function createRenderer(context: Context, media: MediaProcessor) {
       const source = openStoredFile(context, holder, file);
       const bytes = await editor.editPhoto(source, details.fileName, edit);
       await mirror.assertRoomFor(bytes.length);
-      return { ...(await store(holder, history, [bytes])), edit, duration_ms: null };
+      // Some RAW files are told from a TIFF by their name alone.
+      const name = changesPicture(edit) ? '' : details.fileName;
+      return { ...(await store(holder, history, [bytes], name)), edit, duration_ms: null };
     },
 
-    video: (holder: KeyHolder, history: History, trim: Trim, onProgress: OnProgress) =>
-      oneTrimAtATime(async (): Promise<Rendered> => {
+    video: (holder: KeyHolder, history: History, edit: Edit, onProgress: OnProgress) =>
+      oneVideoAtATime(async (): Promise<Rendered> => {
         const { file, duration_ms: wholeMs } = history.base;
-        const duration_ms = trim.trimEndMs - trim.trimStartMs;
-        const expectedBytes = (file.byte_size * duration_ms) / (wholeMs ?? duration_ms);
+        const trim = wholeMs && changesPicture(edit) ? trimOf(edit, wholeMs) : null;
+        const duration_ms = trim ? trim.trimEndMs - trim.trimStartMs : wholeMs;
+        const expectedBytes = (file.byte_size * (duration_ms ?? 1)) / (wholeMs ?? 1);
         await mirror.assertRoomFor(expectedBytes);
-        const video = await openVideo(holder, history.base);
-        const stored = await video.trim(openStoredFile(context, holder, file), trim, (bytes) =>
-          store(holder, history, reporting(bytes, expectedBytes, onProgress)),
-        );
-        return { ...stored, edit: { rotate: 0, ...trim }, duration_ms };
+        const base = openStoredFile(context, holder, file);
+        const source = edit.withoutLocation ? await editor.hideLocation(base) : base;
+        const keep = (bytes: Bytes) =>
+          store(holder, history, reporting(bytes, expectedBytes, onProgress));
+        const stored = trim
+          ? await (await openVideo(holder, history.base)).trim(source, trim, keep)
+          : await keep(editor.readWhole(source));
+        return { ...stored, edit, duration_ms };
       }),
 
     /** Removes what a power cut left half written. Only for when nothing is being rendered. */

@@ -4,6 +4,8 @@ import {
   editRequestSchema,
   idSchema,
   keyframesSchema,
+  locationRequestSchema,
+  locationResultSchema,
   revertRequestSchema,
   SLOW_WORK_WAIT_MS,
   versionListSchema,
@@ -46,10 +48,23 @@ export function editRoutes(api: Api, edits: EditService): void {
         summary: 'Make the original, or another version, current',
         params,
         body: revertRequestSchema,
-        response: { 200: assetSchema },
+        response: { 200: assetSchema, ...ASK_AGAIN },
       },
     },
-    ({ caller, params: { id }, body }) => edits.revert(caller, id, body?.versionId),
+    ({ caller, params: { id }, body }, reply) =>
+      unlessSlow(reply, edits.revert(caller, id, body?.versionId)),
+  );
+
+  api.post(
+    '/assets/location',
+    {
+      schema: {
+        summary: 'Give assets a version without their location, or undo that',
+        body: locationRequestSchema,
+        response: { 200: locationResultSchema, ...ASK_AGAIN },
+      },
+    },
+    ({ caller, body }, reply) => unlessSlow(reply, edits.setWithoutLocation(caller, body)),
   );
 
   api.get(

@@ -1,7 +1,7 @@
 /** How an edit enters the library. Each function runs inside `catalog.commit`. */
 import { randomUUID } from 'node:crypto';
 import type { SaveMode } from '@hearthroll/contracts';
-import { pick } from 'es-toolkit';
+import { compact, memoize, pick } from 'es-toolkit';
 import type { Selectable } from 'kysely';
 import { findAsset } from '../assets/queries';
 import {
@@ -27,10 +27,12 @@ type Content = Pick<Version, (typeof MEASURES)[number] | 'file_id' | 'details' |
 interface Saving {
   assetId: string;
   baseVersionId: string;
-  /** Null for an edit that changes nothing, which shows the base itself. */
-  rendered: Rendered | null;
+  /** By whether it is without the location. Null changes nothing, and shows the base itself. */
+  renderings: Map<boolean, Rendered | null>;
+  /** Unless it is given, each copy stays as it is in this. */
+  withoutLocation?: boolean;
   mode: SaveMode;
-  requestKey: string;
+  requestKey?: string;
   now: Date;
 }
 
@@ -119,16 +121,21 @@ export async function show(tx: Database, accountId: string, history: History, ve
 
 /** Resolves to the id of the edited asset, or of its new copy. */
 export async function saveEdit(tx: Database, holder: KeyHolder, saving: Saving): Promise<string> {
-  const { mode, now } = saving;
+  const { mode, requestKey, now } = saving;
   // Looked up again under the account's lock: it may have gone while the edit was rendered.
   const source = await findLiveHistory(tx, holder, saving.assetId);
   const base = source.versionOf(saving.baseVersionId);
-  const content = saving.rendered && (await keep(tx, holder, saving.rendered));
   const savedId = mode === 'copy' ? await addCopy(tx, holder, source, now) : source.assetId;
   const ids = mode === 'replaceAll' ? await findCopies(tx, source.original.file_id) : [savedId];
 
+  const contentOf = memoize((rendered: Rendered) => keep(tx, holder, rendered));
+
   for (const id of ids) {
     const history = await findHistory(tx, holder, id);
+    const { isWithoutLocation } = id === savedId ? source : history;
+    const rendered = saving.renderings.get(saving.withoutLocation ?? isWithoutLocation);
+    if (rendered === undefined) continue;
+    const content = rendered && (await contentOf(rendered));
     const place = { asset_id: id, created_at: now };
     const baseId =
       history.versions.find(({ file_id, edit }) => file_id === base.file_id && !edit)?.id ??
@@ -137,7 +144,14 @@ export async function saveEdit(tx: Database, holder: KeyHolder, saving: Saving):
       ? await addVersion(tx, holder, { ...place, base_version_id: baseId }, content)
       : baseId;
     await show(tx, holder.accountId, history, versionId);
-    if (id === savedId) await updateVersion(tx, versionId, { request_key: saving.requestKey });
+    if (id === savedId && requestKey)
+      await updateVersion(tx, versionId, { request_key: requestKey });
+  }
+  const unused = compact([...saving.renderings.values()]).filter(
+    (each) => !contentOf.cache.has(each),
+  );
+  for (const { fileId } of unused) {
+    await enqueue(tx, 'erase', { accountId: holder.accountId, fileIds: [fileId] });
   }
   return savedId;
 }

@@ -1,116 +1,113 @@
 import { createHash, randomUUID } from 'node:crypto';
 import {
   type Asset,
-  type Edit,
   type EditRequest,
   hasErrorCode,
-  HearthrollError,
-  keptPixels,
-  type PictureProblem,
-  snapStart,
-  trimOf,
+  type LocationRequest,
+  type LocationResult,
   type VersionList,
 } from '@hearthroll/contracts';
-import { isNotNil, pick } from 'es-toolkit';
+import { compact, pick, uniq } from 'es-toolkit';
 import { findAsset } from '../assets/queries';
 import { toAsset } from '../assets/record';
 import type { Caller, Context } from '../context';
 import type { Erasure } from '../family/erasure';
 import { adoptAsOriginal } from '../folders/versions';
-import { ProblemError } from '../media/decode/problem';
 import { notFound } from '../not-found';
 import * as queries from './queries';
-import type { createRenderer, OnProgress, Rendered } from './render';
+import type { OnProgress, Rendered, Renderer } from './render';
+import { explain, renderRequest } from './request';
 import { saveEdit, show } from './save';
+import { forSelection } from './selection';
+import { createTurns } from './turns';
 import { createUnderWay } from './under-way';
 
 export type EditService = ReturnType<typeof createEditService>;
 
-const REASONS: Record<PictureProblem, string> = {
-  UNKNOWN_FORMAT: 'its format is not one that can be edited',
-  DAMAGED: 'it is damaged',
-  TOO_LARGE: 'it is too large',
-  TOO_SLOW: 'it takes too long to decode',
-  DECODER_MISSING: 'the device lacks a decoder for it',
-};
-
-function notEditable(problem: PictureProblem | null): never {
-  if (!problem) throw new HearthrollError('NO_PICTURE', 'The device has not read this file yet.');
-  const message = `This file cannot be edited: ${REASONS[problem]}.`;
-  throw new HearthrollError('NOT_EDITABLE', message, { problem });
-}
-
-function explain(error: unknown): never {
-  if (error instanceof ProblemError) notEditable(error.problem);
-  throw error;
-}
+const keyOf = (...parts: unknown[]) =>
+  createHash('sha256').update(JSON.stringify(parts)).digest('base64url');
 
 export function createEditService(
   { db, catalog, now }: Context,
-  renderer: ReturnType<typeof createRenderer>,
+  renderer: Renderer,
   activity: Erasure['activity'],
 ) {
-  const underWay = createUnderWay<string>();
+  const underWay = createUnderWay();
+  const inTurn = createTurns();
+
+  const run: typeof underWay.run = (accountId, key, begin) =>
+    underWay.run(accountId, key, (onProgress) => activity.track(accountId, begin(onProgress)));
 
   async function assetOf({ accountId, key }: Caller, assetId: string): Promise<Asset> {
     return toAsset(key, (await findAsset(db, accountId, assetId)) ?? notFound('asset'));
   }
 
-  async function renderPhoto(caller: Caller, history: queries.History, edit: Edit) {
-    const { width, height } = history.base;
-    const { rotate = 0, crop } = edit;
-    if (isNotNil(edit.trimStartMs ?? edit.trimEndMs)) {
-      throw new HearthrollError('TRIM_INVALID', 'Only a video can be trimmed.');
-    }
-    if (!width || !height) notEditable('DAMAGED');
-    const kept = keptPixels(edit, { width, height });
-    const isWhole = kept.width * kept.height === width * height;
-    if (isWhole && rotate === 0) return null;
-    return renderer.photo(caller, history, isWhole ? { rotate } : { rotate, crop });
-  }
-
-  async function renderVideo(
+  /** One change at a time among copies, so that a slow crop cannot undo a location's removal. */
+  async function withHistory<Result>(
     caller: Caller,
-    history: queries.History,
-    edit: Edit,
-    onProgress: OnProgress,
-  ): Promise<Rendered | null> {
-    if (edit.rotate || edit.crop) {
-      throw new HearthrollError('CROP_INVALID', 'Only a photo can be rotated or cropped.');
-    }
-    const durationMs = history.base.duration_ms ?? notEditable('DAMAGED');
-    const wanted = trimOf(edit, durationMs);
-    const { keyframesMs } = await renderer.openVideo(caller, history.base);
-    const trim = { ...wanted, trimStartMs: snapStart(wanted, keyframesMs) };
-    if (trim.trimEndMs - trim.trimStartMs === durationMs) return null;
-    return renderer.video(caller, history, trim, onProgress);
+    assetId: string,
+    change: (history: queries.History) => Promise<Result>,
+  ): Promise<Result> {
+    const find = () => queries.findLiveHistory(db, caller, assetId);
+    return inTurn((await find()).original.file_id, () => find().then(change));
   }
 
   async function carryOut(
     caller: Caller,
-    { edit, ...saving }: EditRequest & { assetId: string; requestKey: string },
+    history: queries.History,
+    { edit, mode, requestKey }: EditRequest & { requestKey?: string },
     onProgress: OnProgress,
   ): Promise<string> {
-    const { accountId } = caller;
-    const doneBefore = await queries.findAssetOfRequest(db, saving.requestKey);
-    if (doneBefore) return catalog.settle(accountId).then(() => doneBefore);
+    const { assetId, base, original } = history;
+    const { withoutLocation } = edit;
+    const copyIds = mode === 'replaceAll' ? await queries.findCopies(db, original.file_id) : [];
+    const copies = await Promise.all(copyIds.map((id) => queries.findHistory(db, caller, id)));
+    const kinds = [history, ...copies].map((copy) => withoutLocation ?? copy.isWithoutLocation);
 
-    const history = await queries.findLiveHistory(db, caller, saving.assetId);
-    const { id: baseVersionId, picture_state, picture_problem } = history.base;
-    if (picture_state !== 'ready') notEditable(picture_problem);
-    const render = history.isVideo ? renderVideo : renderPhoto;
-    const rendered = await render(caller, history, edit, onProgress).catch(explain);
+    const renderings = new Map<boolean, Rendered | null>();
+    let mayBeSaved = false;
     try {
-      return await catalog.commit(accountId, (tx) =>
-        saveEdit(tx, caller, { ...saving, baseVersionId, rendered, now: new Date(now()) }),
-      );
+      for (const kind of uniq(kinds)) {
+        const wanted = { ...edit, withoutLocation: kind };
+        renderings.set(kind, await renderRequest(renderer, caller, history, wanted, onProgress));
+      }
+      mayBeSaved = true;
+      const saving = { assetId, baseVersionId: base.id, renderings, withoutLocation, mode };
+      return await catalog.commit(caller.accountId, async (tx) => {
+        const savedId = await saveEdit(tx, caller, { ...saving, requestKey, now: new Date(now()) });
+        if (base.id !== (history.current.base_version_id ?? history.current.id)) {
+          await adoptAsOriginal(tx, caller, assetId, base.id);
+        }
+        return savedId;
+      });
     } catch (error) {
-      // After any other failure the rows may have been committed all the same.
-      if (rendered && hasErrorCode(error, 'NOT_FOUND')) {
-        await renderer.discard(accountId, rendered.fileId);
+      // After any other failure of the commit, its rows may be there all the same.
+      if (!mayBeSaved || hasErrorCode(error, 'NOT_FOUND')) {
+        for (const { fileId } of compact([...renderings.values()])) {
+          await renderer.discard(caller.accountId, fileId);
+        }
       }
       throw error;
     }
+  }
+
+  async function showVersion(
+    caller: Caller,
+    history: queries.History,
+    versionId: string,
+    onProgress: OnProgress,
+  ): Promise<unknown> {
+    const { assetId } = history;
+    const base = history.versionOf(versionId);
+    if (history.isWithoutLocation && !base.edit) {
+      return carryOut(caller, { ...history, base }, { edit: {}, mode: 'replaceThis' }, onProgress);
+    }
+    return catalog.commit(caller.accountId, async (tx) => {
+      const latest = await queries.findLiveHistory(tx, caller, assetId);
+      const version = latest.versionOf(versionId);
+      await adoptAsOriginal(tx, caller, assetId, version.base_version_id ?? version.id);
+      await show(tx, caller.accountId, latest, version.id);
+    });
   }
 
   return {
@@ -119,26 +116,40 @@ export function createEditService(
     async edit(caller: Caller, assetId: string, request: EditRequest): Promise<Asset> {
       const { accountId } = caller;
       const { edit, mode, requestId = randomUUID() } = request;
-      const requestKey = createHash('sha256')
-        .update(JSON.stringify([accountId, assetId, requestId, mode, edit]))
-        .digest('base64url');
-      const savedId = await underWay.run(accountId, requestKey, (onProgress) =>
-        activity.track(
-          accountId,
-          carryOut(caller, { edit, mode, assetId, requestKey }, onProgress),
-        ),
-      );
+      const requestKey = keyOf(accountId, assetId, requestId, mode, edit);
+      const savedId = await run(accountId, requestKey, async (onProgress) => {
+        const doneBefore = await queries.findAssetOfRequest(db, requestKey);
+        if (doneBefore) return catalog.settle(accountId).then(() => doneBefore);
+        return withHistory(caller, assetId, (history) =>
+          carryOut(caller, history, { edit, mode, requestKey }, onProgress),
+        );
+      });
       return assetOf(caller, savedId);
     },
 
+    /** A location that was removed stays so, or links would give it with nobody asking. */
     async revert(caller: Caller, assetId: string, versionId?: string): Promise<Asset> {
-      await catalog.commit(caller.accountId, async (tx) => {
-        const history = await queries.findLiveHistory(tx, caller, assetId);
-        const version = versionId ? history.versionOf(versionId) : history.original;
-        await adoptAsOriginal(tx, caller, assetId, version.base_version_id ?? version.id);
-        await show(tx, caller.accountId, history, version.id);
-      });
+      await run(caller.accountId, keyOf(caller.accountId, assetId, versionId), (onProgress) =>
+        withHistory(caller, assetId, (history) =>
+          showVersion(caller, history, versionId ?? history.original.id, onProgress),
+        ),
+      );
       return assetOf(caller, assetId);
+    },
+
+    async setWithoutLocation(caller: Caller, request: LocationRequest): Promise<LocationResult> {
+      const { assetIds, withoutLocation } = request;
+      const change = (assetId: string, onProgress: OnProgress) =>
+        withHistory(caller, assetId, async (history) => {
+          if (history.isWithoutLocation === withoutLocation) return;
+          const edit = { ...history.current.edit, withoutLocation };
+          await carryOut(caller, history, { edit, mode: 'replaceThis' }, onProgress);
+        });
+      const result = await run(caller.accountId, keyOf(caller.accountId, request), (onProgress) =>
+        forSelection(assetIds, change, onProgress),
+      );
+      await catalog.settle(caller.accountId);
+      return result;
     },
 
     async listVersions(caller: Caller, assetId: string): Promise<VersionList> {

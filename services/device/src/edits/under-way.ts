@@ -2,15 +2,15 @@ import { type DeviceTask, HearthrollError, MAX_EDITS_UNDER_WAY } from '@hearthro
 import { meanBy } from 'es-toolkit';
 import type { OnProgress } from './render';
 
-interface Work<Result> {
+interface Work {
   accountId: string;
   percent: number;
-  result?: Promise<Result>;
+  result?: Promise<unknown>;
 }
 
 /** The edits that are being made. Each goes on whether or not its caller is still waiting. */
-export function createUnderWay<Result>() {
-  const works = new Map<string, Work<Result>>();
+export function createUnderWay() {
+  const works = new Map<string, Work>();
   const listeners: (() => void)[] = [];
   const announce = () => listeners.forEach((listener) => listener());
   const worksOf = (accountId: string) =>
@@ -18,14 +18,18 @@ export function createUnderWay<Result>() {
 
   return {
     /** Joins the work with this key, or else begins it. */
-    run(accountId: string, key: string, begin: (onProgress: OnProgress) => Promise<Result>) {
+    run<Result>(
+      accountId: string,
+      key: string,
+      begin: (onProgress: OnProgress) => Promise<Result>,
+    ) {
       const running = works.get(key)?.result;
-      if (running) return running;
+      if (running) return running as Promise<Result>;
       if (worksOf(accountId).length >= MAX_EDITS_UNDER_WAY) {
         const message = `At most ${MAX_EDITS_UNDER_WAY} edits can be under way at once.`;
         throw new HearthrollError('TOO_MANY_EDITS', message);
       }
-      const work: Work<Result> = { accountId, percent: 0 };
+      const work: Work = { accountId, percent: 0 };
       works.set(key, work);
       work.result = begin((fraction) => {
         const percent = Math.min(99, Math.floor(100 * fraction));
@@ -37,7 +41,7 @@ export function createUnderWay<Result>() {
         announce();
       });
       announce();
-      return work.result;
+      return work.result as Promise<Result>;
     },
 
     tasksOf: async ({ accountId }: { accountId: string }): Promise<DeviceTask[]> => {

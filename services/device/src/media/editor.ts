@@ -3,6 +3,7 @@ import pLimit from 'p-limit';
 import { ProblemError } from './decode/problem';
 import { formatOf } from './format';
 import { type Outcome, type Splice, TIME_LIMIT_MS } from './job';
+import { patched } from './location/patches';
 import { isIndexed } from './scan-limit';
 import { withToolJob } from './tool-job';
 import { remux, survey } from './trim/remux';
@@ -79,6 +80,19 @@ export function createMediaEditor() {
       return productOf(await workers.run('makeEdit', source, { format, edit }));
     },
     openVideo: async (source: MediaSource) => (await byIndex(source)) ?? byFfmpeg(source),
+    /** The video as it reads without its location. Nothing is copied yet. */
+    async hideLocation(source: MediaSource): Promise<MediaSource> {
+      const format = await formatOf(source);
+      if (!isIndexed(format.mimeType)) throw new ProblemError('UNKNOWN_FORMAT');
+      const plan = await workers.run('planLocationRemoval', source, { format });
+      return patched(source, productOf(plan));
+    },
+    readWhole: (source: MediaSource) =>
+      spliced(
+        source,
+        { head: Buffer.alloc(0), ranges: [{ start: 0, end: source.size }] },
+        closing.signal,
+      ),
     close: (): Promise<void> => {
       closing.abort(new Error('The media editor is closed'));
       return workers.close();

@@ -1,5 +1,6 @@
 import { type Edit, EMPTY_EXIF, type PictureProblem, type Trim } from '@hearthroll/contracts';
 import type { Format } from './format';
+import type { Patch } from './location/patches';
 import type { FileDates } from './taken-at';
 import type { MediaReport, MediaType, Pictures } from './types';
 
@@ -63,6 +64,7 @@ export interface Products {
   /** In milliseconds. Null where only ffmpeg can trim the file. */
   findKeyframes: number[] | null;
   planTrim: Splice;
+  planLocationRemoval: Patch[];
 }
 
 export type Outcome<Product> =

@@ -1,6 +1,9 @@
 const ENTRY_BYTES = 12;
 
-interface TiffEntry {
+export interface TiffEntry {
+  /** Where the entry itself is. */
+  at: number;
+  type: number;
   count: number;
   /** A single number itself, or the offset of anything longer than four bytes. */
   value: number;
@@ -18,13 +21,14 @@ export function readDirectory(
   const first = offset + 2;
   const end = Math.min(bytes.length, first + view.getUint16(offset, littleEndian) * ENTRY_BYTES);
   for (let at = first; at + ENTRY_BYTES <= end; at += ENTRY_BYTES) {
-    const isShort = view.getUint16(at + 2, littleEndian) === 3;
+    const type = view.getUint16(at + 2, littleEndian);
+    const isShort = type === 3;
     const count = view.getUint32(at + 4, littleEndian);
     const value =
       isShort && count === 1
         ? view.getUint16(at + 8, littleEndian)
         : view.getUint32(at + 8, littleEndian);
-    entries.set(view.getUint16(at, littleEndian), { count, value });
+    entries.set(view.getUint16(at, littleEndian), { at, type, count, value });
   }
   return entries;
 }

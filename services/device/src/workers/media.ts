@@ -1,12 +1,15 @@
 import { invariant, noop } from 'es-toolkit';
 import type { Sharp } from 'sharp';
+import { lowerOwnPriority } from '../low-priority';
 import { encodeFull, encodePictures } from '../media/decode/encode';
 import { renderFilmstrip } from '../media/decode/filmstrip';
 import { open } from '../media/decode/open';
 import { problemOf } from '../media/decode/problem';
+import { readRange } from '../media/decode/read-range';
 import { fullTarget, PREVIEW, type Target } from '../media/decode/sizes';
 import { renderEdit } from '../media/edit/render';
 import { type Job, notify, type Outcome, type Reply } from '../media/job';
+import { planMovie } from '../media/location/movie';
 import { readMovieIndex } from '../media/metadata/video-tags';
 import { cutMovie, startsIn } from '../media/trim/cut-movie';
 import { readMovie } from '../media/trim/read-movie';
@@ -39,7 +42,11 @@ async function decode(job: Job, target: Target): Promise<Sharp> {
   return file.decode(target);
 }
 
-export const makePictures = (job: Job) => make(() => decode(job, PREVIEW).then(encodePictures));
+export async function makePictures(job: Job) {
+  await lowerOwnPriority();
+  return make(() => decode(job, PREVIEW).then(encodePictures));
+}
+
 export const makeFull = (job: Job) =>
   make(() => decode(job, fullTarget(job.maxPixels)).then(encodeFull));
 export const makeFilmstrip = (job: Job) => make(() => renderFilmstrip(job));
@@ -57,3 +64,6 @@ export const planTrim = (job: Job) =>
     invariant(movie && job.trim, 'Only a movie with an index is trimmed here');
     return writeMovie(movie, cutMovie(movie, job.trim), job.size);
   });
+
+export const planLocationRemoval = (job: Job) =>
+  make(() => planMovie((start, length) => readRange(job, start, length), job.size));

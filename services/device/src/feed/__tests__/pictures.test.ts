@@ -10,6 +10,7 @@ import { tracesOnDevice } from '@hearthroll/dev/testing/traces';
 import sharp from 'sharp';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { filesUnder, outcomeOf, pathOf, useHome } from '../../__tests__/support';
+import { expectNoPlace } from '../../media/__tests__/places';
 
 const MIB = 2 ** 20;
 
@@ -115,6 +116,18 @@ test("copies follow the author's edit, deletion and restoring of a photo", async
   await expect.poll(copies).toEqual([]);
   await hall.api.post('/assets/restore', { assetIds: [original.id] });
   await expect.poll(look).toMatchObject({ assets: [{ width: 200 }] });
+});
+
+test("a friend's copy loses the location that its author removes", async () => {
+  const gps = { lat: 38.7, lon: -9.1 };
+  const photo = await hall.api.add(await makeJpeg({ gps }), { filename: 'a.jpg' });
+  const { look } = await postedToLoft(photo);
+  const [located] = (await look()).assets;
+
+  await hall.api.post('/assets/location', { assetIds: [photo.id], withoutLocation: true });
+  await expect.poll(look).not.toMatchObject({ assets: [{ id: located.id }] });
+  await expectNoPlace(await loft.api.bytes(pathOf((await look()).assets[0])));
+  expect(await outcomeOf(loft.api.call('GET', pathOf(located)))).toBe('404 NOT_FOUND');
 });
 
 test('the night clears a deleted post and a stray file, with no phone', async () => {

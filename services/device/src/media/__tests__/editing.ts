@@ -14,6 +14,8 @@ export function sharedEditor() {
   afterAll(() => editor.close());
   return {
     edit: async (bytes, edit) => Buffer.from(await editor.editPhoto(sourceOf(bytes), '', edit)),
+    videoWithoutLocation: async (bytes) =>
+      buffer(editor.readWhole(await editor.hideLocation(sourceOf(bytes)))),
     async openVideo(bytes) {
       const video = await editor.openVideo(sourceOf(bytes));
       const trim = (trimStartMs, trimEndMs) =>

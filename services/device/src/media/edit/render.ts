@@ -1,5 +1,6 @@
 /** Turns and crops a photo, in a worker. */
 import {
+  changesPicture,
   type Edit,
   keptPixels,
   MAX_PICTURE_BYTES,
@@ -16,6 +17,7 @@ import { readRange } from '../decode/read-range';
 import { fullTarget, shortEdge, type Size } from '../decode/sizes';
 import { identify } from '../format';
 import type { Job } from '../job';
+import { photoWithoutLocation } from '../location/photo';
 import { withOrientation, withTagsOf } from './tags';
 
 /** Optimised coding holds the whole picture in memory. */
@@ -98,10 +100,8 @@ async function cutDecoded(job: Job, edit: Edit): Promise<Sharp> {
 }
 
 /** A file that holds the edited picture, and nothing of what was cropped away. */
-export async function renderEdit(job: Job, edit: Edit): Promise<Buffer> {
-  if (job.size > MAX_PICTURE_BYTES) throw new ProblemError('TOO_LARGE');
-  const bytes = await readRange(job, 0, job.size);
-  if (job.format.kind === 'raw' || (await identify(bytes, '')).kind === 'raw') {
+async function changePicture(job: Job, bytes: Buffer, isRaw: boolean, edit: Edit): Promise<Buffer> {
+  if (isRaw) {
     return withTagsOf(bytes, await (await cutDecoded(job, edit)).jpeg(JPEG).toBuffer(), false);
   }
   if (job.format.decoder === 'frame') {
@@ -123,4 +123,13 @@ export async function renderEdit(job: Job, edit: Edit): Promise<Buffer> {
   const isHeif = header.format === 'heif';
   const image = isHeif ? await cutHeif(bytes, header, edit) : cutStill(bytes, header, edit);
   return withTagsOf(bytes, await encodeLike(image, header, bytes), !isHeif);
+}
+
+export async function renderEdit(job: Job, edit: Edit): Promise<Buffer> {
+  if (job.size > MAX_PICTURE_BYTES) throw new ProblemError('TOO_LARGE');
+  const bytes = await readRange(job, 0, job.size);
+  const isRaw = job.format.kind === 'raw' || (await identify(bytes, '')).kind === 'raw';
+  if (edit.withoutLocation && !changesPicture(edit)) return photoWithoutLocation(bytes, isRaw);
+  const changed = await changePicture(job, bytes, isRaw, edit);
+  return edit.withoutLocation ? photoWithoutLocation(changed, false) : changed;
 }

@@ -36,17 +36,22 @@ export async function runExiftool(args: string[], options: ToolOptions): Promise
   return runTool('perl', [await exiftoolPath(), '-config', '', ...args], options);
 }
 
+export async function askExiftool(bytes: Buffer, asked: string[]) {
+  const args = ['-json', '-duplicates', '-G4', ...asked];
+  const read = (path: string, input?: Buffer) => runExiftool([...args, path], { input });
+  // A pipe is second best: there, one wrong offset in a maker's notes asks for gigabytes.
+  const output = await withMemoryFile(bytes, (path) => read(path)).catch(() => read('-', bytes));
+  const [tags = {}] = JSON.parse(output.toString()) as Record<string, unknown>[];
+  return tags;
+}
+
 /** For what only ExifTool knows: RAW files, cameras' videos and makers' own notes. */
 export async function readWithExiftool(
   bytes: Buffer,
   moreTags: string[] = [],
 ): Promise<ExiftoolReading> {
   const asked = [...FACT_TAGS, ...moreTags].map((name) => `-${name}`);
-  const args = ['-json', '-binary', '-duplicates', '-G4', ...asked];
-  const read = (path: string, input?: Buffer) => runExiftool([...args, path], { input });
-  // A pipe is second best: there, one wrong offset in a maker's notes asks for gigabytes.
-  const output = await withMemoryFile(bytes, (path) => read(path)).catch(() => read('-', bytes));
-  const [tags = {}] = JSON.parse(output.toString()) as Record<string, unknown>[];
+  const tags = await askExiftool(bytes, ['-binary', ...asked]);
   const tag = (name: string) => tags[`:${name}`] ?? tags[name];
 
   return {

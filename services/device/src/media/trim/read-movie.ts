@@ -68,7 +68,26 @@ export function runsIn(body: Buffer | undefined, countAt?: number): Run[] {
   return rowsOf(body, 8, run, countAt);
 }
 
-function readChunks(table: Buffer): Chunk[] {
+export const idOf = (trak: Buffer) => afterDates(boxAt(trak, 'tkhd'));
+export const handlerOf = (trak: Buffer) => boxAt(trak, 'mdia', 'hdlr').toString('latin1', 8, 12);
+
+export const readSizes = (stsz: Buffer) => ({
+  sampleSize: stsz.readUInt32BE(4),
+  sizes: stsz.subarray(12),
+});
+
+export function bytesIn(
+  { sampleSize, sizes }: ReturnType<typeof readSizes>,
+  from: number,
+  to: number,
+) {
+  if (sampleSize) return sampleSize * (to - from);
+  let bytes = 0;
+  for (let index = from; index < to; index++) bytes += sizes.readUInt32BE(4 * index);
+  return bytes;
+}
+
+export function readChunks(table: Buffer): Chunk[] {
   const [wide] = findBoxes(table, 'co64');
   const places = wide ?? boxAt(table, 'stco');
   const offsets = rowsOf(places, wide ? 8 : 4, (at) =>
@@ -115,14 +134,13 @@ function readTrack(trak: Buffer, movieTimescale: number): Track | null {
   return {
     trak,
     table,
-    id: afterDates(boxAt(trak, 'tkhd')),
+    id: idOf(trak),
     timescale: afterDates(boxAt(trak, 'mdia', 'mdhd')),
     ...start,
     sampleCount: stsz.readUInt32BE(8),
     durations: runsIn(boxAt(table, 'stts')),
     offsets: runsIn(findBoxes(table, 'ctts')[0]),
-    sampleSize: stsz.readUInt32BE(4),
-    sizes: stsz.subarray(12),
+    ...readSizes(stsz),
     chunks: readChunks(table),
   };
 }
@@ -144,9 +162,7 @@ export function readMovie(boxes: Buffer): Movie | null {
   if (!moov || !mvhd || findBoxes(moov, 'mvex').length > 0) return null;
   const timescale = afterDates(mvhd);
   const traksOf = (handler: string) =>
-    findBoxes(moov, 'trak').filter(
-      (trak) => boxAt(trak, 'mdia', 'hdlr').toString('latin1', 8, 12) === handler,
-    );
+    findBoxes(moov, 'trak').filter((trak) => handlerOf(trak) === handler);
   const widest = maxBy(traksOf('vide'), (trak) => boxAt(trak, 'tkhd').subarray(-8).readUInt32BE());
   const video = widest && readTrack(widest, timescale);
   const sounds = traksOf('soun').map((trak) => readTrack(trak, timescale));

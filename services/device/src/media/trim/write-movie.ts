@@ -8,7 +8,7 @@ import { ProblemError } from '../decode/problem';
 import type { Splice } from '../job';
 import { findBoxes, readBoxes } from '../metadata/boxes';
 import type { Cut } from './cut-movie';
-import { afterDates, boxAt, isWide, type Movie, runsIn, type Track } from './read-movie';
+import { boxAt, bytesIn, idOf, isWide, type Movie, runsIn, type Track } from './read-movie';
 import { lengthOf, overlap, type Run, sliceRuns, type Span, totalOf } from './runs';
 
 const NOTHING = Buffer.alloc(0);
@@ -27,7 +27,7 @@ interface Piece extends Span {
   place: number;
 }
 
-function words(values: number[], bytesEach: 4 | 8 = 4): Buffer {
+export function words(values: number[], bytesEach: 4 | 8 = 4): Buffer {
   const bytes = Buffer.alloc(values.length * bytesEach);
   values.forEach((value, index) =>
     bytesEach === 8
@@ -37,7 +37,7 @@ function words(values: number[], bytesEach: 4 | 8 = 4): Buffer {
   return bytes;
 }
 
-function box(type: string, ...content: Buffer[]): Buffer {
+export function box(type: string, ...content: Buffer[]): Buffer {
   const size = 8 + sumBy(content, (bytes) => bytes.length);
   return Buffer.concat([words([size]), Buffer.from(type, 'latin1'), ...content]);
 }
@@ -73,13 +73,6 @@ const WITHOUT_PICTURES = {
     return Buffer.concat(notes.map((note) => box(note.type, note.body)));
   },
 };
-
-function bytesIn({ sampleSize, sizes }: Track, from: number, to: number): number {
-  if (sampleSize) return sampleSize * (to - from);
-  let bytes = 0;
-  for (let index = from; index < to; index++) bytes += sizes.readUInt32BE(4 * index);
-  return bytes;
-}
 
 function piecesOf({ track, spans }: Cut): Piece[] {
   return spans.flatMap((span) =>
@@ -140,6 +133,9 @@ function editList(delay: number, duration: number, firstTick: number): Buffer {
   return box('edts', box('elst', words([wide ? VERSION_1 : 0, steps.length]), ...rows));
 }
 
+export const linksOnlyTo = (trackIds: number[], tref: Buffer) =>
+  readBoxes(tref).every(({ body }) => body.length === 4 && trackIds.includes(body.readInt32BE()));
+
 function trackBox(movie: Movie, cut: Cut, table: Buffer, keptIds: number[]): Buffer {
   const { trak } = cut.track;
   const delay = Math.round(cut.delay * movie.timescale);
@@ -148,12 +144,7 @@ function trackBox(movie: Movie, cut: Cut, table: Buffer, keptIds: number[]): Buf
     ...WITHOUT_PICTURES,
     tkhd: () => null,
     edts: () => null,
-    tref: (links) =>
-      readBoxes(links).every(
-        ({ body }) => body.length === 4 && keptIds.includes(body.readInt32BE()),
-      )
-        ? links
-        : null,
+    tref: (links) => (linksOnlyTo(keptIds, links) ? links : null),
     mdia: (mdia) =>
       rewritten(mdia, {
         mdhd: (mdhd) => lasting(mdhd, 4, totalOf(cut.durations)),
@@ -189,7 +180,7 @@ export function writeMovie(movie: Movie, cuts: Cut[], sourceSize: number): Splic
       ...WITHOUT_PICTURES,
       mvhd: (mvhd) => lasting(mvhd, 4, Math.round(seconds * movie.timescale)),
       trak(trak) {
-        const kept = tracks.find(({ cut }) => cut.track.id === afterDates(boxAt(trak, 'tkhd')));
+        const kept = tracks.find(({ cut }) => cut.track.id === idOf(trak));
         if (!kept) return null;
         const { cut, pieces } = kept;
         const offsets = pieces.map(({ place }) => samplesAt + place);
