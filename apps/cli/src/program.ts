@@ -1,6 +1,7 @@
 import { hasErrorCode } from '@hearthroll/contracts';
 import { Command, CommanderError, Option } from 'commander';
 import manifest from '../package.json' with { type: 'json' };
+import type { ImportOptions } from './commands/import';
 import type { LoginOptions } from './commands/login';
 import type { CommandContext, Connection, Terminal } from './context';
 import { printLine } from './output';
@@ -78,8 +79,8 @@ export async function runCli(
 
   program
     .command('import')
-    .description('send photos and videos to the device, unchanged')
-    .argument('<path...>', 'files and folders')
+    .description('send photos and videos to the device, unchanged, with what their sidecars say')
+    .argument('<path...>', 'files, folders and ZIPs, such as all those of a Google Takeout')
     .option('--wait', 'return only when a search can find them')
     // A flag of its own: with an optional value, `--wait PATH` would take the path for it.
     .addOption(
@@ -88,7 +89,9 @@ export async function runCli(
       }),
     )
     .option('--folder <name>', 'put them in this camera folder, which is made if need be')
-    .action(async (paths: string[], options: { wait?: true | 'previews'; folder?: string }) => {
+    .option('--dry-run', 'read everything and say what would happen, but change nothing')
+    .option('--restore-deleted', 'also bring back deleted photos that come with a sidecar')
+    .action(async (paths: string[], options: ImportOptions) => {
       const { importPaths } = await import('./commands/import');
       exitCode = await importPaths(await signedIn(), paths, options);
     });

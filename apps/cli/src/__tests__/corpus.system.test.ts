@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { compareTimeline } from '@hearthroll/contracts';
 import { startTestDevice } from '@hearthroll/dev/testing/device';
+import { makeJpeg } from '@hearthroll/dev/testing/media-files';
 import { omit } from 'es-toolkit';
 import { expect, onTestFinished, test } from 'vitest';
 import { folderOf, hashesIn, hearthroll, signedInComputer } from './support';
@@ -58,7 +59,7 @@ test.runIf(CORPUS_DIR)(
     for (const entry of entries) {
       expect
         .soft(imported.stderr.includes(`${entry.file}:`), entry.file)
-        .toBe(!media.includes(entry));
+        .toBe(entry.note.includes('its photo is not here'));
     }
 
     const assets = JSON.parse((await hearthroll(ports, ['list', '--json'])).stdout);
@@ -71,10 +72,33 @@ test.runIf(CORPUS_DIR)(
       expect.soft(factsOf(asset), entry.file).toMatchObject(wantedFacts(entry));
     }
 
+    const described = assets.filter((asset) => asset.fileName.startsWith('PXL_20231006_063'));
+    expect(described.filter((asset) => asset.favourite)).toMatchObject([
+      { fileName: 'PXL_20231006_063851485.jpg', caption: expect.stringMatching(/^Description/) },
+    ]);
+    const { albums } = JSON.parse((await hearthroll(ports, ['api', 'GET', '/albums'])).stdout);
+    expect(albums).toMatchObject([{ title: 'Album test 6/10/23', assetCount: 2 }]);
+
     const out = await folderOf();
     expect((await hearthroll(ports, ['export', out])).exitCode).toBe(0);
     expect(await hashesIn(out)).toEqual(
       Object.fromEntries(media.map(({ file, sha256 }) => [basename(file), sha256])),
     );
+
+    const lone = entries.filter((entry) => entry.note.includes('its photo is not here'));
+    for (const { file, lat, lon, takenLocal } of lone) {
+      const fileName = basename(file, '.xmp');
+      const folder = await folderOf({
+        [fileName]: await makeJpeg(),
+        [basename(file)]: await readFile(join(CORPUS_DIR, file)),
+      });
+      await hearthroll(ports, ['import', folder, '--wait=previews']);
+      const listed = JSON.parse((await hearthroll(ports, ['list', '--json'])).stdout);
+      expect(factsOf(listed.find((asset) => asset.fileName === fileName))).toMatchObject({
+        lat: near(lat, 0.0001),
+        lon: near(lon, 0.0001),
+        ...(takenLocal && { takenLocal }),
+      });
+    }
   },
 );

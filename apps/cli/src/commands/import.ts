@@ -1,14 +1,33 @@
-import type { UploadJob } from '@hearthroll/client';
+import { createFolders } from '@hearthroll/client';
 import type { PictureProblem } from '@hearthroll/contracts';
-import { partition, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 import { awaitIndex } from '../await-index';
 import type { CommandContext, ExitCode } from '../context';
-import { readFolderName, sendToFolder } from '../import/folder';
-import { scan, type LeftOut } from '../import/scan';
-import { send } from '../import/send';
+import { importPhotos } from '../import/batches';
+import { createDetailReader } from '../import/details';
+import { pathOf } from '../import/entry';
+import { readFolderName } from '../import/folder';
+import { planImport } from '../import/plan';
+import { createRehearsal } from '../import/rehearse';
+import { createReport, type Report } from '../import/report';
+import { type Findings, scan } from '../import/scan';
+import { createCourier } from '../import/send';
+import { missingZipNames } from '../import/takeout-names';
 import { waitForDevice } from '../import/wait';
-import { printLine, summarise } from '../output';
+import { printLine } from '../output';
 import { withProgress } from '../progress';
+
+export interface ImportOptions {
+  wait?: true | 'previews';
+  folder?: string;
+  dryRun?: boolean;
+  restoreDeleted?: boolean;
+}
+
+interface Stored {
+  path?: string;
+  sha256: string;
+}
 
 const PICTURE_PROBLEMS: Record<PictureProblem, string> = {
   UNKNOWN_FORMAT: 'The device does not know its format.',
@@ -18,66 +37,99 @@ const PICTURE_PROBLEMS: Record<PictureProblem, string> = {
   DECODER_MISSING: 'The device lacks the decoder for its format.',
 };
 
-const NO_LONGER_KEPT = 'It is an earlier version, which the folder no longer keeps.';
+const MISSING_ZIP = 'Import all the ZIPs of a Takeout together.';
 
-async function report({ terminal }: CommandContext, leftOut: LeftOut[]): Promise<void> {
-  for (const { path, reason, isFailure } of sortBy(leftOut, ['path'])) {
-    await printLine(
-      terminal.stderr,
-      `${isFailure ? 'Not imported' : 'Skipped'}: ${path}: ${reason}`,
-    );
-  }
-}
-
-async function awaitPictures({ session, terminal }: CommandContext, jobs: UploadJob[]) {
-  const hashes = jobs.flatMap((job) => job.contentHash ?? []);
+async function awaitPictures({ session, terminal }: CommandContext, awaited: Stored[]) {
+  const hashes = awaited.map(({ sha256 }) => sha256);
   const files = await withProgress(terminal, 'Making previews', (show) =>
     waitForDevice(session.media, hashes, show),
   );
-  for (const { localId, contentHash } of sortBy(jobs, ['localId'])) {
-    const problem = contentHash && files.get(contentHash)?.pictureProblem;
-    if (!problem) continue;
+  for (const { path, sha256 } of sortBy(awaited, ['path'])) {
+    const problem = files.get(sha256)?.pictureProblem;
+    if (!problem || !path) continue;
     const reason = PICTURE_PROBLEMS[problem];
-    await printLine(terminal.stderr, `Kept without a picture: ${localId}: ${reason}`);
+    await printLine(terminal.stderr, `Kept without a picture: ${path}: ${reason}`);
   }
+}
+
+async function chooseCourier(context: CommandContext, { dryRun, folder }: ImportOptions) {
+  if (dryRun) return createRehearsal(context.session.media);
+  const found = folder ? await createFolders(context.session).findOrCreate(folder) : undefined;
+  return createCourier(context, found?.id);
+}
+
+async function restoreExports(
+  context: CommandContext,
+  { ownExports }: Findings,
+  report: Report,
+  { dryRun }: ImportOptions,
+): Promise<Stored[]> {
+  const stored: Stored[] = [];
+  for (const own of ownExports) {
+    if (dryRun) {
+      report.files.exported += own.fileCount;
+      continue;
+    }
+    const result = await withProgress(context.terminal, 'Importing', (show) =>
+      own.restore(context, show),
+    );
+    report.files.sent += result.sentCount;
+    report.files.known += result.knownCount;
+    for (const file of result.leftOut) report.leaveOut(file);
+    for (const sha256 of result.contentHashes) stored.push({ sha256 });
+  }
+  return stored;
+}
+
+async function importFindings(context: CommandContext, found: Findings, options: ImportOptions) {
+  const { session, terminal } = context;
+  const report = createReport(terminal, options.dryRun === true);
+  for (const file of found.leftOut) report.leaveOut(file);
+  for (const { path, reason } of found.brokenManifests) report.noteBroken(path, reason);
+  for (const name of missingZipNames(found.zipPaths)) report.note('Missing', name, MISSING_ZIP);
+  await report.printNotes('Skipped');
+
+  const awaited = await restoreExports(context, found, report, options);
+  const plan = planImport(found.media, found.sidecars);
+  const reader = await createDetailReader(plan, report);
+  // No camera folder is made for nothing.
+  const courier = await chooseCourier(context, plan.photos.length > 0 ? options : {});
+  const albumTitles = await withProgress(
+    terminal,
+    options.dryRun ? 'Reading' : 'Importing',
+    (show) =>
+      importPhotos(
+        {
+          ...{ session, courier, reader, report, options },
+          onArrival({ file, sha256 }) {
+            if (options.wait) awaited.push({ path: pathOf(file), sha256 });
+          },
+        },
+        plan.photos,
+        show,
+      ),
+  );
+  reader.leaveOutTheRest();
+  await report.printNotes();
+
+  if (options.wait) await awaitPictures(context, awaited);
+  if (options.wait === true && awaited.length > 0) await awaitIndex(context);
+  await report.printSummary(albumTitles);
+  return report.hasFailed() ? 1 : 0;
 }
 
 export async function importPaths(
   context: CommandContext,
   paths: string[],
-  { wait, folder }: { wait?: boolean | 'previews'; folder?: string },
+  typed: ImportOptions,
 ): Promise<ExitCode> {
-  const { terminal } = context;
-  const folderName = folder === undefined ? undefined : readFolderName(folder);
+  const folder = typed.folder === undefined ? undefined : readFolderName(typed.folder);
+  const options = { ...typed, folder, wait: typed.dryRun ? undefined : typed.wait };
   // Before a long scan, so that a device that is away is reported at once.
   await context.session.media.describe();
 
-  const { items, leftOut } = await withProgress(terminal, 'Looking', (show) =>
-    scan(paths, (count) => show(0, `${count} found`)),
+  const found = await withProgress(context.terminal, 'Looking', (show) =>
+    scan(paths, (count) => show(0, `${count} found`), folder === undefined),
   );
-  const [refused, skipped] = partition(leftOut, (entry) => entry.isFailure);
-  await report(context, skipped);
-
-  const { done: ended, failed } = await withProgress(terminal, 'Importing', (show) =>
-    folderName ? sendToFolder(context, items, show, folderName) : send(context, items, show),
-  );
-  const [pruned, done] = partition(ended, (job) => job.outcome === 'deleted');
-  await report(
-    context,
-    pruned.map(({ localId }) => ({ path: localId, reason: NO_LONGER_KEPT, isFailure: false })),
-  );
-  const failures = [...refused, ...failed];
-  await report(context, failures);
-  if (wait) await awaitPictures(context, done);
-  if (wait === true && done.length > 0) await awaitIndex(context);
-
-  const sentCount = done.filter((job) => job.outcome === 'sent').length;
-  const summary = summarise({
-    imported: sentCount,
-    'already on the device': done.length - sentCount,
-    skipped: skipped.length + pruned.length,
-    'not imported': failures.length,
-  });
-  await printLine(terminal.stdout, summary);
-  return failures.length > 0 ? 1 : 0;
+  return importFindings(context, found, options).finally(found.close);
 }

@@ -1,19 +1,18 @@
-import { basename } from 'node:path';
-import { buffer } from 'node:stream/consumers';
 import type { LocalItem } from '@hearthroll/client';
 import { kindOfName } from '@hearthroll/contracts';
 import { fileTypeFromBuffer } from 'file-type';
-import { readRange } from '../platform/files';
+import { type Entry, readStart } from './entry';
 
 const HEAD_BYTES = 4100;
 const APPLE_DOUBLE_MAGIC = '00051607';
 const UTF16_MARKS = ['fffe', 'feff'];
-const SIDECAR_NAME = /\.(aae|dop|json|pp3|xmp)$/i;
+export const SIDECAR_NAME = /\.(json|xmp)$/i;
+const ADJUSTMENTS_NAME = /\.(aae|dop|pp3)$/i;
 /** Camcorders share these endings with source code. */
 const AMBIGUOUS_NAME = /\.(mod|mts)$/i;
 const NOT_PHOTOS = ['cur', 'dwg', 'icns', 'ico', 'ktx'];
 
-type Verdict = { kind: LocalItem['kind'] } | { reason: string };
+type Verdict = { kind: LocalItem['kind'] | 'sidecar' } | { reason: string };
 
 const isText = (head: Buffer) =>
   UTF16_MARKS.includes(head.toString('hex', 0, 2)) ||
@@ -23,10 +22,10 @@ const isText = (head: Buffer) =>
  * Decides whether a file is sent. A doubt goes the way of keeping it: a damaged photo still has
  * a photo's name, and a camera that nobody has heard of makes files that its owner names.
  */
-export async function classify(path: string, size: number, isNamed: boolean): Promise<Verdict> {
-  const name = basename(path);
-  const length = Math.min(size, HEAD_BYTES);
-  const head = await buffer(readRange({ handle: path, offset: 0, length }));
+export async function classify(entry: Entry): Promise<Verdict> {
+  const { name } = entry;
+  if (entry.size === 0 && !SIDECAR_NAME.test(name)) throw new Error('It is empty.');
+  const head = await readStart(entry, HEAD_BYTES);
   if (head.toString('hex', 0, 4) === APPLE_DOUBLE_MAGIC) {
     return { reason: 'It holds macOS details of another file, not a photo or video.' };
   }
@@ -40,9 +39,10 @@ export async function classify(path: string, size: number, isNamed: boolean): Pr
   if (claimed && !(AMBIGUOUS_NAME.test(name) && isText(head))) {
     return { kind: claimed === 'video' ? 'video' : 'photo' };
   }
-  if (SIDECAR_NAME.test(name)) return { reason: 'It is a sidecar, not a photo or video.' };
+  if (SIDECAR_NAME.test(name)) return { kind: 'sidecar' };
+  if (ADJUSTMENTS_NAME.test(name)) return { reason: "It holds another program's adjustments." };
   if (type) return { reason: `Its format is ${type.ext.toUpperCase()}, not a photo or video.` };
   if (isText(head)) return { reason: 'It is text, not a photo or video.' };
-  if (isNamed) return { kind: 'photo' };
+  if (entry.found === 'named') return { kind: 'photo' };
   return { reason: 'It is not a known kind of photo or video. Name it to import it anyway.' };
 }

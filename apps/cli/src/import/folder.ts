@@ -1,10 +1,7 @@
-import { createFolders, type LocalItem, type UploadJob } from '@hearthroll/client';
 import { folderNameSchema, MAX_FOLDER_NAME_CHARS } from '@hearthroll/contracts';
+import { fold } from '@hearthroll/contracts/file-names';
 import { sortBy } from 'es-toolkit';
-import type { CommandContext } from '../context';
-import type { ShowProgress } from '../progress';
-import type { LeftOut } from './scan';
-import { send } from './send';
+import type { Photo } from './photo';
 
 export function readFolderName(typed: string): string {
   const { data } = folderNameSchema.safeParse(typed);
@@ -12,32 +9,18 @@ export function readFolderName(typed: string): string {
   return data;
 }
 
-/** No round has a name twice, and of the files with one name the last to be saved goes last. */
-function inRounds(items: LocalItem[]): LocalItem[][] {
-  const rounds: LocalItem[][] = [];
+/**
+ * The version that arrives last is the one that shows, so namesakes must not race each other: no
+ * round has a name twice, and of the files with one name the last to be saved goes last.
+ */
+export function inRounds(photos: Photo[]): Photo[][] {
+  const rounds: Photo[][] = [];
   const counts = new Map<string, number>();
-  for (const item of sortBy(items, ['modifiedMs'])) {
-    const name = item.fileName.normalize('NFC').toLowerCase();
+  for (const photo of sortBy(photos, [({ file }) => file.modifiedMs])) {
+    const name = fold(photo.file.name);
     const round = counts.get(name) ?? 0;
     counts.set(name, round + 1);
-    (rounds[round] ??= []).push(item);
+    (rounds[round] ??= []).push(photo);
   }
   return rounds;
-}
-
-/** The version that arrives last is the one that shows, so namesakes must not race each other. */
-export async function sendToFolder(
-  context: CommandContext,
-  items: LocalItem[],
-  show: ShowProgress,
-  name: string,
-): Promise<{ done: UploadJob[]; failed: LeftOut[] }> {
-  if (items.length === 0) return { done: [], failed: [] };
-  const { id } = await createFolders(context.session).findOrCreate(name);
-  const results = [];
-  for (const round of inRounds(items)) results.push(await send(context, round, show, id));
-  return {
-    done: results.flatMap((result) => result.done),
-    failed: results.flatMap((result) => result.failed),
-  };
 }

@@ -1,7 +1,7 @@
-import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { pointSchema } from '@hearthroll/contracts';
 import { DOMParser, type Element, onErrorStopParsing } from '@xmldom/xmldom';
 import { compact, isUndefined, omitBy } from 'es-toolkit';
+import { decode } from './text';
 import type { Sidecar, SidecarReader } from './types';
 import { resolveName, type XmpName } from './xmp-names';
 import { readDegrees, readTime } from './xmp-values';
@@ -10,14 +10,6 @@ export const FAVOURITE_RATING = 5;
 
 /** What some cameras write into every picture's description. */
 const CAMERA_BOAST = /^([A-Z ]*DIGITAL (STILL )?CAMERA|SONY DSC)$/;
-
-function decode(bytes: Uint8Array): string {
-  try {
-    return new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8', { fatal: true }).decode(bytes);
-  } catch (cause) {
-    throw new Error('Its text is neither UTF-8 nor UTF-16.', { cause });
-  }
-}
 
 /** The parser expands no entity that a file declares, and fetches nothing. */
 function parse(text: string) {

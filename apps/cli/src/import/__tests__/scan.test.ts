@@ -11,9 +11,10 @@ const JPEG_START = Buffer.from('ffd8ffe000104a464946', 'hex');
 const UNKNOWN_BINARY = Buffer.from('0700070007000700', 'hex');
 
 async function verdicts(...paths) {
-  const { items, leftOut } = await scan(paths, noop);
+  const { media, sidecars, leftOut } = await scan(paths, noop);
   return Object.fromEntries([
-    ...items.map((item) => [item.fileName, item.kind]),
+    ...media.map((file) => [file.name, file.kind]),
+    ...sidecars.map((file) => [file.name, 'sidecar']),
     ...leftOut.map(({ path, isFailure }) => [basename(path), isFailure ? 'failed' : 'skipped']),
   ]);
 }
@@ -29,9 +30,12 @@ test.each([
   ['notes.txt', 'BMW service is due', 'skipped', 'failed'],
   ['wide.txt', Buffer.from('\ufeffhello', 'utf16le'), 'skipped', 'failed'],
   ['go.mod', 'module example', 'skipped', 'failed'],
-  ['IMG_1.CR2.xmp', '<x:xmpmeta/>', 'skipped', 'failed'],
+  ['IMG_1.CR2.xmp', '<x:xmpmeta/>', 'sidecar', 'sidecar'],
   ['ticket.pdf', '%PDF-1.7\n\0', 'skipped', 'failed'],
   ['photos.gz', gzipSync(JPEG_START), 'skipped', 'failed'],
+  ['backup.zip', 'PK', 'skipped', 'failed'],
+  ['takeout-001.zip', 'PK', 'failed', 'failed'],
+  ['takeout-001.tgz', gzipSync(JPEG_START), 'failed', 'failed'],
   ['.nomedia', '', 'skipped', 'failed'],
   ['empty.jpg', '', 'failed', 'failed'],
 ])('%s, in a folder and named by itself', async (name, content, inFolder, named) => {
@@ -48,7 +52,7 @@ test('follows links once, and passes loops, pipes and system folders', async () 
   await symlink('nothing', join(folder, 'gone.jpg'));
   execFileSync('mkfifo', [join(folder, 'pipe.jpg')]);
 
-  expect((await scan([folder, `${folder}/a/`], noop)).items).toHaveLength(2);
+  expect((await scan([folder, `${folder}/a/`], noop)).media).toHaveLength(2);
   expect(await verdicts(folder, join(folder, 'missing'))).toEqual({
     'one.jpg': 'photo',
     'two.jpg': 'photo',
