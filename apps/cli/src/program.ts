@@ -117,11 +117,12 @@ export async function runCli(
 
   program
     .command('export')
-    .description('save every original and part, overwriting nothing')
+    .description('save every original and part, with sidecars and albums')
     .argument('<dir>', 'the folder to save them in')
-    .action(async (folder: string) => {
+    .option('--verify', 'hash every file that is already there, even if it seems unchanged')
+    .action(async (folder: string, options: { verify?: boolean }) => {
       const { exportLibrary } = await import('./commands/export');
-      exitCode = await exportLibrary(await signedIn(), folder);
+      exitCode = await exportLibrary(await signedIn(), folder, options);
     });
 
   program
