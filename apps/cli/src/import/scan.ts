@@ -1,7 +1,7 @@
 import { readdir, realpath, stat } from 'node:fs/promises';
 import { basename, posix, resolve, sep } from 'node:path';
 import { kindOfName } from '@hearthroll/contracts';
-import { chunk, difference, memoize, noop, uniq } from 'es-toolkit';
+import { chunk, difference, groupBy, memoize, noop, uniq } from 'es-toolkit';
 import type { ZipFile } from 'yauzl';
 import { isManifestName, openExport } from '../export/read-back';
 import { reasonOf } from '../platform/files';
@@ -151,15 +151,21 @@ export async function scan(
     seenFolders.add(identity);
     // `join` would fold `link/..` away, which names another folder.
     const prefix = folder.endsWith(sep) ? folder : folder + sep;
-    const entries = (await namesIn(folder)).map((name) => prefix + name);
+    return withoutExports((await namesIn(folder)).map((name) => prefix + name));
+  }
+
+  async function withoutExports(entries: string[]): Promise<string[]> {
     const manifests = findsExports ? entries.filter((path) => isManifestName(basename(path))) : [];
-    try {
-      if (manifests.length > 0) ownExports.push(await openExport(manifests));
-    } catch (error) {
-      brokenManifests.push(...manifests.map((path) => ({ path, reason: reasonOf(error) })));
-      return difference(entries, manifests);
+    for (const ofOneFolder of Object.values(groupBy(manifests, (path) => dirname(resolve(path))))) {
+      try {
+        ownExports.push(await openExport(ofOneFolder));
+      } catch (error) {
+        brokenManifests.push(...ofOneFolder.map((path) => ({ path, reason: reasonOf(error) })));
+      }
     }
-    return entries.filter((path) => !ownExports.some((own) => own.claims(path)));
+    return difference(entries, manifests).filter(
+      (path) => !ownExports.some((own) => own.claims(path)),
+    );
   }
 
   async function findSidecarsIn({ prefix }: Folder): Promise<void> {
@@ -171,7 +177,7 @@ export async function scan(
     }
   }
 
-  await visitAll(paths, true);
+  await visitAll(await withoutExports(paths), true);
   for (const folder of folders) {
     try {
       await visitAll(await entriesOf(folder), false);
