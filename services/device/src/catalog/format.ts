@@ -48,9 +48,15 @@ export const keyOf = (entry: CatalogEntry) => `${entry.table}/${idOf(entry)}`;
 const prefixOf = (json: string | Buffer) =>
   `${crc32(json).toString(16).padStart(CHECKSUM_CHARS, '0')} `;
 
-export function encodeLine(line: Line<CatalogKind>): Buffer {
-  const json = JSON.stringify(line);
-  return Buffer.from(`${prefixOf(json)}${json}\n`);
+const lineOf = (json: string) => Buffer.from(`${prefixOf(json)}${json}\n`);
+
+export const encodeLine = (line: Line<CatalogKind>): Buffer => lineOf(JSON.stringify(line));
+
+/** For entries that are JSON already: to parse and write them again is most of a snapshot's work. */
+export function encodePage(page: Omit<Line<'snapshot'>, 'entries'>, entries: string[]): Buffer {
+  const fields = JSON.stringify(page).slice(1, -1);
+  // PostgreSQL passes on the white space of a `json` column.
+  return lineOf(`{${fields},"entries":[${entries.join().replaceAll('\n', ' ')}]}`);
 }
 
 /** Every line that is neither torn nor damaged. */

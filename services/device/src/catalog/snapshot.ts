@@ -7,17 +7,18 @@ import type { Mirror } from '../disks/mirror';
 import { paths } from '../disks/paths';
 import { assertLevel, assertNoRowsLost, readHeads } from './check';
 import { firstOf, openCopy } from './copy';
+import { everyRow } from './every-row';
 import {
-  type CatalogEntry,
   catalogName,
   changeInName,
   encodeLine,
+  encodePage,
   keyOf,
   type Line,
   namesOfKind,
 } from './format';
 import type { Journal } from './journal';
-import { everyRow, listCounters } from './queries';
+import { listCounters } from './queries';
 
 /** As many as one bad block can cost. */
 const ROWS_PER_PAGE = 20;
@@ -26,11 +27,11 @@ type Heading = Omit<Line<'snapshot'>, 'page' | 'isLast' | 'entries'>;
 
 async function* snapshotLines(tx: Database, accountId: string, heading: Heading) {
   let page = 0;
-  let account: CatalogEntry[] = [];
-  const encode = (entries: CatalogEntry[], isLast = false) =>
-    encodeLine({ ...heading, page: page++, isLast, entries });
-  for await (const entries of everyRow(tx, accountId)) {
-    if (entries[0]?.table === 'accounts') account = entries;
+  let account: string[] = [];
+  const encode = (entries: string[], isLast = false) =>
+    encodePage({ ...heading, page: page++, isLast }, entries);
+  for await (const { table, entries } of everyRow(tx, accountId)) {
+    if (table === 'accounts') account = entries;
     yield chunk(entries, ROWS_PER_PAGE).map((rows) => encode(rows));
   }
   // Nothing can be restored without the account's own row, so it stands at both ends.

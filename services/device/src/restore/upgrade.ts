@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
-import type { Batch } from '../catalog/format';
-import { everyRow } from '../catalog/queries';
+import { everyRow } from '../catalog/every-row';
+import type { Batch, CatalogEntry } from '../catalog/format';
 import { MIGRATIONS, SCHEMA_VERSION } from '../database/migrations';
 import type { Database } from '../database/tables';
 import { beginLoad, type Load } from './load';
@@ -36,7 +36,10 @@ export async function* upgraded(
       await load.add(entries);
     }
     await migrateTo(SCHEMA_VERSION);
-    for await (const entries of everyRow(tx, accountId)) yield { schemaVersion: version, entries };
+    for await (const { entries } of everyRow(tx, accountId)) {
+      const parsed = entries.map((json) => JSON.parse(json) as CatalogEntry);
+      yield { schemaVersion: version, entries: parsed };
+    }
   } finally {
     await tx.rollback().execute();
   }
