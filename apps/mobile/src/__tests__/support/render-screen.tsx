@@ -62,7 +62,7 @@ export async function renderScreen(
   } = {},
 ) {
   const imports = { state: createStore(() => []) };
-  const services = { session, backup, imports, library, pictures };
+  const services = { session, backup, imports, library, pictures, storage: platform.storage };
   const navigation = createNavigationContainerRef();
   // With no expiry there is no timer to outlive the test.
   const forever = { gcTime: Infinity, retry: false };
