@@ -9,6 +9,7 @@ import { nodeFileSystem } from '../disks/file-system';
 import { writeAll } from '../disks/folder';
 import { decryptRange } from '../files/chunks';
 import { FileKey } from '../vault/file-key';
+import { storedLength } from '../vault/payload';
 import { BLOCK, filesUnder, outcomeOf, useHome } from './support';
 
 const DAY_MS = 86_400_000;
@@ -53,11 +54,11 @@ test('the chunks of a 50 GB file are found again at 2^31, at 2^32 and at its end
   for (const edge of [2 ** 31, 2 ** 32, VIDEO_BYTES - (VIDEO_BYTES % BLOCK)]) {
     const [start, end] = [edge - BLOCK, Math.min(edge + BLOCK, VIDEO_BYTES)];
     const plain = randomBytes(end - start);
-    for (const at of [0, BLOCK]) {
-      const index = (start + at) / BLOCK;
-      const stored = key.encryptChunk(index, VIDEO_BYTES, [plain.subarray(at, at + BLOCK)]);
-      await writeAll(sparse, stored, key.positionOfChunk(index));
-    }
+    const room = new Uint8Array(storedLength(plain.length));
+    room.set(plain);
+    const run = { firstIndex: start / BLOCK, fileSize: VIDEO_BYTES, room, length: plain.length };
+    const { stored } = await key.encryptRun(run, 0);
+    await writeAll(sparse, [stored], key.positionAfter(start));
     const read = await buffer(decryptRange(sparse, key, VIDEO_BYTES, start + 7, end));
     expect(read.equals(plain.subarray(7))).toBe(true);
   }

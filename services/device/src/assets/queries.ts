@@ -1,5 +1,6 @@
 import type { PartRole, Timeline } from '@hearthroll/contracts';
 import { type Expression, type InferResult, sql, type SqlBool } from 'kysely';
+import { PREPARED } from '../database/prepared';
 import type { Database } from '../database/tables';
 import { anyOf } from './writes';
 
@@ -57,7 +58,10 @@ interface PageRequest {
 }
 
 export function findAsset(db: Database, accountId: string, assetId: string) {
-  return wholeAssets(db, accountId).where('assets.id', '=', assetId).executeTakeFirst();
+  return wholeAssets(db, accountId)
+    .where('assets.id', '=', assetId)
+    .modifyEnd(PREPARED)
+    .executeTakeFirst();
 }
 
 export function findAssets(db: Database, accountId: string, ids: string[]) {

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import {
   HearthrollError,
   isPhonePass,
@@ -24,7 +24,7 @@ const LAST_SEEN_STEP_MS = 60_000;
 
 export type AuthService = ReturnType<typeof createAuthService>;
 
-const hashOf = (text: string) => createHash('sha256').update(text).digest();
+const hashOf = (text: string) => hash('sha256', text, 'buffer');
 
 export const signedOut = () =>
   new HearthrollError('PHONE_KEY_INVALID', 'This phone is not signed in. Sign in again.');
@@ -34,6 +34,8 @@ export function createAuthService(context: Context, verifyToken: TokenVerifier) 
   const { db, vault, catalog, log, now } = context;
   /** By phone id, so that a repeated call costs no query. */
   const admitted = new Map<string, { token: string; caller: Caller; seenAtMs: number }>();
+  /** By the hash of an admitted phone's key or pass, as an id takes three slow ones to work out. */
+  const phoneIds = new Map<string, string>();
   /** A call that was being checked while anyone was turned away is checked again. */
   let dismissals = 0;
   const signOutListeners: ((phoneId: string) => void)[] = [];
@@ -67,9 +69,13 @@ export function createAuthService(context: Context, verifyToken: TokenVerifier) 
    * expiry, so that an internet outage stops nothing at home. `phoneKey` may be its pass.
    */
   async function admitAtHome(token: string, phoneKey: string): Promise<Caller> {
-    const phoneId = phoneIdOf(phoneKey);
+    const keyHash = hash('sha256', phoneKey);
+    const phoneId = phoneIds.get(keyHash) ?? phoneIdOf(phoneKey);
     const known = recall(phoneId, token);
-    if (known) return known;
+    if (known) {
+      phoneIds.set(keyHash, phoneId);
+      return known;
+    }
 
     const dismissalsBefore = dismissals;
     const phone = await findPhone(db, phoneId);

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { PREPARED } from '../database/prepared';
 import type { Database } from '../database/tables';
 import type { CatalogEntry, Row } from './format';
 import { CATALOGUED_TABLES } from './tables';
@@ -32,6 +33,7 @@ export function unjournalled(db: Database, accountId: string, after: number) {
     .where('change', '>', after)
     .groupBy('change')
     .orderBy('change')
+    .modifyEnd(PREPARED)
     .execute();
 }
 

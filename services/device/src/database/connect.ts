@@ -2,6 +2,7 @@ import { Kysely, Migrator, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Log } from '../log';
 import { MIGRATIONS } from './migrations';
+import { preparingPool } from './prepared';
 import type { Database, Tables } from './tables';
 
 const POOL_SIZE = 10;
@@ -15,7 +16,10 @@ export function connect(databaseUrl: string, log: Log): { pool: pg.Pool; db: Dat
   const pool = new pg.Pool({ connectionString: databaseUrl, max: POOL_SIZE, types });
   const onError = (error: Error) => log.fault('A database connection broke', error);
   pool.on('error', onError).on('connect', (client) => client.on('error', onError));
-  return { pool, db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) }) };
+  return {
+    pool,
+    db: new Kysely<Tables>({ dialect: new PostgresDialect({ pool: preparingPool(pool) }) }),
+  };
 }
 
 /** Resolves to whether any migration ran. */

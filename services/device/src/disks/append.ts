@@ -1,12 +1,15 @@
 import type { FileHandle } from 'node:fs/promises';
+import { noop } from 'es-toolkit';
 import { checksumOf, hasNote, noteOf, writeNote } from './checksums';
 import { type Folder, lengthOf, writeAll } from './folder';
 import { JOURNAL_RESERVE_BYTES, type Mirror } from './mirror';
 import type { Member, Pair } from './pair';
 
 const PIECES_PER_ROOM_CHECK = 32;
+/** So that the disks work while more is still coming, and little is left for the last flush. */
+const EARLY_FLUSH_BYTES = 4 * 1024 * 1024;
 
-type Batches = AsyncIterable<Buffer[]> | Iterable<Buffer[]>;
+type Batches = AsyncIterable<Uint8Array[]> | Iterable<Uint8Array[]>;
 
 /** One file, held open on each disk that works now and has all of it up to `start`. */
 function openOnEach(pair: Pair, path: string, start: number) {
@@ -47,17 +50,26 @@ export function appendToMirror(
     let end = start;
     let checksum = 0;
     let writing = Promise.resolve();
+    let flushing = Promise.resolve();
+    let nextFlushAt = start + EARLY_FLUSH_BYTES;
     try {
       for await (const batch of batches) {
         await writing;
         const position = end;
+        if (position >= nextFlushAt) {
+          nextFlushAt = Infinity;
+          flushing = files.each((file) => file.datasync());
+          // A failure is thrown at the end: the last flush would not report it again.
+          flushing.then(() => (nextFlushAt = position + EARLY_FLUSH_BYTES), noop);
+        }
         end += lengthOf(batch);
         if (isNoted) checksum = checksumOf(batch, checksum);
         writing = files.each((file) => writeAll(file, batch, position));
         // Awaited in the next turn; until then its failure must not count as unhandled.
-        writing.catch(() => {});
+        writing.catch(noop);
       }
       await writing;
+      await flushing;
       if (end === start) return end;
       await files.each(async (file, folder) => {
         await file.datasync();
@@ -67,7 +79,7 @@ export function appendToMirror(
       });
       return end;
     } finally {
-      await Promise.allSettled([writing]);
+      await Promise.allSettled([writing, flushing]);
       await files.close();
     }
   });

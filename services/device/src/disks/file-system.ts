@@ -1,5 +1,6 @@
-import type { Dirent } from 'node:fs';
+import { type Dirent, readFile, writeFile } from 'node:fs';
 import * as fs from 'node:fs/promises';
+import { promisify } from 'node:util';
 
 /** All that the device asks of the system about its disks and boot medium, as Node names it. */
 export interface FileSystem {
@@ -23,4 +24,9 @@ export interface FileSystem {
   rm: (path: string, options: { recursive: true; force: true }) => Promise<void>;
 }
 
-export const nodeFileSystem: FileSystem = fs;
+/** For a small file, the calls of `fs/promises` cost the serving thread more than the older ones. */
+export const nodeFileSystem: FileSystem = {
+  ...fs,
+  readFile: promisify(readFile),
+  writeFile: promisify(writeFile),
+};

@@ -10,10 +10,10 @@ const OWNER_ONLY_FOLDER = 0o700;
 export const DRAFT_ENDING = /\.[\da-f-]{36}\.tmp$/;
 export const draftOf = (path: string) => `${path}.${randomUUID()}.tmp`;
 
-export const lengthOf = (buffers: Buffer[]) => sumBy(buffers, (buffer) => buffer.length);
+export const lengthOf = (buffers: Uint8Array[]) => sumBy(buffers, (buffer) => buffer.length);
 
 /** A disk that fills up first writes less than it was given; only the next write says why. */
-export async function writeAll(file: FileHandle, buffers: Buffer[], at: number): Promise<void> {
+export async function writeAll(file: FileHandle, buffers: Uint8Array[], at: number): Promise<void> {
   const { bytesWritten } = await file.writev(buffers, at);
   if (bytesWritten === lengthOf(buffers)) return;
   await writeAll(file, [Buffer.concat(buffers).subarray(bytesWritten)], at + bytesWritten);

@@ -1,5 +1,5 @@
 import type { FileKey } from '../vault/file-key';
-import { CHUNK_BYTES, STORED_CHUNK_BYTES } from '../vault/file-key';
+import { CHUNK_BYTES, STORED_CHUNK_BYTES } from '../vault/payload';
 
 const CHUNKS_PER_READ = 16;
 

@@ -3,6 +3,7 @@ import DataLoader from 'dataloader';
 import { type Insertable, sql } from 'kysely';
 import { anyOf } from '../assets/writes';
 import type { KeyHolder } from '../context';
+import { PREPARED } from '../database/prepared';
 import type { Database, Tables } from '../database/tables';
 
 /** What a phone sends belongs to the first, and must not replace the edit of a copy. */
@@ -44,7 +45,10 @@ function heldFiles(db: Database, accountId: string) {
 export type HeldFile = NonNullable<Awaited<ReturnType<typeof findFileByHash>>>;
 
 export function findFileByHash(db: Database, accountId: string, hashKey: Buffer) {
-  return heldFiles(db, accountId).where('files.hash_key', '=', hashKey).executeTakeFirst();
+  return heldFiles(db, accountId)
+    .where('files.hash_key', '=', hashKey)
+    .modifyEnd(PREPARED)
+    .executeTakeFirst();
 }
 
 /** The asset that a part joins: the first that holds its original, unless one of them is named. */
@@ -114,6 +118,7 @@ export async function findVersionFile(db: Database, accountId: string, versionId
   return versionFiles(db)
     .where('version.id', '=', versionId)
     .where('version.account_id', '=', accountId)
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
 }
 
@@ -123,6 +128,7 @@ export function createVersionFinder(db: Database) {
     async (ids: readonly string[]) => {
       const rows = await versionFiles(db)
         .where('version.id', '=', anyOf([...ids]))
+        .modifyEnd(PREPARED)
         .execute();
       const byId = new Map(rows.map((row) => [row.version_id, row]));
       return ids.map((id) => byId.get(id));
@@ -150,6 +156,7 @@ export async function findPartFiles(db: Database, { accountId, key }: KeyHolder,
     ])
     .where('part.asset_id', '=', assetId)
     .where('part.account_id', '=', accountId)
+    .modifyEnd(PREPARED)
     .execute();
   return rows.map(({ part_sealed, ...file }) => ({
     ...file,

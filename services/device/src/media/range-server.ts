@@ -7,6 +7,8 @@ import { noop } from 'es-toolkit';
 import parseRange from 'range-parser';
 import type { MediaSource } from './types';
 
+const BYTES_PER_WRITE = 1024 * 1024;
+
 /**
  * Lets decoders seek in a file's plaintext without its ever being a file: `use` gets an
  * unguessable loopback URL, which works until it returns.
@@ -27,7 +29,7 @@ export async function withRangeUrl<Result>(
     }
   }
 
-  const server = createServer((request, response) => {
+  const server = createServer({ highWaterMark: BYTES_PER_WRITE }, (request, response) => {
     const asked = Buffer.from(request.url ?? '');
     if (asked.length !== path.length || !timingSafeEqual(asked, path)) {
       response.writeHead(404).end();

@@ -43,7 +43,7 @@ export function makeCopy(
   stop: AbortSignal,
 ) {
   const salt = randomBytes(PAYLOAD_SALT_BYTES);
-  const beginFile = async () => ({ header: Buffer.alloc(0), fileKey: original.key.withSalt(salt) });
+  const beginFile = () => ({ header: Buffer.alloc(0), fileKey: original.key.withSalt(salt) });
   const stalled = new AbortController();
   const patience = setTimeout(() => stalled.abort(new ProblemError('TOO_SLOW')), STALLED_MS);
   let movie: ReturnType<typeof defragment> | undefined;

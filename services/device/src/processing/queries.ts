@@ -1,5 +1,6 @@
 import { type Insertable, sql } from 'kysely';
 import { mayJoin } from '../assets/queries';
+import { PREPARED } from '../database/prepared';
 import type { Database, Tables } from '../database/tables';
 
 const pendingVersions = (db: Database, accountId: string) =>
@@ -53,6 +54,6 @@ export async function findPair(tx: Database, accountId: string, clueKey: Buffer)
       and cardinality(companion.parts) = 1
       and ${mayJoin(sql.ref('companion.folder_id'), sql.ref('host.asset_id'))}
     order by host.folder_id is distinct from companion.folder_id
-    limit 1`.execute(tx);
+    limit 1 ${PREPARED}`.execute(tx);
   return rows[0];
 }

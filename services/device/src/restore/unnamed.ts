@@ -2,7 +2,7 @@
 import type { Folder } from '../disks/folder';
 import { paths } from '../disks/paths';
 import type { AccountKey } from '../vault/account-key';
-import { CHUNK_BYTES, STORED_CHUNK_BYTES } from '../vault/file-key';
+import { CHUNK_BYTES, STORED_CHUNK_BYTES } from '../vault/payload';
 
 const MAX_HEADER_BYTES = 1024;
 const ORIGINAL_NAME = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}(?=\.age$)/;

@@ -46,7 +46,7 @@ export async function reopenUpload(
 ): Promise<IncomingFile> {
   const draft = paths.rekeyed(holder.accountId, uploadId);
   const path = paths.incoming(holder.accountId, uploadId);
-  const file = await IncomingFile.begin(holder.key, size);
+  const file = IncomingFile.begin(holder.key, size);
   try {
     await file.append(
       mirror,

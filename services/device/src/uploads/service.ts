@@ -175,7 +175,7 @@ export function createUploadService(context: Context) {
           if (!slot.file) await queries.deleteUpload(db, uploadId);
           throw error;
         });
-        slot.file ??= await IncomingFile.begin(key, size);
+        slot.file ??= IncomingFile.begin(key, size);
         return { uploadId, offset: slot.file.offset, assetId: null };
       });
     },

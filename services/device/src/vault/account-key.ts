@@ -1,7 +1,7 @@
 import { createHmac } from 'node:crypto';
-import { Decrypter, Encrypter, generateX25519Identity, identityToRecipient } from 'age-encryption';
+import { Decrypter, generateX25519Identity, identityToRecipient } from 'age-encryption';
 import type { SealedBytesTable } from '../vision/tables';
-import { deriveKey, seal, TAG_BYTES, unseal } from './cipher';
+import { deriveKey, seal, unseal } from './cipher';
 import { FileKey, PAYLOAD_SALT_BYTES } from './file-key';
 import type { SealedRows } from './sealed-rows';
 
@@ -71,22 +71,8 @@ export class AccountKey {
   }
 
   /** Begins an age file: everything before its first chunk, and the key for the rest. */
-  async beginFile(): Promise<{ header: Buffer; fileKey: FileKey }> {
-    let secret: Uint8Array | undefined;
-    const encrypter = new Encrypter();
-    encrypter.addRecipient(this.recipient);
-    // A recipient that adds nothing to the header, and so just learns the file key.
-    encrypter.addRecipient({
-      wrapFileKey(fileKey) {
-        secret = fileKey.slice();
-        return [];
-      },
-    });
-    const emptyFile = await encrypter.encrypt('');
-    if (!secret) throw new Error('age made no file key');
-    const header = Buffer.from(emptyFile.subarray(0, -TAG_BYTES));
-    const fileKey = new FileKey(secret, header.subarray(-PAYLOAD_SALT_BYTES), header.length);
-    return { header, fileKey };
+  beginFile() {
+    return FileKey.generate(this.recipient);
   }
 
   /** Gets the key of an age file from its first bytes. Throws if the header is not sound. */

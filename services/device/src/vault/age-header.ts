@@ -3,8 +3,8 @@ import { base64nopad, bech32 } from '@scure/base';
 import { deriveKey, encrypt, NONCE_BYTES } from './cipher';
 
 /**
- * An age header (https://age-encryption.org/v1) that gives one X25519 recipient a file key which
- * exists already. The library makes headers only for keys that it has just drawn.
+ * An age header (https://age-encryption.org/v1) that gives one X25519 recipient a file key. The
+ * library makes headers only for keys that it has just drawn, and keeps those to itself.
  */
 export function ageHeader(fileKey: Buffer, recipient: string): Buffer {
   const theirs = Buffer.from(bech32.decodeToBytes(recipient).bytes);
@@ -19,7 +19,7 @@ export function ageHeader(fileKey: Buffer, recipient: string): Buffer {
     'age-encryption.org/v1/X25519',
     Buffer.concat([share, theirs]),
   );
-  const wrapped = Buffer.concat(encrypt(wrappingKey, Buffer.alloc(NONCE_BYTES), [fileKey]));
+  const wrapped = Buffer.concat(encrypt(wrappingKey, Buffer.alloc(NONCE_BYTES), fileKey));
 
   const { encode } = base64nopad;
   const text = `age-encryption.org/v1\n-> X25519 ${encode(share)}\n${encode(wrapped)}\n---`;

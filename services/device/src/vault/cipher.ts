@@ -9,13 +9,13 @@ export function deriveKey(secret: Uint8Array | string, label: string, salt = Buf
   return Buffer.from(hkdfSync('sha256', secret, salt, label, 32));
 }
 
-/** The ciphertext in as many pieces as the plaintext came in, then the tag: nothing is copied. */
-export function encrypt(key: Buffer, nonce: Buffer, pieces: Uint8Array[], context = NO_CONTEXT) {
+/** The ciphertext and its tag. */
+export function encrypt(key: Uint8Array, nonce: Buffer, plain: Uint8Array, context = NO_CONTEXT) {
   const cipher = createCipheriv(ALGORITHM, key, nonce, { authTagLength: TAG_BYTES });
   if (context) cipher.setAAD(Buffer.from(context), { plaintextLength: 0 });
-  const encrypted: Buffer[] = pieces.map((piece) => cipher.update(piece));
+  const encrypted = cipher.update(plain);
   cipher.final();
-  return [...encrypted, cipher.getAuthTag()];
+  return [encrypted, cipher.getAuthTag()] as const;
 }
 
 /** Throws unless the bytes are exactly what was encrypted. */
@@ -31,7 +31,7 @@ export function decrypt(key: Buffer, nonce: Buffer, bytes: Buffer, context = NO_
 /** A random nonce, the ciphertext and its tag. It opens only under the same `context`. */
 export function seal(key: Buffer, context: string, plain: Uint8Array): Buffer {
   const nonce = randomBytes(NONCE_BYTES);
-  return Buffer.concat([nonce, ...encrypt(key, nonce, [plain], context)]);
+  return Buffer.concat([nonce, ...encrypt(key, nonce, plain, context)]);
 }
 
 export function unseal(key: Buffer, context: string, sealed: Buffer): Buffer {

@@ -1,20 +1,12 @@
-import { UPLOAD_BLOCK_BYTES } from '@hearthroll/contracts';
+import { randomBytes } from 'node:crypto';
 import type { PictureName } from '../disks/paths';
 import { ageHeader } from './age-header';
-import { decrypt, deriveKey, encrypt, NONCE_BYTES, seal, TAG_BYTES, unseal } from './cipher';
+import { decrypt, deriveKey, seal, unseal } from './cipher';
+import { chunkNonce, type Run, STORED_CHUNK_BYTES, storedLength } from './payload';
+import { encryptInThread } from './payload-threads';
 
-export const CHUNK_BYTES = UPLOAD_BLOCK_BYTES;
-export const STORED_CHUNK_BYTES = CHUNK_BYTES + TAG_BYTES;
 export const PAYLOAD_SALT_BYTES = 16;
 const SECRET_BYTES = 16;
-
-/** age's STREAM nonce: an 11-byte counter, then a byte that marks the last chunk. */
-function chunkNonce(index: number, fileSize: number): Buffer {
-  const nonce = Buffer.alloc(NONCE_BYTES);
-  nonce.writeUIntBE(index, 5, 6);
-  nonce[11] = Number((index + 1) * CHUNK_BYTES >= fileSize);
-  return nonce;
-}
 
 /**
  * The key of one age file (https://age-encryption.org/v1). Chunks go through `node:crypto`
@@ -31,6 +23,13 @@ export class FileKey {
     this.#secret = Buffer.from(secret);
     this.#salt = Buffer.from(salt);
     this.payloadStart = payloadStart;
+  }
+
+  /** A new key, and everything before chunk 0. */
+  static generate(recipient: string): { header: Buffer; fileKey: FileKey } {
+    const [secret, salt] = [randomBytes(SECRET_BYTES), randomBytes(PAYLOAD_SALT_BYTES)];
+    const header = Buffer.concat([ageHeader(secret, recipient), salt]);
+    return { header, fileKey: new FileKey(secret, salt, header.length) };
   }
 
   static unwrap(key: Buffer, context: string, wrapped: Buffer): FileKey {
@@ -64,9 +63,14 @@ export class FileKey {
     return this.payloadStart + index * STORED_CHUNK_BYTES;
   }
 
-  /** An index must never be encrypted twice under one key. */
-  encryptChunk(index: number, fileSize: number, pieces: Buffer[]): Buffer[] {
-    return encrypt(this.#payloadKey, chunkNonce(index, fileSize), pieces);
+  /** Where the chunks of so many bytes of plaintext end. */
+  positionAfter(length: number): number {
+    return this.payloadStart + storedLength(length);
+  }
+
+  /** An index must never be encrypted twice under one key. `checksum` is carried on. */
+  encryptRun(run: Run, checksum: number) {
+    return encryptInThread({ key: this.#payloadKey, run, checksum });
   }
 
   decryptChunk(index: number, fileSize: number, stored: Buffer): Buffer {

@@ -5,7 +5,8 @@ import type { Member } from '../disks/pair';
 import { openUncached } from '../disks/uncached';
 import { decryptRange } from '../files/chunks';
 import type { AccountKey } from '../vault/account-key';
-import { CHUNK_BYTES, type FileKey, STORED_CHUNK_BYTES } from '../vault/file-key';
+import type { FileKey } from '../vault/file-key';
+import { CHUNK_BYTES, STORED_CHUNK_BYTES } from '../vault/payload';
 
 export interface Original {
   id: string;

@@ -11,7 +11,7 @@ import pLimit from 'p-limit';
 import type { Caller, Context } from '../context';
 import { paths } from '../disks/paths';
 import { findFilesWithProgress, findPurgedHashes } from '../files/queries';
-import { CHUNK_BYTES } from '../vault/file-key';
+import { CHUNK_BYTES } from '../vault/payload';
 import { authenticate, type Original, stampOf } from './copies';
 import { findFileRows } from './queries';
 
@@ -57,6 +57,7 @@ export function createVerificationService({ db, mirror, catalog, log }: Context)
     const held = await findFilesWithProgress(db, accountId, hashKeys);
     const keptIds = held.filter((file) => !file.deleted_at && !file.is_passing).map(({ id }) => id);
     const rows = keyBy(await findFileRows(db, keptIds), (row) => hex(row.hash_key));
+    const unshownIds = new Set(held.filter((file) => file.picture_problem).map(({ id }) => id));
     const deleted = new Set([
       ...held.filter((file) => file.deleted_at).map((file) => hex(file.hash_key)),
       ...(await findPurgedHashes(db, accountId, hashKeys)).map(hex),
@@ -79,7 +80,8 @@ export function createVerificationService({ db, mirror, catalog, log }: Context)
         };
         try {
           const stamp = await stampOf(mirror.pair.disks, original);
-          return { presence: { contentHash, state: 'present', byteSize: size, stamp }, original };
+          const facts = { byteSize: size, lacksPicture: unshownIds.has(id), stamp };
+          return { presence: { contentHash, state: 'present', ...facts }, original };
         } catch (error) {
           return { presence: sendToHealing(contentHash, original, error) };
         }

@@ -1,7 +1,6 @@
-import { constants, setPriority } from 'node:os';
-import { attempt, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit';
 import sharp from 'sharp';
-import { Folder } from '../disks/folder';
+import { lowerOwnPriority } from '../low-priority';
 
 // This process prints into the server's log, and libraries' complaints can quote what they read.
 Object.assign(console, { log: noop, warn: noop, error: noop });
@@ -24,18 +23,11 @@ export type Engines = {
 
 const loaded = new Map<keyof Engines, (input: never) => Promise<unknown>>();
 
-/** Linux keeps a priority for each thread. One that has ended, or is lower already, refuses. */
-async function giveWayToOthers(): Promise<void> {
-  for (const thread of (await new Folder('/proc/self').list('task')) ?? [process.pid]) {
-    attempt(() => setPriority(Number(thread), constants.priority.PRIORITY_BELOW_NORMAL));
-  }
-}
-
 /** Apart from `run`, so that a model's own failure is never blamed on a picture. */
 export async function load({ name, folder }: { name: keyof Engines; folder: string }) {
   if (loaded.has(name)) return;
   // Someone is waiting for a search.
-  if (name !== 'embedWords') await giveWayToOthers();
+  if (name !== 'embedWords') await lowerOwnPriority();
   loaded.set(name, await LOADERS[name](folder));
 }
 

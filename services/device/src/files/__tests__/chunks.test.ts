@@ -1,10 +1,12 @@
-import { createCipheriv } from 'node:crypto';
+import { createCipheriv, hash } from 'node:crypto';
+import { crc32 } from 'node:zlib';
 import { Decrypter, Encrypter, generateX25519Identity } from 'age-encryption';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { AccountKey } from '../../vault/account-key';
-import { CHUNK_BYTES, STORED_CHUNK_BYTES } from '../../vault/file-key';
+import { CHUNK_BYTES, STORED_CHUNK_BYTES } from '../../vault/payload';
 import { decryptRange } from '../chunks';
+import { Encryption } from '../encryption';
 
 const SEEDED = { seed: 8, numRuns: 60 };
 const MAX_BYTES = 18 * CHUNK_BYTES;
@@ -64,14 +66,23 @@ test('any range of a file that the age library wrote is read exactly', () =>
 
 test('a file written again has the same chunks, and a header that the library opens', () =>
   fc.assert(
-    fc.asyncProperty(ranges, async ({ size }) => {
+    fc.asyncProperty(ranges, fc.boolean(), async ({ size, start, end }, isSizeKnown) => {
       const { stored, key } = await byTheLibrary(size);
-      const pieces = [key.remakeHeader(account.recipient)];
-      for (let at = 0; at < size; at += CHUNK_BYTES) {
-        const plain = NOISE.subarray(at, Math.min(size, at + CHUNK_BYTES));
-        pieces.push(...key.encryptChunk(at / CHUNK_BYTES, size, [plain]));
+      const file = new Encryption({ header: key.remakeHeader(account.recipient), fileKey: key });
+      const pieces = [];
+      const take = async (...args) => {
+        for await (const batch of file.batches(...args)) pieces.push(...batch);
+      };
+      if (isSizeKnown) {
+        await take([NOISE.subarray(0, start), NOISE.subarray(start, end)], size);
+        expect(file.offset).toBe(end === size ? end : end - (end % CHUNK_BYTES));
+        await take([NOISE.subarray(file.offset)], size);
+      } else {
+        await take([NOISE.subarray(0, start), NOISE.subarray(start, size)]);
       }
       const again = Buffer.concat(pieces);
+      expect(file.checksum).toBe(crc32(again));
+      expect(file.sha256).toBe(hash('sha256', NOISE.subarray(0, size)));
       expect(again.subarray(key.payloadStart).equals(stored.subarray(key.payloadStart))).toBe(true);
       const decrypter = new Decrypter();
       decrypter.addIdentity(identity);
