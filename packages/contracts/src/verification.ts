@@ -6,6 +6,8 @@ const presentFileSchema = z.object({
   /** It belongs to something in the library, and each disk has a copy of the right length. */
   state: z.literal('present'),
   byteSize: z.int(),
+  /** The device tried to make a picture of its asset, and could not. */
+  lacksPicture: z.boolean(),
   /** It changes when either copy is written again, or either disk is replaced. */
   stamp: z.string(),
 });

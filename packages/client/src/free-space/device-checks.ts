@@ -74,8 +74,10 @@ export async function verify(
 /** What the device has against an item with these files, of which the original is the first. */
 export function objectionTo(contentHashes: string[], findings: Findings): StayReason | null {
   for (const [index, contentHash] of contentHashes.entries()) {
-    const state = findings.get(contentHash)?.state;
-    if (state !== 'present') return state ?? (index === 0 ? 'unsent' : 'partMissing');
+    const file = findings.get(contentHash);
+    if (!file) return index === 0 ? 'unsent' : 'partMissing';
+    if (file.state !== 'present') return file.state;
+    if (index === 0 && file.lacksPicture) return 'noPicture';
   }
   return null;
 }

@@ -37,6 +37,7 @@ export type StayReason =
   | 'partMissing'
   | 'deleted'
   | 'unsound'
+  | 'noPicture'
   | 'inCloud'
   | 'unreadable'
   | 'unlistedFiles'

@@ -4,6 +4,7 @@ import {
   HearthrollError,
   MAX_VERIFY_BYTES,
   MAX_VERIFY_MS,
+  UPLOAD_BLOCK_BYTES,
   type VerifyRequest,
 } from '@hearthroll/contracts';
 import { compact, keyBy, uniq } from 'es-toolkit';
@@ -11,12 +12,11 @@ import pLimit from 'p-limit';
 import type { Caller, Context } from '../context';
 import { paths } from '../disks/paths';
 import { findFilesWithProgress, findPurgedHashes } from '../files/queries';
-import { CHUNK_BYTES } from '../vault/payload';
 import { authenticate, type Original, stampOf } from './copies';
 import { findFileRows } from './queries';
 
 /** How much is read between two looks at the clock. */
-const STEP_BYTES = 64 * CHUNK_BYTES;
+const STEP_BYTES = 64 * UPLOAD_BLOCK_BYTES;
 const FILES_LOOKED_AT_TOGETHER = 2;
 
 type Found = { presence: FilePresence; original?: Original };

@@ -19,7 +19,7 @@ import { useSurvey } from './use-free-space';
 const KEEP_DAYS = { year: 365, season: 90, month: 30, nothing: 0 };
 export type Keep = keyof typeof KEEP_DAYS;
 
-function Estimate({ chosen, onStart }: { chosen: Survey; onStart: (chosen: Survey) => void }) {
+function Estimate({ chosen, keep, onStart }: Omit<OfferProps, 'onKeep'> & { chosen: Survey }) {
   const { t } = useTranslation();
   const { candidates } = chosen;
   if (candidates.length === 0) {
@@ -39,6 +39,7 @@ function Estimate({ chosen, onStart }: { chosen: Survey; onStart: (chosen: Surve
       title={t('space.offer.title', { size })}
       subtitle={t('space.offer.items', { count: candidates.length })}
     >
+      <Text variant="row">{t(`space.offer.scope.${keep}`)}</Text>
       <Text tone="neutral">{t('space.offer.promise')}</Text>
       <Button label={t('space.offer.start')} onPress={() => onStart(chosen)} />
     </Headline>
@@ -78,7 +79,7 @@ export function Offer({ keep, onKeep, onStart }: OfferProps) {
   const system = Platform.OS === 'android' ? 'android' : 'ios';
 
   function lead() {
-    if (chosen) return <Estimate chosen={chosen} onStart={onStart} />;
+    if (chosen) return <Estimate chosen={chosen} keep={keep} onStart={onStart} />;
     if (error && !isFetching) return <Refusal error={error} onRetry={() => void query.refetch()} />;
     return (
       <Headline
@@ -102,7 +103,7 @@ export function Offer({ keep, onKeep, onStart }: OfferProps) {
       />
       <AccessNotices />
       {lead()}
-      <Section title={t('space.keep.title')}>
+      <Section title={t('space.keep.title')} footer={t('space.keep.note')}>
         {(Object.keys(KEEP_DAYS) as Keep[]).map((each) => (
           <ChoiceRow
             key={each}

@@ -5,6 +5,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import Cloud from 'lucide-react-native/icons/cloud';
 import FileX from 'lucide-react-native/icons/file-x';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
+import ImageOff from 'lucide-react-native/icons/image-off';
 import Layers from 'lucide-react-native/icons/layers';
 import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -28,6 +29,7 @@ const ICONS: Record<StayReason, LucideIcon> = {
   partMissing: Puzzle,
   deleted: Trash,
   unreadable: FileX,
+  noPicture: ImageOff,
   inCloud: Cloud,
   unlistedFiles: Layers,
   protected: Lock,
