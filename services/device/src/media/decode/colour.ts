@@ -73,11 +73,7 @@ const SRGB_OF_LIGHT = Uint8ClampedArray.from({ length: LIGHT_STEPS + 1 }, (_, st
 const encode = (light: number) =>
   light <= 0 ? 0 : light >= 1 ? 255 : (SRGB_OF_LIGHT[(light * LIGHT_STEPS + 0.5) | 0] ?? 0);
 
-/** Done here because sharp needs a profile for it, and ffmpeg a library that many builds lack. */
-export async function toSrgb(image: Sharp, { gamut, curve }: ColourSpace): Promise<Sharp> {
-  if (gamut === 'srgb' && curve === 'srgb') return image;
-  const pixels = await toPixels(image);
-  const { data } = pixels;
+function convert(data: Buffer, { gamut, curve }: ColourSpace): void {
   const lightOf = Float32Array.from({ length: 256 }, (_, byte) => CURVES[curve](byte / 255));
   const [rr, rg, rb, gr, gg, gb, br, bg, bb] = GAMUTS[gamut];
   const isHdr = curve === 'hlg' || curve === 'pq';
@@ -95,6 +91,13 @@ export async function toSrgb(image: Sharp, { gamut, curve }: ColourSpace): Promi
     data[at + 1] = encode(green * gain);
     data[at + 2] = encode(blue * gain);
   }
+}
+
+/** Done here because sharp needs a profile for it, and ffmpeg a library that many builds lack. */
+export async function toSrgb(image: Sharp, space: ColourSpace): Promise<Sharp> {
+  if (space.gamut === 'srgb' && space.curve === 'srgb') return image;
+  const pixels = await toPixels(image);
+  convert(pixels.data, space);
   return fromPixels(pixels);
 }
 

@@ -1,5 +1,6 @@
 import { mapKeys, maxBy } from 'es-toolkit';
 import type { Job } from '../job';
+import { isIndexed } from '../scan-limit';
 import type { Pixels } from './pixels';
 import { ProblemError } from './problem';
 import type { Size } from './sizes';
@@ -20,6 +21,7 @@ export interface Stream {
   width?: number;
   height?: number;
   sample_aspect_ratio?: string;
+  field_order?: string;
   color_space?: string;
   color_primaries?: string;
   color_transfer?: string;
@@ -82,8 +84,13 @@ export async function grabFrame(
   // Players take HD without a tag as BT.709; ffmpeg alone would take it as BT.601.
   const isUntaggedHd =
     !stream.color_space && Math.min(stream.width ?? 0, stream.height ?? 0) >= 720;
-  // The filter waits for a second frame, which is costly in sizes that are never interlaced.
-  const mayBeInterlaced = (stream.height ?? 0) <= MAX_INTERLACED_LINES;
+  // The filter waits for a second frame, which is wasted on what is never interlaced.
+  const mayBeInterlaced =
+    (stream.height ?? 0) <= MAX_INTERLACED_LINES &&
+    stream.field_order !== 'progressive' &&
+    stream.codec_name !== 'hevc';
+  // ffmpeg would decode some frames first, to learn what the index says.
+  const needsNoProbe = atSeconds === 0 && isIndexed(job.format.mimeType);
   const filters = [
     ...(mayBeInterlaced ? ['yadif=deint=interlaced'] : []),
     `scale=${width}:${height}:flags=bicubic+accurate_rnd+full_chroma_int` +
@@ -93,6 +100,7 @@ export async function grabFrame(
     ...['-nostdin', '-filter_threads', '1', '-t', String(SEARCH_SECONDS)],
     ...(atSeconds ? ['-ss', atSeconds.toFixed(3)] : []),
     ...(isRough ? ['-noaccurate_seek'] : []),
+    ...(needsNoProbe ? ['-nofind_stream_info'] : []),
     ...inputOptions(job),
     ...(isRough ? ['-fps_mode', 'passthrough'] : []),
     ...['-map', `0:${stream.index}`, '-frames:v', '1', '-vf', filters.join(',')],

@@ -1,10 +1,11 @@
-/** A HEIC too large to hold is a grid of small pictures, which ffmpeg shrinks one at a time. */
-import { MAX_PICTURE_BYTES } from '@hearthroll/contracts';
+/** A phone's HEIC is a grid of small pictures, which ffmpeg reads as the frames of a video. */
+import { MAX_PICTURE_BYTES, MAX_WHOLE_HEIC_PIXELS } from '@hearthroll/contracts';
 import { sumBy } from 'es-toolkit';
 import type { Sharp } from 'sharp';
 import { colourCodesOf, numbersIn, readItems } from './heif-items';
 import { fromPixels, toPixels } from './pixels';
 import { ProblemError } from './problem';
+import { type Size, turned } from './sizes';
 import { runTool } from './tool';
 
 const START_CODE = Buffer.from([0, 0, 0, 1]);
@@ -41,15 +42,18 @@ function streamOf(configuration: Buffer, tiles: Buffer[]): Buffer {
 function readGrid(file: Buffer) {
   const items = readItems(file);
   const ids = items?.tilesOf(items.main) ?? [];
-  if (!items || ids[0] === undefined) throw new ProblemError('TOO_LARGE');
+  if (!items || ids.length === 0) throw new ProblemError('TOO_LARGE');
   const contents = items.contents();
   const tiles = ids.flatMap((id) => contents.get(id) ?? []);
   if (sumBy(tiles, ({ length }) => length) > MAX_PICTURE_BYTES) throw new ProblemError('TOO_LARGE');
 
-  const ofTiles = items.propertiesOf(ids[0]);
-  const [configuration, size] = ['hvcC', 'ispe'].map(
-    (wanted) => ofTiles.find(({ type }) => type === wanted)?.body,
-  );
+  // The tiles become one stream, so they must agree in these.
+  const [configuration, size] = ['hvcC', 'ispe'].map((wanted) => {
+    const [first, ...rest] = ids.map(
+      (id) => items.propertiesOf(id).find(({ type }) => type === wanted)?.body,
+    );
+    return first && rest.every((body) => body?.equals(first)) ? first : undefined;
+  });
   const layout = contents.get(items.main);
   if (!configuration || !size || !layout) throw new ProblemError('DAMAGED');
   const next = numbersIn(layout, 1);
@@ -64,28 +68,57 @@ function readGrid(file: Buffer) {
   };
 }
 
-/** Upright, in the file's own colours, and at least `scale` times its size. */
-export async function decodeTiles(file: Buffer, scale: number): Promise<Sharp> {
-  const grid = readGrid(file);
-  function shrink({ whole, tile }: typeof grid.across) {
-    const shrunk = Math.ceil(tile * scale);
-    return [Math.round((whole * shrunk) / tile), shrunk] as const;
-  }
-  const [[width, tileWidth], [height, tileHeight]] = [shrink(grid.across), shrink(grid.down)];
-  const codes = colourCodesOf(file);
+export const fitsWhole = ({ width, height }: Size) => width * height <= MAX_WHOLE_HEIC_PIXELS;
+
+/** Too large a picture is shrunk tile by tile, and then comes out a little larger than wanted. */
+function filtersFor(grid: ReturnType<typeof readGrid>, wanted: Size, codes: Buffer | undefined) {
+  const { across, down } = grid;
   const colours = codes
     ? `:in_color_matrix=${MATRICES[codes.readUInt16BE(8)] ?? 'bt601'}` +
       `:in_range=${codes.readUInt8(10) & 0x80 ? 'full' : 'limited'}`
     : '';
-  const filters = [
-    `scale=${tileWidth}:${tileHeight}:flags=bicubic+accurate_rnd+full_chroma_int${colours}`,
-    ...['format=rgb24', `tile=${grid.layout}`, `crop=${width}:${height}:0:0`],
-  ];
+  const scale = ({ width, height }: Size) =>
+    `scale=${width}:${height}:flags=lanczos+accurate_rnd+full_chroma_int${colours},format=rgb24`;
+  const join = ({ width, height }: Size) =>
+    `tile=${grid.layout},crop=${width}:${height}:0:0:exact=1`;
+
+  const whole = { width: across.whole, height: down.whole };
+  if (fitsWhole(whole)) return { ...wanted, filters: [join(whole), scale(wanted)] };
+  const tile = {
+    width: Math.ceil((across.tile * wanted.width) / whole.width),
+    height: Math.ceil((down.tile * wanted.height) / whole.height),
+  };
+  const size = {
+    width: Math.round((whole.width * tile.width) / across.tile),
+    height: Math.round((whole.height * tile.height) / down.tile),
+  };
+  return { ...size, filters: [scale(tile), join(size)] };
+}
+
+/** Upright, in the file's own colours, and at least as large as `needed`. */
+export async function decodeTiles(file: Buffer, needed: Size): Promise<Sharp> {
+  const grid = readGrid(file);
+  const propertyOf = (wanted: string) => grid.properties.find(({ type }) => type === wanted)?.body;
+  // A crop in the container is left to libheif.
+  if (propertyOf('clap')) throw new ProblemError('TOO_LARGE');
+  const isOnItsSide = (propertyOf('irot')?.readUInt8() ?? 0) & 1;
+  const wanted = isOnItsSide ? turned(needed) : needed;
+  const { width, height, filters } = filtersFor(grid, wanted, colourCodesOf(file));
   const data = await runTool(
     'ffmpeg',
     [
       ...['-v', 'quiet', '-xerror', '-filter_threads', '1', '-threads', '1'],
-      ...['-protocol_whitelist', 'pipe', '-f', 'hevc', '-i', 'pipe:0'],
+      ...[
+        '-noautorotate',
+        '-probesize',
+        '32',
+        '-protocol_whitelist',
+        'pipe',
+        '-f',
+        'hevc',
+        '-i',
+        'pipe:0',
+      ],
       ...['-vf', filters.join(','), '-frames:v', '1', '-threads', '1', '-f', 'rawvideo', 'pipe:1'],
     ],
     { input: grid.stream },

@@ -1,25 +1,15 @@
-import { MAX_WHOLE_HEIC_PIXELS } from '@hearthroll/contracts';
 import sharp, { type Metadata, type Sharp } from 'sharp';
 import { notify } from '../job';
 import { colourSpaceOf, type ColourSpace } from './colour';
 import { colourCodesOf } from './heif-items';
-import { decodeTiles } from './heif-tiles';
+import { decodeTiles, fitsWhole } from './heif-tiles';
 import { ProblemError } from './problem';
 import type { Size } from './sizes';
 
-/** The decoder holds the whole picture several times over, and cannot be interrupted. */
+/** libheif holds the whole picture several times over, and cannot be interrupted. */
 const BYTES_PER_PIXEL = 16;
 
-const fits = ({ width, height }: Size) => width * height <= MAX_WHOLE_HEIC_PIXELS;
-
-/** Upright already, by the container's rotation, and still in the file's own colours. */
-export async function decodeHeic(
-  bytes: Buffer,
-  header: Metadata,
-  needed: Size = header,
-): Promise<Sharp> {
-  if (!fits(needed)) throw new ProblemError('TOO_LARGE');
-  if (!fits(header)) return decodeTiles(bytes, needed.width / header.autoOrient.width);
+async function decodeWithLibheif(bytes: Buffer, header: Metadata): Promise<Sharp> {
   notify({ memoryBytes: header.width * header.height * BYTES_PER_PIXEL });
   const { default: heic } = await import('heic-decode');
   const images = await heic.all({ buffer: bytes });
@@ -31,6 +21,19 @@ export async function decodeHeic(
   } finally {
     images.dispose();
   }
+}
+
+/** Upright already, by the container's rotation, and still in the file's own colours. */
+export async function decodeHeic(
+  bytes: Buffer,
+  header: Metadata,
+  needed: Size = header.autoOrient,
+): Promise<Sharp> {
+  if (!fitsWhole(needed)) throw new ProblemError('TOO_LARGE');
+  if (!fitsWhole(header)) return decodeTiles(bytes, needed);
+  // It reads every HEIC, but takes three times as long over a plain grid.
+  const withLibheif = () => decodeWithLibheif(bytes, header);
+  return header.hasAlpha ? withLibheif() : decodeTiles(bytes, needed).catch(withLibheif);
 }
 
 export function heifColourSpace(bytes: Buffer): ColourSpace {

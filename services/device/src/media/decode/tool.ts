@@ -87,3 +87,19 @@ export async function* streamTool(
     await tool;
   }
 }
+
+/** `lastWords` follow its input however this process ends. Its output ends when it does. */
+export async function startTool(command: Tool, args: string[], lastWords: string) {
+  const { execa } = await import('execa');
+  const run = 'last=$1; shift; { cat; printf %s "$last"; } | { "$@"; kill $$; }';
+  const { stdin, stdout } = execa(
+    '/bin/sh',
+    [...script(CPU_LIMIT, run), lastWords, command, ...args],
+    {
+      ...options(),
+      stderr: 'ignore',
+      buffer: false,
+    },
+  );
+  return { stdin, stdout };
+}

@@ -3,6 +3,7 @@ import { withMemoryFile } from '../decode/memory-file';
 import { runTool, type ToolOptions } from '../decode/tool';
 import { NO_FACTS, type Facts } from '../job';
 import { parseTimestamp } from '../timestamp';
+import { askRunningExiftool, exiftoolCommand } from './running-exiftool';
 import { cameraDetails, cleanText, placeAt } from './values';
 
 /** A `#` asks for the number and not its wording. */
@@ -32,15 +33,15 @@ export interface ExiftoolReading {
 }
 
 export async function runExiftool(args: string[], options: ToolOptions): Promise<Buffer> {
-  const { exiftoolPath } = await import('exiftool-vendored');
-  return runTool('perl', [await exiftoolPath(), '-config', '', ...args], options);
+  return runTool('perl', await exiftoolCommand(args), options);
 }
 
 export async function askExiftool(bytes: Buffer, asked: string[]) {
   const args = ['-json', '-duplicates', '-G4', ...asked];
-  const read = (path: string, input?: Buffer) => runExiftool([...args, path], { input });
   // A pipe is second best: there, one wrong offset in a maker's notes asks for gigabytes.
-  const output = await withMemoryFile(bytes, (path) => read(path)).catch(() => read('-', bytes));
+  const output = await withMemoryFile(bytes, (path) => askRunningExiftool([...args, path])).catch(
+    () => runExiftool([...args, '-'], { input: bytes }),
+  );
   const [tags = {}] = JSON.parse(output.toString()) as Record<string, unknown>[];
   return tags;
 }
