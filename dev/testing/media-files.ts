@@ -91,7 +91,7 @@ function exifFields(options: PhotoOptions): TiffFields {
   };
 }
 
-const exifBlock = (options: PhotoOptions) =>
+export const exifBlock = (options: PhotoOptions) =>
   Buffer.concat([Buffer.from('Exif\0\0'), tiffOf(exifFields(options))]);
 
 function withSegment(jpeg: Buffer, marker: number, content: Buffer): Buffer {
