@@ -33,7 +33,7 @@ function openOnEach(pair: Pair, path: string, start: number) {
 
 /**
  * Writes batches to both disks from `start` on, and flushes them. A `start` of 0 makes the file
- * anew. One batch is written while the next is being made. Resolves to the new end.
+ * anew. Each batch is written before the next is asked for. Resolves to the new end.
  *
  * A new file's name is flushed too, unless the file `isMovedNext`, as moving does that.
  */
@@ -49,12 +49,10 @@ export function appendToMirror(
     const isNoted = hasNote(path);
     let end = start;
     let checksum = 0;
-    let writing = Promise.resolve();
     let flushing = Promise.resolve();
     let nextFlushAt = start + EARLY_FLUSH_BYTES;
     try {
       for await (const batch of batches) {
-        await writing;
         const position = end;
         if (position >= nextFlushAt) {
           nextFlushAt = Infinity;
@@ -64,11 +62,8 @@ export function appendToMirror(
         }
         end += lengthOf(batch);
         if (isNoted) checksum = checksumOf(batch, checksum);
-        writing = files.each((file) => writeAll(file, batch, position));
-        // Awaited in the next turn; until then its failure must not count as unhandled.
-        writing.catch(noop);
+        await files.each((file) => writeAll(file, batch, position));
       }
-      await writing;
       await flushing;
       if (end === start) return end;
       await files.each(async (file, folder) => {
@@ -79,7 +74,7 @@ export function appendToMirror(
       });
       return end;
     } finally {
-      await Promise.allSettled([writing, flushing]);
+      await flushing.catch(noop);
       await files.close();
     }
   });

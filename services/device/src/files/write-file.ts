@@ -2,7 +2,8 @@ import { appendToMirror, whileRoomLasts } from '../disks/append';
 import type { Mirror } from '../disks/mirror';
 import type { AccountKey } from '../vault/account-key';
 import type { FileKey } from '../vault/file-key';
-import { Encryption, type Plaintext } from './encryption';
+import { Encryption } from './encryption';
+import type { Plaintext } from './runs';
 
 export interface WrittenFile {
   fileKey: FileKey;

@@ -1,6 +1,7 @@
 import { appendToMirror } from '../disks/append';
 import type { Mirror } from '../disks/mirror';
-import { Encryption, type Plaintext } from '../files/encryption';
+import { Encryption } from '../files/encryption';
+import type { Plaintext } from '../files/runs';
 import type { AccountKey } from '../vault/account-key';
 import type { FileKey } from '../vault/file-key';
 
