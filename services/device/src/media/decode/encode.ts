@@ -1,4 +1,4 @@
-import type { Sharp } from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import type { Pictures } from '../types';
 import { fromPixels, opaque, toPixels } from './pixels';
@@ -9,14 +9,18 @@ const JPEG = { quality: 80, optimiseCoding: false };
 const FULL_JPEG = { ...JPEG, quality: 90 };
 const WEBP = { quality: 80, effort: 2 };
 
-/** Each picture is made from the pixels of the one before, so none carries metadata. */
+/** Each picture is made from the one before. None carries metadata. */
 export async function encodePictures(image: Sharp): Promise<Pictures> {
-  const large = await toPixels(image);
-  const small = await toPixels(fromPixels(large).resize(sizeFor(THUMBNAIL, large)));
+  const { data: preview, info } = await opaque(image)
+    .toColourspace('srgb')
+    .jpeg(JPEG)
+    .toBuffer({ resolveWithObject: true });
+  // A JPEG can be decoded at a fraction of its size, which is quicker than shrinking its pixels.
+  const small = await toPixels(sharp(preview).resize(sizeFor(THUMBNAIL, info)));
   const tiny = sizeFor(THUMB_HASH, small);
   const rgba = await fromPixels(small).resize(tiny).ensureAlpha().raw().toBuffer();
   return {
-    preview: await fromPixels(large).jpeg(JPEG).toBuffer(),
+    preview,
     thumbnail: await fromPixels(small).webp(WEBP).toBuffer(),
     thumbHash: Buffer.from(rgbaToThumbHash(tiny.width, tiny.height, rgba)).toString('base64'),
   };

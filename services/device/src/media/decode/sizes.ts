@@ -21,7 +21,7 @@ export const THUMBNAIL: Target = {
   shortEdgePx: THUMBNAIL_SHORT_EDGE_PX,
   longEdgePx: MAX_WEBP_EDGE_PX,
 };
-export const THUMB_HASH: Target = { longEdgePx: 48 };
+export const THUMB_HASH: Target = { longEdgePx: 32 };
 
 export const shortEdge = ({ width, height }: Size) => Math.min(width, height);
 export const turned = ({ width, height }: Size): Size => ({ width: height, height: width });
