@@ -5,6 +5,7 @@ import type { Folder } from './disks/folder';
 import type { Mirror } from './disks/mirror';
 import type { Log } from './log';
 import type { Profile } from './profile';
+import type { Traffic } from './traffic';
 import type { AccountKey } from './vault/account-key';
 import type { Vault } from './vault/vault';
 
@@ -17,6 +18,7 @@ export interface Context {
   mirror: Mirror;
   vault: Vault;
   catalog: Catalog;
+  traffic: Traffic;
   log: Log;
   now: () => number;
 }

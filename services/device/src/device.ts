@@ -127,6 +127,7 @@ async function assemble(options: DeviceOptions, onClose: OnClose) {
   ]);
   function pages(site: Api): void {
     trial.holdRequests(site);
+    context.traffic.watch(site);
     for (const feature of features.all) feature.pages?.(site);
   }
   const home = await listen({ tls, host: options.host, port: options.port, log, pages }, (api) => {
@@ -139,12 +140,15 @@ async function assemble(options: DeviceOptions, onClose: OnClose) {
     accountRoutes(api, accounts, auth);
     remoteRoutes(api, remote);
     uploadRoutes(api, uploads);
-    assetRoutes(api, createAssetService(context));
     deletionRoutes(api, deletion);
-    downloadRoutes(
-      api,
-      createDownloadService(context, media, processing, features.all, features.playback),
-    );
+    api.register(async (browsed: Api) => {
+      context.traffic.watch(browsed);
+      assetRoutes(browsed, createAssetService(context));
+      downloadRoutes(
+        browsed,
+        createDownloadService(context, media, processing, features.all, features.playback),
+      );
+    });
     for (const feature of features.all) feature.routes?.(api);
     eventRoutes(api, createEventService(context, auth, tasks));
   });

@@ -11,6 +11,7 @@ import { type DiskOptions, openFolders } from './disks/open';
 import { createLog, type Log } from './log';
 import { loadProfile } from './profile';
 import { noteUnfit, prepareDatabase } from './restore/prepare';
+import { createTraffic } from './traffic';
 import { loadDeviceKey } from './vault/device-key';
 import { createVault, type VaultOptions } from './vault/vault';
 
@@ -69,6 +70,17 @@ export async function openStorage(options: StorageOptions, onClose: OnClose) {
   const catalog = createCatalog(db, mirror, { ...outset, now });
   const vault = createVault(mirror, deviceKey, options);
   onClose(vault.close);
-  const context: Context = { deviceId, profile, bootMedium, db, mirror, vault, catalog, log, now };
+  const context: Context = {
+    deviceId,
+    profile,
+    bootMedium,
+    db,
+    mirror,
+    vault,
+    catalog,
+    traffic: createTraffic(),
+    log,
+    now,
+  };
   return { context, pool, migrated, tls: deviceKey.tls };
 }

@@ -9,7 +9,6 @@ import type { Database } from '../database/tables';
 import { findVersionFile } from '../files/queries';
 import { openStoredFile, picturePaths } from '../files/stored-file';
 import { joinVersions } from '../folders/versions';
-import { createGiveWay } from '../jobs/give-way';
 import { enqueueAnalysis, type Jobs } from '../jobs/queue';
 import type { MediaProcessor, MediaReport } from '../media';
 import type { Places } from '../places/service';
@@ -31,7 +30,6 @@ export function createProcessingService(context: Context, media: MediaProcessor,
   const { db, mirror, vault, catalog, log, now } = context;
   /** By account: how many files were finished since it last had none waiting. */
   const finishedCounts = new Map<string, number>();
-  const giveWay = createGiveWay();
 
   /** Resolves to the files whose pictures are not needed after all. */
   async function record(tx: Database, holder: KeyHolder, subject: Subject, report: Report) {
@@ -115,7 +113,7 @@ export function createProcessingService(context: Context, media: MediaProcessor,
 
     /** For a locked account it does nothing: unlocking queues whatever is still pending. */
     analyse: async ({ accountId, versionId }: Jobs['analyse']): Promise<void> => {
-      await giveWay();
+      await context.traffic.waitForRequests();
       const key = vault.keyOf(accountId);
       if (!key) return;
       const holder = { accountId, key };

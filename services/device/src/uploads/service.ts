@@ -56,7 +56,7 @@ const metadataOf = ({ key }: Caller, upload: queries.UploadRow) =>
   key.open('uploads', { id: upload.hash_key.toString('hex'), sealed: upload.sealed });
 
 export function createUploadService(context: Context) {
-  const { db, mirror, catalog, now } = context;
+  const { db, mirror, catalog, traffic, now } = context;
   const withSlot = createSlots();
 
   async function discard(accountId: string, uploadId: string, slot: Slot): Promise<void> {
@@ -74,7 +74,7 @@ export function createUploadService(context: Context) {
       await queries.touchUpload(db, upload.id, new Date(now()));
     }
 
-    const body = new RequestBody(chunk.stream, size - offset, () => slot.isWanted());
+    const body = new RequestBody(chunk.stream, size - offset, () => slot.isWanted(), traffic);
     slot.file = undefined;
     await file.append(mirror, paths.incoming(upload.account_id, upload.id), body);
     slot.file = file;
