@@ -1,4 +1,4 @@
-import { type Dirent, readFile, writeFile } from 'node:fs';
+import { closeSync, type Dirent, fstatSync, open, read, writeFile } from 'node:fs';
 import * as fs from 'node:fs/promises';
 import { promisify } from 'node:util';
 
@@ -24,9 +24,23 @@ export interface FileSystem {
   rm: (path: string, options: { recursive: true; force: true }) => Promise<void>;
 }
 
+const openFd = promisify(open);
+const readFd = promisify(read);
+
+/** Node hands four steps to its thread pool, though only these two can wait for a disk. */
+async function readFile(path: string): Promise<Buffer> {
+  const fd = await openFd(path, 'r');
+  try {
+    const bytes = Buffer.allocUnsafe(fstatSync(fd).size);
+    let filled = 0;
+    for (let bytesRead = 1; bytesRead > 0 && filled < bytes.length; filled += bytesRead) {
+      ({ bytesRead } = await readFd(fd, bytes, filled, bytes.length - filled, filled));
+    }
+    return bytes.subarray(0, filled);
+  } finally {
+    closeSync(fd);
+  }
+}
+
 /** For a small file, the calls of `fs/promises` cost the serving thread more than the older ones. */
-export const nodeFileSystem: FileSystem = {
-  ...fs,
-  readFile: promisify(readFile),
-  writeFile: promisify(writeFile),
-};
+export const nodeFileSystem: FileSystem = { ...fs, readFile, writeFile: promisify(writeFile) };
