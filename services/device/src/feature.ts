@@ -21,8 +21,11 @@ export interface Feature {
   tasksOf?(account: { accountId: string }): Promise<DeviceTask[]>;
   /** What else an account's phones are told, along with its tasks. */
   newsOf?(account: { accountId: string }): Promise<DeviceEvent>;
-  /** For tasks or news that move on without a commit, which tells an account's phones by itself. */
-  onTasksChange?(listener: () => void): void;
+  /**
+   * For tasks or news that move on without a commit, which tells an account's phones by itself.
+   * Unless the listener is given an account, everyone's phones are told.
+   */
+  onTasksChange?(listener: (accountId?: string) => void): void;
   /** Before the device answers anyone, so it must be quick. It may write to the disks. */
   start?(): Promise<void>;
   /** Once a night. */

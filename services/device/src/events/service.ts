@@ -52,8 +52,10 @@ export function createEventService({ catalog, log }: Context, auth: AuthService,
   }
 
   catalog.onChange((accountId) => void publish(accountId));
-  work.onChange(() => {
-    for (const { accountId } of subscribers.values()) void publish(accountId);
+  work.onChange((only) => {
+    for (const { accountId } of subscribers.values()) {
+      if (accountId === (only ?? accountId)) void publish(accountId);
+    }
   });
   auth.onSignOut((phoneId) => {
     for (const subscriber of subscribersWhere((caller) => caller.phoneId === phoneId))

@@ -34,7 +34,7 @@ export function createIndexer(
   const due = new Map<string, NodeJS.Timeout>();
   const passes = new Map<string, Promise<void>>();
   const finishedCounts = new Map<string, number>();
-  const listeners: (() => void)[] = [];
+  const listeners: ((accountId: string) => void)[] = [];
   const oneSightingAtATime = pLimit(1);
   let isClosed = false;
 
@@ -57,7 +57,7 @@ export function createIndexer(
     if (count === 0) return false;
     dictionary.forgetCounts(accountId);
     finishedCounts.set(accountId, (finishedCounts.get(accountId) ?? 0) + count);
-    for (const listener of listeners) listener();
+    for (const listener of listeners) listener(accountId);
     return count === BATCH_SIZE;
   }
 
@@ -109,7 +109,7 @@ export function createIndexer(
       const progress = Math.floor((100 * finished) / (finished + remaining));
       return [{ id: 'index', kind: 'index', state: 'running', progress, remaining }];
     },
-    onTasksChange: (listener: () => void) => void listeners.push(listener),
+    onTasksChange: (listener: (accountId: string) => void) => void listeners.push(listener),
 
     close: async (): Promise<void> => {
       isClosed = true;

@@ -16,7 +16,7 @@ export function allTasks(features: Feature[]) {
     },
     newsOf: (account: { accountId: string }) =>
       Promise.all(features.flatMap((feature) => feature.newsOf?.(account) ?? [])),
-    onChange(listener: () => void): void {
+    onChange(listener: (accountId?: string) => void): void {
       for (const feature of features) feature.onTasksChange?.(listener);
     },
   };

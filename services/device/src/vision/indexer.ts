@@ -38,7 +38,7 @@ export function createIndexer(
   const failures = new Map<string, number>();
   /** By account and task: the most that were waiting since there last were none. */
   const peaks = new Map<string, number>();
-  const listeners: (() => void)[] = [];
+  const listeners: ((accountId?: string) => void)[] = [];
   const closing = new AbortController();
   let state: 'held' | 'idle' | 'working' = 'held';
   let working = Promise.resolve();
@@ -86,7 +86,7 @@ export function createIndexer(
     else holdBack(CHECK_AGAIN_MS);
     due.add(accountId);
     failures.delete(accountId);
-    for (const listener of listeners) listener();
+    for (const listener of listeners) listener(accountId);
   }
 
   function retryLater(accountId: string, error: unknown): void {
@@ -96,7 +96,7 @@ export function createIndexer(
     failures.set(accountId, earlier + 1);
     const delayMs = Math.min(FIRST_RETRY_MS * 4 ** earlier, LONGEST_RETRY_MS);
     setTimeout(() => resume(accountId), delayMs).unref();
-    for (const listener of listeners) listener();
+    for (const listener of listeners) listener(accountId);
   }
 
   async function work(): Promise<void> {
@@ -160,7 +160,7 @@ export function createIndexer(
       await models.release();
       await backlog.forget(pass, accountId);
       resume(...everUnlocked);
-      for (const listener of listeners) listener();
+      for (const listener of listeners) listener(accountId);
     },
 
     async tasksOf(accountId: string): Promise<DeviceTask[]> {
@@ -170,7 +170,7 @@ export function createIndexer(
         ...taskOf(accountId, 'faces', faces),
       ];
     },
-    onChange: (listener: () => void) => void listeners.push(listener),
+    onChange: (listener: (accountId?: string) => void) => void listeners.push(listener),
 
     async close(): Promise<void> {
       round++;
