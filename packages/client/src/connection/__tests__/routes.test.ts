@@ -163,7 +163,7 @@ describe('through a tunnel', () => {
 
     await device.restart();
     await expect.poll(phone.now).toMatchObject({ way: 'tunnel', isLocked: true });
-    await expect(phone.media.timeline()).rejects.toMatchObject({ code: 'DEVICE_LOCKED' });
+    await expect.poll(() => phone.media.timeline().catch(({ code }) => code)).toBe('DEVICE_LOCKED');
     expect(keysSeen()).toEqual([]);
 
     await phone.routes.confirmRestart();

@@ -32,7 +32,8 @@ test('a plain computer mirrors two empty folders, erases neither, and needs a ca
   expect(await disks.list()).toHaveLength(2);
 
   const bootMedium = new Folder(join(dir, 'state'));
-  const mirror = createNewMirror({ tools: disks, diskDirs: [a, b], bootMedium, deviceId: 'id' });
+  const folders = [a, b].map((root) => new Folder(root));
+  const mirror = createNewMirror({ tools: disks, folders, bootMedium, deviceId: 'id' });
   await expect(mirror.build([])).rejects.toMatchObject({ code: 'DISK_NOT_EMPTY' });
   expect(await readdir(a)).toEqual(['letter.txt']);
   await rm(join(a, 'letter.txt'));
