@@ -1,5 +1,5 @@
 import { readdir, realpath, stat } from 'node:fs/promises';
-import { basename, posix, resolve, sep } from 'node:path';
+import { basename, dirname, posix, resolve, sep } from 'node:path';
 import { kindOfName } from '@hearthroll/contracts';
 import { chunk, difference, groupBy, memoize, noop, uniq } from 'es-toolkit';
 import type { ZipFile } from 'yauzl';
