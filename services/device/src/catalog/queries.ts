@@ -1,10 +1,7 @@
 import { sql } from 'kysely';
 import { PREPARED } from '../database/prepared';
 import type { Database } from '../database/tables';
-import type { CatalogEntry, Row } from './format';
-import { CATALOGUED_TABLES } from './tables';
-
-const ROWS_PER_FETCH = 500;
+import type { CatalogEntry } from './format';
 
 export const ownerColumnOf = (table: string) => sql.ref(table === 'accounts' ? 'id' : 'account_id');
 
@@ -53,20 +50,4 @@ export function listCounters(db: Database) {
 export async function cataloguedAccounts(db: Database): Promise<string[]> {
   const counters = await listCounters(db);
   return counters.filter((row) => row.after_restore !== 'unreadable').map((row) => row.account_id);
-}
-
-/** All of an account's rows, some of one table at a time. `tx` must be a transaction. */
-export async function* everyRow(tx: Database, accountId: string): AsyncGenerator<CatalogEntry[]> {
-  for (const table of CATALOGUED_TABLES) {
-    const owner = ownerColumnOf(table);
-    await sql`
-      declare snapshot no scroll cursor for
-      select to_json(t) as put from ${sql.table(table)} t where ${owner} = ${accountId}
-    `.execute(tx);
-    const page = sql<{ put: Row }>`fetch ${sql.lit(ROWS_PER_FETCH)} from snapshot`;
-    for (let rows; ({ rows } = await page.execute(tx)).rows.length > 0;) {
-      yield rows.map(({ put }) => ({ table, put }));
-    }
-    await sql`close snapshot`.execute(tx);
-  }
 }

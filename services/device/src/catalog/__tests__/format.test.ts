@@ -7,7 +7,7 @@ import { afterAll, expect, test } from 'vitest';
 import { Folder } from '../../disks/folder';
 import { paths } from '../../disks/paths';
 import { openCopy } from '../copy';
-import { catalogName, encodeLine } from '../format';
+import { catalogName, encodeLine, encodePage, soundLines } from '../format';
 import { openHistory } from '../history';
 
 const folder = new Folder(await mkdtemp(join(tmpdir(), 'hearthroll-journal-')));
@@ -75,4 +75,10 @@ test('nothing else passes for a line, even under a right checksum', async () => 
     },
   );
   await fc.assert(property, { seed: 4 });
+});
+
+test("a snapshot's page stays one line, however its rows are laid out", () => {
+  const entries = [1, 2].map((id) => ({ table: 'assets', put: { id, text: 'é\n' } }));
+  const laidOut = entries.map((entry) => JSON.stringify(entry, null, 2));
+  expect([...soundLines(encodePage({ page: 3 }, laidOut))]).toEqual([{ page: 3, entries }]);
 });
