@@ -1,5 +1,5 @@
 import type { Session } from '@hearthroll/client';
-import { MIN_TRIM_MS, type Asset } from '@hearthroll/contracts';
+import { changesPicture, MIN_TRIM_MS, type Asset } from '@hearthroll/contracts';
 import { onPhoto } from '@hearthroll/design-tokens';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
@@ -34,7 +34,7 @@ async function prepare({ media }: Session, asset: Asset) {
   const subject: Subject = {
     base: { ...asset, ...pick(base, ['pictureState', 'thumbHash']), currentVersionId: base.id },
     edit: current.edit,
-    isEdited: current.role !== 'original',
+    isEdited: changesPicture(current.edit) || base.role !== 'original',
     copyCount: list.copyCount,
   };
   if (!width || !height) return { step: 'failed' } as const;

@@ -1,4 +1,4 @@
-import type { Asset, AssetVersion } from '@hearthroll/contracts';
+import { type Asset, type AssetVersion, changesPicture } from '@hearthroll/contracts';
 import { spacing } from '@hearthroll/design-tokens';
 import { useQuery } from '@tanstack/react-query';
 import { compact } from 'es-toolkit';
@@ -53,7 +53,8 @@ function VersionRow({ asset, version }: { asset: Asset; version: AssetVersion })
         icon={Image}
         title={moment}
         detail={compact([
-          edit && t('folders.versions.edited'),
+          changesPicture(edit) && t('folders.versions.edited'),
+          edit?.withoutLocation && t('corrections.place.part'),
           formatBytes(byteSize),
           width && height && `${width}×${height}`,
         ]).join(' · ')}
