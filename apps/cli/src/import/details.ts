@@ -113,7 +113,8 @@ export async function createDetailReader({ photos, strays }: Plan, report: Repor
       said.caption &&= shortened(file, 'caption', said.caption, MAX_CAPTION_CHARS);
       const elsewhere = straysByIdentity.get(identityOf(said) ?? '') ?? [];
       for (const sidecar of elsewhere) count(sidecar);
-      return { ...said, albums: uniq(compact([file, ...sidecars, ...elsewhere].map(albumOf))) };
+      const albums = [file, ...sidecars.filter(isJson), ...elsewhere].map(albumOf);
+      return { ...said, albums: uniq(compact(albums)) };
     },
 
     /** For when every photo has been read. */

@@ -1,5 +1,5 @@
 import { fold } from '@hearthroll/contracts/file-names';
-import { partition } from 'es-toolkit';
+import { meanBy, partition } from 'es-toolkit';
 import type { Entry, Folder, MediaEntry } from './entry';
 import { grouped } from './grouped';
 import { isJson, matchSidecars } from './match';
@@ -16,6 +16,13 @@ export interface Plan {
   strays: Entry[];
 }
 
+/** Edits and clips have no sidecars, and a plain folder may have a few. */
+const LEAST_SHARE_WITH_JSON = 0.2;
+
+const isTakeoutFolder = (photos: Photo[]) =>
+  photos.some(({ file }) => isUnderTakeout(file.folder.prefix)) ||
+  meanBy(photos, ({ sidecars }) => Number(sidecars.some(isJson))) >= LEAST_SHARE_WITH_JSON;
+
 /** Sorts files into photos, by their names alone. */
 export function planImport(media: MediaEntry[], sidecars: Entry[]): Plan {
   const shelves = grouped(media.map(photoOf), ({ file }) => [shelfOf(file.folder)]);
@@ -30,9 +37,7 @@ export function planImport(media: MediaEntry[], sidecars: Entry[]): Plan {
     ),
   ].flat();
 
-  const fromTakeout = [...shelves.values()].filter((photos) =>
-    photos.some((photo) => photo.sidecars.some(isJson) || isUnderTakeout(photo.file.folder.prefix)),
-  );
+  const fromTakeout = [...shelves.values()].filter(isTakeoutFolder);
   for (const photo of fromTakeout.flat()) photo.isFromTakeout = true;
   const joined = joinParts(fromTakeout);
   return { photos: [...shelves.values()].flat().filter((photo) => !joined.has(photo)), strays };

@@ -1,6 +1,7 @@
 /** Reads ZIPs in place. Nothing is unpacked, so an entry's path decides nothing but its label. */
 import { isUtf8 } from 'node:buffer';
 import { close, open } from 'node:fs';
+import type { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import { crc32 } from 'node:zlib';
 import { HearthrollError } from '@hearthroll/contracts';
@@ -79,9 +80,19 @@ export async function* filesIn(zip: ZipFile) {
 /** A file's bytes. The library leaves checksums to its caller. */
 export async function* unzip(place: ZipPlace, size: number): AsyncGenerator<Buffer, void> {
   const { zip, start, packedSize, isDeflated } = place;
-  const openStream = promisify(zip.openReadStreamLowLevel.bind(zip));
   try {
-    const stream = await openStream(start, packedSize, 0, packedSize, isDeflated, size);
+    const stream = await new Promise<Readable>((resolve, reject) =>
+      // Its promise form calls the wrong method in yauzl 3.4.0.
+      zip.openReadStreamLowLevel(
+        start,
+        packedSize,
+        0,
+        packedSize,
+        isDeflated,
+        size,
+        (error, opened) => (error ? reject(error) : resolve(opened)),
+      ),
+    );
     let checksum = 0;
     for await (const piece of stream as AsyncIterable<Buffer>) {
       checksum = crc32(piece, checksum);

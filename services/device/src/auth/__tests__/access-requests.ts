@@ -11,7 +11,7 @@ import { z } from 'zod';
 
 /** What each id names. In a path, `{id}` goes by the segment before it. */
 const KINDS = {
-  asset: ['assets', 'assetId', 'assetIds', 'coverAssetId'],
+  asset: ['assets', 'assetId', 'assetIds', 'coverAssetId', 'hostId'],
   version: ['versionId', 'currentVersionId'],
   part: ['partId'],
   file: ['cursor'],

@@ -28,6 +28,7 @@ const TAKES_ANY = {
   'GET /account/passwords/{id}': ['passwordChange'],
   'PUT /account/passwords/{id}': ['passwordChange'],
   'POST /albums/{id}/assets/remove': ['asset'],
+  'POST /albums/imports': ['contentHash'],
   'POST /assets/corrections': ['asset', 'contentHash'],
   'GET /files/damaged': ['file'],
   'POST /files/lookup': ['contentHash'],
