@@ -1,6 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { rememberedDays } from '@hearthroll/contracts';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fakeSession } from '../../../__tests__/support/fake-services';
 import { press, renderScreen } from '../../../__tests__/support/render-screen';
+import { today } from '../../../utils/today';
 import { LibraryScreen } from '../LibraryScreen';
 import { itemOn, itemsBy, listedLibrary } from './listed-library';
 
@@ -69,4 +71,22 @@ test('a screen reader steps the scrubber by months, or picks one from its list',
   await perform('activate');
   await press('July 2019');
   expect(scrubber()).toHaveAccessibilityValue({ text: 'July 2019' });
+});
+
+test('On this day asks nothing on a day with no photos, and otherwise holds its place meanwhile', async () => {
+  const library = listedLibrary([itemOn(DAY, 'safe')]);
+  let fail;
+  const session = fakeSession({ call: jest.fn(() => new Promise((_, reject) => (fail = reject))) });
+  await renderScreen(LibraryScreen, { library, session });
+  expect(screen.queryByText('On this day')).toBeNull();
+  expect(session.call).not.toHaveBeenCalledWith('GET', expect.stringContaining('/memories'));
+
+  const [lastYear] = rememberedDays(today());
+  library.countOnDevice = (day) => Number(day === lastYear);
+  await act(async () => library.show([itemOn(lastYear, 'old')]));
+  expect(screen.getByText('On this day')).toBeOnTheScreen();
+  expect(session.call).toHaveBeenLastCalledWith('GET', `/memories?today=${today()}`);
+
+  fail(new Error('refused'));
+  await waitFor(() => expect(screen.queryByText('On this day')).not.toBeOnTheScreen());
 });
