@@ -101,6 +101,10 @@ export function exportLibrary(
       // The manifest's time vouches for what was hashed, so that the next run need not.
       await rename(partial, manifest);
     }
+    if (writer.undatedCount() > 0) {
+      const unread = `The device has yet to read ${writer.undatedCount()} of these`;
+      sidecars.notices.push(`${unread}. Run this again later to date their sidecars.`);
+    }
     for (const line of [...sidecars.notices.sort(), ...failures]) {
       await printLine(terminal.stderr, line);
     }

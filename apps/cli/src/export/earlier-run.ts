@@ -1,10 +1,10 @@
-import { lstat, readFile, rm, rmdir, stat } from 'node:fs/promises';
+import { readFile, rm, rmdir, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { noop, pick } from 'es-toolkit';
 import { hashFile } from '../platform/files';
 import { isAsWritten } from '../sidecars/xmp-write';
 import { type ManifestLine, readManifest } from './manifest';
-import { SIDECAR_ENDING, type StoredFile } from './names';
+import { SIDECAR_ENDING, statsOf, type StoredFile } from './names';
 
 export type EarlierRun = Awaited<ReturnType<typeof readEarlierRun>>;
 type Content = Pick<StoredFile, 'contentHash' | 'byteSize'>;
@@ -31,7 +31,7 @@ export async function readEarlierRun(folder: string, manifestPath: string, verif
 
   /** A file's change time moves with any write, and no program can set it back. */
   async function hashOf(path: string): Promise<string | undefined> {
-    const stats = await lstat(join(folder, path)).catch(noop);
+    const stats = statsOf(join(folder, path));
     if (!stats) return undefined;
     const known = verify ? undefined : saved.get(path);
     if (known?.byteSize === stats.size && stats.ctimeMs <= endedAtMs) return known.contentHash;

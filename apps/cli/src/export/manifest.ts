@@ -55,6 +55,8 @@ const assetSchema = z.object({
   shows: nameSchema.optional(),
   edit: editSchema.optional(),
   takenAt: takenAtSchema,
+  /** The device had not read the file yet, so the date that it came with may be a guess. */
+  isUnread: z.boolean().optional(),
   place: pointSchema.optional(),
   /** What it came with, for each of the two that its owner has since corrected. */
   uncorrected: z.object({ takenAt: takenAtSchema.optional(), place: pointSchema.nullish() }),

@@ -1,7 +1,8 @@
-import { lstat, opendir } from 'node:fs/promises';
+import { lstatSync } from 'node:fs';
+import { opendir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { fold, type Name, numbered, safeName, split } from '@hearthroll/contracts/file-names';
-import { groupBy, memoize, noop } from 'es-toolkit';
+import { attempt, groupBy, memoize, noop } from 'es-toolkit';
 import { hashFile } from '../platform/files';
 
 /** It follows the whole name of the file that it describes. */
@@ -48,6 +49,10 @@ export function createFolderNamer() {
   };
 }
 
+/** Files are named one at a time, so a trip through the thread pool would only add a wait. */
+export const statsOf = (path: string) =>
+  attempt(() => lstatSync(path, { throwIfNoEntry: false }))[1];
+
 const hasherIn = (folder: string) => async (name: string) =>
   (await hashFile(join(folder, name)).catch(noop))?.sha256;
 
@@ -59,14 +64,14 @@ export async function createNamer(folder: string, hashOfName = hasherIn(folder))
   const families = new Map<string, { name: string; number: number }[]>();
   const lastNumbers = new Map<string, number>();
   const familyOf = (name: Name, size: number | undefined) => `${fold(numbered(name, 0))}/${size}`;
-  const sizeOf = async (name: string) => (await lstat(join(folder, name)).catch(noop))?.size;
+  const sizeOf = (name: string) => statsOf(join(folder, name))?.size;
 
   for await (const { name } of await opendir(folder, { bufferSize: 1000 })) {
     names.set(fold(name), name);
     const { stem, ending } = split(name);
     const [, bareStem, number] = /^(.*) \((\d+)\)$/.exec(stem) ?? [];
     if (bareStem === undefined) continue;
-    const family = familyOf({ stem: bareStem, ending }, await sizeOf(name));
+    const family = familyOf({ stem: bareStem, ending }, sizeOf(name));
     if (!families.has(family)) families.set(family, []);
     families.get(family)?.push({ name, number: Number(number) });
   }
@@ -83,7 +88,7 @@ export async function createNamer(folder: string, hashOfName = hasherIn(folder))
   async function canUse(name: string, file: StoredFile): Promise<boolean> {
     const there = names.get(fold(name));
     if (!there) return there === undefined;
-    return (await sizeOf(there)) === file.byteSize && (await hashOf(there)) === file.contentHash;
+    return sizeOf(there) === file.byteSize && (await hashOf(there)) === file.contentHash;
   }
 
   async function numberFor(group: (Name & { file: StoredFile })[]): Promise<number> {

@@ -50,6 +50,7 @@ export async function recordOf(
     shows: files.find(({ contentHash }) => contentHash === base?.contentHash)?.name,
     edit: asset.edit ?? undefined,
     takenAt: asset.takenAt,
+    isUnread: asset.pictureState === 'pending' || undefined,
     place: placeOf(asset),
     uncorrected: asset.uncorrected,
     caption: asset.caption ?? undefined,

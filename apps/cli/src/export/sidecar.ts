@@ -8,15 +8,19 @@ import { SIDECAR_ENDING } from './names';
 
 export type Described = Pick<
   Asset,
-  'takenAt' | 'lat' | 'lon' | 'caption' | 'favourite' | 'uncorrected'
+  'takenAt' | 'lat' | 'lon' | 'caption' | 'favourite' | 'uncorrected' | 'pictureState'
 >;
 
 export const placeOf = ({ lat, lon }: Described) =>
   lat === null || lon === null ? undefined : { lat, lon };
 
+/** Until the device has read a file its date is a guess, which must not overrule the file's own. */
+export const hasGuessedDate = ({ pictureState, uncorrected }: Described) =>
+  pictureState === 'pending' && !uncorrected.takenAt;
+
 export function factsOf(asset: Described, fileName: string, albumTitles: string[]): XmpFacts {
   return {
-    takenAt: asset.takenAt,
+    takenAt: hasGuessedDate(asset) ? undefined : asset.takenAt,
     location: placeOf(asset) ?? (asset.uncorrected.place === undefined ? undefined : null),
     caption: asset.caption ?? undefined,
     favourite: asset.favourite,
@@ -56,7 +60,8 @@ export function createSidecars(root: string, stagingDir: string) {
       if (found === undefined || !(isAsWritten(found) || /^\0*$/.test(found))) {
         return leave(path + SIDECAR_ENDING);
       }
-      await utimes(join(root, path), new Date(), new Date(facts.takenAt)).catch(noop);
+      if (facts.takenAt)
+        await utimes(join(root, path), new Date(), new Date(facts.takenAt)).catch(noop);
       await replace(target, text);
       if (!isLink) counts['with new details'] += 1;
     },

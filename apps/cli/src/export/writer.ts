@@ -13,7 +13,7 @@ import type { AssetRecord, FileRecord } from './manifest';
 import { createNamer } from './names';
 import { type AssetFile, filesOf, recordOf } from './record';
 import { isOutOfRoom, repeatFile } from './save';
-import { createSidecars, factsOf } from './sidecar';
+import { createSidecars, factsOf, hasGuessedDate } from './sidecar';
 
 const DOWNLOADS_AT_ONCE = 4;
 
@@ -49,6 +49,7 @@ export async function createWriter(
   const unshown = new Map<Slot, XmpFacts>();
   const counts = { exported: 0, 'already there': 0, 'not exported': 0 };
   const failures: string[] = [];
+  let undatedCount = 0;
   let hasGivenUp = false;
 
   function fail(what: string, error: unknown): undefined {
@@ -109,6 +110,7 @@ export async function createWriter(
     counts,
     failures,
     fail,
+    undatedCount: () => undatedCount,
     hasGivenUp: () => hasGivenUp,
 
     /** Names an asset's files and starts to fetch them. Call it for one asset at a time. */
@@ -132,6 +134,7 @@ export async function createWriter(
       const { asset, albums, files } = plan;
       const saved = compact(await Promise.all(files.map((file) => saveFile(plan, file))));
       if (hasGivenUp || !saved.some(({ role }) => role === 'original')) return undefined;
+      if (hasGuessedDate(asset)) undatedCount += 1;
       const albumIds = albums.map(({ record }) => record.id);
       return recordOf(media, asset, saved, albumIds).catch((error) =>
         fail(`${asset.fileName}'s details`, error),

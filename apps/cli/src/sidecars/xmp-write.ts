@@ -7,7 +7,7 @@ import { NAMESPACES, resolveName, type XmpName } from './xmp-names';
 import { formatDegrees } from './xmp-values';
 
 export interface XmpFacts extends Omit<Sidecar, 'time'> {
-  takenAt: string;
+  takenAt?: string;
   albumTitles: string[];
 }
 
@@ -47,9 +47,9 @@ export function writeXmp(facts: XmpFacts): string {
   const inAnyLanguage = (text: string) => element('rdf:li', text, { 'xml:lang': 'x-default' });
   const keywords = uniq(albumTitles).map((title) => element('rdf:li', title));
   const properties = compact([
-    element('exif:DateTimeOriginal', takenAt),
-    element('photoshop:DateCreated', takenAt),
-    element('xmp:CreateDate', takenAt),
+    takenAt && element('exif:DateTimeOriginal', takenAt),
+    takenAt && element('photoshop:DateCreated', takenAt),
+    takenAt && element('xmp:CreateDate', takenAt),
     location && element('exif:GPSLatitude', formatDegrees(location.lat, 'NS')),
     location && element('exif:GPSLongitude', formatDegrees(location.lon, 'EW')),
     location === null && element('hearthroll:LocationRemoved', 'True'),

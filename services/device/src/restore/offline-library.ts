@@ -24,7 +24,8 @@ export interface DiskAsset {
   isDeleted?: boolean;
   folderName?: string;
   /** Unseals what a sidecar tells. */
-  describe?: () => Pick<Asset, 'takenAt' | 'favourite'> & ReturnType<typeof correctedFields>;
+  describe?: () => Pick<Asset, 'takenAt' | 'favourite' | 'pictureState'> &
+    ReturnType<typeof correctedFields>;
   /** The original first. */
   files: DiskFile[];
 }
@@ -53,7 +54,10 @@ export async function readLibrary(folder: Folder, { accountId, key }: KeyHolder)
       versionId: String(row.current_version_id),
       sealed: sealedOf(row),
     })),
-    asset_versions: table((row) => row.edit as Asset['edit']),
+    asset_versions: table((row) => ({
+      edit: row.edit as Asset['edit'],
+      pictureState: row.picture_state as Asset['pictureState'],
+    })),
     asset_parts: table((row) => {
       const { fileName, contentHash, byteSize } = open('asset_parts', row);
       const file: DiskFile = { id: String(row.file_id), fileName, contentHash, byteSize };
@@ -88,10 +92,12 @@ export async function readLibrary(folder: Folder, { accountId, key }: KeyHolder)
       const row = tables.assets.rows.get(id);
       if (!row) return { id, files };
       const { takenAtMs, isDeleted, offsetMinutes, favourite, sealed } = row;
-      const edit = tables.asset_versions.rows.get(row.versionId) ?? null;
+      const { edit = null, pictureState = 'pending' } =
+        tables.asset_versions.rows.get(row.versionId) ?? {};
       const describe = () => ({
         takenAt: takenAtOf({ taken_at: new Date(takenAtMs), taken_offset_minutes: offsetMinutes }),
         favourite,
+        pictureState,
         ...correctedFields(key.open('assets', { id, sealed }), edit),
       });
       const folderName = tables.camera_folders.rows.get(row.folderId);

@@ -1,6 +1,6 @@
 import { createAlbums, createFolders, type Session } from '@hearthroll/client';
 import { isSameFolderName } from '@hearthroll/contracts';
-import { uniq } from 'es-toolkit';
+import { intersection, uniq } from 'es-toolkit';
 import type { AlbumRecord, FolderRecord } from '../manifest';
 
 /** By a record's id: the id of the camera folder of that name, which is made if there is none. */
@@ -16,8 +16,8 @@ export async function restoreFolders(session: Session, records: FolderRecord[]) 
 }
 
 /**
- * Gives a function that makes an album, or adds to the one of an earlier run: the oldest of its
- * title that no other has taken. A family album that merely has the title is never added to.
+ * Gives a function that makes an album, or adds to the one of an earlier run. One that merely has
+ * the title is never added to, since others may be able to see it.
  */
 export async function createAlbumRestorer(session: Session, records: AlbumRecord[]) {
   const client = createAlbums(session);
@@ -25,9 +25,16 @@ export async function createAlbumRestorer(session: Session, records: AlbumRecord
   const exportedIds = new Set(records.map(({ id }) => id));
   const free = new Set(existing.filter(({ id, members }) => !exportedIds.has(id) && !members[0]));
 
+  async function findEarlier(title: string, assetIds: string[]) {
+    for (const album of [...free].filter((each) => each.title === title)) {
+      if (album.assetCount === 0 || assetIds.length === 0) return album;
+      if (intersection((await client.get(album.id)).assetIds, assetIds).length > 0) return album;
+    }
+    return undefined;
+  }
+
   return async ({ id, title, coverId }: AlbumRecord, assetIds: string[]): Promise<void> => {
-    const found =
-      existing.find((album) => album.id === id) ?? [...free].find((album) => album.title === title);
+    const found = existing.find((album) => album.id === id) ?? (await findEarlier(title, assetIds));
     if (found) {
       free.delete(found);
       if (assetIds.length > 0) await client.add(found.id, uniq(assetIds));

@@ -66,7 +66,7 @@ export async function withChangedSidecar(record: AssetRecord, writtenAtMs: numbe
 
 /** What the asset came with goes in as a sidecar's, so that a correction can still be undone. */
 export function correctionsOf(
-  { takenAt, place, uncorrected, caption, favourite }: AssetRecord,
+  { takenAt, place, uncorrected, caption, favourite, isUnread }: AssetRecord,
   target: Pick<Correction, 'assetId' | 'contentHash'>,
   correctedHere: Asset['uncorrected'] = {},
 ): { sidecar: Correction; user?: Correction } {
@@ -84,7 +84,7 @@ export function correctionsOf(
       ...uncorrected,
       caption,
       favourite,
-      overrules: ['takenAt', 'place'],
+      overrules: isUnread ? ['place'] : ['takenAt', 'place'],
     },
     user: Object.keys(own).length > 0 ? { ...target, ...own } : undefined,
   };

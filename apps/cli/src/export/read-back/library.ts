@@ -46,10 +46,20 @@ export async function restoreLibrary(
     }
   }
   async function* forEach<Result>(doing: string, work: (record: AssetRecord) => Promise<Result>) {
+    const underWay = new Set<Promise<Result>>();
+    const begin = (record: AssetRecord) => {
+      const working = work(record).finally(() => underWay.delete(working));
+      underWay.add(working);
+      return working;
+    };
     let doneCount = 0;
-    for await (const result of pMapIterable(records(), work, ASSETS_AT_ONCE)) {
-      show(++doneCount / assetCount, `${doing} ${doneCount} of ${assetCount}`);
-      yield result;
+    try {
+      for await (const result of pMapIterable(records(), begin, ASSETS_AT_ONCE)) {
+        show(++doneCount / assetCount, `${doing} ${doneCount} of ${assetCount}`);
+        yield result;
+      }
+    } finally {
+      await Promise.allSettled(underWay);
     }
   }
   const excuse = (name: string, what: string) => (error: unknown) => {
