@@ -1,9 +1,11 @@
 /** Turns a planned shot into the files that its camera would have written. Runs in a worker. */
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { Readable } from 'node:stream';
 import { execa } from 'execa';
 import sharp from 'sharp';
 import type { NewRollItem } from '../preview/server/camera-roll';
+import { makeDng } from '../testing/media-files';
 import { createStage, vignette, type TimeOfDay } from './paint/stage';
 import { SCENES } from './scenes';
 import type { Shot } from './trips';
@@ -14,6 +16,7 @@ const SIZES = {
   wide: [1600, 1200],
   tall: [1200, 1600],
   live: [1600, 1200],
+  raw: [1600, 1200],
   clip: [960, 540],
 } as const;
 const LIVE_CLIP_SIZE = [800, 600] as const;
@@ -31,7 +34,7 @@ const EXPOSURES: Record<TimeOfDay, [seconds: string, iso: string]> = {
 };
 
 /** Gives the scene's RGBA pixels at any moment. */
-function film({ scene, time, seed }: Shot, [width, height]: Size) {
+export function film({ scene, time, seed }: Shot, [width, height]: Size) {
   const stage = createStage(width, height, time, seed);
   const motions = SCENES[scene](stage) ?? [];
   const still = stage.context.getImageData(0, 0, width, height);
@@ -100,12 +103,19 @@ async function writeClip(shot: Shot, file: string, size: Size, seconds: number) 
     -movflags +faststart+use_metadata_tags ${tags} ${file}`;
 }
 
+async function writeRaw({ camera, takenAt, lat, lon }: Shot, picture: string, file: string) {
+  const [width, height] = SIZES.raw;
+  const time = { takenAt: takenAt.slice(0, 19), offset: takenAt.slice(19) };
+  const tags = { ...camera, ...time, gps: { lat, lon }, orientation: 1 };
+  await writeFile(file, await makeDng({ picture, width, height, ...tags }));
+}
+
 export async function encode({ shot, dir }: { shot: Shot; dir: string }): Promise<NewRollItem> {
   const named = (extension: string) => ({
     fileName: shot.name + extension,
     content: path.join(dir, shot.name + extension),
   });
-  const [photo, clip] = [named('.JPG'), named('.MOV')];
+  const [photo, clip, raw] = [named('.JPG'), named('.MOV'), named('.DNG')];
   const timeMs = Date.parse(shot.takenAt);
   const album = shot.camera.make === 'Apple' ? 'Camera' : 'Imports';
   const details = { libraryTimeMs: timeMs, modifiedMs: timeMs, album };
@@ -115,6 +125,10 @@ export async function encode({ shot, dir }: { shot: Shot; dir: string }): Promis
     return { ...clip, ...details, durationMs: CLIP_SECONDS * 1000 };
   }
   await writePhoto(shot, photo.content);
+  if (shot.form === 'raw') {
+    await writeRaw(shot, photo.content, raw.content);
+    return { ...photo, ...details, parts: [{ role: 'alternate', ...raw }] };
+  }
   if (shot.form !== 'live') return { ...photo, ...details };
   await writeClip(shot, clip.content, LIVE_CLIP_SIZE, LIVE_CLIP_SECONDS);
   return { ...photo, ...details, parts: [{ role: 'motion', ...clip }] };

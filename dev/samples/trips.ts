@@ -2,7 +2,7 @@ import { DateTime } from 'luxon';
 import type { TimeOfDay } from './paint/stage';
 import type { SceneName } from './scenes';
 
-const CAMERAS = {
+export const CAMERAS = {
   iphone: {
     make: 'Apple',
     model: 'iPhone 15 Pro',
@@ -29,7 +29,7 @@ const CAMERAS = {
   },
 };
 
-const HOURS: Record<TimeOfDay, number> = {
+export const HOURS: Record<TimeOfDay, number> = {
   dawn: 6,
   day: 12,
   golden: 17,
@@ -39,9 +39,9 @@ const HOURS: Record<TimeOfDay, number> = {
 };
 const FIRST_FILE_NUMBER = 4100;
 
-export type Form = 'wide' | 'tall' | 'clip' | 'live';
+export type Form = 'wide' | 'tall' | 'clip' | 'live' | 'raw';
 
-interface Trip {
+export interface Trip {
   daysAgo: number;
   zone: string;
   lat: number;
@@ -71,7 +71,7 @@ const TRIPS: Record<string, Trip> = {
     lon: -3.9678,
     camera: 'sony',
     shots: [
-      ['desert', 'day', 'wide'],
+      ['desert', 'day', 'raw'],
       ['desert', 'golden', 'tall'],
       ['desert', 'night', 'wide'],
     ],
@@ -138,7 +138,7 @@ const TRIPS: Record<string, Trip> = {
       ['daisies', 'day', 'wide'],
       ['lakeShore', 'day', 'wide'],
       ['forest', 'golden', 'wide'],
-      ['lakeShore', 'sunset', 'wide'],
+      ['lakeShore', 'sunset', 'raw'],
       ['aurora', 'night', 'wide'],
     ],
   },

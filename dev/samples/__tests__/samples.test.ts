@@ -1,9 +1,11 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { dayOf, rememberedDays } from '@hearthroll/contracts';
 import { exiftool } from 'exiftool-vendored';
 import { afterAll, expect, test } from 'vitest';
 import { encode } from '../encode';
+import { planMemories } from '../memories';
 import { createStage } from '../paint/stage';
 import { SCENES } from '../scenes';
 import { planShots } from '../trips';
@@ -17,6 +19,11 @@ test('no sample lies in the future, at any hour of the day', () => {
     const times = planShots(nowMs).map((shot) => Date.parse(shot.takenAt));
     expect(Math.max(...times)).toBeLessThan(nowMs);
   }
+});
+
+test.each(['2026-01-01', '2027-02-28', '2028-02-29', '2028-12-31'])('%s has memories', (today) => {
+  const days = new Set(planMemories(today).map((shot) => dayOf(shot.takenAt)));
+  expect(rememberedDays(today).filter((day) => days.has(day))).toHaveLength(3);
 });
 
 test.each(Object.keys(SCENES))('%s paints a picture of many colours', (scene) => {
