@@ -23,6 +23,8 @@ const POSTS = [
   { trip: 'goreme', text: 'Up at four for the balloons. Worth every yawn.', talk: [] },
 ];
 
+const FAVOURITE_TRIP = 'provence';
+
 async function upload(
   { files, session }: FeedPhone,
   path: string,
@@ -69,8 +71,20 @@ async function postSamples(homes: Homes, roll: CameraRoll, signal: AbortSignal) 
     return phone;
   }
 
+  async function uploadTrip(phone: FeedPhone, trip: string) {
+    const assetIds = [];
+    for (const { name } of planShots(Date.now()).filter(({ seed }) => seed.startsWith(trip))) {
+      const [part] = roll.items().find(({ fileName }) => fileName.startsWith(name))?.parts ?? [];
+      const path = part && roll.locate(part.source);
+      if (part && typeof path === 'string')
+        assetIds.push(await upload(phone, path, part.fileName, signal));
+    }
+    return assetIds;
+  }
+
   try {
     const owner = await signIn(homes.own, TEST_LOGINS.owner);
+    await owner.session.media.setFavourite(await uploadTrip(owner, FAVOURITE_TRIP), true);
     const friend = await signIn(homes.friends, FRIEND_LOGIN);
     await owner.session.routes.choose({ route: 'relay' });
     // An earlier try may have ended half-way.
@@ -81,13 +95,7 @@ async function postSamples(homes: Homes, roll: CameraRoll, signal: AbortSignal) 
 
     for (const { trip, text, talk } of POSTS) {
       if (earlier.posts.some((post) => post.text === text)) continue;
-      const assetIds = [];
-      for (const { name } of planShots(Date.now()).filter(({ seed }) => seed.startsWith(trip))) {
-        const [part] = roll.items().find(({ fileName }) => fileName.startsWith(name))?.parts ?? [];
-        const path = part && roll.locate(part.source);
-        if (part && typeof path === 'string')
-          assetIds.push(await upload(friend, path, part.fileName, signal));
-      }
+      const assetIds = await uploadTrip(friend, trip);
       await friend.feed.post({ text, assetIds, friendIds: [pairId] });
       const post = await owner.until(({ posts }) => posts.find((each) => each.text === text));
       for (const [turn, words] of talk.entries()) {
@@ -100,7 +108,7 @@ async function postSamples(homes: Homes, roll: CameraRoll, signal: AbortSignal) 
   }
 }
 
-/** Once for each DEV_DIR: puts the first home on the relay, pairs the two owners, and posts. */
+/** Once for each DEV_DIR: marks favourites, joins the relay, pairs the two owners, and posts. */
 export async function ensureSamplePosts(homes: Homes, roll: CameraRoll, signal: AbortSignal) {
   const marker = inDevDir('friend-home/posted');
   if (existsSync(marker)) return;

@@ -66,7 +66,7 @@ export async function startStack(cleanup: Cleanup, signal: AbortSignal) {
       pages: (server) => vitePages(server, cleanup),
     });
     cleanup.add(() => preview.close());
-    if (process.env.DEV_SAMPLES !== '0' && preview.roll.items().length === 0) {
+    if (process.env.DEV_SAMPLES !== '0') {
       await addSamples(preview.roll, inDevDir('camera-roll/samples'), signal);
     }
     const page = await fetch(`${preview.url}/phone.html`, { method: 'HEAD' });
