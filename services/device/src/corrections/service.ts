@@ -10,6 +10,8 @@ import { recorrected } from './rows';
 
 export type CorrectionService = ReturnType<typeof createCorrectionService>;
 
+const CORRECTIONS_PER_TURN = 50;
+
 type Target = Pick<Correction, 'assetId' | 'contentHash'>;
 
 /** In the targets' order. One that has become a part of another asset is found by its hash. */
@@ -57,7 +59,7 @@ export function createCorrectionService({ catalog, now }: Context, places: Place
           if (after !== before || favourite !== before.favourite) {
             changed.set(found.id, { ...after, favourite });
           }
-          await letOthersRun();
+          if ((at + 1) % CORRECTIONS_PER_TURN === 0) await letOthersRun();
         }
         await updateRows(tx, [...changed.values()]);
         return { missing: rows.flatMap((row, at) => (row ? [] : at)) };

@@ -49,8 +49,13 @@ export function placeAt(point: Point): Place | null {
     covering.filter(({ town }) => town.region === local?.region),
     ({ town }) => town.population,
   )?.town;
-  const town = (city && reachOf(city) > MIN_REACH_KM ? city : local) ?? null;
-  const nearby = uniq(compact([local, nearest])).filter((other) => other !== town);
+  const wider = city && reachOf(city) > MIN_REACH_KM ? city : local;
+  // A town's very centre is where someone has put a photo by choosing that town.
+  const town =
+    around.find(({ town }) => town.lat === point.lat && town.lon === point.lon)?.town ??
+    wider ??
+    null;
+  const nearby = uniq(compact([local, nearest, wider])).filter((other) => other !== town);
   return { countryCode, town, nearby };
 }
 

@@ -20,7 +20,7 @@ import {
 } from '../../components';
 import { useAccountServices } from '../../services';
 import { PlaceMap } from '../map/PlaceMap';
-import { describePlace, sharedBy } from './describe';
+import { describePlace, describeShortfall, sharedBy } from './describe';
 import { Subject } from './Subject';
 import { areaOf, TownSearch } from './TownSearch';
 import { useSaving } from './use-saving';
@@ -37,17 +37,6 @@ export function PlaceForm({ assets }: { assets: Asset[] }) {
     place ? (place.placeName ?? t('corrections.place.unnamed')) : t('corrections.place.none'),
   );
 
-  function shortfallOf({ failed }: LocationResult, words: 'notRemoved' | 'notRestored') {
-    const [first] = failed;
-    return (
-      first &&
-      t(`corrections.place.${words}`, {
-        count: failed.length,
-        name: assets.find(({ id }) => id === first.assetId)?.fileName,
-        reason: t(`corrections.place.why.${first.code}`),
-      })
-    );
-  }
   const send = (
     outcome: 'done' | 'removed' | 'restored',
     subjects: Asset[],
@@ -55,8 +44,12 @@ export function PlaceForm({ assets }: { assets: Asset[] }) {
   ) =>
     save({
       work: async () =>
-        shortfallOf(await work(subjects), outcome === 'restored' ? 'notRestored' : 'notRemoved'),
-      undo: async () => shortfallOf(await places.putBack(subjects), 'notRemoved'),
+        describeShortfall(
+          subjects,
+          await work(subjects),
+          outcome === 'restored' ? 'notRestored' : 'notRemoved',
+        ),
+      undo: async () => describeShortfall(subjects, await places.putBack(subjects), 'notRemoved'),
       doneMessage: t(`corrections.place.${outcome}`, { count: subjects.length }),
     });
 

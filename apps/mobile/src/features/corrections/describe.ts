@@ -1,5 +1,5 @@
 import { isWithoutLocation } from '@hearthroll/client';
-import { type Asset, DAY_MS, dayOf } from '@hearthroll/contracts';
+import { type Asset, DAY_MS, dayOf, type LocationResult } from '@hearthroll/contracts';
 import { compact, uniq } from 'es-toolkit';
 import { i18n } from '../../i18n';
 import { formatDayTitle, formatOffset, formatTime, formatTimeSpan } from '../../utils/format';
@@ -40,4 +40,22 @@ export function describePlace(asset: Asset): string {
   return i18n.t(
     isWithoutLocation(asset) ? 'corrections.place.isRemoved' : 'corrections.place.none',
   );
+}
+
+/** Names a file that stays as it was, and says why. */
+export function describeShortfall(
+  assets: Asset[],
+  { failed }: LocationResult,
+  words: 'notRemoved' | 'notRestored',
+): string | undefined {
+  const [first] = failed;
+  if (!first) return undefined;
+  const shortfall = i18n.t(`corrections.place.${words}`, {
+    count: failed.length,
+    name: assets.find(({ id }) => id === first.assetId)?.fileName,
+    reason: i18n.t(`corrections.place.why.${first.code}`),
+  });
+  return failed.length < assets.length
+    ? `${shortfall} ${i18n.t('corrections.place.restDone')}`
+    : shortfall;
 }

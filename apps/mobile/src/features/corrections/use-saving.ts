@@ -25,22 +25,23 @@ export function useSaving(isDirty: boolean) {
   const [isSaving, setSaving] = useState(false);
   const { question, unguarded } = useLeaveGuard(isDirty && !isSaving);
 
-  const carryOut = (work: Work, onDone?: () => void) =>
+  const takeBack = (undo: Work) =>
     attempt(async () => {
-      const shortfall = await change(work);
+      const shortfall = await change(undo);
       if (shortfall) showToast(shortfall, { tone: 'danger' });
-      else onDone?.();
     });
 
   function save({ work, undo, doneMessage }: Saving): void {
     if (isSaving) return;
     Keyboard.dismiss();
     setSaving(true);
-    void carryOut(work, () => {
-      const action = { label: t('actions.undo'), onPress: () => void carryOut(undo) };
-      showToast(doneMessage, { action });
+    void attempt(async () => {
+      const shortfall = await change(work);
+      const action = { label: t('actions.undo'), onPress: () => void takeBack(undo) };
+      if (shortfall) showToast(shortfall, { tone: 'danger' });
+      else showToast(doneMessage, { action });
       unguarded(() => {
-        wasCorrected.give(true);
+        wasCorrected.give(!shortfall);
         navigation.goBack();
       });
     }).then(() => setSaving(false));

@@ -36,3 +36,8 @@ test.each([
 test('punctuation finds no town', () => {
   expect(townsNamed(' | ')).toEqual([]);
 });
+
+test('a suburb that was chosen keeps its name, and its city still finds it', () => {
+  const { town, nearby } = placeAt(townsNamed('Somerville Massachusetts')[0]);
+  expect([town, ...nearby].map(({ name }) => name)).toEqual(['Somerville', 'Boston']);
+});
