@@ -4,7 +4,31 @@ import { prebuildSharePage } from '@hearthroll/share/prebuild';
 import { build, type BuildOptions, type Plugin } from 'esbuild';
 import manifest from '../package.json' with { type: 'json' };
 
-/** Bundles the server, its workers and its launcher. Libraries from npm stay in `node_modules`. */
+/**
+ * Every start needs these, and Node would spend half of it finding their thousand small modules.
+ * They are plain JavaScript, and read no files of their own. Whichever of the server's libraries
+ * one of them imports belongs here too, or it would get the server's version in place of its own.
+ */
+const BUNDLED_LIBRARIES = [
+  '@noble/hashes',
+  '@scure/base',
+  'age-encryption',
+  'es-toolkit',
+  'execa',
+  'fastify-type-provider-zod',
+  'file-type',
+  'jose',
+  'kysely',
+  'zod',
+];
+const isBundled = (name: string) =>
+  name.startsWith('@hearthroll/') || BUNDLED_LIBRARIES.includes(name);
+
+/** For the CommonJS among them, which requires Node's own modules. */
+const DEFINE_REQUIRE =
+  "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);";
+
+/** Bundles the server, its workers and its launcher. Most libraries stay in `node_modules`. */
 export async function bundle(outdir: string, plugins: Plugin[] = []): Promise<void> {
   const options: BuildOptions = {
     absWorkingDir: join(import.meta.dirname, '..'),
@@ -27,7 +51,8 @@ export async function bundle(outdir: string, plugins: Plugin[] = []): Promise<vo
       'src/updates/database-copy.ts',
     ],
     splitting: true,
-    external: Object.keys(manifest.dependencies).filter((name) => !name.startsWith('@hearthroll/')),
+    external: Object.keys(manifest.dependencies).filter((name) => !isBundled(name)),
+    banner: { js: DEFINE_REQUIRE },
   });
   await build({ ...options, entryPoints: ['src/launcher.ts'] });
 
