@@ -13,7 +13,9 @@ export function connect(databaseUrl: string, log: Log): { pool: pg.Pool; db: Dat
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.DATE, String);
 
-  const pool = new pg.Pool({ connectionString: databaseUrl, max: POOL_SIZE, types });
+  // In a large library PostgreSQL would compile statements for far longer than they run.
+  const options = '-c jit=off';
+  const pool = new pg.Pool({ connectionString: databaseUrl, max: POOL_SIZE, types, options });
   const onError = (error: Error) => log.fault('A database connection broke', error);
   pool.on('error', onError).on('connect', (client) => client.on('error', onError));
   return {
