@@ -15,7 +15,7 @@ export function preparingPool(pool: Pool): PostgresPool {
       const client = await pool.connect();
       const query = (text: string, values: unknown[]) =>
         client.query({ text, values, name: text.endsWith(MARK) ? hash('sha1', text) : undefined });
-      return { query: query as never, release: () => client.release() };
+      return { query: query as never, release: (destroy) => client.release(destroy) };
     },
     end: () => pool.end(),
   };
