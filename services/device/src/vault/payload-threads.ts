@@ -8,16 +8,17 @@ import { CHUNK_BYTES } from './payload';
 const MIN_THREAD_BYTES = 4 * CHUNK_BYTES;
 const IDLE_MS = 30_000;
 
-const threads = once(
-  () =>
-    new Tinypool({
-      filename: createRequire(import.meta.url).resolve('#workers/payload'),
-      minThreads: 0,
-      maxThreads: 1,
-      concurrentTasksPerWorker: 8,
-      idleTimeout: IDLE_MS,
-    }),
-);
+const threads = once(() => {
+  const pool = new Tinypool({
+    filename: createRequire(import.meta.url).resolve('#workers/payload'),
+    minThreads: 0,
+    maxThreads: 1,
+    concurrentTasksPerWorker: 8,
+    idleTimeout: IDLE_MS,
+  });
+  // A thread that cannot start fails the runs that wait for it. The next run starts another.
+  return pool.on('error', () => pool.cancelPendingTasks());
+});
 
 /** Off the serving thread, which is busy enough with TLS. The run's room is used up. */
 export async function encryptInThread(task: Task): Promise<ReturnType<typeof encryptAndSum>> {
