@@ -1,4 +1,5 @@
 import {
+  changesPicture,
   HearthrollError,
   keptPixels,
   MIN_TRIM_MS,
@@ -12,7 +13,7 @@ import {
   type ErrorParams,
   type VersionList,
 } from '@hearthroll/contracts';
-import { isNotNil, pick, range } from 'es-toolkit';
+import { isNotNil, omit, pick, range } from 'es-toolkit';
 import type { createMemoryCatalog } from './memory-media-store-catalog';
 
 const MEASURES = ['width', 'height', 'durationMs', 'edit'] as const;
@@ -86,6 +87,21 @@ export function createMemoryEdits(catalog: ReturnType<typeof createMemoryCatalog
         [originalOf(asset), currentOf(asset)].find(({ id }) => id === wanted) ?? fail('NOT_FOUND');
       catalog.record([{ ...asset, ...pick(version, MEASURES), currentVersionId: wanted }]);
       return catalog.get(assetId);
+    },
+
+    setWithoutLocation: (assetIds: string[], withoutLocation: boolean) => {
+      const changed = assetIds.map(live).map((asset) => {
+        const rest = omit(asset.edit ?? {}, ['withoutLocation']);
+        const located = changesPicture(rest) ? rest : null;
+        const edit = withoutLocation ? { ...rest, withoutLocation } : located;
+        return {
+          ...asset,
+          edit,
+          currentVersionId: edit ? catalog.newId() : asset.originalVersionId,
+        };
+      });
+      catalog.record(changed);
+      return { failed: [] };
     },
 
     listVersions: (assetId: string): VersionList => {

@@ -208,6 +208,7 @@ export function createMemoryMediaStore(files: {
       isOld ? fail('DEVICE_TOO_OLD_TO_EDIT') : edits.edit(assetId, request),
     ),
     revert: call('revert', edits.revert),
+    setWithoutLocation: call('setWithoutLocation', edits.setWithoutLocation),
     listVersions: call('listVersions', edits.listVersions),
     keyframes: call('keyframes', edits.keyframes),
 
