@@ -127,7 +127,6 @@ async function assemble(options: DeviceOptions, onClose: OnClose) {
   ]);
   function pages(site: Api): void {
     trial.holdRequests(site);
-    context.traffic.watch(site);
     for (const feature of features.all) feature.pages?.(site);
   }
   const home = await listen({ tls, host: options.host, port: options.port, log, pages }, (api) => {

@@ -9,6 +9,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { UpdateFailure } from '@hearthroll/contracts';
 import { Folder } from './disks/folder';
 import { pruneReleases } from './disks/prune-releases';
+import { TUNING } from './tuning';
 import {
   isNewer,
   type LaunchMode,
@@ -57,7 +58,10 @@ async function save(change: UpdateRecord): Promise<void> {
 function startServer(folder: string, mode: LaunchMode) {
   if (isStopping) process.exit(0);
   // Out of Ctrl-C's reach, so that it is told to stop only once.
-  const child = (running = fork(join(folder, 'main.js'), [mode], { detached: true }));
+  const child = (running = fork(join(folder, 'main.js'), [mode], {
+    detached: true,
+    env: { ...TUNING, ...process.env },
+  }));
   const ended = once(child, 'exit').then(([code]) => (code as number | null) ?? 1);
   const says = <Type extends ToLauncher['type']>(type: Type) =>
     new Promise<ToLauncher & { type: Type }>((resolve) =>

@@ -10,6 +10,7 @@ import { writeAll } from '../disks/folder';
 import { decryptRange } from '../files/chunks';
 import { FileKey } from '../vault/file-key';
 import { storedLength } from '../vault/payload';
+import { encryptInThread } from '../vault/payload-threads';
 import { BLOCK, filesUnder, outcomeOf, useHome } from './support';
 
 const DAY_MS = 86_400_000;
@@ -57,7 +58,7 @@ test('the chunks of a 50 GB file are found again at 2^31, at 2^32 and at its end
     const room = new Uint8Array(storedLength(plain.length));
     room.set(plain);
     const run = { firstIndex: start / BLOCK, fileSize: VIDEO_BYTES, room, length: plain.length };
-    const { stored } = await key.encryptRun(run, 0);
+    const { stored } = await encryptInThread(key, run, 0);
     await writeAll(sparse, [stored], key.positionAfter(start));
     const read = await buffer(decryptRange(sparse, key, VIDEO_BYTES, start + 7, end));
     expect(read.equals(plain.subarray(7))).toBe(true);

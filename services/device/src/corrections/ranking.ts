@@ -6,7 +6,7 @@ import type { Asset } from '@hearthroll/contracts';
 import zoneAt from '@photostructure/tz-lookup';
 import type { TakenAt } from '../media';
 import { firstZoneOf, formatTakenAt, inZone } from '../media/taken-at';
-import { hasPoint } from '../places/service';
+import { hasPoint } from '../places/place';
 import type { SealedRows } from '../vault/sealed-rows';
 import { restatesPoint, restatesTime } from './restating';
 

@@ -3,6 +3,7 @@ import { noop } from 'es-toolkit';
 import { checksumOf } from '../disks/checksums';
 import type { FileKey } from '../vault/file-key';
 import { CHUNK_BYTES } from '../vault/payload';
+import { encryptInThread } from '../vault/payload-threads';
 import { giveBack, inRuns, type Plaintext } from './runs';
 
 /** Has the next item made while the last one is in use. */
@@ -68,7 +69,7 @@ export class Encryption {
       this.#hash.update(taken);
       this.offset += length;
       const task = { room, length, firstIndex, fileSize };
-      const { stored, checksum } = await this.fileKey.encryptRun(task, this.checksum);
+      const { stored, checksum } = await encryptInThread(this.fileKey, task, this.checksum);
       this.checksum = checksum;
       yield stored;
     }

@@ -7,6 +7,10 @@ export interface Point {
   lon: number;
 }
 
+export const hasPoint = <Subject extends { lat: number | null; lon: number | null }>(
+  subject: Subject,
+): subject is Subject & Point => subject.lat !== null && subject.lon !== null;
+
 export interface NamedPoint extends Point {
   placeName: string | null;
 }

@@ -5,16 +5,12 @@ import { pick, uniqBy } from 'es-toolkit';
 import { Tinypool } from 'tinypool';
 import type { Log } from '../log';
 import type * as worker from '../workers/places';
-import { countryName, type NamedPoint, placeName, type Point, townId } from './place';
+import { countryName, hasPoint, type NamedPoint, placeName, type Point, townId } from './place';
 
 const IDLE_MS = 10_000;
 
 type Tasks = typeof worker;
 export type Places = ReturnType<typeof createPlaces>;
-
-export const hasPoint = <Subject extends { lat: number | null; lon: number | null }>(
-  subject: Subject,
-): subject is Subject & Point => subject.lat !== null && subject.lon !== null;
 
 /** Names places from the bundled list, in one process that is started on demand. */
 export function createPlaces(log: Log) {

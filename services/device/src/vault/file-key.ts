@@ -2,11 +2,13 @@ import { randomBytes } from 'node:crypto';
 import type { PictureName } from '../disks/paths';
 import { ageHeader } from './age-header';
 import { decrypt, deriveKey, seal, unseal } from './cipher';
-import { chunkNonce, type Run, STORED_CHUNK_BYTES, storedLength } from './payload';
-import { encryptInThread } from './payload-threads';
+import { chunkNonce, STORED_CHUNK_BYTES, storedLength } from './payload';
 
 export const PAYLOAD_SALT_BYTES = 16;
 const SECRET_BYTES = 16;
+
+/** Only `vault/` is given this symbol, to hand the key to another thread. */
+export const PAYLOAD_KEY = Symbol('payload key');
 
 /**
  * The key of one age file (https://age-encryption.org/v1). Chunks go through `node:crypto`
@@ -68,13 +70,8 @@ export class FileKey {
     return this.payloadStart + storedLength(length);
   }
 
-  /** An index must never be encrypted twice under one key. `checksum` is carried on. */
-  encryptRun(run: Run, checksum: number) {
-    return encryptInThread({ key: this.#payloadKey, run, checksum });
-  }
-
   decryptChunk(index: number, fileSize: number, stored: Buffer): Buffer {
-    return decrypt(this.#payloadKey, chunkNonce(index, fileSize), stored);
+    return decrypt(this[PAYLOAD_KEY], chunkNonce(index, fileSize), stored);
   }
 
   sealPicture(name: PictureName, picture: Uint8Array): Buffer {
@@ -85,7 +82,7 @@ export class FileKey {
     return unseal(this.#pictureKey(name), name, sealed);
   }
 
-  get #payloadKey(): Buffer {
+  get [PAYLOAD_KEY](): Buffer {
     return (this.#derivedPayloadKey ??= deriveKey(this.#secret, 'payload', this.#salt));
   }
 

@@ -1,8 +1,9 @@
 import { createRequire } from 'node:module';
 import { once } from 'es-toolkit';
 import { Tinypool } from 'tinypool';
-import { encryptAndSum, type Task } from '../workers/payload';
-import { CHUNK_BYTES } from './payload';
+import { encryptAndSum } from '../workers/payload';
+import { type FileKey, PAYLOAD_KEY } from './file-key';
+import { CHUNK_BYTES, type Run } from './payload';
 
 /** Less than this takes no longer to encrypt than to hand over. */
 const MIN_THREAD_BYTES = 4 * CHUNK_BYTES;
@@ -20,8 +21,16 @@ const threads = once(() => {
   return pool.on('error', () => pool.cancelPendingTasks());
 });
 
-/** Off the serving thread, which is busy enough with TLS. The run's room is used up. */
-export async function encryptInThread(task: Task): Promise<ReturnType<typeof encryptAndSum>> {
-  if (task.run.length < MIN_THREAD_BYTES) return encryptAndSum(task);
-  return threads().run(task, { transferList: [task.run.room.buffer] }) as never;
+/**
+ * Off the serving thread, which is busy enough with TLS. The run's room is used up, and `checksum`
+ * is carried on. An index must never be encrypted twice under one key.
+ */
+export async function encryptInThread(
+  fileKey: FileKey,
+  run: Run,
+  checksum: number,
+): Promise<ReturnType<typeof encryptAndSum>> {
+  const task = { key: fileKey[PAYLOAD_KEY], run, checksum };
+  if (run.length < MIN_THREAD_BYTES) return encryptAndSum(task);
+  return threads().run(task, { transferList: [run.room.buffer] }) as never;
 }
