@@ -8,7 +8,7 @@ import {
   type VersionList,
 } from '@hearthroll/contracts';
 import { compact, pick, uniq } from 'es-toolkit';
-import { findAsset } from '../assets/queries';
+import { countOwnAssets, findAsset } from '../assets/queries';
 import { toAsset } from '../assets/record';
 import type { Caller, Context } from '../context';
 import type { Erasure } from '../family/erasure';
@@ -138,7 +138,9 @@ export function createEditService(
     },
 
     async setWithoutLocation(caller: Caller, request: LocationRequest): Promise<LocationResult> {
-      const { assetIds, withoutLocation } = request;
+      const [assetIds, { withoutLocation }] = [uniq(request.assetIds), request];
+      const ownCount = await countOwnAssets(db, caller.accountId, assetIds);
+      if (ownCount < assetIds.length) notFound('asset');
       const change = (assetId: string, onProgress: OnProgress) =>
         withHistory(caller, assetId, async (history) => {
           if (history.isWithoutLocation === withoutLocation) return;

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { makeJpeg, makeVideo } from '@hearthroll/dev/testing/media-files';
 import { readZip } from '@hearthroll/dev/testing/zip';
 import getPort from 'get-port';
@@ -82,10 +81,11 @@ test('a selection goes on past what cannot be done, and a trim keeps the locatio
   const codec = ['-preset', 'ultrafast', '-g', '25'];
   const video = await home.api.add(await makeVideo({ gps, seconds: 3, codec }));
   const other = await home.api.add(await makeVideo({ gps, extension: 'mkv' }));
-  const unknown = { id: randomUUID() };
-  expect((await hide([other, unknown, video])).failed).toEqual([
+  const deleted = await home.api.add(await makeJpeg({ gps }));
+  await home.api.post('/assets/delete', { assetIds: [deleted.id] });
+  expect((await hide([other, deleted, video])).failed).toEqual([
     { assetId: other.id, code: 'LOCATION_NOT_REMOVABLE' },
-    { assetId: unknown.id, code: 'NOT_FOUND' },
+    { assetId: deleted.id, code: 'NOT_FOUND' },
   ]);
   const json = { edit: { withoutLocation: true }, mode: 'copy' };
   expect(await outcomeOf(home.api.call('POST', `/assets/${other.id}/edits`, { json }))).toBe(
