@@ -50,18 +50,21 @@ export async function countEntries(db: Database, rowIds: string[]): Promise<numb
   return count;
 }
 
-/** By album row. It takes off the few that are deleted, rather than look at every asset. */
+/**
+ * By album row. It takes off the few that are deleted, rather than look at every asset. That is no
+ * join: a planner that expects none to be deleted would compare each of them with each entry.
+ */
 export async function countShown(db: Database, rowIds: string[]): Promise<Map<string, number>> {
-  const counts = await entriesOf(db, rowIds)
-    .select(['album_id', sql<number>`count(*)`.as('count')])
-    .where(
-      sql<boolean>`not exists (
-        select from assets where assets.id = asset_id and deleted_at is not null
-      )`,
-    )
-    .groupBy('album_id')
-    .execute();
-  return new Map(counts.map((row) => [row.album_id, row.count]));
+  const { rows } = await sql<{ album_id: string; count: number }>`
+    select album_id, sum(step) as count from (
+      select album_id, 1 as step from album_assets
+      union all
+      select unnest(array(select album_id from album_assets where asset_id = assets.id)), -1
+      from assets where deleted_at is not null
+    ) steps
+    where album_id = ${anyOf(rowIds)}
+    group by album_id`.execute(db);
+  return new Map(rows.map((row) => [row.album_id, row.count]));
 }
 
 /** The chosen cover while it is in the album, and otherwise the newest asset. */
@@ -116,3 +119,5 @@ export async function namesStranger(db: Database, accountId: string, assetIds: s
 
 export const isInAlbum = (rowId: string) =>
   sql<boolean>`assets.id in (select asset_id from album_assets where album_id = ${rowId})`;
+
+export const isAmong = (assetIds: string[]) => sql<boolean>`assets.id = ${anyOf(assetIds)}`;

@@ -6,14 +6,14 @@ import {
   type PageQuery,
 } from '@hearthroll/contracts';
 import { compact, keyBy, sumBy } from 'es-toolkit';
-import { listAssets } from '../assets/pages';
 import { findAssets } from '../assets/queries';
 import { toAsset } from '../assets/record';
 import type { Context, KeyHolder } from '../context';
 import type { GrantedItem, Grants } from '../grants';
 import { AlbumKey } from '../vault/album-key';
+import { createAlbumPages } from './pages';
 import { findWayTo, type Place } from './places';
-import { countShown, findAssetIds, findCovers, isInAlbum } from './queries';
+import { countShown, findAssetIds, findCovers } from './queries';
 import { toSharedAsset } from './shared-asset';
 import { type AlbumView, viewAlbum, viewAlbums } from './view';
 
@@ -26,7 +26,10 @@ function unlessGone(error: unknown): undefined {
 }
 
 /** Reads albums. What is another person's comes through their grant, so they may be locked. */
-export function createAlbumReader({ db }: Context, grants: Grants) {
+export function createAlbumReader(context: Context, grants: Grants) {
+  const { db } = context;
+  const pageOf = createAlbumPages(context);
+
   async function openGrants(key: AlbumKey, places: Pick<Place, 'id' | 'offering'>[]) {
     const tokens = places.flatMap(({ id, offering }) =>
       offering ? key.open(id, offering).token : [],
@@ -100,7 +103,7 @@ export function createAlbumReader({ db }: Context, grants: Grants) {
 
     async listAssets(holder: KeyHolder, id: string, query: PageQuery): Promise<AssetPage> {
       const { key, places } = await viewAlbum(db, holder, id);
-      if (!key) return listAssets(db, holder, { ...query, only: isInAlbum(id) });
+      if (!key) return pageOf(holder, id, query);
 
       const { items, nextCursor } = await grants.list(await openGrants(key, places), query);
       const own = await findOwn(

@@ -4,6 +4,9 @@ import type { Database, Tables } from '../database/tables';
 
 export const anyOf = (ids: string[]) => sql<string>`any(${ids}::uuid[])`;
 
+/** For assets picked by id. Put plainly, it can lead the planner through all that is deleted. */
+export const IS_DELETED = sql<boolean>`(num_nulls(deleted_at) = 0)`;
+
 export async function insertAsset(tx: Database, asset: Insertable<Tables['assets']>) {
   await tx.insertInto('assets').values(asset).execute();
 }
@@ -72,7 +75,7 @@ export async function setDeletedAt(
 ) {
   await updateOwn(tx, accountId, ids)
     .set({ deleted_at: at })
-    .where('deleted_at', at ? 'is' : 'is not', null)
+    .where(IS_DELETED, '=', at === null)
     .execute();
 }
 

@@ -1,6 +1,6 @@
 import { MAX_BATCH_SIZE } from '@hearthroll/contracts';
 import { sql } from 'kysely';
-import { anyOf } from '../assets/writes';
+import { anyOf, IS_DELETED } from '../assets/writes';
 import type { Database } from '../database/tables';
 
 /** The files of those assets that are in Recently deleted. */
@@ -11,7 +11,7 @@ export function findDeletedParts(db: Database, accountId: string, assetIds: stri
     .select(['asset_id', 'file_id'])
     .where('assets.account_id', '=', accountId)
     .where('assets.id', '=', anyOf(assetIds))
-    .where('deleted_at', 'is not', null)
+    .where(IS_DELETED)
     .execute();
 }
 

@@ -65,7 +65,10 @@ describe('an album', () => {
       assetCount: 2,
       cover: { id: c.id },
     });
+    const { nextCursor } = await anna.get(`/albums/${album.id}/assets?limit=1`);
     await anna.post('/assets/restore', { assetIds: [a.id] });
+    const afterChange = await anna.get(`/albums/${album.id}/assets?cursor=${nextCursor}`);
+    expect(idsOf(afterChange.assets)).toEqual([b.id, a.id]);
     await remove(anna, album, [c]);
     expect(await read(anna, album)).toMatchObject({ assetIds: [b.id, a.id], cover: { id: a.id } });
 
