@@ -5,7 +5,7 @@ import { build, type BuildOptions, type Plugin } from 'esbuild';
 import manifest from '../package.json' with { type: 'json' };
 
 /**
- * Every start needs these, and Node would spend half of it finding their thousand small modules.
+ * Every start needs these, and Node would spend a third of it finding their many small modules.
  * They are plain JavaScript, and read no files of their own. Whichever of the server's libraries
  * one of them imports belongs here too, or it would get the server's version in place of its own.
  */
