@@ -1,3 +1,4 @@
+import { dirname } from 'node:path';
 import { createFolders } from '@hearthroll/client';
 import type { PictureProblem } from '@hearthroll/contracts';
 import { sortBy } from 'es-toolkit';
@@ -7,7 +8,7 @@ import { importPhotos } from '../import/batches';
 import { createDetailReader } from '../import/details';
 import { pathOf } from '../import/entry';
 import { readFolderName } from '../import/folder';
-import { planImport } from '../import/plan';
+import { mayBeLoose, planImport } from '../import/plan';
 import { createRehearsal } from '../import/rehearse';
 import { createReport, type Report } from '../import/report';
 import { type Findings, scan } from '../import/scan';
@@ -37,7 +38,8 @@ const PICTURE_PROBLEMS: Record<PictureProblem, string> = {
   DECODER_MISSING: 'The device lacks the decoder for its format.',
 };
 
-const MISSING_ZIP = 'Import all the ZIPs of a Takeout together.';
+const MISSING_ZIP =
+  'Import all the parts of a Takeout together. This one may be a large video, whose name ends in that number.';
 
 async function awaitPictures({ session, terminal }: CommandContext, awaited: Stored[]) {
   const hashes = awaited.map(({ sha256 }) => sha256);
@@ -86,7 +88,13 @@ async function importFindings(context: CommandContext, found: Findings, options:
   const report = createReport(terminal, options.dryRun === true);
   for (const file of found.leftOut) report.leaveOut(file);
   for (const { path, reason } of found.brokenManifests) report.noteBroken(path, reason);
-  for (const name of missingZipNames(found.zipPaths)) report.note('Missing', name, MISSING_ZIP);
+  const zipFolders = new Set(found.zipPaths.map(dirname));
+  const looseNames = found.media
+    .filter((file) => mayBeLoose(file) && zipFolders.has(dirname(pathOf(file))))
+    .map(({ name }) => name);
+  for (const name of missingZipNames(found.zipPaths, looseNames)) {
+    report.note('Missing', name, MISSING_ZIP);
+  }
   await report.printNotes('Skipped');
 
   const awaited = await restoreExports(context, found, report, options);

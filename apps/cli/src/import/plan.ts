@@ -2,10 +2,10 @@ import { fold } from '@hearthroll/contracts/file-names';
 import { meanBy, partition } from 'es-toolkit';
 import type { Entry, Folder, MediaEntry } from './entry';
 import { grouped } from './grouped';
-import { isJson, matchSidecars } from './match';
+import { anywhere, isJson, matchSidecars } from './match';
 import { joinParts } from './parts';
 import { type Photo, photoOf } from './photo';
-import { isUnderTakeout } from './takeout-names';
+import { isUnderTakeout, readLooseName } from './takeout-names';
 
 /** Takeout spreads one folder over several ZIPs, which may each have been unpacked anywhere. */
 export const shelfOf = (folder: Folder) => fold(folder.name).trim();
@@ -23,22 +23,45 @@ const isTakeoutFolder = (photos: Photo[]) =>
   photos.some(({ file }) => isUnderTakeout(file.folder.prefix)) ||
   meanBy(photos, ({ sidecars }) => Number(sidecars.some(isJson))) >= LEAST_SHARE_WITH_JSON;
 
+export const mayBeLoose = ({ kind, zipped }: MediaEntry) => kind === 'video' && !zipped;
+
+/** The sidecar of a video that came beside the ZIPs is still in one. Returns the strays left over. */
+function matchLooseVideos(photos: Photo[], strays: Entry[]): Entry[] {
+  const byName = grouped(photos, ({ file, sidecars }) => {
+    const loose = mayBeLoose(file) && sidecars.length === 0 && readLooseName(file.name);
+    return loose ? [loose.name] : [];
+  });
+  const pairs = [...byName].flatMap(([name, [video, namesake]]) =>
+    video && !namesake ? { video, renamed: photoOf({ ...video.file, name }) } : [],
+  );
+  const [offered, others] = partition(strays, ({ folder }) => isUnderTakeout(folder.prefix));
+  const left = matchSidecars(
+    pairs.map(({ renamed }) => renamed),
+    offered,
+  );
+  for (const { video, renamed } of pairs) video.sidecars = renamed.sidecars;
+  return left.concat(others);
+}
+
 /** Sorts files into photos, by their names alone. */
 export function planImport(media: MediaEntry[], sidecars: Entry[]): Plan {
   const shelves = grouped(media.map(photoOf), ({ file }) => [shelfOf(file.folder)]);
   const sidecarsOn = grouped(sidecars, ({ folder }) => [shelfOf(folder)]);
   const [beside, apart] = partition([...sidecarsOn], ([shelf]) => shelves.has(shelf));
-  const strays = [
+  const unmatched = [
     beside.flatMap(([shelf, some]) => matchSidecars(shelves.get(shelf) ?? [], some)),
     // Sidecars that are kept in a folder of their own, for the folders that have none.
     matchSidecars(
       [...shelves].flatMap(([shelf, photos]) => (sidecarsOn.has(shelf) ? [] : photos)),
       apart.flatMap(([, some]) => some),
+      anywhere,
     ),
   ].flat();
+  const photos = [...shelves.values()].flat();
 
   const fromTakeout = [...shelves.values()].filter(isTakeoutFolder);
   for (const photo of fromTakeout.flat()) photo.isFromTakeout = true;
   const joined = joinParts(fromTakeout);
-  return { photos: [...shelves.values()].flat().filter((photo) => !joined.has(photo)), strays };
+  const strays = matchLooseVideos(photos, unmatched);
+  return { photos: photos.filter((photo) => !joined.has(photo)), strays };
 }

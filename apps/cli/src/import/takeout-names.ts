@@ -82,8 +82,16 @@ export const isAlbumFileName = (name: string) => /^(m[eé]tad|метад|メタ�
 
 export const isUnderTakeout = (path: string) => /(^|[\\/])takeout( \d+)?[\\/]/i.test(path);
 
+/** A video that is too large for a ZIP comes in place of one: `MVI_7-012.MP4` is part 12. */
+export function readLooseName(name: string) {
+  const { stem, ending } = split(name);
+  const [, original, number] = /^(.+)-(\d{3})$/.exec(stem) ?? [];
+  return original ? { name: original + ending, number: Number(number) } : undefined;
+}
+
 /** The ZIPs that are lacking from a numbered run. Nothing tells whether its last one is there. */
-export function missingZipNames(paths: string[]): string[] {
+export function missingZipNames(paths: string[], looseNames: string[] = []): string[] {
+  const looseNumbers = new Set(looseNames.map((name) => readLooseName(name)?.number));
   const parts = paths.flatMap((path) => {
     const [, run, number] = /^(takeout-.*-)(\d{3})\.zip$/i.exec(basename(path)) ?? [];
     return run ? { run, number: Number(number) } : [];
@@ -91,7 +99,7 @@ export function missingZipNames(paths: string[]): string[] {
   return Object.entries(groupBy(parts, (part) => part.run)).flatMap(([run, present]) => {
     const numbers = present.map((part) => part.number);
     return range(1, Math.max(1, ...numbers))
-      .filter((number) => !numbers.includes(number))
+      .filter((number) => !numbers.includes(number) && !looseNumbers.has(number))
       .map((number) => `${run}${String(number).padStart(3, '0')}.zip`);
   });
 }

@@ -14,7 +14,13 @@ function rowsPlannedFrom(rows) {
   const entries = [...new Set(rows.flat())].toReversed().map((written, index) => {
     const [, prefix = '', name] = /^(?:\w+:)?(.*\/)?(.*)$/.exec(written);
     const kind = (kindOfName(name) ?? 'video') === 'video' ? 'video' : 'photo';
-    return { folder: folderAt(prefix), name, size: 100 + index, kind };
+    return {
+      folder: folderAt(prefix),
+      name,
+      size: 100 + index,
+      kind,
+      zipped: prefix.includes('.zip/'),
+    };
   });
   const [sidecars, media] = partition(entries, ({ name }) => SIDECAR_NAME.test(name));
   const { photos, strays } = planImport(media, sidecars);
@@ -103,12 +109,26 @@ test.each(
       ['2/2020/C.JPG', '2/2020/C.JPG.json'],
       ['2/2020/C.MP4'],
     ],
+    'videos that were too large for a ZIP': [
+      ['A-002.MP4', '1.zip/Takeout/2020/A.MP4.supplemental-metadata.json'],
+      ['B-003.MP4'],
+      ['B-004.MP4'],
+      ['1.zip/Takeout/2020/B.MP4.json'],
+    ],
     XMP: [
       ['A.CR2', 'A.XMP'],
       ['A.JPG', 'A.XMP'],
       ['B.CR2', 'b.cr2.xmp'],
       ['B.JPG'],
       ['photos/C.jpg', 'sidecars/C.xmp'],
+    ],
+    'XMP in folders of one name': [
+      ['2015/Christmas/A.CR2', '2015/Christmas/A.xmp'],
+      ['2021/Christmas/A.JPG'],
+      ['2015/Christmas/B.xmp'],
+      ['2021/Christmas/B.CR2'],
+      ['1.zip/2015/Easter/C.CR2', '2.zip/2015/Easter/C.xmp'],
+      ['2.zip/2021/Easter/C.JPG'],
     ],
   }),
 )('%s', (_, rows) => {
@@ -158,4 +178,5 @@ test('a year folder is no album, and a gap among the ZIPs is found', () => {
   expect(missingZipNames(['a/takeout-X-003.zip', 'takeout-X-001.zip', 'trip-007.zip'])).toEqual([
     'takeout-X-002.zip',
   ]);
+  expect(missingZipNames(['takeout-X-003.zip'], ['A-002.MP4'])).toEqual(['takeout-X-001.zip']);
 });
