@@ -1,6 +1,7 @@
 import { readFile, rm, rmdir, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { noop, pick } from 'es-toolkit';
+import { fold } from '@hearthroll/contracts/file-names';
+import { memoize, noop, pick } from 'es-toolkit';
 import { hashFile } from '../platform/files';
 import { isAsWritten } from '../sidecars/xmp-write';
 import { type ManifestLine, readManifest } from './manifest';
@@ -28,6 +29,17 @@ export async function readEarlierRun(folder: string, manifestPath: string, verif
     endedAtMs: 0,
   }));
   let hasHashed = false;
+  /** By folded path. On most computers, an album whose title changed only in case keeps its folder. */
+  const newLinks = new Map<string, string>();
+  const idOfFolder = memoize(
+    async (path: string) => (await stat(join(folder, path), { bigint: true })).ino,
+  );
+
+  async function isKeptInOtherCase(path: string): Promise<boolean> {
+    const kept = newLinks.get(fold(path));
+    if (!kept) return false;
+    return (await idOfFolder(dirname(kept))) === (await idOfFolder(dirname(path)));
+  }
 
   /** A file's change time moves with any write, and no program can set it back. */
   async function hashOf(path: string): Promise<string | undefined> {
@@ -52,7 +64,9 @@ export async function readEarlierRun(folder: string, manifestPath: string, verif
     hasHashed: () => hasHashed,
 
     /** For each path that this run has filled or found filled. */
-    keep: (path: string) => void saved.delete(path),
+    keep(path: string): void {
+      if (!saved.delete(path) && path.includes('/')) newLinks.set(fold(path), path);
+    },
 
     /**
      * Gives the files that were not kept, which stay. One that has left an album leaves that
@@ -61,6 +75,7 @@ export async function readEarlierRun(folder: string, manifestPath: string, verif
     async *leftOvers(): AsyncGenerator<ManifestLine> {
       for (const [path, { contentHash, byteSize }] of saved) {
         if ((await hashOf(path)) !== contentHash) continue;
+        if (await isKeptInOtherCase(path)) continue;
         const name = path.slice(path.lastIndexOf('/') + 1);
         if (name === path) yield { type: 'former', name, contentHash, byteSize };
         else if ((await hashOf(name)) === contentHash) await unlink(join(folder, path));
