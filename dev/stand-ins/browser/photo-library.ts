@@ -1,5 +1,5 @@
 import { HearthrollError, MAX_REMOVALS_PER_PROMPT } from '@hearthroll/contracts';
-import type { PhotoAccess, PhotoLibrary } from '@hearthroll/mobile/src/platform/types';
+import type { PhotoLibrary } from '@hearthroll/mobile/src/platform/types';
 import { isEqual } from 'es-toolkit';
 import { PHONE_API, SAVED_ALBUM } from '../../preview/protocol';
 import { files } from './file-access';

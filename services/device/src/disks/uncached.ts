@@ -11,11 +11,12 @@ const SECTOR_BYTES = 4096;
 /** Of 64 KiB each. */
 const SCRATCH_PAGES = 32;
 
-/** WebAssembly's is the only memory that Node aligns. Each disk has one piece of it. */
-const scratchFor = memoize((_root: string) => ({
+/** WebAssembly's is the only memory that Node aligns. */
+const newScratch = () => ({
   bytes: Buffer.from(new WebAssembly.Memory({ initial: SCRATCH_PAGES }).buffer),
   inTurn: pLimit(1),
-}));
+});
+const scratchFor = memoize<(diskRoot: string) => ReturnType<typeof newScratch>>(newScratch);
 
 /** One read takes a little under 2 MiB at most. */
 export async function openUncached(folder: Folder, path: string) {

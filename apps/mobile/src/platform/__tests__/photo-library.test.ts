@@ -1,7 +1,8 @@
 import type { LocalItem } from '@hearthroll/client';
 import type { PhotoLibrary } from '../types';
 import { nativeError } from './support/native-error';
-import { createPhone, launch, SYSTEMS, withCode } from './support/phone';
+import { sha256 } from './support/own-module';
+import { createPhone, launch, neverAborted, SYSTEMS, withCode } from './support/phone';
 import { addItem } from './support/photos';
 
 async function listAll(
@@ -237,5 +238,70 @@ describe('on Android', () => {
       ['file:///a.HEIC', { type: 'photo' }],
       ['file:///a.MOV', { type: 'video' }],
     ]);
+  });
+});
+
+describe('freeing up space', () => {
+  const question = { title: 'Remove?', message: '', confirmLabel: 'Yes', cancelLabel: 'No' };
+
+  test.each(SYSTEMS)('%s inspects as it lists, and hashes with no copy', async (os) => {
+    const phone = createPhone(os);
+    const edit = { fileName: 'FullSizeRender.jpg', bytes: Buffer.from('edit') };
+    addItem(phone, 'edited.jpg', { files: { fullSizePhoto: edit } });
+    const { uri } = addItem(phone, 'plain.jpg');
+    const { photos, files, cache } = launch(phone).platform;
+    const items = await listAll(photos);
+    const timesOf = (some: { localId: string; modifiedMs: number }[]) =>
+      new Map(some.map(({ localId, modifiedMs }) => [localId, modifiedMs]));
+
+    expect(timesOf(await photos.inspect([...idsOf(items), 'gone']))).toEqual(timesOf(items));
+    const [{ ref }] = await files.listParts(uri);
+    const measured = await photos.measure(ref, { signal: neverAborted, onProgress() {} });
+    expect(measured).toEqual({ size: 9, sha256: sha256('plain.jpg') });
+    expect(await cache.list('staging')).toEqual([]);
+  });
+
+  test('iOS tells a refusal from a failure', async () => {
+    const { platform, native } = launch(createPhone('ios'));
+    const remove = () => platform.photos.remove(['ph://1'], question);
+    expect(await remove()).toBe(true);
+    native.NativeHearthroll.removeFromLibrary
+      .mockResolvedValueOnce(false)
+      .mockRejectedValueOnce(nativeError('REMOVAL_FAILED', 'PHPhotosErrorDomain 3300'));
+    expect(await remove()).toBe(false);
+    await expect(remove()).rejects.toMatchObject(withCode('REMOVAL_FAILED'));
+  });
+
+  test('so does Android 11, which needs no further permission', async () => {
+    const phone = createPhone('android', 30);
+    const { platform, native } = launch(phone);
+    const remove = () => platform.photos.remove(['content://1'], question);
+    expect(await remove()).toBe(true);
+    native.RNCCameraRoll.deletePhotos
+      .mockRejectedValueOnce(nativeError('ERROR', 'Deletion was not completed'))
+      .mockRejectedValueOnce(nativeError('ERROR', 'Activity is null'));
+    expect(await remove()).toBe(false);
+    await expect(remove()).rejects.toMatchObject(withCode('REMOVAL_FAILED'));
+    expect(phone.granted).not.toContain('WRITE_EXTERNAL_STORAGE');
+  });
+
+  test.each([24, 29])('API %i has no prompt, so nothing goes without a yes', async (apiLevel) => {
+    const phone = createPhone('android', apiLevel);
+    const { platform, native } = launch(phone);
+    const alert = jest.spyOn(require('react-native').Alert, 'alert');
+    function answer(label: string) {
+      alert.mockImplementation((_title, _message, buttons) =>
+        buttons.find(({ text }) => text === label).onPress(),
+      );
+      return platform.photos.remove(['content://1'], question);
+    }
+
+    phone.willGrant = () => false;
+    await expect(answer('Yes')).rejects.toMatchObject(withCode('PHOTO_ACCESS_DENIED'));
+    phone.willGrant = () => true;
+    expect(await answer('No')).toBe(false);
+    expect(native.RNCCameraRoll.deletePhotos).not.toHaveBeenCalled();
+    expect(await answer('Yes')).toBe(true);
+    expect(native.RNCCameraRoll.deletePhotos).toHaveBeenCalledWith(['content://1']);
   });
 });
