@@ -34,7 +34,9 @@ export async function folderOf(files: Record<string, Uint8Array | string> = {}) 
 /** Of all but sidecars and an export's manifest. */
 export async function hashesIn(folder: string) {
   const hashes: Record<string, string> = {};
-  for (const name of (await readdir(folder)).filter((each) => !/\.(xmp|jsonl)$/.test(each)))
+  const entries = await readdir(folder, { withFileTypes: true });
+  const names = entries.filter((entry) => entry.isFile()).map((entry) => entry.name);
+  for (const name of names.filter((each) => !/\.(xmp|jsonl)$/.test(each)))
     hashes[name] = sha256(await readFile(join(folder, name)));
   return hashes;
 }
