@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 import { correctAssets, createAlbums, createFolders } from '@hearthroll/client';
 import { startTestDevice } from '@hearthroll/dev/testing/device';
 import { makeJpeg } from '@hearthroll/dev/testing/media-files';
-import exiftoolPath from 'exiftool-vendored.pl';
+import { exiftoolPath } from 'exiftool-vendored';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import {
   folderOf,
@@ -30,7 +30,7 @@ async function user(name) {
 }
 
 const exiftool = async (...args) =>
-  (await promisify(execFile)('perl', [exiftoolPath, ...args])).stdout;
+  (await promisify(execFile)('perl', [await exiftoolPath(), ...args])).stdout;
 
 const refusal = async (status, code) => ({
   status,
