@@ -248,7 +248,7 @@ test("a ZIP entry's path leads nowhere, and damage is named", async () => {
     exitCode: 1,
     stdout: '3 imported, 3 not imported.\n',
     notes: [
-      'Missing: takeout-x-002.zip: Import all the ZIPs of a Takeout together.',
+      'Missing: takeout-x-002.zip: Import all the parts of a Takeout together. This one may be a large video, whose name ends in that number.',
       `Not imported: takeout-x-001.zip/d.jpg: ${damaged}`,
       'Not imported: takeout-x-003.zip/link.jpg: It is a link, which is not followed from a ZIP.',
       `Not imported: takeout-x-004.zip: ${damaged}`,
