@@ -5,7 +5,7 @@ import {
   HearthrollError,
   LATEST_YEAR,
 } from '@hearthroll/contracts';
-import { isUndefined, omit, omitBy } from 'es-toolkit';
+import { difference, isUndefined, omit, omitBy, union } from 'es-toolkit';
 import { inZone, isPlausible, parseZone, timestampOf } from '../media/taken-at';
 import { parseTimestamp, type Timestamp } from '../media/timestamp';
 import type { NamedPoint } from '../places/place';
@@ -16,10 +16,12 @@ interface Layer {
   caption?: string;
 }
 
+/** `favourite` says that the mark has been set once, whatever became of it. */
+type SidecarLayer = Layer & Pick<Correction, 'overrules'> & { favourite?: true };
+
 export interface Corrections {
   user?: Layer;
-  /** `favourite` says that the mark has been set once, whatever became of it. */
-  sidecar?: Layer & Pick<Correction, 'overrules'> & { favourite?: true };
+  sidecar?: SidecarLayer;
 }
 
 /** A correction whose time has been checked, and whose place has its name. */
@@ -50,6 +52,17 @@ export function withUserChange(before: Corrections, change: Change): Corrections
   return { ...before, user: { ...omit(before.user ?? {}, reset), ...given } };
 }
 
+/** The upper one's values win, except that a guess never replaces a value that overrules. */
+function overlaid(lower: SidecarLayer = {}, upper: SidecarLayer = {}): SidecarLayer {
+  const [below, above] = [lower.overrules ?? [], upper.overrules ?? []];
+  const overrules = union(below, above);
+  return {
+    ...lower,
+    ...omit(upper, difference(below, above)),
+    overrules: overrules.length > 0 ? overrules : undefined,
+  };
+}
+
 /** Where a tool has no value, it writes a zero date, 0/0 or an empty text. */
 export function withSidecarChange(before: Corrections, change: Change, nowMs: number): Corrections {
   const { takenAt, place, overrules = [] } = change;
@@ -60,18 +73,15 @@ export function withSidecarChange(before: Corrections, change: Change, nowMs: nu
     caption: change.caption || undefined,
     favourite: change.favourite || undefined,
   };
-  const standing = (['takenAt', 'place'] as const).filter((field) =>
-    (given[field] === undefined ? before.sidecar?.overrules : overrules)?.includes(field),
-  );
-  const sidecar = { ...before.sidecar, ...omitBy(given, isUndefined) };
-  return {
-    ...before,
-    sidecar: { ...sidecar, overrules: standing.length > 0 ? standing : undefined },
+  const sidecar = {
+    ...omitBy(given, isUndefined),
+    overrules: overrules.filter((field) => given[field] !== undefined),
   };
+  return { ...before, sidecar: overlaid(before.sidecar, sidecar) };
 }
 
-/** Of two assets that become one. Where both have a value, the heir's stays. */
+/** Of two assets that become one. Where both have a value of one rank, the heir's stays. */
 export const joined = (heir: Corrections, other: Corrections): Corrections => ({
   user: { ...other.user, ...heir.user },
-  sidecar: { ...other.sidecar, ...heir.sidecar },
+  sidecar: overlaid(other.sidecar, heir.sidecar),
 });

@@ -194,6 +194,23 @@ test("a RAW's corrections go with it to its JPEG, sent before or after they pair
   expect(await assetOf(pair)).toEqual({ ...pair, caption: 'Found', favourite: true });
 });
 
+test("a date corrected in another program outlasts pairing, and a later import's guess", async () => {
+  const shot = { takenAt: '2022-07-01 10:00:00' };
+  const [raw, jpeg] = [await makeDng({ ...SHOT, ...shot }), await photo(shot)];
+  const { takenAt } = MINE;
+  const guess = { takenAt: INSTANT, place: LISBON, overrules: ['place'] };
+  const lone = await home.api.add(raw, { filename: 'DSC_8.DNG' });
+  await correct(lone, { takenAt, overrules: ['takenAt', 'place'] }, 'sidecar');
+  await beforeReading(async () => {
+    const { assetId } = await home.api.upload(jpeg, { filename: 'DSC_8.JPG' });
+    await correct({ id: assetId }, { place: LISBON, overrules: ['takenAt', 'place'] }, 'sidecar');
+  });
+  const pair = await home.api.settled(jpeg);
+  const shown = { takenAt, placeName: 'Lisbon, Portugal', parts: [{ role: 'alternate' }] };
+  expect(pair).toMatchObject(shown);
+  expect(await correct(pair, guess, 'sidecar')).toMatchObject(shown);
+});
+
 test('corrections outlast an edit, a copy, a revert and a re-saved file', async () => {
   const folder = await (await home.api.post('/folders', { name: 'Z 6' })).json();
   const into = { folderId: folder.id, filename: 'DSC_9.JPG' };
