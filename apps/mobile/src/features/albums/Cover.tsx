@@ -18,13 +18,15 @@ interface CoverProps {
   large?: boolean;
 }
 
+interface CoverPictureProps extends Omit<CoverProps, 'icon'> {
+  /** Shows only the picture's colours, in which nothing can be read. */
+  blurred?: boolean;
+  fallback?: ReactNode;
+}
+
 /** Fills its parent. */
-export function CoverPicture({
-  asset,
-  large,
-  fallback,
-}: Omit<CoverProps, 'icon'> & { fallback?: ReactNode }) {
-  const thumbnail = usePicture(asset, 'thumbnail', 'tile');
+export function CoverPicture({ asset, large, blurred, fallback }: CoverPictureProps) {
+  const thumbnail = usePicture(blurred ? null : asset, 'thumbnail', 'tile');
   const { layer: preview } = usePicture(large && thumbnail.layer ? asset : null, 'preview', 'tile');
   return (
     <PictureStack

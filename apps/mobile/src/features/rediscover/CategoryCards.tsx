@@ -33,6 +33,7 @@ export function CategoryCards({ columns }: { columns: number }) {
           <View key={category} style={cell}>
             <PhotoCard
               large
+              blurred={category === 'screenshot'}
               cover={listed?.cover ?? null}
               icon={CATEGORY_ICONS[category]}
               title={t(`rediscover.category.${category}.title`)}

@@ -24,6 +24,8 @@ interface PhotoCardProps {
   cover: Asset | null;
   /** Wider than a thumbnail has the pixels for. */
   large?: boolean;
+  /** For a cover with words of its own, which would show behind the card's. */
+  blurred?: boolean;
   icon?: LucideIcon;
   title: string;
   detail: string | undefined;
@@ -34,7 +36,7 @@ interface PhotoCardProps {
 
 /** A cover with its words written over it, or on a plain tint where there is none. */
 export function PhotoCard(props: PhotoCardProps) {
-  const { cover, large, icon: Icon, title, detail, disabled, style, onPress } = props;
+  const { cover, large, blurred, icon: Icon, title, detail, disabled, style, onPress } = props;
   const { colors } = useTheme();
   const styles = useStyles();
   const { text, textSecondary } = cover ? { ...onPhoto, textSecondary: onPhoto.text } : colors;
@@ -52,7 +54,7 @@ export function PhotoCard(props: PhotoCardProps) {
       ]}
     >
       <View aria-hidden style={StyleSheet.absoluteFill}>
-        <CoverPicture asset={cover} large={large} />
+        <CoverPicture asset={cover} large={large} blurred={blurred} />
       </View>
       {Icon && (
         <View style={[styles.icon, cover && styles.iconOnPhoto]}>
