@@ -98,18 +98,18 @@ export function deletedPage(db: Database, accountId: string, { after, limit }: P
 
 /** One statement, so that a client can build on the days with deltas from that change. */
 export function timelineDays(db: Database, accountId: string, since?: number) {
-  const days = sql`timeline_days where account_id = ${accountId}`;
+  const days = db.selectFrom('timeline_days').where('account_id', '=', accountId);
   const isWanted = since === undefined ? sql`count > 0` : sql`change > ${since}`;
   return db
-    .selectNoFrom([
+    .selectFrom(days.select(['day', 'count', 'change']).as('days'))
+    .select([
       sql<number>`coalesce(
         (select change from change_counters where account_id = ${accountId}), 0
       )`.as('change'),
-      sql<Timeline['days']>`to_json(array(
-        select wanted from (select day, count, change from ${days} and ${isWanted}) wanted
-        order by day desc
-      ))`.as('days'),
-      sql<number>`(select coalesce(sum(count), 0) from ${days})`.as('total'),
+      sql<Timeline['days']>`coalesce(
+        json_agg(days order by day desc) filter (where ${isWanted}), '[]'
+      )`.as('days'),
+      sql<number>`coalesce(sum(count), 0)`.as('total'),
     ])
     .executeTakeFirstOrThrow();
 }
