@@ -18,6 +18,7 @@ export * from './folders';
 export * from './follow-timeline';
 export * from './headers';
 export * from './languages';
+export * from './import-marks';
 export * from './limits';
 export * from './media-names';
 export * from './people';

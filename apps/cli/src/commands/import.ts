@@ -8,9 +8,10 @@ import { importPhotos } from '../import/batches';
 import { createDetailReader } from '../import/details';
 import { pathOf } from '../import/entry';
 import { readFolderName } from '../import/folder';
+import { importExport } from '../import/own-export';
 import { mayBeLoose, planImport } from '../import/plan';
 import { createRehearsal } from '../import/rehearse';
-import { createReport, type Report } from '../import/report';
+import { createReport } from '../import/report';
 import { type Findings, scan } from '../import/scan';
 import { createCourier } from '../import/send';
 import { missingZipNames } from '../import/takeout-names';
@@ -60,29 +61,6 @@ async function chooseCourier(context: CommandContext, { dryRun, folder }: Import
   return createCourier(context, found?.id);
 }
 
-async function restoreExports(
-  context: CommandContext,
-  { ownExports }: Findings,
-  report: Report,
-  { dryRun }: ImportOptions,
-): Promise<Stored[]> {
-  const stored: Stored[] = [];
-  for (const own of ownExports) {
-    if (dryRun) {
-      report.files.exported += own.fileCount;
-      continue;
-    }
-    const result = await withProgress(context.terminal, 'Importing', (show) =>
-      own.restore(context, show),
-    );
-    report.files.sent += result.sentCount;
-    report.files.known += result.knownCount;
-    for (const file of result.leftOut) report.leaveOut(file);
-    for (const sha256 of result.contentHashes) stored.push({ sha256 });
-  }
-  return stored;
-}
-
 async function importFindings(context: CommandContext, found: Findings, options: ImportOptions) {
   const { session, terminal } = context;
   const report = createReport(terminal, options.dryRun === true);
@@ -97,32 +75,39 @@ async function importFindings(context: CommandContext, found: Findings, options:
   }
   await report.printNotes('Skipped');
 
-  const awaited = await restoreExports(context, found, report, options);
+  const doing = options.dryRun ? 'Reading' : 'Importing';
+  const awaited: Stored[] = [];
+  for (const own of found.ownExports) {
+    const hashes = await withProgress(terminal, doing, (show) =>
+      importExport({ context, report, options }, own, show),
+    );
+    for (const sha256 of hashes) awaited.push({ sha256 });
+  }
   const plan = planImport(found.media, found.sidecars);
   const reader = await createDetailReader(plan, report);
   // No camera folder is made for nothing.
   const courier = await chooseCourier(context, plan.photos.length > 0 ? options : {});
-  const albumTitles = await withProgress(
-    terminal,
-    options.dryRun ? 'Reading' : 'Importing',
-    (show) =>
-      importPhotos(
-        {
-          ...{ session, courier, reader, report, options },
-          onArrival({ file, sha256 }) {
-            if (options.wait) awaited.push({ path: pathOf(file), sha256 });
-          },
+  const albumTitles = await withProgress(terminal, doing, (show) =>
+    importPhotos(
+      {
+        ...{ session, courier, reader, report, options },
+        onArrival({ file, sha256 }) {
+          if (options.wait) awaited.push({ path: pathOf(file), sha256 });
         },
-        plan.photos,
-        show,
-      ),
+      },
+      plan.photos,
+      show,
+    ),
   );
   reader.leaveOutTheRest();
   await report.printNotes();
 
-  if (options.wait) await awaitPictures(context, awaited);
-  if (options.wait === true && awaited.length > 0) await awaitIndex(context);
-  await report.printSummary(albumTitles);
+  try {
+    if (options.wait) await awaitPictures(context, awaited);
+    if (options.wait === true && awaited.length > 0) await awaitIndex(context);
+  } finally {
+    await report.printSummary(albumTitles);
+  }
   return report.hasFailed() ? 1 : 0;
 }
 

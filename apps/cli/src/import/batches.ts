@@ -7,16 +7,14 @@ import type { ShowProgress } from '../progress';
 import { applyDetails, type Described } from './apply';
 import type { Arrival, Courier, Parcel, Receipt } from './delivery';
 import type { DetailReader, Details } from './details';
-import { type MediaEntry, pathOf } from './entry';
+import { ENTRIES_AT_ONCE, type MediaEntry, pathOf } from './entry';
 import { inRounds } from './folder';
 import { filesOf, type Photo } from './photo';
-import type { Report } from './report';
-import { ENTRIES_AT_ONCE } from './scan';
+import { DELETED, type Report } from './report';
 
 const PHOTOS_AT_ONCE = 500;
 
 const TRASHED = 'It was in the bin of Google Photos.';
-const DELETED = 'It was deleted on the device. Add --restore-deleted to bring it back.';
 const PRUNED = 'It is an earlier version, which the folder no longer keeps.';
 const ORPHANED: Receipt = { outcome: 'failed', reason: 'Its original was not imported.' };
 

@@ -7,6 +7,9 @@ const HEAD_BYTES = 4100;
 const APPLE_DOUBLE_MAGIC = '00051607';
 const UTF16_MARKS = ['fffe', 'feff'];
 export const SIDECAR_NAME = /\.(json|xmp)$/i;
+/** Bins, indexes and thumbnail caches, as found on cards, disks and network drives. */
+export const SYSTEM_FOLDER =
+  /^(\.Trash(es|-\d+)?|\$RECYCLE\.BIN|\.thumbnails|@eaDir|\.Spotlight-V100|\.fseventsd|System Volume Information|lost\+found)$/i;
 const ADJUSTMENTS_NAME = /\.(aae|dop|pp3)$/i;
 /** Camcorders share these endings with source code. */
 const AMBIGUOUS_NAME = /\.(mod|mts)$/i;

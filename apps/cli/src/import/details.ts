@@ -12,12 +12,11 @@ import prettyBytes from 'pretty-bytes';
 import { reasonOf } from '../platform/files';
 import { readTakeoutJson, type TakeoutSidecar } from '../sidecars/takeout';
 import { readXmp } from '../sidecars/xmp';
-import { type Entry, pathOf, readStart } from './entry';
+import { ENTRIES_AT_ONCE, type Entry, pathOf, readStart } from './entry';
 import { isJson } from './match';
 import type { Photo } from './photo';
 import { type Plan, shelfOf } from './plan';
 import type { Report } from './report';
-import { ENTRIES_AT_ONCE } from './scan';
 import { isAlbumFileName, isYearFolder } from './takeout-names';
 
 export type Details = TakeoutSidecar & { albums: string[] };
@@ -26,12 +25,18 @@ export type DetailReader = Awaited<ReturnType<typeof createDetailReader>>;
 const NO_PHOTO = 'It is a sidecar whose photo or video is not in this import.';
 const NO_SIDECAR = 'It is JSON that describes no photo or album.';
 
-async function readSidecar(entry: Entry): Promise<TakeoutSidecar> {
+/** One whose bytes are `alreadyKnown` says nothing. */
+export async function readSidecar(
+  entry: Entry,
+  alreadyKnown?: (bytes: Buffer) => boolean,
+): Promise<TakeoutSidecar> {
   if (entry.size === 0) throw new Error('It is empty.');
   if (entry.size > MAX_SIDECAR_BYTES) {
     throw new Error(`It has more than ${prettyBytes(MAX_SIDECAR_BYTES, { binary: true })}.`);
   }
-  return (isJson(entry) ? readTakeoutJson : readXmp)(await readStart(entry, entry.size));
+  const bytes = await readStart(entry, entry.size);
+  if (alreadyKnown?.(bytes)) return {};
+  return (isJson(entry) ? readTakeoutJson : readXmp)(bytes);
 }
 
 /** The same in each of a Takeout's sidecars for one photo. */

@@ -1,8 +1,13 @@
 import { createHash } from 'node:crypto';
+import { stat } from 'node:fs/promises';
+import { basename, resolve } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import type { LocalItem } from '@hearthroll/client';
 import { hashFile, readRange } from '../platform/files';
+import { systemPath } from '../platform/paths';
 import { unzip, type ZipPlace } from './zip';
+
+export const ENTRIES_AT_ONCE = 16;
 
 /** A folder on a disk or in a ZIP. */
 export interface Folder {
@@ -27,6 +32,20 @@ export type MediaEntry = Entry & Pick<LocalItem, 'kind'>;
 
 /** For a file in a ZIP this is only a label, and is never given to the file system. */
 export const pathOf = ({ folder, name }: Pick<Entry, 'folder' | 'name'>) => folder.prefix + name;
+
+export const folderOnDisk = (prefix: string): Folder => ({
+  prefix,
+  name: basename(resolve(prefix)),
+});
+
+export async function lookAt(path: string, found: Entry['found'], folderAt = folderOnDisk) {
+  const stats = await stat(systemPath(path));
+  const name = basename(path);
+  const folder = folderAt(path.slice(0, -name.length));
+  const modifiedMs = Math.round(stats.mtimeMs);
+  const entry: Entry = { folder, name, size: stats.size, modifiedMs, found, zipped: null };
+  return { stats, entry };
+}
 
 export async function readStart(entry: Entry, maxBytes: number): Promise<Buffer> {
   const length = Math.min(entry.size, maxBytes);

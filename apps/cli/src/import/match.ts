@@ -4,11 +4,11 @@ import { difference } from 'es-toolkit';
 import type { Entry } from './entry';
 import { grouped } from './grouped';
 import type { Photo } from './photo';
-import { SUBJECTS_OF_FILE, subjectsOfSidecar } from './takeout-names';
+import { SUBJECTS_OF_FILE, subjectsOfSidecar, withoutPartNumber } from './takeout-names';
 
 type Subjects = (name: string) => string[];
 /** Files can be matched only if this is the same for both. */
-type Reach = (entry: Entry) => string;
+export type Reach = (entry: Entry) => string;
 
 export const isJson = ({ name }: Entry) => /\.json$/i.test(name);
 
@@ -16,6 +16,7 @@ const stemOf: Subjects = (name) => [split(name).stem];
 
 export const anywhere: Reach = () => '';
 const ownFolder: Reach = ({ folder }) => folder.prefix;
+const ownFolderInTakeout: Reach = ({ folder }) => withoutPartNumber(folder.prefix);
 const ownFolderInAnyZip: Reach = ({ folder, zipped }) =>
   zipped ? folder.prefix.replace(/^.*\.zip\//is, '') : folder.prefix;
 
@@ -34,7 +35,7 @@ const FORMATS = [
 /** A Takeout can hold both `IMG_7.jpg` and `IMG_7.JPG`, so the exact spelling goes first. */
 const searchesWithin = (reach: Reach) =>
   [(name: string) => name.normalize('NFC'), fold].flatMap((spell) =>
-    [ownFolder, reach].map(
+    [ownFolder, ownFolderInTakeout, reach].map(
       (of) => (entry: Entry) => (subject: string) => of(entry) + spell(subject),
     ),
   );

@@ -4,7 +4,7 @@ import { fold, split } from '@hearthroll/contracts/file-names';
 import { grouped } from './grouped';
 import { isJson } from './match';
 import type { Photo } from './photo';
-import { readEditName, splitNumber, stemOfStill } from './takeout-names';
+import { readEditName, splitNumber, stemOfStill, withoutPartNumber } from './takeout-names';
 
 /** A word that ends this many such names means "edited" in a language that is not listed. */
 const EDITS_TO_LEARN_A_WORD = 3;
@@ -12,6 +12,7 @@ const EDITS_TO_LEARN_A_WORD = 3;
 const MAX_CLIP_BYTES = 30_000_000;
 
 const stemOf = ({ file }: Photo) => fold(split(file.name).stem);
+const folderOf = ({ file }: Photo) => withoutPartNumber(file.folder.prefix);
 const hasOwnSidecar = (photo: Photo, host: Photo) =>
   photo.sidecars.some((sidecar) => isJson(sidecar) && !host.sidecars.includes(sidecar));
 
@@ -24,7 +25,7 @@ function chooseHost(photo: Photo, candidates: Photo[] = []): Photo | undefined {
   return [
     hosts,
     hosts.filter((host) => ending(host) === ending(photo)),
-    hosts.filter((host) => areOfSeveralTakeouts && host.file.folder === photo.file.folder),
+    hosts.filter((host) => areOfSeveralTakeouts && folderOf(host) === folderOf(photo)),
   ].find((some) => new Set(some.map((host) => host.file.size)).size === 1)?.[0];
 }
 

@@ -1,8 +1,10 @@
+import { resolve, sep } from 'node:path';
 import { fold } from '@hearthroll/contracts/file-names';
 import { meanBy, partition } from 'es-toolkit';
+import { SIDECAR_NAME } from './classify';
 import type { Entry, Folder, MediaEntry } from './entry';
 import { grouped } from './grouped';
-import { anywhere, isJson, matchSidecars } from './match';
+import { anywhere, isJson, matchSidecars, type Reach } from './match';
 import { joinParts } from './parts';
 import { type Photo, photoOf } from './photo';
 import { isUnderTakeout, readLooseName } from './takeout-names';
@@ -43,6 +45,27 @@ function matchLooseVideos(photos: Photo[], strays: Entry[]): Entry[] {
   return left.concat(others);
 }
 
+const parentFolder: Reach = ({ folder }) => resolve(folder.prefix, '..') + sep;
+const folderAboveSidecar: Reach = (entry) =>
+  SIDECAR_NAME.test(entry.name) ? parentFolder(entry) : resolve(entry.folder.prefix) + sep;
+
+/**
+ * Sidecars in a folder of their own are for the folder above it or those beside it, unless they were
+ * named. In a Takeout, such a folder is an album whose photos are elsewhere. Returns those left over.
+ */
+function matchKeptApart(photos: Photo[], sidecars: Entry[]): Entry[] {
+  const offer = (some: Entry[], reach: Reach) =>
+    matchSidecars(
+      photos.filter((photo) => photo.sidecars.length === 0),
+      some,
+      reach,
+    );
+  const [ofAlbums, others] = partition(sidecars, ({ folder }) => isUnderTakeout(folder.prefix));
+  const left = [folderAboveSidecar, parentFolder].reduce(offer, others);
+  const [named, unnamed] = partition(left, ({ found }) => found === 'named');
+  return [ofAlbums, unnamed, offer(named, anywhere)].flat();
+}
+
 /** Sorts files into photos, by their names alone. */
 export function planImport(media: MediaEntry[], sidecars: Entry[]): Plan {
   const shelves = grouped(media.map(photoOf), ({ file }) => [shelfOf(file.folder)]);
@@ -50,11 +73,9 @@ export function planImport(media: MediaEntry[], sidecars: Entry[]): Plan {
   const [beside, apart] = partition([...sidecarsOn], ([shelf]) => shelves.has(shelf));
   const unmatched = [
     beside.flatMap(([shelf, some]) => matchSidecars(shelves.get(shelf) ?? [], some)),
-    // Sidecars that are kept in a folder of their own, for the folders that have none.
-    matchSidecars(
+    matchKeptApart(
       [...shelves].flatMap(([shelf, photos]) => (sidecarsOn.has(shelf) ? [] : photos)),
       apart.flatMap(([, some]) => some),
-      anywhere,
     ),
   ].flat();
   const photos = [...shelves.values()].flat();

@@ -1,7 +1,15 @@
 import { partition, sortBy } from 'es-toolkit';
 import type { Terminal } from '../context';
 import { printLine, summarise } from '../output';
-import type { LeftOut } from './scan';
+
+export interface LeftOut {
+  path: string;
+  reason: string;
+  /** False for what nobody would miss: something in a folder that is not a photo or video. */
+  isFailure: boolean;
+}
+
+export const DELETED = 'It was deleted on the device. Add --restore-deleted to bring it back.';
 
 /** In the order of their printing, which leaves the gravest in sight. */
 const LABELS = [
@@ -23,7 +31,7 @@ const counted = (count: number, noun: string, rest = '') => ({
 
 /** Accounts for every file: each is counted once, and named unless it arrived or was read. */
 export function createReport({ stdout, stderr }: Terminal, isDryRun: boolean) {
-  const files = { sent: 0, known: 0, exported: 0, sidecars: 0, broken: 0, skipped: 0, failed: 0 };
+  const files = { sent: 0, known: 0, sidecars: 0, broken: 0, skipped: 0, failed: 0 };
   let lines: { label: Label; path: string; reason: string }[] = [];
   let hasFailed = false;
 
@@ -60,7 +68,6 @@ export function createReport({ stdout, stderr }: Terminal, isDryRun: boolean) {
       const summary = summarise({
         [isDryRun ? 'to import' : 'imported']: files.sent,
         'already on the device': files.known,
-        'to restore from an export': files.exported,
         ...counted(files.sidecars, 'sidecar', ' read'),
         ...counted(files.broken, 'broken sidecar'),
         skipped: files.skipped,

@@ -82,6 +82,10 @@ export const isAlbumFileName = (name: string) => /^(m[eé]tad|метад|メタ�
 
 export const isUnderTakeout = (path: string) => /(^|[\\/])takeout( \d+)?[\\/]/i.test(path);
 
+/** The same for a folder in every part of one Takeout, whether that is still a ZIP or unpacked. */
+export const withoutPartNumber = (path: string) =>
+  path.replace(/(takeout-[^\\/]*-)\d{3}( ?\(\d+\))?(\.zip)?(?=[\\/])/gi, '$1');
+
 /** A video that is too large for a ZIP comes in place of one: `MVI_7-012.MP4` is part 12. */
 export function readLooseName(name: string) {
   const { stem, ending } = split(name);

@@ -1,1 +1,2 @@
 export { createAlbums, type Albums } from './albums';
+export { createImportMarks } from './import-marks';

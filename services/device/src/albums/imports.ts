@@ -1,7 +1,7 @@
 /** Which files an import has put under which album title, whatever became of them since. */
-import { sql } from 'kysely';
+import { type Insertable, sql } from 'kysely';
 import { anyOf } from '../assets/writes';
-import type { Database } from '../database/tables';
+import type { Database, Tables } from '../database/tables';
 
 export async function findImportedFileIds(db: Database, titleKey: Buffer, fileIds: string[]) {
   const rows = await db
@@ -33,4 +33,23 @@ export async function noteImports(
   await sql`
     insert into album_imports (account_id, title_key, file_id)
     select ${accountId}, ${titleKey}, unnest(${fileIds}::uuid[])`.execute(tx);
+}
+
+export const findImportRows = (db: Database, fileIds: string[]) =>
+  db
+    .selectFrom('album_imports')
+    .select(['file_id', 'title_key'])
+    .where('file_id', '=', anyOf(fileIds))
+    .execute();
+
+/** Inside `catalog.commit`. */
+export async function insertImportRows(
+  tx: Database,
+  rows: Insertable<Tables['album_imports']>[],
+): Promise<void> {
+  await tx
+    .insertInto('album_imports')
+    .values(rows)
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
 }

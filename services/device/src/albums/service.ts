@@ -13,6 +13,7 @@ import type { Database } from '../database/tables';
 import { findFilesWithProgress } from '../files/queries';
 import { notFound } from '../not-found';
 import { dropAlbumRow, type FamilyAlbums } from './family';
+import { createImportMarks } from './import-marks';
 import { findImportedAlbumId, findImportedFileIds, noteImports } from './imports';
 import { countEntries, countOwnAlbums, findHoldingRows, namesStranger } from './queries';
 import { type AlbumView, assertMaker, viewAlbum, viewOwnAlbum } from './view';
@@ -61,6 +62,8 @@ export function createAlbumService({ db, catalog, now }: Context, family: Family
   }
 
   return {
+    importMarks: createImportMarks({ db, catalog }),
+
     /** Resolves to its id. */
     create: (caller: Caller, { title, assetIds }: NewAlbum) =>
       catalog.commit(caller.accountId, async (tx) => {

@@ -73,6 +73,19 @@ test.each(
       ['bob/2020/C.jpg'],
       ['eve/2020/C.jpg.json'],
     ],
+    "two people's Takeouts": ['ann', 'bob'].map((run) => [
+      `takeout-${run}-001.zip/Takeout/2020/A.jpg`,
+      `edit:takeout-${run}-003/Takeout/2020/A-edited.jpg`,
+      `takeout-${run}-002.zip/Takeout/2020/A.jpg.json`,
+    ]),
+    'folders of only sidecars': [
+      ['DCIM/A.JPG'],
+      ['Google Photos/Trip/A.JPG.json'],
+      ['Takeout/2020/B.JPG'],
+      ['Takeout/Party/B.JPG.json'],
+      ['all/photo/C.jpg', 'all/sidecar/C.jpg.json'],
+      ['all/raw/D.CR2', 'all/raw/xmp/D.xmp'],
+    ],
     edits: [
       ['A.HEIC', 'edit:A-edited.jpg', 'A.HEIC.json'],
       ['A(1).HEIC', 'edit:A-modifié(1).HEIC'.normalize('NFD'), 'A.HEIC(1).json'],

@@ -14,7 +14,7 @@ import { requestFor, routesOf } from './access-requests';
 
 /** Under these, a route deals with its caller's own things. */
 const PERSONAL =
-  /^\/(account|albums|assets|categories|changes|events|faces|files|folders|friends|links|memories|people|phones|places|posts|search|tasks|timeline|uploads)\b/;
+  /^\/(account|albums|assets|categories|changes|events|faces|files|folders|friends|import-marks|links|memories|people|phones|places|posts|search|tasks|timeline|uploads)\b/;
 
 /** Any other route that needs a phone key must refuse a member, so a new one starts as the owner's. */
 const FOR_MEMBERS_TOO = [
@@ -34,6 +34,8 @@ const TAKES_ANY = {
   'POST /files/lookup': ['contentHash'],
   'POST /files/presence': ['contentHash'],
   'POST /files/verify': ['contentHash'],
+  'POST /import-marks': ['contentHash'],
+  'POST /import-marks/lookup': ['contentHash'],
   'GET /search': ['person'],
   'GET /search/suggestions': ['person'],
   'PUT /posts/{id}': ['post'],

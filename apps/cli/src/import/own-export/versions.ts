@@ -1,8 +1,8 @@
 import type { MediaStore } from '@hearthroll/client';
 import { noop } from 'es-toolkit';
-import { waitForDevice } from '../../import/wait';
+import { waitForDevice } from '../wait';
 import { ridingOutDrops, stopsAllWork } from '../../patience';
-import type { AssetRecord } from '../manifest';
+import type { AssetRecord } from '../../export/manifest';
 import { originalOf, type Sender } from './files';
 import type { Tally } from './tally';
 
@@ -42,5 +42,6 @@ export async function showAsBefore(
     const rendered = files.find(({ role }) => role === 'rendered');
     if (!rendered || stopsAllWork(error)) throw error;
     await sender.sendPart(record, rendered, assetId);
+    if (!tally.hashOf(rendered.name)) throw error;
   }
 }

@@ -2,10 +2,10 @@ import { createFileSender, type UploadDetails } from '@hearthroll/client';
 import { hasErrorCode, partRoleSchema } from '@hearthroll/contracts';
 import { compact, difference, noop } from 'es-toolkit';
 import type { CommandContext } from '../../context';
-import { waitForDevice } from '../../import/wait';
+import { waitForDevice } from '../wait';
 import { ridingOutDrops, stopsAllWork } from '../../patience';
 import { hashFile } from '../../platform/files';
-import type { AssetRecord, FileRecord } from '../manifest';
+import type { AssetRecord, FileRecord } from '../../export/manifest';
 import type { Tally } from './tally';
 
 export type Sender = ReturnType<typeof createSender>;

@@ -1,12 +1,11 @@
-import { readFile, stat } from 'node:fs/promises';
 import { type Asset, captionSchema, type Correction } from '@hearthroll/contracts';
 import { noop } from 'es-toolkit';
-import { systemPath } from '../../platform/paths';
 import type { Sidecar, SidecarTime } from '../../sidecars/types';
-import { readXmp } from '../../sidecars/xmp';
 import { isAsWritten } from '../../sidecars/xmp-write';
-import type { AssetRecord } from '../manifest';
-import { SIDECAR_ENDING } from '../names';
+import type { AssetRecord } from '../../export/manifest';
+import { SIDECAR_ENDING } from '../../export/names';
+import { readSidecar } from '../details';
+import { lookAt } from '../entry';
 import { originalOf } from './files';
 import type { Tally } from './tally';
 
@@ -51,15 +50,13 @@ function overlay(record: AssetRecord, sidecar: Sidecar, isNewer: boolean): Asset
 export async function withChangedSidecar(record: AssetRecord, writtenAtMs: number, tally: Tally) {
   const rendered = record.files.find(({ role }) => role === 'rendered');
   const name = (rendered?.name ?? record.shows ?? originalOf(record).name) + SIDECAR_ENDING;
-  const path = systemPath(tally.pathOf(name));
-  const stats = await stat(path).catch(noop);
-  if (!stats?.isFile()) return record;
+  const found = await lookAt(tally.pathOf(name), 'inside').catch(noop);
+  if (!found?.stats.isFile()) return record;
   try {
-    const bytes = await readFile(path);
-    if (isAsWritten(bytes.toString())) return record;
-    return overlay(record, readXmp(bytes), stats.mtimeMs > writtenAtMs);
+    const sidecar = await readSidecar(found.entry, (bytes) => isAsWritten(bytes.toString()));
+    return overlay(record, sidecar, found.stats.mtimeMs > writtenAtMs);
   } catch (error) {
-    tally.skip(name, (error as Error).message);
+    tally.broken(name, error);
     return record;
   }
 }

@@ -1,16 +1,24 @@
-import { basename } from 'node:path';
 import { correctAssets } from '@hearthroll/client';
-import { MAX_BATCH_SIZE } from '@hearthroll/contracts';
-import { compact } from 'es-toolkit';
+import { type ImportMark, MAX_BATCH_SIZE } from '@hearthroll/contracts';
+import { compact, identity } from 'es-toolkit';
 import { pMapIterable } from 'p-map';
 import type { CommandContext } from '../../context';
 import { ridingOutDrops, stopsAllWork } from '../../patience';
 import type { ShowProgress } from '../../progress';
-import { type AssetRecord, type ManifestLine, readManifest } from '../manifest';
+import {
+  type AlbumRecord,
+  type AssetRecord,
+  type ManifestLine,
+  readManifest,
+} from '../../export/manifest';
+import { DELETED } from '../report';
 import { createAlbumRestorer, restoreFolders } from './collections';
+import type { Manifest } from './contents';
+import { findDeleted } from './deleted';
 import { correctionsOf, withChangedSidecar } from './details';
 import { createSender, originalOf } from './files';
 import { matchAssets } from './matches';
+import { createSteps, finished, putInAlbum, shown, type Target } from './steps';
 import type { Tally } from './tally';
 import { hasVersions, showAsBefore } from './versions';
 
@@ -30,9 +38,12 @@ async function readCollections(path: string) {
 
 /** Sends every file first, so that the device has read most by the time that their edits are due. */
 export async function restoreLibrary(
-  context: CommandContext,
-  { path, assetCount, writtenAtMs }: { path: string; assetCount: number; writtenAtMs: number },
-  tally: Tally,
+  {
+    context,
+    tally,
+    restoreDeleted,
+  }: { context: CommandContext; tally: Tally; restoreDeleted: boolean },
+  { path, assetCount, writtenAtMs }: Manifest,
   show: ShowProgress,
 ): Promise<void> {
   const { session } = context;
@@ -62,9 +73,9 @@ export async function restoreLibrary(
       await Promise.allSettled(underWay);
     }
   }
-  const excuse = (name: string, what: string) => (error: unknown) => {
+  const excuse = (subject: string) => (error: unknown) => {
     if (stopsAllWork(error)) throw error;
-    tally.fail(name, error, what);
+    tally.notApplied(subject, error);
   };
 
   const matches = await matchAssets(media, records());
@@ -73,27 +84,47 @@ export async function restoreLibrary(
     tally,
     [...matches.values()].map(({ id }) => id),
   );
+  const steps = createSteps(session);
+  const deletedIds = restoreDeleted
+    ? new Set()
+    : await findDeleted({ media, steps }, records(), matches);
   const assetIds = new Map<string, string | undefined>();
-  const send = async (record: AssetRecord) =>
-    [record.id, await sender.sendFiles(record, matches.get(record.id)?.id)] as const;
+  const filledAlbumIds = new Set<string>();
+  async function send(record: AssetRecord): Promise<[string, string?]> {
+    const { id, files, albumIds } = record;
+    for (const albumId of albumIds) filledAlbumIds.add(albumId);
+    if (!deletedIds.has(id)) return [id, await sender.sendFiles(record, matches.get(id)?.id)];
+    for (const { name } of files) tally.skip(name, DELETED);
+    return [id];
+  }
   for await (const [id, assetId] of forEach('sending', send)) assetIds.set(id, assetId);
 
-  const members = new Map(albums.map(({ id }) => [id, new Array<string>()]));
+  async function showOnce(record: AssetRecord, target: Target): Promise<void> {
+    const marks = await steps.due([shown(target, record, tally)], identity);
+    if (marks.length === 0) return;
+    await showAsBefore({ media, sender, tally }, record, target.assetId);
+    await steps.note(marks);
+  }
+
+  const members = new Map(albums.map(({ id }) => [id, new Array<Target>()]));
+  const arrivals: ImportMark[] = [];
+  /** The very asset that was exported has had its edit and its albums. */
+  const isImported = ({ assetId }: Target) => assetIds.get(assetId) !== assetId;
   async function arrange(record: AssetRecord) {
-    const sentId = assetIds.get(record.id);
-    if (!sentId) return undefined;
     const { name } = originalOf(record);
-    const assetId = await sender.awaitJoin(record, sentId);
-    assetIds.set(record.id, assetId);
-    if (hasVersions(record)) {
-      await showAsBefore({ media, sender, tally }, record, assetId).catch(
-        excuse(name, 'It arrived without its edit.'),
-      );
+    const [sentId, contentHash] = [assetIds.get(record.id), tally.hashOf(name)];
+    if (!sentId || !contentHash) return undefined;
+    const target = { assetId: await sender.awaitJoin(record, sentId), contentHash };
+    assetIds.set(record.id, target.assetId);
+    if (isImported(target)) {
+      arrivals.push(finished(record));
+      if (hasVersions(record))
+        await showOnce(record, target).catch(excuse(`The edit of ${tally.pathOf(name)}`));
     }
-    for (const id of record.albumIds) members.get(id)?.push(assetId);
+    for (const id of record.albumIds) members.get(id)?.push(target);
     return correctionsOf(
       await withChangedSidecar(record, writtenAtMs, tally),
-      { assetId, contentHash: tally.hashOf(name) },
+      target,
       matches.get(record.id)?.uncorrected,
     );
   }
@@ -112,10 +143,20 @@ export async function restoreLibrary(
   await correctDue();
 
   const restoreAlbum = await createAlbumRestorer(session, albums);
-  for (const album of albums) {
-    const coverId = assetIds.get(album.coverId ?? '');
-    await restoreAlbum({ ...album, coverId }, members.get(album.id) ?? []).catch(
-      excuse(`${basename(path)}: album "${album.title}"`, ''),
+  const newArrivals = await steps.due(arrivals, identity);
+  const isRepeat = assetCount > 0 && newArrivals.length === 0;
+  async function fillOnce(album: AlbumRecord): Promise<void> {
+    const idsOf = (some: Target[]) => some.map(({ assetId }) => assetId);
+    const stepOf = (target: Target) => putInAlbum(target, album.id);
+    const all = members.get(album.id) ?? [];
+    const fresh = await steps.due(all.filter(isImported), stepOf);
+    const mayBeEmpty = !isRepeat && !filledAlbumIds.has(album.id);
+    await restoreAlbum(
+      { ...album, coverId: assetIds.get(album.coverId ?? '') },
+      { assetIds: idsOf(all), dueIds: idsOf(fresh), mayBeEmpty },
     );
+    await steps.note(fresh.map(stepOf));
   }
+  for (const album of albums) await fillOnce(album).catch(excuse(`The album ${album.title}`));
+  await steps.note(newArrivals);
 }

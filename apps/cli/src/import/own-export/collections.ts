@@ -1,7 +1,7 @@
 import { createAlbums, createFolders, type Session } from '@hearthroll/client';
 import { isSameFolderName } from '@hearthroll/contracts';
 import { intersection, uniq } from 'es-toolkit';
-import type { AlbumRecord, FolderRecord } from '../manifest';
+import type { AlbumRecord, FolderRecord } from '../../export/manifest';
 
 /** By a record's id: the id of the camera folder of that name, which is made if there is none. */
 export async function restoreFolders(session: Session, records: FolderRecord[]) {
@@ -33,15 +33,20 @@ export async function createAlbumRestorer(session: Session, records: AlbumRecord
     return undefined;
   }
 
-  return async ({ id, title, coverId }: AlbumRecord, assetIds: string[]): Promise<void> => {
+  /** Of the album's `assetIds`, it adds only `dueIds`: the user may have taken the others out. */
+  return async (
+    { id, title, coverId }: AlbumRecord,
+    { assetIds, dueIds, mayBeEmpty }: { assetIds: string[]; dueIds: string[]; mayBeEmpty: boolean },
+  ): Promise<void> => {
     const found = existing.find((album) => album.id === id) ?? (await findEarlier(title, assetIds));
     if (found) {
       free.delete(found);
-      if (assetIds.length > 0) await client.add(found.id, uniq(assetIds));
+      if (dueIds.length > 0) await client.add(found.id, uniq(dueIds));
       return;
     }
-    const made = await client.create(title, uniq(assetIds));
-    if (coverId && coverId !== made.cover?.id) {
+    if (dueIds.length === 0 && !mayBeEmpty) return;
+    const made = await client.create(title, uniq(dueIds));
+    if (coverId && dueIds.includes(coverId) && coverId !== made.cover?.id) {
       await client.change(made.id, { coverAssetId: coverId });
     }
   };
