@@ -113,7 +113,7 @@ export async function skipIfKnown(
 ): Promise<UploadStatus | undefined> {
   const { accountId } = holder;
   const hashKey = holder.key.keyedHash('content', metadata.sha256);
-  const hostId = metadata.partOf && (await hostOf(db, holder, metadata));
+  const hostId = (metadata.partOf ?? metadata.hostId) && (await hostOf(db, holder, metadata));
   const folderId = hostId ? undefined : metadata.folderId;
   const seen = await findFileByHash(db, accountId, hashKey);
   const held = seen && (await heldIn(db, seen, metadata));
