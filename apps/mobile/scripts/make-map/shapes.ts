@@ -6,7 +6,7 @@ import { feature, mesh } from 'topojson-client';
 import { TILE_PIXELS, ZOOM } from '../../src/features/map/projection';
 
 type Topology = Parameters<typeof mesh>[0];
-type Collection = Extract<Topology['objects'][string], { type: 'GeometryCollection' }>;
+type Collection = Extract<Parameters<typeof mesh>[1], { type: 'GeometryCollection' }>;
 type Atlas<Name extends string> = Topology & { objects: Record<Name, Collection> };
 
 /** Shapes are placed to an eighth of a pixel. */
