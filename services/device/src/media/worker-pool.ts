@@ -42,7 +42,8 @@ function createSlot(): Tinypool {
       VIPS_DISC_THRESHOLD: '1000g',
       MALLOC_ARENA_MAX: '2',
       // The worker watches its own memory, but cannot while JavaScript is busy.
-      NODE_OPTIONS: '--max-old-space-size=512',
+      // With a small nursery, it lets go of one file's buffers before it reads many more.
+      NODE_OPTIONS: '--max-old-space-size=512 --max-semi-space-size=1',
     },
   });
   // A worker that dies while idle is replaced when one is next needed.
