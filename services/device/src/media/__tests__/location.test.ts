@@ -21,7 +21,7 @@ const converted = async (format) =>
   withTags(
     await sharp(await files.makeJpeg(SHOT))
       .keepExif()
-      [format]()
+      .toFormat(format)
       .toBuffer(),
     'GPSLatitude=38.7',
     ...NAMES,

@@ -8,7 +8,7 @@ import { ProblemError } from '../decode/problem';
 import type { Splice } from '../job';
 import { findBoxes, readBoxes } from '../metadata/boxes';
 import type { Cut } from './cut-movie';
-import { boxAt, bytesIn, idOf, isWide, type Movie, runsIn, type Track } from './read-movie';
+import { boxAt, bytesIn, idOf, isWide, type Movie, runsIn } from './read-movie';
 import { lengthOf, overlap, type Run, sliceRuns, type Span, totalOf } from './runs';
 
 const NOTHING = Buffer.alloc(0);
