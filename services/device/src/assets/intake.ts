@@ -16,9 +16,9 @@ import type { SealedRows } from '../vault/sealed-rows';
 import { findLoneHolders } from './queries';
 import { takenAtColumns } from './record';
 import {
-  insertAsset,
   insertPart,
   insertVersion,
+  insertWithOriginal,
   removeAssets,
   resealPart,
   updateAsset,
@@ -32,34 +32,24 @@ interface Placement {
   now: Date;
 }
 
-async function newVersion(tx: Database, accountId: string, id: string, place: Placement) {
-  await insertVersion(tx, {
-    id,
-    account_id: accountId,
-    asset_id: place.assetId,
-    file_id: place.fileId,
-    created_at: place.now,
-  });
-  await enqueueAnalysis(tx, accountId, id);
-  return id;
-}
-
-function newPart(
-  tx: Database,
-  { accountId, key }: KeyHolder,
-  { assetId, fileId, role }: Placement & { role: 'original' | PartRole },
-  details: FileDetails,
-): Promise<boolean> {
-  const id = randomUUID();
-  const sealed = key.seal('asset_parts', id, details);
-  return insertPart(tx, {
-    id,
+function newVersion(accountId: string, { assetId, fileId, now }: Placement) {
+  return {
+    id: randomUUID(),
     account_id: accountId,
     asset_id: assetId,
     file_id: fileId,
-    role,
-    sealed,
-  });
+    created_at: now,
+  };
+}
+
+function newPart(
+  { accountId, key }: KeyHolder,
+  { assetId, fileId, role }: Placement & { role: 'original' | PartRole },
+  details: FileDetails,
+) {
+  const id = randomUUID();
+  const sealed = key.seal('asset_parts', id, details);
+  return { id, account_id: accountId, asset_id: assetId, file_id: fileId, role, sealed };
 }
 
 /**
@@ -76,23 +66,24 @@ export async function addAsset(
   details: FileDetails,
 ): Promise<string> {
   const assetId = randomUUID();
-  const versionId = randomUUID();
+  const place = { ...arrival, assetId, role: 'original' } as const;
+  const version = newVersion(holder.accountId, place);
   const hints = pick(arrival.hints, ['filename', 'timeZone', 'libraryTimeMs', 'fileTimeMs']);
   const unread = { hints, exif: EMPTY_EXIF, lat: null, lon: null, embeddedClip: null };
   const { folderId } = arrival.hints;
   const folder = folderId ? await findFolder(tx, holder.accountId, folderId) : undefined;
-  await insertAsset(tx, {
+  const asset = {
     id: assetId,
     account_id: holder.accountId,
     folder_id: folder?.id,
     kind: arrival.kind,
     ...takenAtColumns(guessTakenAt(hints, arrival.now.getTime())),
-    original_version_id: versionId,
-    current_version_id: versionId,
+    original_version_id: version.id,
+    current_version_id: version.id,
     sealed: holder.key.seal('assets', assetId, unread),
-  });
-  await newPart(tx, holder, { ...arrival, assetId, role: 'original' }, details);
-  await newVersion(tx, holder.accountId, versionId, { ...arrival, assetId });
+  };
+  await insertWithOriginal(tx, asset, newPart(holder, place, details), version);
+  await enqueueAnalysis(tx, holder.accountId, version.id);
   if (folder) await noteArrival(tx, assetId);
   return assetId;
 }
@@ -128,11 +119,13 @@ export async function addPart(
 ): Promise<void> {
   const { accountId } = holder;
   const { assetId, fileId } = place;
-  if (!(await newPart(tx, holder, place, details))) return;
+  if (!(await insertPart(tx, newPart(holder, place, details)))) return;
 
   if (place.role === 'edit') {
-    const versionId = await newVersion(tx, accountId, randomUUID(), place);
-    return showArrival(tx, assetId, versionId);
+    const version = newVersion(accountId, place);
+    await insertVersion(tx, version);
+    await enqueueAnalysis(tx, accountId, version.id);
+    return showArrival(tx, assetId, version.id);
   }
   const lone = await findLoneHolders(tx, fileId, assetId);
   const folderId = lone.find((asset) => asset.folder_id)?.folder_id;

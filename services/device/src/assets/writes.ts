@@ -15,6 +15,21 @@ export async function insertVersion(tx: Database, version: Insertable<Tables['as
   await tx.insertInto('asset_versions').values(version).execute();
 }
 
+/** One statement, as the account's other uploads wait for each. */
+export async function insertWithOriginal(
+  tx: Database,
+  asset: Insertable<Tables['assets']>,
+  part: Insertable<Tables['asset_parts']>,
+  version: Insertable<Tables['asset_versions']>,
+) {
+  await tx
+    .with('asset', (db) => db.insertInto('assets').values(asset))
+    .with('part', (db) => db.insertInto('asset_parts').values(part))
+    .insertInto('asset_versions')
+    .values(version)
+    .execute();
+}
+
 /** Resolves to false if the asset has that file already. */
 export async function insertPart(tx: Database, part: Insertable<Tables['asset_parts']>) {
   const inserted = await tx

@@ -2,12 +2,13 @@ import type { UploadMetadata } from '@hearthroll/contracts';
 import { addAsset, addPart } from '../assets/intake';
 import type { Context, KeyHolder } from '../context';
 import { paths } from '../disks/paths';
-import { findFileByHash, findHostId, insertFile } from '../files/queries';
+import { findFileByHash, findHostId } from '../files/queries';
 import { enqueue } from '../jobs/queue';
 import { guessType } from '../media';
+import { notFound } from '../not-found';
 import type { IncomingFile } from './incoming-file';
 import { reuseFile } from './known-files';
-import { deleteUpload } from './queries';
+import { turnIntoFile } from './queries';
 
 /**
  * Makes a whole, flushed and hash-checked file part of the library: rename, flush the folder,
@@ -29,23 +30,21 @@ export async function finishUpload(
 
   await mirror.move(paths.incoming(accountId, fileId), paths.original(accountId, fileId));
   return catalog.commit(accountId, async (tx) => {
-    await deleteUpload(tx, fileId);
-    // This upload can have begun in the very moment that another of the same bytes ended.
-    const twin = await findFileByHash(tx, accountId, hashKey);
-    if (twin) {
-      await enqueue(tx, 'erase', { accountId, fileIds: [fileId] });
-      return reuseFile(tx, holder, twin, metadata, arrival.now);
-    }
-
-    const sealed = key.sealFileKey(fileId, file.fileKey);
-    await insertFile(tx, {
+    const isNew = await turnIntoFile(tx, {
       id: fileId,
       account_id: accountId,
       hash_key: hashKey,
       byte_size: file.size,
-      sealed,
+      sealed: key.sealFileKey(fileId, file.fileKey),
       checksum: file.checksum,
     });
+    // This upload can have begun in the very moment that another of the same bytes ended.
+    if (!isNew) {
+      const twin = (await findFileByHash(tx, accountId, hashKey)) ?? notFound('file');
+      await enqueue(tx, 'erase', { accountId, fileIds: [fileId] });
+      return reuseFile(tx, holder, twin, metadata, arrival.now);
+    }
+
     // A part whose original was purged meanwhile is kept as an asset of its own.
     const assetId = await findHostId(tx, holder, metadata);
     if (!assetId || !role)

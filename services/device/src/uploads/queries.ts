@@ -40,6 +40,18 @@ export async function deleteUpload(db: Database, uploadId: string): Promise<void
   await db.deleteFrom('uploads').where('id', '=', uploadId).execute();
 }
 
+/** Ends the upload of the file's id. Resolves to false if the account has those bytes already. */
+export async function turnIntoFile(tx: Database, file: Insertable<Tables['files']>) {
+  const inserted = await tx
+    .with('ended', (db) => db.deleteFrom('uploads').where('id', '=', file.id))
+    .insertInto('files')
+    .values(file)
+    .onConflict((conflict) => conflict.columns(['account_id', 'hash_key']).doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  return inserted !== undefined;
+}
+
 export function findUploadsUntouchedSince(db: Database, since: Date) {
   return db
     .selectFrom('uploads')
