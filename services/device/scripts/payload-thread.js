@@ -2,4 +2,4 @@
 import { register } from 'tsx/esm/api';
 
 register();
-export default (await import('../src/workers/payload.ts')).default;
+export const { encryptAndHandBack, forget } = await import('../src/workers/payload.ts');

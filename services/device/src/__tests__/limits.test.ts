@@ -8,9 +8,8 @@ import { expect, onTestFinished, test } from 'vitest';
 import { nodeFileSystem } from '../disks/file-system';
 import { writeAll } from '../disks/folder';
 import { decryptRange } from '../files/chunks';
-import { FileKey } from '../vault/file-key';
-import { storedLength } from '../vault/payload';
-import { encryptInThread } from '../vault/payload-threads';
+import { FileKey, PAYLOAD_KEY } from '../vault/file-key';
+import { encryptRun, storedLength } from '../vault/payload';
 import { BLOCK, filesUnder, outcomeOf, useHome } from './support';
 
 const DAY_MS = 86_400_000;
@@ -58,7 +57,7 @@ test('the chunks of a 50 GB file are found again at 2^31, at 2^32 and at its end
     const room = new Uint8Array(storedLength(plain.length));
     room.set(plain);
     const run = { firstIndex: start / BLOCK, fileSize: VIDEO_BYTES, room, length: plain.length };
-    const { stored } = await encryptInThread(key, run, 0);
+    const stored = encryptRun(key[PAYLOAD_KEY], run);
     await writeAll(sparse, [stored], key.positionAfter(start));
     const read = await buffer(decryptRange(sparse, key, VIDEO_BYTES, start + 7, end));
     expect(read.equals(plain.subarray(7))).toBe(true);

@@ -1,16 +1,23 @@
-import { createHash } from 'node:crypto';
 import { noop } from 'es-toolkit';
 import { checksumOf } from '../disks/checksums';
 import type { FileKey } from '../vault/file-key';
 import { CHUNK_BYTES } from '../vault/payload';
-import { encryptInThread } from '../vault/payload-threads';
+import { createRunEncrypter } from '../vault/payload-thread';
 import { giveBack, inRuns, type Plaintext } from './runs';
 
-/** Has the next item made while the last one is in use. */
-async function* oneAhead<Item>(items: AsyncGenerator<Item, void>) {
+/** So that receiving, encrypting and writing all go on at once. */
+const RUNS_AHEAD = 3;
+
+async function* readAhead<Item>(items: AsyncGenerator<Item, void>) {
+  function ask() {
+    const next = items.next();
+    next.catch(noop);
+    return next;
+  }
+  const asked = Array.from({ length: RUNS_AHEAD }, ask);
   try {
-    for (let next = items.next(), item; !(item = await next).done;) {
-      (next = items.next()).catch(noop);
+    for (let item; (item = await asked.shift()) && !item.done;) {
+      asked.push(ask());
       yield item.value;
     }
   } finally {
@@ -28,19 +35,17 @@ export class Encryption {
   offset = 0;
   /** The first chunk, which tells the file's type. */
   head = Buffer.alloc(0);
+  sha256 = '';
   /** Of the age file so far. */
   checksum: number;
   readonly #header: Buffer;
-  readonly #hash = createHash('sha256');
+  readonly #encrypt: ReturnType<typeof createRunEncrypter>;
 
   constructor({ header, fileKey }: { header: Buffer; fileKey: FileKey }) {
     this.#header = header;
     this.fileKey = fileKey;
     this.checksum = checksumOf([header]);
-  }
-
-  get sha256(): string {
-    return this.#hash.copy().digest('hex');
+    this.#encrypt = createRunEncrypter(fileKey, this.checksum);
   }
 
   /**
@@ -49,14 +54,16 @@ export class Encryption {
    */
   async *batches(plain: Plaintext, size = Infinity): AsyncGenerator<Uint8Array[]> {
     const before = this.offset === 0 ? [this.#header] : [];
-    for await (const stored of oneAhead(this.#encrypt(plain, size))) {
+    for await (const { encrypting } of readAhead(this.#startRuns(plain, size))) {
+      const { stored, ...sums } = await encrypting;
+      Object.assign(this, sums);
       yield [...before.splice(0), stored];
       giveBack(stored.buffer);
     }
   }
 
-  async *#encrypt(plain: Plaintext, size: number) {
-    for await (const { room, ...run } of oneAhead(inRuns(plain, size - this.offset))) {
+  async *#startRuns(plain: Plaintext, size: number) {
+    for await (const { room, ...run } of inRuns(plain, size - this.offset)) {
       const end = this.offset + run.length;
       const endsHere = run.isLast && size === Infinity;
       const fileSize = endsHere ? end : size;
@@ -64,14 +71,12 @@ export class Encryption {
       if (length === 0 && !endsHere) return;
 
       const firstIndex = this.offset / CHUNK_BYTES;
-      const taken = room.subarray(0, length);
-      if (firstIndex === 0) this.head = Buffer.from(taken.subarray(0, CHUNK_BYTES));
-      this.#hash.update(taken);
+      if (firstIndex === 0)
+        this.head = Buffer.from(room.subarray(0, Math.min(length, CHUNK_BYTES)));
       this.offset += length;
-      const task = { room, length, firstIndex, fileSize };
-      const { stored, checksum } = await encryptInThread(this.fileKey, task, this.checksum);
-      this.checksum = checksum;
-      yield stored;
+      const encrypting = this.#encrypt({ room, length, firstIndex, fileSize });
+      encrypting.catch(noop);
+      yield { encrypting };
     }
   }
 }

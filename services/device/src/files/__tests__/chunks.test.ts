@@ -71,7 +71,7 @@ test('a file written again has the same chunks, and a header that the library op
       const file = new Encryption({ header: key.remakeHeader(account.recipient), fileKey: key });
       const pieces = [];
       const take = async (...args) => {
-        for await (const batch of file.batches(...args)) pieces.push(...batch);
+        for await (const batch of file.batches(...args)) pieces.push(Buffer.concat(batch));
       };
       if (isSizeKnown) {
         await take([NOISE.subarray(0, start), NOISE.subarray(start, end)], size);
