@@ -20,6 +20,9 @@ import type { FileCache } from './types';
 /** Downloads stay here until they are whole. */
 export const INCOMING_FOLDER = 'incoming';
 
+/** The tiles of the maps that are open. Their names tell roughly where a photo was taken. */
+export const MAP_FOLDER = 'map';
+
 /** Long enough for sleeping disks to spin up, and for a large picture to be rendered. */
 const SILENCE_TIMEOUT_MS = 60_000;
 const PROGRESS_INTERVAL_MS = 200;

@@ -102,6 +102,7 @@ test('a launch removes what killed runs left, and keeps the copy of a paused upl
     'staging/2.partial': 0.01,
     'staging/old': 8,
     'staging/paused': 2,
+    'map/1/6/30/24': 0,
     'accounts/a': 90,
   };
   for (const [name, days] of Object.entries(ageInDays)) {
