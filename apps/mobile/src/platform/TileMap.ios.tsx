@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { mkdir, writeFile } from 'react-native-fs';
 import MapView, { UrlTile } from 'react-native-maps';
-import { absolute, cache } from './file-cache';
+import { absolute, cache, MAP_FOLDER } from './file-cache';
 import type { TileMapProps } from './types';
 
 let folderCount = 0;
@@ -16,13 +16,45 @@ async function unpack({ tiles, zoom }: Pick<TileMapProps, 'tiles' | 'zoom'>, fol
 }
 
 /**
- * The tiles replace Apple's map, which is then not loaded, and the offline mode reads them from a
- * folder and fetches nothing. So the view is mounted only together with them.
+ * react-native-maps mounts our overlay only once MapKit has begun to draw Apple's map, which it may
+ * fetch. So the view starts unseen at MapKit's default region, and learns the photo's place only
+ * after the overlay has replaced that map. The offline mode reads the folder and fetches nothing.
  */
+function FolderMap({
+  folder,
+  zoom,
+  tilePixels,
+  region,
+}: Omit<TileMapProps, 'tiles'> & { folder: string }) {
+  const [hasOverlay, setHasOverlay] = useState(false);
+  return (
+    <MapView
+      // This is called within the overlay's commit, and an update made there could be mounted with it.
+      onMapReady={() => requestAnimationFrame(() => setHasOverlay(true))}
+      {...(hasOverlay && { region })}
+      scrollEnabled={false}
+      zoomEnabled={false}
+      rotateEnabled={false}
+      pitchEnabled={false}
+      style={[StyleSheet.absoluteFill, !hasOverlay && styles.hidden]}
+    >
+      <UrlTile
+        shouldReplaceMapContent
+        offlineMode
+        urlTemplate={`file://${folder}/{z}/{x}/{y}`}
+        tileCachePath={folder}
+        maximumNativeZ={zoom}
+        tileSize={tilePixels}
+      />
+    </MapView>
+  );
+}
+
+/** Other tiles get a new view, which again waits for its overlay. */
 export function TileMap({ tiles, zoom, tilePixels, region }: TileMapProps) {
   const [unpacked, setUnpacked] = useState<{ tiles: typeof tiles; folder: string }>();
   useEffect(() => {
-    const path = `map/${++folderCount}`;
+    const path = `${MAP_FOLDER}/${++folderCount}`;
     const folder = absolute(path);
     let isWanted = true;
     // On a full phone the pin and the names still show, on a plain ground.
@@ -37,23 +69,7 @@ export function TileMap({ tiles, zoom, tilePixels, region }: TileMapProps) {
   }, [tiles, zoom]);
 
   if (unpacked?.tiles !== tiles) return null;
-  return (
-    <MapView
-      region={region}
-      scrollEnabled={false}
-      zoomEnabled={false}
-      rotateEnabled={false}
-      pitchEnabled={false}
-      style={StyleSheet.absoluteFill}
-    >
-      <UrlTile
-        shouldReplaceMapContent
-        offlineMode
-        urlTemplate={`file://${unpacked.folder}/{z}/{x}/{y}`}
-        tileCachePath={unpacked.folder}
-        maximumNativeZ={zoom}
-        tileSize={tilePixels}
-      />
-    </MapView>
-  );
+  return <FolderMap folder={unpacked.folder} zoom={zoom} tilePixels={tilePixels} region={region} />;
 }
+
+const styles = StyleSheet.create({ hidden: { opacity: 0 } });
