@@ -45,7 +45,10 @@ function partsOf(found: ItemFile[]): LocalPart[] {
   return parts;
 }
 
-/** Picked files are open to the app with no access to the photo library. */
+/**
+ * A picked file is not read through the photo library. On Android it still needs access to photo
+ * locations, which the picker asks for and the module checks at each read.
+ */
 const isPicked = (handle: string) => /^(bookmark:|content:\/\/(?!media\/))/.test(handle);
 
 export const prepareFile: FileAccess['prepare'] = (ref, options) =>

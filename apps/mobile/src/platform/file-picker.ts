@@ -9,7 +9,8 @@ import {
 } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import { callNative } from './faults';
-import { prepareFile } from './file-access';
+import { prepareFile, requireOriginals } from './file-access';
+import { askForAccess, readAccess } from './photo-access';
 
 /** iOS opens a file again only by its bookmark. One that got none fails by name when it is read. */
 function toPicked(file: DocumentPickerResponseOpenLongTerm): PickedFile {
@@ -21,11 +22,19 @@ function toPicked(file: DocumentPickerResponseOpenLongTerm): PickedFile {
   };
 }
 
+/** Android blanks the coordinates in picked files too, and allows them through its photo prompt. */
+async function askForLocations(): Promise<void> {
+  if ((await readAccess()).keepsLocation) return;
+  await askForAccess();
+  await requireOriginals();
+}
+
 export const picker: FilePicker = {
   prepare: prepareFile,
 
   pick: () =>
     callNative('FILE_UNREADABLE', async () => {
+      await askForLocations();
       try {
         // Any type, since a system knows no type for the RAW files of a camera newer than itself.
         const found = await pick({

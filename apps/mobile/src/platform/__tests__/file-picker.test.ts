@@ -42,18 +42,48 @@ test.each(SYSTEMS)('on %s, closing the picker is no fault, but its failure is', 
   await expect(platform.picker.pick()).rejects.toMatchObject(withCode('FILE_UNREADABLE'));
 });
 
-test.each([
-  ['android', 'content://com.android.externalstorage.documents/document/1'],
-  ['ios', 'bookmark:Ym9vaw=='],
-])('on %s, a picked file is sent with no access to the photo library', async (os, handle) => {
-  const phone = Object.assign(createPhone(os), { iosAccess: 'denied', granted: new Set() });
+test('Android asks for photo locations before it opens the picker', async () => {
+  const phone = createPhone('android');
+  phone.granted.clear();
   const { platform, native } = launch(phone);
-  native.NativeHearthroll.sendRange = async () => ({ status: 204 });
-  const [range, to] = [
+  let grantedThen: string[] = [];
+  native.RNDocumentPicker.pick.mockImplementation(async () => {
+    grantedThen = [...phone.granted];
+    return [found('content://card/1')];
+  });
+
+  expect(await platform.picker.pick()).toHaveLength(1);
+  expect(grantedThen).toContain('ACCESS_MEDIA_LOCATION');
+});
+
+test.each([
+  ['PHOTO_ACCESS_DENIED', () => false],
+  ['LOCATION_ACCESS_MISSING', (permission: string) => permission !== 'ACCESS_MEDIA_LOCATION'],
+])('a refusal on Android opens no picker and is %s', async (code, willGrant) => {
+  const phone = Object.assign(createPhone('android'), { granted: new Set(), willGrant });
+  const { platform, native } = launch(phone);
+
+  await expect(platform.picker.pick()).rejects.toMatchObject(withCode(code));
+  expect(native.RNDocumentPicker.pick).not.toHaveBeenCalled();
+});
+
+const send = ({ platform }: ReturnType<typeof launch>, handle: string) =>
+  platform.files.sendRange(
     { handle, offset: 0, length: 1 },
     { url: '', headers: {} },
-  ];
-  expect(await platform.files.sendRange(range, to, { signal: neverAborted })).toEqual({
-    status: 204,
-  });
+    { signal: neverAborted },
+  );
+
+test.each([
+  ['Android 9', 'android', 'content://card/1'],
+  ['iOS', 'ios', 'bookmark:Ym9vaw=='],
+] as const)('on %s, a file is picked and sent with no photo access', async (_name, os, handle) => {
+  const phone = Object.assign(createPhone(os, 28), { iosAccess: 'denied', granted: new Set() });
+  const app = launch(phone);
+  app.native.RNDocumentPicker.pick.mockResolvedValue([found('content://card/1')]);
+  app.native.NativeHearthroll.sendRange = async () => ({ status: 204 });
+
+  expect(await app.platform.picker.pick()).toMatchObject([{ ref: handle }]);
+  expect(await send(app, handle)).toEqual({ status: 204 });
+  expect(phone.granted.size).toBe(0);
 });
