@@ -15,6 +15,7 @@ export const REPO_ROOT = join(import.meta.dirname, '../../..');
 /** The most that a file or folder takes on a disk beyond its bytes. */
 const BLOCK_BYTES = 4096;
 const DEPLOY_FOLDER = 'services/device/deploy';
+const NOTICES = ['LICENSE', 'THIRD-PARTY-NOTICES.md'];
 
 /** Writes `paths` of `folder` to `file`, and describes it for the manifest. */
 export async function pack(
@@ -49,7 +50,7 @@ export async function packServer(cpu: string, file: string): Promise<Archive> {
     const manifests = Object.keys((JSON.parse(lock) as { packages: object }).packages)
       .filter((path) => !path.includes('node_modules'))
       .map((path) => join(path, 'package.json'));
-    for (const path of ['package-lock.json', '.npmrc', 'LICENSE', DEPLOY_FOLDER, ...manifests]) {
+    for (const path of ['package-lock.json', '.npmrc', ...NOTICES, DEPLOY_FOLDER, ...manifests]) {
       await cp(join(REPO_ROOT, path), join(stage, path), { recursive: true });
     }
     await execa({ cwd: stage })`npm ci --workspace @hearthroll/device --omit dev
@@ -63,7 +64,7 @@ export async function packServer(cpu: string, file: string): Promise<Archive> {
     );
     return await pack(
       stage,
-      ['LICENSE', DEPLOY_FOLDER, SERVER_FOLDER, ...libraries],
+      [...NOTICES, DEPLOY_FOLDER, SERVER_FOLDER, ...libraries],
       file,
       (path) => isUnusedModelFile(path, cpu),
     );
