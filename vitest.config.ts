@@ -4,8 +4,9 @@ import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config
 import './dev/stack-info.ts';
 
 export const shared = {
-  // The device's worker threads and processes are TypeScript too, and inherit this.
-  execArgv: ['--import', 'tsx'],
+  // Has the device start the workers that this setup builds.
+  execArgv: ['--conditions', 'hearthroll-test'],
+  globalSetup: ['dev/testing/global-setup.ts'],
   env: { METADATA_SERVER_DETECTION: 'none', ORT_DISABLE_TELEMETRY: '1', TZ: 'UTC' },
   testTimeout: 300_000,
   hookTimeout: 240_000,
