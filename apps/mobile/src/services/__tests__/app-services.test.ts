@@ -128,9 +128,12 @@ test('a start that fails is reported, and can be tried again', async () => {
 });
 
 describe('while the screens are up', () => {
+  let stopLive;
+  afterEach(() => stopLive());
+
   async function launchLive() {
     const app = launch();
-    keepAccountLive(app.platform);
+    stopLive = keepAccountLive(app.platform);
     return { ...app, ...(await app.ready()) };
   }
 
@@ -146,10 +149,10 @@ describe('while the screens are up', () => {
 
   test('a change of network and a return to the app each check the link', async () => {
     const { platform, session } = await launchLive();
-    const onAppState = AppState.addEventListener.mock.lastCall[1];
-    platform.network.onChange.mock.lastCall[0]('cellular');
-    onAppState('background');
-    onAppState('active');
+    for (const [listener] of platform.network.onChange.mock.calls) listener('cellular');
+    for (const state of ['background', 'active']) {
+      for (const [, listener] of AppState.addEventListener.mock.calls) listener(state);
+    }
     expect(session.reconnect).toHaveBeenCalledTimes(2);
   });
 
