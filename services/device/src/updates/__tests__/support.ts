@@ -11,7 +11,7 @@ export const migration = (sql) => ({
 });
 /** It changes rows that the journal follows, and leaves a schema that the old version cannot use. */
 export const HARMFUL_MIGRATION = migration(
-  'update assets set favourite = true; alter table timeline_days rename to lost',
+  'update assets set favourite = true; alter table timeline_days rename day to lost',
 );
 /** It listens, but never tells the launcher. */
 export const NEVER_UP = { 'device.ts': (source) => source.replace('trial.reportUp();', '') };
