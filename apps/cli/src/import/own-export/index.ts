@@ -3,7 +3,6 @@ import { access, constants } from 'node:fs/promises';
 import type { MediaStore } from '@hearthroll/client';
 import { sortBy } from 'es-toolkit';
 import type { CommandContext } from '../../context';
-import { ridingOutDrops } from '../../patience';
 import { systemPath } from '../../platform/paths';
 import type { ShowProgress } from '../../progress';
 import { DELETED, type Report } from '../report';
