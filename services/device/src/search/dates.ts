@@ -13,7 +13,7 @@ interface DateParts {
   day?: number;
 }
 
-const facetsOf = (parts: DateParts) =>
+export const facetsOf = (parts: DateParts) =>
   Object.entries(parts).flatMap(([unit, value]) => (value === undefined ? [] : `${unit}/${value}`));
 
 export function dateFacets(isoDay: string, lat: number | null): string[] {

@@ -6,11 +6,14 @@ import { anyOf } from '../assets/writes';
 import type { KeyHolder } from '../context';
 import type { Database } from '../database/tables';
 import type { AccountKey } from '../vault/account-key';
+import { facetsOf } from './dates';
 import { termOf } from './terms';
 import type { Clause } from './topic';
 
 /** A page is first looked for among this many of the next entries for each one that it holds. */
 const NEARBY_ENTRIES_PER_RESULT = 15;
+/** With this many matches, sorting them all is slower than asking for one year after another. */
+const MANY_MATCHES = 2000;
 /** Suggestions are checked against at most this many of the results so far. */
 const SAMPLE_SIZE = 2000;
 
@@ -71,7 +74,10 @@ const withMatches = (
     ) found where account_id = ${accountId}
   )`;
 
-/** In timeline order. Common words fill a page from the next entries; rare ones need the indexes. */
+/**
+ * In timeline order. Common words fill a page from the next entries, and rare ones need the
+ * indexes. A word that was common only long ago is sought there year by year.
+ */
 export async function findMatches(
   db: Database,
   holder: KeyHolder,
@@ -90,11 +96,33 @@ export async function findMatches(
     ${NEWEST_FIRST} limit ${limit}`.execute(db);
   if (nearby.length === limit) return nearby;
 
-  const { rows } = await sql<PagePosition>`
-    ${withMatches(holder, clauses, sql`day, taken_at`)}
-    select id, day, taken_at as at from matches where ${isAhead} ${NEWEST_FIRST} limit ${limit}
-  `.execute(db);
-  return rows;
+  const byIndex = (tests: Clause[], among: number | null) =>
+    sql<PagePosition & { count: number }>`
+      ${withMatches(holder, tests, sql`day, taken_at`)}
+      select id, day, taken_at as at, count(*) over ()
+      from (select * from matches where ${isAhead} limit ${among}) ahead
+      ${NEWEST_FIRST} limit ${limit}`.execute(db);
+  const { rows } = await byIndex(clauses, MANY_MATCHES);
+  if (rows[0]?.count !== MANY_MATCHES) return rows;
+
+  const found = [];
+  for await (const year of yearsAhead(db, holder.accountId, isAhead)) {
+    found.push(...(await byIndex([...clauses, [{ facets: facetsOf({ year }) }]], null)).rows);
+    if (found.length >= limit) break;
+  }
+  return found.slice(0, limit);
+}
+
+/** Those that have entries, newest first. */
+async function* yearsAhead(db: Database, accountId: string, isAhead: RawBuilder<unknown>) {
+  for (let isNext = isAhead; ;) {
+    const { rows } = await sql<{ year: number }>`
+      select extract(year from day)::integer as year from search_entries
+      where account_id = ${accountId} and ${isNext} ${NEWEST_FIRST} limit 1`.execute(db);
+    if (!rows[0]) return;
+    yield rows[0].year;
+    isNext = sql`day < make_date(${rows[0].year}, 1, 1)`;
+  }
 }
 
 /** Those of these assets that match all the filters, but not all the clauses. */
