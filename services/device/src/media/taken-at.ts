@@ -80,10 +80,10 @@ export const timestampOf = ({ epochMs, offsetMinutes }: TakenAt): Timestamp => (
 });
 
 export function formatTakenAt({ epochMs, offsetMinutes }: TakenAt): string {
-  const zone = FixedOffsetZone.instance(offsetMinutes);
-  const local = DateTime.fromMillis(epochMs, { zone }) as DateTime<true>;
+  const clock = new Date(epochMs + offsetMinutes * MINUTE_MS);
   // `Z` would say that the place's offset is not known.
-  return local.toISO({ suppressMilliseconds: true }).replace('Z', '+00:00');
+  const offset = FixedOffsetZone.instance(offsetMinutes).formatOffset(epochMs, 'short');
+  return clock.toISOString().replace(/(\.000)?Z$/, offset);
 }
 
 const instant = (epochMs = NaN): Timestamp => ({ clockMs: Math.round(epochMs), clock: 'utc' });

@@ -1,6 +1,7 @@
 /** Dates as facets, and the ways in which people type them. */
 import { once } from 'es-toolkit';
 import { DateTime, type DurationLike, Info } from 'luxon';
+import type { Clause } from './topic';
 import { SPACED_LETTER } from './words';
 
 export const SEASONS = ['winter', 'spring', 'summer', 'autumn'] as const;
@@ -15,6 +16,9 @@ interface DateParts {
 
 export const facetsOf = (parts: DateParts) =>
   Object.entries(parts).flatMap(([unit, value]) => (value === undefined ? [] : `${unit}/${value}`));
+
+export const namesYears = (clause: Clause) =>
+  clause.some((meaning) => 'facets' in meaning && meaning.facets[0]?.startsWith('year/'));
 
 export function dateFacets(isoDay: string, lat: number | null): string[] {
   const [year, month = 1, day] = isoDay.split('-').map(Number);

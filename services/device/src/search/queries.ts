@@ -6,7 +6,7 @@ import { anyOf } from '../assets/writes';
 import type { KeyHolder } from '../context';
 import type { Database } from '../database/tables';
 import type { AccountKey } from '../vault/account-key';
-import { facetsOf } from './dates';
+import { facetsOf, namesYears } from './dates';
 import { termOf } from './terms';
 import type { Clause } from './topic';
 
@@ -102,8 +102,9 @@ export async function findMatches(
       select id, day, taken_at as at, count(*) over ()
       from (select * from matches where ${isAhead} limit ${among}) ahead
       ${NEWEST_FIRST} limit ${limit}`.execute(db);
-  const { rows } = await byIndex(clauses, MANY_MATCHES);
-  if (rows[0]?.count !== MANY_MATCHES) return rows;
+  const among = clauses.some(namesYears) ? null : MANY_MATCHES;
+  const { rows } = await byIndex(clauses, among);
+  if (rows[0]?.count !== among) return rows;
 
   const found = [];
   for await (const year of yearsAhead(db, holder.accountId, isAhead)) {
