@@ -23,9 +23,12 @@ const NEWEST_FIRST = sql`order by day desc, taken_at desc, id desc`;
 const some = (conditions: Condition[]) =>
   sql<boolean>`(${sql.join([sql`false`, ...conditions], sql` or `)})`;
 
+const termsOf = (key: AccountKey, texts: string[]) =>
+  sql`${texts.map((text) => termOf(key, text))}::bigint[]`;
+
 function passes(key: AccountKey, clause: Clause): Condition {
   const holds = (column: 'facets' | 'words', sets: string[][]) => {
-    const terms = (texts: string[]) => sql`${texts.map((text) => termOf(key, text))}::bigint[]`;
+    const terms = (texts: string[]) => termsOf(key, texts);
     const [singles, several] = partition(sets, (set) => set.length === 1);
     return [
       ...(singles.length > 0 ? [sql<boolean>`${sql.ref(column)} && ${terms(singles.flat())}`] : []),
@@ -55,7 +58,14 @@ function passesAllByIndex(key: AccountKey, clauses: Clause[]): Condition {
   if (clauses.length < 2) return passesAll(key, clauses);
   const byFacets = clauses.map((clause) => clause.filter((meaning) => 'facets' in meaning));
   const anyWord = clauses.flat().filter((meaning) => 'words' in meaning);
-  return some([passesAll(key, byFacets), passesAll(key, [anyWord, ...clauses])]);
+  // A test that is worded alike on both sides would be taken out of them, and scanned for alone.
+  const [certain, open] = partition(byFacets, (clause) => clause.length === 1);
+  const facets = certain.flat().flatMap((meaning) => meaning.facets);
+  const hasThem = facets.length > 0 ? sql`facets @> ${termsOf(key, facets)}` : sql`true`;
+  return some([
+    sql`(${hasThem} and ${passesAll(key, open)})`,
+    passesAll(key, [anyWord, ...clauses]),
+  ]);
 }
 
 /**
