@@ -4,6 +4,7 @@ import { Encryption } from '../files/encryption';
 import type { Plaintext } from '../files/runs';
 import type { AccountKey } from '../vault/account-key';
 import type { FileKey } from '../vault/file-key';
+import { chunkCountOf } from '../vault/payload';
 
 /** An age file of a known size that is being written to both disks, by one writer. */
 export class IncomingFile extends Encryption {
@@ -28,7 +29,7 @@ export class IncomingFile extends Encryption {
    * be moved before it is acknowledged.
    */
   async append(mirror: Mirror, path: string, plain: Plaintext): Promise<void> {
-    const start = this.offset === 0 ? 0 : this.fileKey.positionAfter(this.offset);
+    const start = this.offset === 0 ? 0 : this.fileKey.positionOfChunk(chunkCountOf(this.offset));
     const isWhole = () => this.offset === this.size;
     await appendToMirror(mirror, path, start, this.batches(plain, this.size), isWhole);
   }

@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 import type { PictureName } from '../disks/paths';
 import { ageHeader } from './age-header';
 import { decrypt, deriveKey, seal, unseal } from './cipher';
-import { chunkNonce, STORED_CHUNK_BYTES, storedLength } from './payload';
+import { chunkNonce, STORED_CHUNK_BYTES } from './payload';
 
 export const PAYLOAD_SALT_BYTES = 16;
 const SECRET_BYTES = 16;
@@ -63,11 +63,6 @@ export class FileKey {
 
   positionOfChunk(index: number): number {
     return this.payloadStart + index * STORED_CHUNK_BYTES;
-  }
-
-  /** Where the chunks of so many bytes of plaintext end. */
-  positionAfter(length: number): number {
-    return this.payloadStart + storedLength(length);
   }
 
   decryptChunk(index: number, fileSize: number, stored: Buffer): Buffer {
