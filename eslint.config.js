@@ -55,6 +55,12 @@ const NO_COLOURS = {
   message: 'Take colours from the design tokens.',
 };
 
+const MODULE_MOCKS = ['mock', 'doMock'].map((property) => ({
+  object: 'vi',
+  property,
+  message: 'Test files share their modules. Name this one *.mocked.test.ts to give it its own.',
+}));
+
 const message = 'React Native lacks this, though tests on Node have it.';
 const lacks = (object, ...properties) =>
   properties.map((property) => ({ ...(object && { object }), property, message }));
@@ -79,6 +85,11 @@ export default defineConfig(
     extends: [tseslint.configs.disableTypeChecked],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
+    files: TESTS,
+    ignores: ['**/*.{mocked,firebase}.*'],
+    rules: { 'no-restricted-properties': ['error', ...MODULE_MOCKS] },
   },
   {
     files: ['{apps,packages,services}/*/src/**'],

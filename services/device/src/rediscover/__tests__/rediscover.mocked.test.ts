@@ -1,4 +1,4 @@
-import { useSearchableHome } from '../../search/__tests__/support';
+import { useSearchableHome } from '../../search/__tests__/home.mocked';
 import { DAY_MS, EMPTY_EXIF, rememberedDays } from '@hearthroll/contracts';
 import { makeDng, makeJpeg, makePng, makeVideo } from '@hearthroll/dev/testing/media-files';
 import { range } from 'es-toolkit';

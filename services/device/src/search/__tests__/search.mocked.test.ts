@@ -1,4 +1,4 @@
-import { useSearchableHome } from './support';
+import { useSearchableHome } from './home.mocked';
 import { randomUUID } from 'node:crypto';
 import { queryOnce } from '@hearthroll/dev/database';
 import { makeDng, makeJpeg, makePng, makeVideo } from '@hearthroll/dev/testing/media-files';
