@@ -135,37 +135,38 @@ test('the scrubber reaches a far month without loading those between', async ({ 
 });
 
 test('selects by holding, dragging, tapping and by day, and scrolls at the edge', async ({
-  phone,
+  newPhone,
 }) => {
+  const phone = await newPhone({ hasTouch: true });
   const { page } = phone;
-  await openWaitingPhotos(phone, 120);
-  const moveTo = async (number: number) =>
-    page.mouse.move(...(await middleOf(synthetic(phone, number))), { steps: 10 });
+  await openWaitingPhotos(phone, 40);
+  const fingers = await fingersOn(phone);
+  const at = (number: number) => middleOf(synthetic(phone, number));
 
-  await moveTo(0);
-  await page.mouse.down();
+  await fingers.press(await at(0));
   await says(phone, '1 selected');
-  await page.mouse.up();
-  await synthetic(phone, 3).click();
+  await fingers.lift();
+  await fingers.tap(await at(3));
   await says(phone, '2 selected');
 
-  await moveTo(4);
-  await page.mouse.down();
-  await moveTo(6);
+  await fingers.press(await at(4));
+  await fingers.slide([await at(4), await at(6)]);
   await says(phone, '5 selected');
-  await moveTo(5);
-  await page.mouse.up();
+  await fingers.slide([await at(6), await at(5)]);
+  await fingers.lift();
   await says(phone, '4 selected');
 
   await page.getByRole('checkbox', { name: 'All of Saturday, June 15, 2024' }).click();
   await says(phone, '6 selected');
 
-  await moveTo(6);
-  await page.mouse.down();
+  expect(await synthetic(phone, 39).count()).toBe(0);
+  await fingers.press(await at(6));
   await says(phone, '7 selected');
-  await page.mouse.move(300, 800, { steps: 5 });
-  await says(phone, '120 selected');
-  await page.mouse.up();
+  // A browser keeps for its own scrolling any drag that does not begin sideways.
+  await fingers.slide([await at(6), await at(5)]);
+  await fingers.slide([await at(5), [300, 800]]);
+  await says(phone, '40 selected');
+  await fingers.lift();
 
   await phone.press('Stop selecting');
   await page.getByRole('tab', { name: 'Library' }).click();

@@ -3,6 +3,7 @@ import type { Locator } from 'playwright-core';
 import type { Phone } from './support';
 
 type Point = [x: number, y: number];
+type Path = [from: Point, to: Point];
 
 const MOVES = 12;
 
@@ -41,22 +42,32 @@ export async function fingersOn({ page }: Phone) {
       touchPoints: points.map(([x, y], id) => ({ x, y, id })),
     });
 
+  const press = (...points: Point[]) => send('touchStart', points);
+  const lift = () => send('touchEnd', []);
+
+  /** Moves one finger for each path, all together. */
+  async function slide(...paths: Path[]) {
+    for (const move of range(1, MOVES + 1)) {
+      const along = (from: number, to: number) => from + ((to - from) * move) / MOVES;
+      const points = paths.map(([from, to]) => [along(from[0], to[0]), along(from[1], to[1])]);
+      await send('touchMove', points);
+    }
+  }
+
   return {
-    /** Moves one finger for each path, all together. */
-    async drag(...paths: [from: Point, to: Point][]) {
-      for (const move of range(MOVES + 1)) {
-        const along = (from: number, to: number) => from + ((to - from) * move) / MOVES;
-        const points = paths.map(([from, to]) => [along(from[0], to[0]), along(from[1], to[1])]);
-        await send(move === 0 ? 'touchStart' : 'touchMove', points);
-      }
-      await send('touchEnd', []);
+    press,
+    slide,
+    lift,
+
+    async drag(...paths: Path[]) {
+      await press(...paths.map(([from]) => from));
+      await slide(...paths);
+      await lift();
     },
 
     /** Sent in one go, so that a busy machine cannot stretch them into a hold or two taps. */
     async tap(at: Point, times = 1) {
-      await Promise.all(
-        range(times).flatMap(() => [send('touchStart', [at]), send('touchEnd', [])]),
-      );
+      await Promise.all(range(times).flatMap(() => [press(at), lift()]));
     },
   };
 }

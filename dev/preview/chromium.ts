@@ -32,6 +32,8 @@ export function launchChromium(): Promise<Browser> {
   if (!executablePath) throw new Error('Install Chromium, or set CHROMIUM_PATH to its program.');
   return chromium.launch({
     executablePath,
+    // That puts every frame on the temporary folder's disk, which the tests keep flushing.
+    ignoreDefaultArgs: ['--disable-dev-shm-usage'],
     args: [
       '--disable-gpu',
       '--disable-quic',
