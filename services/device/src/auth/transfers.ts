@@ -6,10 +6,12 @@ import type { AuthService } from './service';
 export function cutTransfersAtSignOut(api: Api, auth: AuthService): void {
   const unfinished = new Set<FastifyReply>();
 
-  api.addHook('preParsing', async (request, reply) => {
-    if (request.routeOptions.config.admits || request.ws || reply.raw.destroyed) return;
-    unfinished.add(reply);
-    reply.raw.once('close', () => unfinished.delete(reply));
+  api.addHook('preParsing', (request, reply, _, next) => {
+    if (request.caller && !request.ws && !reply.raw.destroyed) {
+      unfinished.add(reply);
+      reply.raw.on('close', () => unfinished.delete(reply));
+    }
+    next();
   });
 
   auth.onSignOut((phoneId) => {

@@ -8,12 +8,13 @@ import pLimit from 'p-limit';
 import { findAsset } from '../assets/queries';
 import type { Caller, Context } from '../context';
 import type { Feature } from '../feature';
-import { createVersionFinder, findPartFiles } from '../files/queries';
+import { findPartFiles } from '../files/queries';
 import { openStoredFile } from '../files/stored-file';
 import type { MediaProcessor, MediaSource } from '../media';
 import { notFound } from '../not-found';
 import { noPlayback, type Playback } from '../playback/service';
 import type { ProcessingService } from '../processing/service';
+import { createVersionFinder } from './queries';
 
 export type Download =
   | { mimeType: string; bytes: Uint8Array }

@@ -1,7 +1,5 @@
 import type { UploadMetadata } from '@hearthroll/contracts';
-import DataLoader from 'dataloader';
 import { type Insertable, sql } from 'kysely';
-import { anyOf } from '../assets/writes';
 import type { KeyHolder } from '../context';
 import { PREPARED } from '../database/prepared';
 import type { Database, Tables } from '../database/tables';
@@ -98,7 +96,7 @@ export async function findPurgedHashes(db: Database, accountId: string, hashKeys
 }
 
 /** The file that holds a version's bytes, with the state of its pictures. */
-function versionFiles(db: Database) {
+export function versionFiles(db: Database) {
   return db
     .selectFrom('asset_versions as version')
     .innerJoin('files', 'files.id', 'version.file_id')
@@ -120,25 +118,6 @@ export async function findVersionFile(db: Database, accountId: string, versionId
     .where('version.account_id', '=', accountId)
     .modifyEnd(PREPARED)
     .executeTakeFirst();
-}
-
-/** The same, for a grid's many pictures: those asked for together cost one statement. */
-export function createVersionFinder(db: Database) {
-  const loader = new DataLoader(
-    async (ids: readonly string[]) => {
-      const rows = await versionFiles(db)
-        .where('version.id', '=', anyOf([...ids]))
-        .modifyEnd(PREPARED)
-        .execute();
-      const byId = new Map(rows.map((row) => [row.version_id, row]));
-      return ids.map((id) => byId.get(id));
-    },
-    { cache: false, batchScheduleFn: (send) => setImmediate(send) },
-  );
-  return async (accountId: string, versionId: string) => {
-    const row = await loader.load(versionId);
-    return row?.account_id === accountId ? row : undefined;
-  };
 }
 
 /** An asset's files, each with the part that names it. */

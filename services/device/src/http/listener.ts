@@ -65,7 +65,6 @@ export async function listen(
   app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => notFound('route'));
-  app.addHook('onRequest', async (_, reply) => void reply.headers(PRIVATE_HEADERS));
 
   await app.register(swagger, OPENAPI_OPTIONS);
   await app.register(websocket, { options: { maxPayload: MAX_SOCKET_MESSAGE_BYTES } });
@@ -73,8 +72,10 @@ export async function listen(
   const homeSockets = new WeakSet<Socket>();
   app.server.prependListener('secureConnection', (socket) => homeSockets.add(socket));
   app.decorateRequest('atHome', false);
-  app.addHook('onRequest', async (request) => {
+  app.addHook('onRequest', (request, reply, next) => {
     request.atHome = homeSockets.has(request.socket);
+    reply.headers(PRIVATE_HEADERS);
+    next();
   });
 
   const fromBrowsers = new WeakSet<IncomingMessage>();

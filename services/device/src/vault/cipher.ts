@@ -7,7 +7,7 @@ export const NONCE_BYTES = 12;
 export const TAG_BYTES = 16;
 const NO_CONTEXT = '';
 
-/** Each thumbnail that is served needs one, and Node's own HKDF takes twice as long. */
+/** Each request with a grant's token needs two, and Node's own HKDF takes twice as long. */
 export function deriveKey(secret: Uint8Array | string, label: string, salt = Buffer.alloc(0)) {
   return Buffer.from(hkdf(sha256, Buffer.from(secret), salt, Buffer.from(label), 32));
 }

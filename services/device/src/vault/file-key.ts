@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { hash, randomBytes } from 'node:crypto';
 import type { PictureName } from '../disks/paths';
 import { ageHeader } from './age-header';
 import { decrypt, deriveKey, seal, unseal } from './cipher';
@@ -81,7 +81,8 @@ export class FileKey {
     return (this.#derivedPayloadKey ??= deriveKey(this.#secret, 'payload', this.#salt));
   }
 
+  /** The secret is random and of one length, so a single hash does what HKDF's four would. */
   #pictureKey(name: PictureName): Buffer {
-    return deriveKey(this.#secret, `hearthroll/${name}`);
+    return hash('sha256', `hearthroll/${name}/${this.#secret.toString('hex')}`, 'buffer');
   }
 }
