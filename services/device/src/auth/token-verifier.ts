@@ -13,8 +13,9 @@ const GOOGLE_KEYS_URL =
   'https://www.googleapis.com/service_accounts/v1/jwk/securetoken@system.gserviceaccount.com';
 const CLOCK_TOLERANCE_SECONDS = 60;
 const KEYS_MAX_AGE_MS = 60 * 60_000;
+const MAX_KEPT_TOKENS = 200;
 
-const claimsSchema = z.object({ sub: accountIdSchema, deviceId: z.string() });
+const claimsSchema = z.object({ sub: accountIdSchema, deviceId: z.string(), exp: z.number() });
 
 /** Rejects with `TOKEN_INVALID`, `TOKEN_EXPIRED` or `TOKEN_CHECK_UNAVAILABLE`. */
 export type TokenVerifier = (token: string) => Promise<{ uid: string; deviceId: string }>;
@@ -33,9 +34,21 @@ export function createClaimsVerifier(projectId: string, decode: Decode): TokenVe
     requiredClaims: ['exp', 'iat'],
     clockTolerance: CLOCK_TOLERANCE_SECONDS,
   };
+  /** Away from home every call is checked, so a token's claims are kept until it expires. */
+  const kept = new Map<string, z.infer<typeof claimsSchema>>();
+
+  async function claimsOf(token: string) {
+    const known = kept.get(token);
+    if (known && Date.now() < known.exp * 1000) return known;
+    const claims = claimsSchema.parse(await decode(token, expected));
+    if (kept.size >= MAX_KEPT_TOKENS) kept.clear();
+    kept.set(token, claims);
+    return claims;
+  }
+
   return async (token) => {
     try {
-      const { sub, deviceId } = claimsSchema.parse(await decode(token, expected));
+      const { sub, deviceId } = await claimsOf(token);
       return { uid: sub, deviceId };
     } catch (error) {
       if (error instanceof HearthrollError) throw error;

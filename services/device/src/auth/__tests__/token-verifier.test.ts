@@ -1,5 +1,5 @@
 import { createLocalJWKSet, exportJWK, generateKeyPair, SignJWT, UnsecuredJWT } from 'jose';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { createFirebaseVerifier } from '../token-verifier';
 
 const [google, stranger] = await Promise.all([generateKeyPair('RS256'), generateKeyPair('RS256')]);
@@ -47,4 +47,16 @@ test('an expired token, and keys that are out of reach, are told apart from a ba
     Promise.reject(new TypeError('fetch failed')),
   );
   await expect(offline(await sign())).rejects.toMatchObject({ code: 'TOKEN_CHECK_UNAVAILABLE' });
+});
+
+test('a signature is checked once, and the token still expires', async () => {
+  const keyFor = vi.fn(keys);
+  const remembering = createFirebaseVerifier('demo-home', keyFor);
+  const token = await sign();
+  expect(await remembering(token)).toEqual(await remembering(token));
+  expect(keyFor).toHaveBeenCalledOnce();
+
+  onTestFinished(() => void vi.useRealTimers());
+  vi.setSystemTime((claims.exp + 120) * 1000);
+  await expect(remembering(token)).rejects.toMatchObject({ code: 'TOKEN_EXPIRED' });
 });
