@@ -1,4 +1,4 @@
-import type { PartRole, Timeline } from '@hearthroll/contracts';
+import type { PartRole } from '@hearthroll/contracts';
 import { type Expression, type InferResult, sql, type SqlBool } from 'kysely';
 import { PREPARED } from '../database/prepared';
 import type { Database } from '../database/tables';
@@ -96,21 +96,25 @@ export function deletedPage(db: Database, accountId: string, { after, limit }: P
     .execute();
 }
 
-/** One statement, so that a client can build on the days with deltas from that change. */
+/**
+ * One statement, so that a client can build on the days with deltas from that change. `days` is
+ * the text of a JSON array.
+ */
 export function timelineDays(db: Database, accountId: string, since?: number) {
-  const days = db.selectFrom('timeline_days').where('account_id', '=', accountId);
+  const days = sql`timeline_days where account_id = ${accountId}`;
   const isWanted = since === undefined ? sql`count > 0` : sql`change > ${since}`;
   return db
-    .selectFrom(days.select(['day', 'count', 'change']).as('days'))
-    .select([
+    .selectNoFrom([
       sql<number>`coalesce(
         (select change from change_counters where account_id = ${accountId}), 0
       )`.as('change'),
-      sql<Timeline['days']>`coalesce(
-        json_agg(days order by day desc) filter (where ${isWanted}), '[]'
-      )`.as('days'),
-      sql<number>`coalesce(sum(count), 0)`.as('total'),
+      sql<string>`'[' || array_to_string(array(
+        select as_json from ${days} and ${isWanted} order by day desc
+      ), ',') || ']'`.as('days'),
     ])
+    .$if(since !== undefined, (query) =>
+      query.select(sql<number>`(select coalesce(sum(count), 0) from ${days})`.as('total')),
+    )
     .executeTakeFirstOrThrow();
 }
 

@@ -24,7 +24,10 @@ export function assetRoutes(api: Api, assets: AssetService): void {
         response: { 200: timelineSchema },
       },
     },
-    ({ caller, query }) => assets.timeline(caller, query.since),
+    async ({ caller, query }, reply) => {
+      const json = await assets.timeline(caller, query.since);
+      return reply.type('application/json').send(json as never);
+    },
   );
 
   api.get(

@@ -1,11 +1,4 @@
-import {
-  type Asset,
-  type AssetQuery,
-  type Delta,
-  type DeltaQuery,
-  followTimeline,
-  type Timeline,
-} from '@hearthroll/contracts';
+import type { Asset, AssetQuery, Delta, DeltaQuery } from '@hearthroll/contracts';
 import type { Caller, Context } from '../context';
 import type { Database } from '../database/tables';
 import { notFound } from '../not-found';
@@ -34,13 +27,6 @@ export function changeAssets(
 
 export function createAssetService(context: Context) {
   const { db, catalog } = context;
-  /** By key, so that they go when it does. */
-  const timelines = new WeakMap<Caller['key'], () => Promise<Timeline>>();
-
-  async function readTimeline(accountId: string, since?: number): Promise<Timeline> {
-    const { total, ...found } = await queries.timelineDays(db, accountId, since);
-    return { epoch: catalog.epoch, ...found, ...(since !== undefined && { total }) };
-  }
 
   return {
     list: (caller: Caller, query: AssetQuery) => listAssets(db, caller, query),
@@ -50,11 +36,10 @@ export function createAssetService(context: Context) {
       return toAsset(key, (await queries.findAsset(db, accountId, assetId)) ?? notFound('asset'));
     },
 
-    timeline({ accountId, key }: Caller, since?: number): Promise<Timeline> {
-      if (since !== undefined) return readTimeline(accountId, since);
-      const whole = timelines.get(key) ?? followTimeline((last) => readTimeline(accountId, last));
-      timelines.set(key, whole);
-      return whole();
+    /** As JSON. To parse thousands of days and write them again would take longer than to find them. */
+    async timeline({ accountId }: Caller, since?: number): Promise<string> {
+      const { days, ...rest } = await queries.timelineDays(db, accountId, since);
+      return `${JSON.stringify({ epoch: catalog.epoch, ...rest }).slice(0, -1)},"days":${days}}`;
     },
 
     async changes({ accountId, key }: Caller, { since, limit }: DeltaQuery): Promise<Delta> {

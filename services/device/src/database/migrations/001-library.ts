@@ -131,6 +131,13 @@ create table timeline_days (
   day date not null,
   count integer not null,
   change bigint not null,
+  -- The day as the API gives it. A generated column cannot cast a date to text.
+  as_json text not null generated always as (
+    '{"day":"' || lpad(extract(year from day)::text, 4, '0')
+    || '-' || lpad(extract(month from day)::text, 2, '0')
+    || '-' || lpad(extract(day from day)::text, 2, '0')
+    || '","count":' || count::text || ',"change":' || change::text || '}'
+  ) stored,
   primary key (account_id, day)
 );
 `;
