@@ -2,6 +2,7 @@ import type { PartRole } from '@hearthroll/contracts';
 import { type Expression, type InferResult, sql, type SqlBool } from 'kysely';
 import { PREPARED } from '../database/prepared';
 import type { Database } from '../database/tables';
+import { SHOWS_LESS } from '../edits/kept-back';
 import { anyOf } from './writes';
 
 interface PartRow {
@@ -188,7 +189,7 @@ export async function findLoneHolders(db: Database, fileId: string, hostId: stri
     select assets.id, favourite, folder_id, assets.sealed
     from asset_parts join assets on assets.id = asset_id
     where file_id = ${fileId} and deleted_at is null
-      and (select count(*) from asset_parts where asset_id = assets.id) = 1
+      and (select count(*) from asset_parts where asset_id = assets.id) = 1 and not ${SHOWS_LESS}
       and ${mayJoin(sql.ref('assets.folder_id'), hostId)}
       and (select deleted_at is null from assets where id = ${hostId})`.execute(db);
   return rows;

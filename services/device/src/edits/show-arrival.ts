@@ -1,14 +1,14 @@
 import { sql } from 'kysely';
 import type { Database } from '../database/tables';
+import { SHOWS_LESS } from './kept-back';
 
 /**
- * Makes a version that a backup or an import has brought current, inside `catalog.commit`. A crop
- * or trim goes on showing instead, or links would give what it took away with nobody asking.
+ * Makes a version that a backup or an import has brought current, inside `catalog.commit`. One that
+ * keeps something back goes on showing instead, or links would give that with nobody asking.
  */
 export async function showArrival(tx: Database, assetId: string, versionId: string) {
   await sql`
-    update assets set current_version_id = coalesce(
-      (select id from asset_versions where id = current_version_id and edit - 'rotate' <> '{}'),
-      ${versionId}
-    ) where id = ${assetId}`.execute(tx);
+    update assets
+    set current_version_id = case when ${SHOWS_LESS} then current_version_id else ${versionId} end
+    where id = ${assetId}`.execute(tx);
 }

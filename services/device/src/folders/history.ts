@@ -2,6 +2,7 @@
 import { sql, type Updateable } from 'kysely';
 import { anyOf } from '../assets/writes';
 import type { Database, Tables } from '../database/tables';
+import { SHOWS_LESS } from '../edits/kept-back';
 
 /** For an asset that has just entered a folder. */
 export async function noteArrival(tx: Database, assetId: string): Promise<void> {
@@ -54,6 +55,7 @@ export function findAssetsOfShot(tx: Database, shotKey: Buffer) {
       'current_version_id',
       'favourite',
       'assets.sealed',
+      SHOWS_LESS.as('shows_less'),
     ])
     .select(({ fn }) => [fn.max('turn').as('last_turn'), fn.max('millisecond').as('millisecond')])
     .where('shot_key', '=', shotKey)

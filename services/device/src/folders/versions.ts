@@ -59,7 +59,8 @@ function ofOneFrame<Frame extends Pick<Shot, 'millisecond'>>(frames: Frame[], sh
 
 /**
  * Makes one asset of all in a folder that have the same name and shot. The first to arrive lives
- * on and the last to arrive shows, whichever was read first. Resolves to the asset that lives on.
+ * on and the last to arrive shows, whichever was read first. A later one that keeps something back
+ * stays apart. Resolves to the asset that holds this one's file from now on.
  */
 export async function joinVersions(
   tx: Database,
@@ -81,10 +82,10 @@ export async function joinVersions(
   });
   if (!hasArrived || asset.deleted_at) return assetId;
 
-  const all = ofOneFrame(await history.findAssetsOfShot(tx, shotKey), shot);
-  const [first, ...later] = all;
-  const last = maxBy(all, (each) => each.last_turn);
-  if (!first || !last || later.length === 0) return assetId;
+  const [first, ...others] = ofOneFrame(await history.findAssetsOfShot(tx, shotKey), shot);
+  const later = others.filter((each) => !each.shows_less);
+  if (!first || later.length === 0) return assetId;
+  const last = maxBy([first, ...later], (each) => each.last_turn);
 
   for (const { id } of later) {
     const unread = await history.moveHistory(tx, id, first.id);
@@ -95,5 +96,5 @@ export async function joinVersions(
   await makeOriginal(tx, holder, first.id, shown ?? notFound('version'));
   await showArrival(tx, first.id, last.current_version_id);
   await dropVersions(tx, accountId, await history.findSurplus(tx, folderId, [first.id]));
-  return first.id;
+  return later.some(({ id }) => id === assetId) ? first.id : assetId;
 }

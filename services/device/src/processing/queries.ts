@@ -2,6 +2,7 @@ import { type Insertable, sql } from 'kysely';
 import { mayJoin } from '../assets/queries';
 import { PREPARED } from '../database/prepared';
 import type { Database, Tables } from '../database/tables';
+import { SHOWS_LESS } from '../edits/kept-back';
 
 const pendingVersions = (db: Database, accountId: string) =>
   db
@@ -43,7 +44,7 @@ interface Pair {
 export async function findPair(tx: Database, accountId: string, clueKey: Buffer) {
   const { rows } = await sql<Pair>`
     with clues as materialized (
-      select asset_id, folder_id, role,
+      select asset_id, folder_id, role, ${SHOWS_LESS} as shows_less,
         array(select role from asset_parts where asset_id = assets.id) as parts
       from pairing_clues join assets on assets.id = asset_id
       where clue_key = ${clueKey} and assets.account_id = ${accountId} and deleted_at is null
@@ -51,7 +52,7 @@ export async function findPair(tx: Database, accountId: string, clueKey: Buffer)
     select host.asset_id as host_id, companion.asset_id as companion_id, companion.role
     from clues host, clues companion
     where host.role = 'original' and companion.role <> all (host.parts)
-      and cardinality(companion.parts) = 1
+      and cardinality(companion.parts) = 1 and not companion.shows_less
       and ${mayJoin(sql.ref('companion.folder_id'), sql.ref('host.asset_id'))}
     order by host.folder_id is distinct from companion.folder_id
     limit 1 ${PREPARED}`.execute(tx);

@@ -2,6 +2,7 @@
 import { sql } from 'kysely';
 import { CATALOGUED_TABLES } from '../catalog/tables';
 import type { Database } from '../database/tables';
+import { keepsBack } from '../edits/kept-back';
 import type { Load } from './load';
 
 const buried = (kind: string) => /* sql */ `
@@ -64,6 +65,28 @@ const DROP_EMPTY_ASSETS = /* sql */ `
   delete from assets
   where not exists (select from asset_parts where asset_id = assets.id and role = 'original')`;
 
+/**
+ * An asset's row may be from a disk that never heard of its crop, trim or removed location, which
+ * then shows again. Where nothing is sure to keep as much back, the asset leaves its grants.
+ */
+const KEEP_BACK = /* sql */ `
+  update assets set current_version_id = edited.id
+  from (
+    select distinct on (asset_id) id, asset_id from asset_versions version
+    where ${keepsBack('version')} order by asset_id, created_at desc
+  ) edited
+  where edited.asset_id = assets.id and not exists (
+    select from asset_versions shown where id = current_version_id and ${keepsBack('shown')}
+  );
+
+  delete from grant_items
+  using assets left join asset_versions shown on shown.id = current_version_id
+  where assets.id = grant_items.asset_id and current_version_id <> original_version_id
+    and (shown.id is null or exists (
+      select from asset_versions other
+      where other.asset_id = assets.id and not shown.edit @> (other.edit - 'rotate')
+    ));`;
+
 /** A version is read anew from its file, and a file that no asset holds is adopted later. */
 const COMPLETE_ASSETS = /* sql */ `
   insert into asset_versions (id, account_id, asset_id, file_id, created_at)
@@ -106,6 +129,7 @@ export async function mend(tx: Database, load: Load): Promise<void> {
   await run(JOIN_TWINS);
   await load.prune();
   if ((await run(DROP_EMPTY_ASSETS)).numAffectedRows) await load.prune();
+  await run(KEEP_BACK);
   await run(COMPLETE_ASSETS);
   await run(COUNT);
 }
