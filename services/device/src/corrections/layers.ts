@@ -5,7 +5,7 @@ import {
   HearthrollError,
   LATEST_YEAR,
 } from '@hearthroll/contracts';
-import { difference, isUndefined, omit, omitBy, union } from 'es-toolkit';
+import { difference, isUndefined, omit, omitBy, union, uniqBy } from 'es-toolkit';
 import { inZone, isPlausible, parseZone, timestampOf } from '../media/taken-at';
 import { parseTimestamp, type Timestamp } from '../media/timestamp';
 import type { NamedPoint } from '../places/place';
@@ -16,8 +16,16 @@ interface Layer {
   caption?: string;
 }
 
-/** `favourite` says that the mark has been set once, whatever became of it. */
-type SidecarLayer = Layer & Pick<Correction, 'overrules'> & { favourite?: true };
+type Overruling = Required<Pick<Layer, 'takenAt' | 'place'>>;
+
+interface SidecarLayer extends Layer, Pick<Correction, 'overrules'> {
+  /** Says that the mark has been set once, whatever became of it. */
+  favourite?: true;
+  /** What overruled before. It counts again if all that came later only repeats the file. */
+  earlier?: { [Field in keyof Overruling]: Overruling[Field][] };
+}
+
+const MAX_EARLIER_VALUES = 8;
 
 export interface Corrections {
   user?: Layer;
@@ -52,14 +60,29 @@ export function withUserChange(before: Corrections, change: Change): Corrections
   return { ...before, user: { ...omit(before.user ?? {}, reset), ...given } };
 }
 
+/** The values with which sidecars have overruled the file, the latest first. */
+export function overrulingValues<Field extends keyof Overruling>(
+  field: Field,
+  sidecar: SidecarLayer = {},
+): Overruling[Field][] {
+  if (!sidecar.overrules?.includes(field)) return [];
+  return [sidecar[field], ...(sidecar.earlier?.[field] ?? [])] as Overruling[Field][];
+}
+
 /** The upper one's values win, except that a guess never replaces a value that overrules. */
 function overlaid(lower: SidecarLayer = {}, upper: SidecarLayer = {}): SidecarLayer {
   const [below, above] = [lower.overrules ?? [], upper.overrules ?? []];
   const overrules = union(below, above);
+  function replaced<Field extends keyof Overruling>(field: Field) {
+    const values = [...overrulingValues(field, upper), ...overrulingValues(field, lower)];
+    return uniqBy(values, (value) => JSON.stringify(value)).slice(1, 1 + MAX_EARLIER_VALUES);
+  }
+  const earlier = { takenAt: replaced('takenAt'), place: replaced('place') };
   return {
     ...lower,
     ...omit(upper, difference(below, above)),
     overrules: overrules.length > 0 ? overrules : undefined,
+    earlier: earlier.takenAt.length + earlier.place.length > 0 ? earlier : undefined,
   };
 }
 

@@ -8,15 +8,18 @@ import type { TakenAt } from '../media';
 import { firstZoneOf, formatTakenAt, inZone } from '../media/taken-at';
 import { hasPoint } from '../places/place';
 import type { SealedRows } from '../vault/sealed-rows';
+import { overrulingValues } from './layers';
 import { restatesPoint, restatesTime } from './restating';
 
 type Details = SealedRows['assets'];
 
 function uncorrectedPlace({ lat, lon, placeName = null, corrections }: Details) {
   const inFile = { lat, lon, placeName };
-  const { place = null, overrules } = corrections?.sidecar ?? {};
-  if (!hasPoint(inFile)) return place;
-  return overrules?.includes('place') && !(place && restatesPoint(place, inFile)) ? place : inFile;
+  if (!hasPoint(inFile)) return corrections?.sidecar?.place ?? null;
+  const [place = inFile] = overrulingValues('place', corrections?.sidecar).filter(
+    (each) => !each || !restatesPoint(each, inFile),
+  );
+  return place;
 }
 
 /** A place that the user chose has no say, so that choosing one never moves the photo in time. */
@@ -32,16 +35,17 @@ function zoneOf(details: Details) {
 }
 
 function uncorrectedTakenAt(details: Details): TakenAt | undefined {
-  const { dating, corrections } = details;
-  const { takenAt, overrules } = corrections?.sidecar ?? {};
-  const mayOverrule = takenAt && dating?.isInFile && overrules?.includes('takenAt');
-  if (mayOverrule && !restatesTime(takenAt, dating.time)) {
+  const { dating, corrections: { sidecar } = {} } = details;
+  const takenAt =
+    dating?.isInFile &&
+    overrulingValues('takenAt', sidecar).find((each) => !restatesTime(each, dating.time));
+  if (takenAt) {
     // The file's offset was that of another day, or of the place where it was scanned.
     const place = uncorrectedPlace(details);
     const placeZone = place && zoneAt(place.lat, place.lon);
     return inZone(takenAt, firstZoneOf(placeZone, dating.time, details.hints.timeZone));
   }
-  const time = dating?.isInFile ? dating.time : (takenAt ?? dating?.time);
+  const time = dating?.isInFile ? dating.time : (sidecar?.takenAt ?? dating?.time);
   return time && inZone(time, zoneOf(details));
 }
 

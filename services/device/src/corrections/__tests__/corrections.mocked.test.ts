@@ -211,6 +211,29 @@ test("a date corrected in another program outlasts pairing, and a later import's
   expect(await correct(pair, guess, 'sidecar')).toMatchObject(shown);
 });
 
+test('a later sidecar that only repeats the file leaves an earlier correction, read or not', async () => {
+  const overrules = ['takenAt', 'place'];
+  const takeout = { takenAt: '2022-05-01T09:00:00Z', place: LISBON, overrules };
+  async function importBoth(asset, place) {
+    await correct(asset, { takenAt: MINE.takenAt, place, overrules }, 'sidecar');
+    return correct(asset, takeout, 'sidecar');
+  }
+  const unread = await photo({ gps: LISBON });
+  await beforeReading(async () =>
+    importBoth({ id: (await home.api.upload(unread)).assetId }, null),
+  );
+  expect(await home.api.settled(unread)).toMatchObject({ takenAt: MINE.takenAt, lat: null });
+
+  const read = await importBoth(await home.api.add(await photo({ gps: LISBON })), TOKYO);
+  expect(read).toMatchObject({ takenAt: MINE.takenAt, ...TOKYO });
+  const { change } = await home.api.get('/timeline');
+  await correct(read, takeout, 'sidecar');
+  expect((await home.api.get(`/changes?since=${change}`)).assets).toEqual([]);
+
+  const takenAt = '1990-01-02T03:04:05+09:00';
+  expect(await correct(read, { takenAt, overrules }, 'sidecar')).toMatchObject({ takenAt });
+});
+
 test('corrections outlast an edit, a copy, a revert and a re-saved file', async () => {
   const folder = await (await home.api.post('/folders', { name: 'Z 6' })).json();
   const into = { folderId: folder.id, filename: 'DSC_9.JPG' };
