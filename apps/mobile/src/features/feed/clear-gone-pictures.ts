@@ -25,7 +25,7 @@ export function clearGonePictures({
     const saved = (await storage.getMany([HELD_KEY]))[HELD_KEY];
     const held = saved ? saved.split(' ') : [];
     const shown = friendsVersionsIn(feed.state.getState());
-    for (const versionId of difference(held, shown)) await pictures.forget(versionId);
+    await pictures.forget(difference(held, shown));
     if (!isStopped && !isEqual(held, shown)) await storage.setMany({ [HELD_KEY]: shown.join(' ') });
   }
 

@@ -1,6 +1,6 @@
 import type { MediaStore } from '@hearthroll/client';
 import type { Rendition } from '@hearthroll/contracts';
-import { mapValues, minBy } from 'es-toolkit';
+import { compact, mapValues, minBy } from 'es-toolkit';
 import type { FileCache, Unsubscribe } from '../../platform/types';
 import { accountFolder } from './cache-folders';
 import { createShelf } from './shelf';
@@ -25,6 +25,8 @@ export interface Picture {
   assetId: string;
   versionId: string;
   rendition: Rendition;
+  /** The account whose picture it is, if that is another one. */
+  ownerId?: string;
 }
 
 /** The most urgent first: the open photo, the ones beside it, then the tiles of a grid. */
@@ -41,8 +43,8 @@ export interface PictureCache {
   stepOf(picture: Picture): PictureStep;
   /** For a file that would not show, as when the system has emptied the cache. */
   replace(picture: Picture): Promise<void>;
-  /** Removes every rendition of a version that is no longer this person's to see. */
-  forget(versionId: string): Promise<void>;
+  /** Removes every picture of these versions or owners, as no longer this person's to see. */
+  forget(ids: string[]): Promise<void>;
   /** Tries what has failed again now: the device is back. */
   retry(): void;
   /** Stops every download and removes all of the account's cached files. */
@@ -64,11 +66,10 @@ interface PictureCacheOptions {
   accountId: string;
 }
 
-type Stored = Omit<Picture, 'assetId'>;
-
-const keyOf = ({ rendition, versionId }: Stored) => `${rendition}/${versionId}`;
+const keyOf = ({ rendition, versionId }: Picture) => `${rendition}/${versionId}`;
 // iOS appends ".png" to a name with no extension. Both systems tell the format by content.
-const fileNameOf = ({ versionId }: Stored) => `${encodeURIComponent(versionId)}.picture`;
+const fileNameOf = ({ versionId, ownerId }: Picture) =>
+  compact([versionId, ownerId, 'picture']).map(encodeURIComponent).join('.');
 const rankOf = ({ watchers }: Want) =>
   Math.min(...[...watchers].map(({ urgency }) => URGENCIES.indexOf(urgency)));
 
@@ -166,12 +167,6 @@ export function createPictureCache({ cache, media, accountId }: PictureCacheOpti
 
   const uriOf = (picture: Picture) => shelves[picture.rendition].peek(fileNameOf(picture));
 
-  async function replace(picture: Stored) {
-    await shelves[picture.rendition].remove(fileNameOf(picture));
-    const want = wants.get(keyOf(picture));
-    if (want) fail(want);
-  }
-
   return {
     watch(picture, urgency, onChange) {
       const want = wants.get(keyOf(picture)) ?? addWant(picture);
@@ -191,14 +186,22 @@ export function createPictureCache({ cache, media, accountId }: PictureCacheOpti
       return step === 'looking' && uriOf(picture) ? 'found' : step;
     },
 
-    replace,
+    async replace(picture) {
+      await shelves[picture.rendition].remove(fileNameOf(picture));
+      const want = wants.get(keyOf(picture));
+      if (want) fail(want);
+    },
 
-    async forget(versionId) {
-      for (const rendition of Object.keys(shelves) as Rendition[]) {
-        const want = wants.get(keyOf({ rendition, versionId }));
-        if (want) await downloads.get(want);
-        await replace({ rendition, versionId });
+    async forget(ids) {
+      if (ids.length === 0) return;
+      const gone = new Set(ids.map(encodeURIComponent));
+      const isGone = (fileName: string) => fileName.split('.').some((id) => gone.has(id));
+      const wanted = [...wants.values()].filter(({ picture }) => isGone(fileNameOf(picture)));
+      for (const want of wanted) await downloads.get(want);
+      for (const shelf of Object.values(shelves)) {
+        for (const name of (await shelf.names()).filter(isGone)) await shelf.remove(name);
       }
+      wanted.forEach(fail);
     },
 
     retry() {

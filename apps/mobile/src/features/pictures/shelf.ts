@@ -11,6 +11,7 @@ export interface Shelf {
   /** The file's URI, or null if it is not there. This counts as a use. */
   find(name: string): Promise<string | null>;
   download(name: string, from: Resource, signal: AbortSignal): Promise<string>;
+  names(): Promise<string[]>;
   remove(name: string): Promise<void>;
   /** For when the folder has been removed. */
   forgetAll(): void;
@@ -64,6 +65,8 @@ export function createShelf(cache: FileCache, folder: string, maxBytes: number):
       files.set(name, { uri, byteSize });
       return uri;
     },
+
+    names: async () => (await cache.list(folder)).map(({ name }) => name),
 
     async remove(name) {
       files.delete(name);

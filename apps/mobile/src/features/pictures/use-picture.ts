@@ -14,16 +14,19 @@ export interface Layer {
 
 /** A rendition of the asset, fetched while the component is mounted. No step: there is none. */
 export function usePicture(
-  asset: Pick<Asset, 'id' | 'currentVersionId' | 'pictureState'> | null,
+  asset:
+    | (Pick<Asset, 'id' | 'currentVersionId' | 'pictureState'> & Partial<Pick<Asset, 'accountId'>>)
+    | null,
   rendition: Rendition,
   urgency: Urgency,
 ): { step: PictureStep | null; layer: Layer | null } {
-  const { pictures } = useAccountServices();
+  const { pictures, session } = useAccountServices();
   const assetId = asset?.id;
   const versionId = asset?.pictureState === 'ready' ? asset.currentVersionId : null;
+  const ownerId = asset?.accountId === session.account.id ? undefined : asset?.accountId;
   const picture = useMemo(
-    () => (assetId && versionId ? { assetId, versionId, rendition } : null),
-    [assetId, versionId, rendition],
+    () => (assetId && versionId ? { assetId, versionId, rendition, ownerId } : null),
+    [assetId, versionId, rendition, ownerId],
   );
   const watch = useCallback(
     (onChange: () => void) => (picture ? pictures.watch(picture, urgency, onChange) : noop),
