@@ -10,6 +10,7 @@ import { feedFeature } from './feed/feature';
 import { foldersFeature } from './folders/feature';
 import { createGrants } from './grants';
 import { healthFeature } from './health/feature';
+import { importsFeature } from './imports/feature';
 import { linksFeature } from './links/feature';
 import type { MediaProcessor } from './media';
 import type { Places } from './places/service';
@@ -56,6 +57,7 @@ export function createFeatures(context: Context, library: Parts) {
     correctionsFeature(context, parts),
     albums,
     folders,
+    importsFeature(context),
     links,
     search,
     rediscover,

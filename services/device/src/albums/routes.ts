@@ -10,7 +10,6 @@ import {
   idSchema,
   MAX_ALBUM_ASSETS,
   MAX_JSON_BODY_BYTES,
-  importMarksSchema,
   newAlbumSchema,
   pageQuerySchema,
   relativeListSchema,
@@ -57,30 +56,6 @@ export function albumRoutes(api: Api, albums: AlbumService, reader: AlbumReader)
       },
     },
     ({ caller, body }, reply) => noContent(reply, albums.import(caller, body)),
-  );
-
-  api.post(
-    '/import-marks',
-    {
-      schema: {
-        summary: 'Note steps that an import has taken for stored files',
-        body: importMarksSchema,
-        response: NO_CONTENT,
-      },
-    },
-    ({ caller, body }, reply) => noContent(reply, albums.importMarks.add(caller, body.marks)),
-  );
-
-  api.post(
-    '/import-marks/lookup',
-    {
-      schema: {
-        summary: 'Find which of these steps an import has taken before',
-        body: importMarksSchema,
-        response: { 200: importMarksSchema },
-      },
-    },
-    async ({ caller, body }) => ({ marks: await albums.importMarks.find(caller, body.marks) }),
   );
 
   api.get(

@@ -11,10 +11,9 @@ import {
 import type { Caller, Context } from '../context';
 import type { Database } from '../database/tables';
 import { findFilesWithProgress } from '../files/queries';
+import { findImportedAlbumId, findMarkedFileIds, insertMarks } from '../imports/queries';
 import { notFound } from '../not-found';
 import { dropAlbumRow, type FamilyAlbums } from './family';
-import { createImportMarks } from './import-marks';
-import { findImportedAlbumId, findImportedFileIds, noteImports } from './imports';
 import { countEntries, countOwnAlbums, findHoldingRows, namesStranger } from './queries';
 import { type AlbumView, assertMaker, viewAlbum, viewOwnAlbum } from './view';
 import { addEntries, insertAlbum, removeEntries, updateAlbum } from './writes';
@@ -62,8 +61,6 @@ export function createAlbumService({ db, catalog, now }: Context, family: Family
   }
 
   return {
-    importMarks: createImportMarks({ db, catalog }),
-
     /** Resolves to its id. */
     create: (caller: Caller, { title, assetIds }: NewAlbum) =>
       catalog.commit(caller.accountId, async (tx) => {
@@ -79,7 +76,7 @@ export function createAlbumService({ db, catalog, now }: Context, family: Family
         const titleKey = key.keyedHash('import', title);
         const hashKeys = contentHashes.map((hash) => key.keyedHash('content', hash));
         const stored = await findFilesWithProgress(tx, accountId, hashKeys);
-        const before = await findImportedFileIds(
+        const before = await findMarkedFileIds(
           tx,
           titleKey,
           stored.map((file) => file.id),
@@ -95,11 +92,9 @@ export function createAlbumService({ db, catalog, now }: Context, family: Family
           id,
           fresh.map((file) => file.asset_id),
         );
-        await noteImports(
+        await insertMarks(
           tx,
-          accountId,
-          titleKey,
-          fresh.map((file) => file.id),
+          fresh.map((file) => ({ account_id: accountId, step_key: titleKey, file_id: file.id })),
         );
       }),
 

@@ -24,8 +24,13 @@ export interface AlbumTables {
     sealed: Buffer;
   };
   album_assets: { id: Generated<string>; account_id: string; album_id: string; asset_id: string };
-  /** That an import once put a file under a title. It outlasts the entry, and the album too. */
-  album_imports: { id: Generated<string>; account_id: string; title_key: Buffer; file_id: string };
+  /** That an import once took a step, such as putting a file under a title. It outlasts the result. */
+  import_marks: {
+    id: Generated<string>;
+    account_id: string;
+    step_key: Buffer;
+    file_id: string | null;
+  };
   /**
    * A person's place in a family album, the maker's too. It is the maker's row, and has the id
    * that the person's row in `albums` has or will have.

@@ -9,7 +9,7 @@ export const CATALOGUED_TABLES = [
   'asset_parts',
   'albums',
   'album_assets',
-  'album_imports',
+  'import_marks',
   'album_members',
   'folder_files',
   'grants',

@@ -243,6 +243,38 @@ test("a deleted folder's versions come back, and a crop that cannot be rendered 
   expect((await ben.session.media.listAssets()).assets).toMatchObject([{ edit: null, width: 200 }]);
 });
 
+test('a later export undoes no deletion or renaming of a camera folder or an empty album', async () => {
+  const [anna, ben] = [await user('anna'), await user('ben')];
+  for (const name of ['Deleted', 'Renamed']) {
+    const { id: folderId } = await createFolders(anna.session).create(name);
+    const shot = { takenAt: '2020-05-05 10:30:00' };
+    for (const bytes of [await makeJpeg(shot), await makeJpeg(shot)]) {
+      await upload(anna.session, bytes, 'a.jpg', { folderId });
+    }
+  }
+  await anna.albums.create('Empty');
+  const out = await folderOf();
+  await anna.run('export', out);
+  await ben.run('import', out, '--wait=previews');
+  const added = await makeJpeg();
+  for (const { session } of [anna, ben]) await upload(session, added, 'new.jpg');
+  await anna.run('export', out);
+
+  for (const { run, session, albums } of [ben, anna]) {
+    const folders = createFolders(session);
+    const idOf = async (name) => (await folders.list()).find((each) => each.name === name).id;
+    await folders.delete(await idOf('Deleted'));
+    await folders.change(await idOf('Renamed'), { name: 'Mine' });
+    await albums.delete((await albums.list())[0].id);
+    const before = await describeLibrary(session);
+    expect(await run('import', out, '--wait=previews')).toMatchObject({ exitCode: 0, stderr: '' });
+    expect(await describeLibrary(session)).toMatchObject({
+      ...before,
+      assets: before.assets.map(({ folder, versions }) => ({ folder, versions })),
+    });
+  }
+});
+
 test('the date that is guessed for a file which is still unread never overrules its own', async () => {
   const [anna, ben] = [await user('anna'), await user('ben')];
   const photo = await makeJpeg({ takenAt: '2020-05-05 10:30:00', offset: '+02:00' });

@@ -1,16 +1,32 @@
 import { createAlbums, createFolders, type Session } from '@hearthroll/client';
 import { isSameFolderName } from '@hearthroll/contracts';
-import { intersection, uniq } from 'es-toolkit';
+import { difference, intersection, uniq } from 'es-toolkit';
 import type { AlbumRecord, FolderRecord } from '../../export/manifest';
+import { made, type Steps } from './steps';
 
-/** By a record's id: the id of the camera folder of that name, which is made if there is none. */
-export async function restoreFolders(session: Session, records: FolderRecord[]) {
+/**
+ * By a record's id: the id of its camera folder, or of the one with that name. One is made if the
+ * library has never had it, so a folder that was deleted has no entry.
+ */
+export async function restoreFolders(
+  { session, steps }: { session: Session; steps: Steps },
+  records: FolderRecord[],
+  isNew: (record: FolderRecord) => boolean,
+) {
   const client = createFolders(session);
   const existing = await client.list();
   const ids = new Map<string, string>();
-  for (const { id, name, keepVersions } of records) {
-    const folder = existing.find((each) => isSameFolderName(each.name, name));
-    ids.set(id, (folder ?? (await client.create(name, keepVersions))).id);
+  for (const record of records) {
+    const { id, name, keepVersions } = record;
+    const unrelated = await steps.due(existing, (each) => made(id, each.id));
+    const folder =
+      existing.find((each) => each.id === id) ??
+      difference(existing, unrelated)[0] ??
+      existing.find((each) => isSameFolderName(each.name, name)) ??
+      (isNew(record) ? await client.create(name, keepVersions) : undefined);
+    if (!folder) continue;
+    ids.set(id, folder.id);
+    await steps.note([made(id), made(id, folder.id)]);
   }
   return ids;
 }

@@ -1,5 +1,4 @@
 import type { MediaStore } from '@hearthroll/client';
-import type { ImportMark } from '@hearthroll/contracts';
 import { difference } from 'es-toolkit';
 import type { AssetRecord } from '../../export/manifest';
 import { ridingOutDrops } from '../../patience';
@@ -18,7 +17,7 @@ export async function findDeleted(
   records: AsyncIterable<AssetRecord>,
   matches: Map<string, { id: string }>,
 ): Promise<Set<string>> {
-  const absent: { id: string; mark: ImportMark }[] = [];
+  const absent: { id: string; mark: ReturnType<typeof finished> }[] = [];
   const [held, exportedFromHere] = [new Set<string>(), new Set<string>()];
   for await (const record of records) {
     const [match, mark] = [matches.get(record.id), finished(record)];

@@ -8,6 +8,7 @@ import type { ShowProgress } from '../../progress';
 import {
   type AlbumRecord,
   type AssetRecord,
+  type FolderRecord,
   type ManifestLine,
   readManifest,
 } from '../../export/manifest';
@@ -17,8 +18,8 @@ import type { Manifest } from './contents';
 import { findDeleted } from './deleted';
 import { correctionsOf, withChangedSidecar } from './details';
 import { createSender, originalOf } from './files';
-import { matchAssets } from './matches';
-import { createSteps, finished, putInAlbum, shown, type Target } from './steps';
+import { matchAssets, readLibrary } from './matches';
+import { createSteps, finished, made, putInAlbum, shown, type Target } from './steps';
 import type { Tally } from './tally';
 import { hasVersions, showAsBefore } from './versions';
 
@@ -36,6 +37,13 @@ async function readCollections(path: string) {
   };
 }
 
+async function isExportOf(library: Map<string, unknown>, path: string): Promise<boolean> {
+  for await (const line of readManifest(path)) {
+    if (line.type === 'asset' && library.has(line.id)) return true;
+  }
+  return false;
+}
+
 /** Sends every file first, so that the device has read most by the time that their edits are due. */
 export async function restoreLibrary(
   {
@@ -49,7 +57,13 @@ export async function restoreLibrary(
   const { session } = context;
   const { media } = session;
   const { folders, albums } = await readCollections(path);
-  const folderIds = await restoreFolders(session, folders);
+  const steps = createSteps(session);
+  const library = await readLibrary(media);
+  const neverHere = (await isExportOf(library, path))
+    ? []
+    : await steps.due([...folders, ...albums], ({ id }) => made(id));
+  const isNew = (record: AlbumRecord | FolderRecord) => neverHere.includes(record);
+  const folderIds = await restoreFolders({ session, steps }, folders, isNew);
 
   async function* records(): AsyncGenerator<AssetRecord> {
     for await (const line of readManifest(path)) {
@@ -78,13 +92,12 @@ export async function restoreLibrary(
     tally.notApplied(subject, error);
   };
 
-  const matches = await matchAssets(media, records());
+  const matches = await matchAssets(library, records());
   const sender = createSender(
     context,
     tally,
     [...matches.values()].map(({ id }) => id),
   );
-  const steps = createSteps(session);
   const deletedIds = restoreDeleted
     ? new Set()
     : await findDeleted({ media, steps }, records(), matches);
@@ -143,20 +156,18 @@ export async function restoreLibrary(
   await correctDue();
 
   const restoreAlbum = await createAlbumRestorer(session, albums);
-  const newArrivals = await steps.due(arrivals, identity);
-  const isRepeat = assetCount > 0 && newArrivals.length === 0;
   async function fillOnce(album: AlbumRecord): Promise<void> {
     const idsOf = (some: Target[]) => some.map(({ assetId }) => assetId);
     const stepOf = (target: Target) => putInAlbum(target, album.id);
     const all = members.get(album.id) ?? [];
     const fresh = await steps.due(all.filter(isImported), stepOf);
-    const mayBeEmpty = !isRepeat && !filledAlbumIds.has(album.id);
+    const mayBeEmpty = isNew(album) && !filledAlbumIds.has(album.id);
     await restoreAlbum(
       { ...album, coverId: assetIds.get(album.coverId ?? '') },
       { assetIds: idsOf(all), dueIds: idsOf(fresh), mayBeEmpty },
     );
-    await steps.note(fresh.map(stepOf));
+    await steps.note([...fresh.map(stepOf), made(album.id)]);
   }
   for (const album of albums) await fillOnce(album).catch(excuse(`The album ${album.title}`));
-  await steps.note(newArrivals);
+  await steps.note(await steps.due(arrivals, identity));
 }

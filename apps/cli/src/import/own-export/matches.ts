@@ -6,7 +6,7 @@ import { walkLibrary } from '../../export/walk';
 import { originalOf } from './files';
 
 type Told = Pick<Asset, 'id' | 'takenAt'> & Partial<Pick<Asset, 'edit' | 'caption' | 'folderId'>>;
-type Match = Told & Pick<Asset, 'uncorrected'>;
+type Match = Told & Pick<Asset, 'contentHash' | 'uncorrected'>;
 
 /** What tells copies of one file apart, the surest first. A rerun may find an asset half made. */
 function marksOf({ id, folderId, edit, takenAt, caption }: Told): string[] {
@@ -14,17 +14,31 @@ function marksOf({ id, folderId, edit, takenAt, caption }: Told): string[] {
   return marks.map((mark) => JSON.stringify(mark));
 }
 
-/** By a record's id: the asset that the library already has for it. No two get the same. */
-export async function matchAssets(media: MediaStore, records: AsyncIterable<AssetRecord>) {
-  const families = new Map<string, { assets: Match[]; records: Told[] }>();
-  const told = ({ id, folderId, edit, takenAt, caption }: Told) => {
-    return { id, folderId, edit, takenAt, caption };
-  };
+const told = ({ id, folderId, edit, takenAt, caption }: Told) => {
+  return { id, folderId, edit, takenAt, caption };
+};
+
+/** By id: as much of each of the library's assets as it takes to match it. */
+export async function readLibrary(media: MediaStore): Promise<Map<string, Match>> {
+  const library = new Map<string, Match>();
   const timeline = await ridingOutDrops(media, () => media.timeline());
   for await (const asset of walkLibrary(media, timeline)) {
+    const { contentHash, uncorrected } = asset;
+    library.set(asset.id, { ...told(asset), contentHash, uncorrected });
+  }
+  return library;
+}
+
+/** By a record's id: the asset that the library already has for it. No two get the same. */
+export async function matchAssets(
+  library: Map<string, Match>,
+  records: AsyncIterable<AssetRecord>,
+) {
+  const families = new Map<string, { assets: Match[]; records: Told[] }>();
+  for (const asset of library.values()) {
     const family = families.get(asset.contentHash) ?? { assets: [], records: [] };
     families.set(asset.contentHash, family);
-    family.assets.push({ ...told(asset), uncorrected: asset.uncorrected });
+    family.assets.push(asset);
   }
   for await (const record of records) {
     families.get(originalOf(record).contentHash)?.records.push(told(record));

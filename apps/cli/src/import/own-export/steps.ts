@@ -7,7 +7,7 @@ import type { AssetRecord } from '../../export/manifest';
 import { originalOf } from './files';
 import type { Tally } from './tally';
 
-const markOf = (contentHash: string, ...facts: unknown[]): ImportMark => ({
+const markOf = <Hash extends string | undefined>(contentHash: Hash, ...facts: unknown[]) => ({
   contentHash,
   step: createHash('sha256').update(JSON.stringify(facts)).digest('base64url'),
 });
@@ -21,6 +21,9 @@ export interface Target {
 /** A run that brought this record has come to its end. */
 export const finished = (record: AssetRecord) =>
   markOf(originalOf(record).contentHash, 'finished', record.id);
+
+/** The library has had this album or camera folder; with `asId`, under that id. */
+export const made = (recordId: string, asId?: string) => markOf(undefined, 'made', recordId, asId);
 
 export const putInAlbum = ({ assetId, contentHash }: Target, albumId: string) =>
   markOf(contentHash, 'album', assetId, albumId);

@@ -23,13 +23,14 @@ create table album_assets (
 );
 create index on album_assets (asset_id);
 
-create table album_imports (
+create table import_marks (
   id uuid primary key default gen_random_uuid(),
   account_id text not null,
-  title_key bytea not null,
-  file_id uuid not null references files on delete cascade,
-  unique (file_id, title_key)
+  step_key bytea not null,
+  file_id uuid references files on delete cascade,
+  unique (file_id, step_key)
 );
+create unique index on import_marks (account_id, step_key) where file_id is null;
 
 create table album_members (
   id uuid primary key,
@@ -67,7 +68,7 @@ create table folder_files (
 create index on folder_files (asset_id);
 create index on folder_files (hash_key);
 create index on folder_files (shot_key);
-${['albums', 'album_assets', 'album_imports', 'album_members', 'camera_folders', 'folder_files']
+${['albums', 'album_assets', 'import_marks', 'album_members', 'camera_folders', 'folder_files']
   .map((table) => recordChangesOf(table))
   .join('')}
 `;
