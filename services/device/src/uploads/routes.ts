@@ -30,8 +30,12 @@ function tusRoutes(tus: Api, uploads: UploadService): void {
   // The one kind of body is left unread, for the service to stream.
   tus.removeAllContentTypeParsers();
   tus.addContentTypeParser(TUS_CONTENT_TYPE, (_request, _body, done) => done(null));
-  tus.addHook('onRequest', async (request, reply) => {
+  // Every answer has these, also a refusal by a hook that runs before the one below.
+  tus.addHook('onSend', (_request, reply, _payload, done) => {
     reply.headers({ 'tus-resumable': TUS_VERSION, 'tus-version': TUS_VERSION });
+    done();
+  });
+  tus.addHook('onRequest', async (request) => {
     if (request.method === 'OPTIONS' || request.headers['tus-resumable'] === TUS_VERSION) return;
     throw new HearthrollError('TUS_VERSION_UNSUPPORTED', `Send Tus-Resumable: ${TUS_VERSION}.`);
   });

@@ -203,6 +203,28 @@ describe('resuming', () => {
   });
 });
 
+test('every answer has the headers that tus requires', async () => {
+  const { uploadId } = await halfSent();
+  const answers = [
+    [204, await home.api.call('OPTIONS', '/uploads')],
+    [401, await home.device.call(`/uploads/${uploadId}`, { method: 'HEAD' })],
+    [412, await home.api.call('HEAD', `/uploads/${uploadId}`)],
+    [200, await home.api.tus('HEAD', `/${uploadId}`)],
+    [415, await home.api.tus('PATCH', `/${uploadId}`, { 'upload-offset': '0' }, { json: {} })],
+    [204, await home.api.tus('DELETE', `/${uploadId}`)],
+    [404, await home.api.tus('HEAD', `/${uploadId}`)],
+  ];
+  for (const [status, reply] of answers) {
+    expect({ status: reply.status, ...Object.fromEntries(reply.headers) }).toMatchObject({
+      status,
+      'tus-resumable': '1.0.0',
+      'tus-version': '1.0.0',
+      'cache-control': 'no-store',
+    });
+    expect(reply.headers.get('upload-offset')).toBe(status === 200 ? String(4 * BLOCK) : null);
+  }
+});
+
 test('the stock tus client completes an upload, resumes one, and takes a duplicate', async () => {
   const bytes = randomBytes(1_000_000);
   const { host, port } = home.device.address;
