@@ -7,6 +7,13 @@ const LONG_EDGE_PX = 1920;
 /** Phones' H.264 decoders end at level 5.2. */
 const MAX_DECODED_PIXELS = 4096 * 2304;
 const HDR_CURVES = ['arib-std-b67', 'smpte2084'];
+/** The frames carry the colour tags: from ffmpeg 7.1, theirs win over the output's options. */
+const PLAIN_FRAMES = [
+  'format=yuv420p',
+  'setsar=1',
+  'sidedata=delete',
+  'setparams=colorspace=bt709:color_primaries=bt709:color_trc=bt709',
+];
 
 interface Track extends Stream {
   pix_fmt?: string;
@@ -67,8 +74,7 @@ export function outputOptions({ video, audio }: Tracks): string[] {
   return [
     ...['-map', `0:${video.index}`, ...(audio ? ['-map', `0:${audio.index}`] : [])],
     ...['-map_metadata', '-1', '-map_chapters', '-1'],
-    ...['-vf', [...filtersFor(video), 'format=yuv420p', 'setsar=1', 'sidedata=delete'].join(',')],
-    ...['-colorspace', 'bt709', '-color_primaries', 'bt709', '-color_trc', 'bt709'],
+    ...['-vf', [...filtersFor(video), ...PLAIN_FRAMES].join(',')],
     ...['-c:v', 'libx264', '-preset', 'veryfast', '-crf', '23', '-threads', '2', '-fpsmax', '60'],
     // Without B-frames, frames are shown in the order in which they lie: `defragment` counts on it.
     ...['-maxrate', '4M', '-bufsize', '8M', '-g', '60', '-bf', '0'],

@@ -62,7 +62,8 @@ describe('a video', () => {
     ['arib-std-b67', 0.38, 0.75],
     ['smpte2084', 0.38, 0.58],
   ])('in HDR (%s) keeps its greys and leaves room above white', async (transfer, grey, white) => {
-    const codec = ['-pix_fmt', 'yuv420p10le', '-color_primaries', 'bt2020', '-color_trc', transfer];
+    const tags = `setparams=color_primaries=bt2020:color_trc=${transfer}`;
+    const codec = ['-pix_fmt', 'yuv420p10le', '-vf', tags];
     for (const [signal, level] of [
       [grey, 100],
       [white, 225],

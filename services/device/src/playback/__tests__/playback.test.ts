@@ -115,7 +115,7 @@ it('brings HDR down to what a plain screen shows, at no more than 720p', async (
   // In HLG, 38% is a mid grey and 75% is the white of paper.
   const bytes = await film(
     `-f lavfi -i color=0x616161:1920x1080:10:0.3,drawbox=0:0:960:540:0xbfbfbf:fill -c:v libx265 -preset ultrafast -x265-params log-level=none
-     -pix_fmt yuv420p10le -color_primaries bt2020 -color_trc arib-std-b67 -colorspace bt2020nc out.mp4`,
+     -pix_fmt yuv420p10le -vf setparams=color_primaries=bt2020:color_trc=arib-std-b67:colorspace=bt2020nc out.mp4`,
   );
   const { video, quarters } = await inspect(await playable((await shared(bytes, 'hdr.mp4')).url));
   expect(video).toMatchObject({
@@ -141,7 +141,7 @@ it('puts a long video aside for one that someone waits for, and drops it at an e
   const member = await home.join('robin');
   // Two frames and ten hours, every moment of which the copy has to spell out.
   const tenHours = await film(
-    '-f lavfi -i color=gray:320x240:25:0.08 -vf noise=alls=100,setpts=N*36000/TB -vsync vfr -c:v mjpeg out.mkv',
+    '-f lavfi -i color=gray:320x240:25:0.08 -vf noise=alls=100,setpts=N*36000/TB -fps_mode vfr -c:v mjpeg out.mkv',
   );
   await share(member, [await member.add(tenHours, { filename: 'long.mkv' })]);
   const membersFiles = () => filesUnder(home.pathOn(0, '..', member.account.id, 'derived'));
