@@ -3,7 +3,8 @@ import { attempt } from 'es-toolkit';
 import { execa } from 'execa';
 import { z } from 'zod';
 
-const TIMEOUT_MS = 10_000;
+/** A sleeping disk must spin up first, for which smartctl itself allows a minute. */
+const TIMEOUT_MS = 70_000;
 
 const attributeSchema = z.object({ name: z.string(), raw: z.object({ string: z.string() }) });
 const outputSchema = z.object({
