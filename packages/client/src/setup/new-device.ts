@@ -18,6 +18,8 @@ import { createRestore } from './restore';
 import type { RunOptions, SetupPorts, SetupTarget } from './types';
 
 const CLAIM_RETRIES = 2;
+/** Each waits a second longer than the last: about a minute in all. */
+const CLOCK_RETRIES = 10;
 const START_TIMEOUT_MS = 90_000;
 
 export const SETUP_STEPS = [
@@ -86,7 +88,12 @@ export async function meetNewDevice(ports: SetupPorts, target: SetupTarget) {
     }
     // The first call may spend its time waking the function.
     const shouldRetry = (error: unknown) => hasErrorCode(error, 'SIGN_IN_TIMEOUT');
-    await retry(claim, { retries: CLAIM_RETRIES, shouldRetry });
+    // A board keeps no time in its box. Until the network has told it, its tickets are expired.
+    await retry(() => retry(claim, { retries: CLAIM_RETRIES, shouldRetry }), {
+      retries: CLOCK_RETRIES,
+      delay: (attempt) => (attempt + 1) * 1000,
+      shouldRetry: (error) => hasErrorCode(error, 'TICKET_INVALID'),
+    });
     offered = { device: { id, name: owner.deviceName, address }, owner };
     await ask('finish', owner);
     return offered;

@@ -38,10 +38,11 @@ const codeOf = (work: Promise<unknown>) =>
     (error) => error.code ?? error,
   );
 
-async function unbox() {
+async function unbox(overrides = {}) {
   const box = await startNewTestDevice({
     logger: pino({ level: 'silent' }),
     functionsUrl: functionsEmulatorUrl(),
+    ...overrides,
   });
   onTestFinished(box.stop);
   const onAir: number[] = [];
@@ -181,6 +182,18 @@ test('setup goes on after a fault and a restart at each step', async () => {
   expect(await device.run(plan)).toMatchObject({ device: { id: box.id } });
   expect(await codeOf(signIn(weak))).toBe('WRONG_PASSWORD');
   expect(sessionOf(await signIn()).account.username).toBe(owner.username);
+});
+
+test('setup waits for a new board to learn the time', async () => {
+  const claims = vi.mocked(callCloud).mockClear().mock;
+  const behindMs = () => (claims.calls.length === 0 ? 30 * 86_400_000 : 0);
+  const { box, ports, target } = await unbox({ now: () => Date.now() - behindMs() });
+  const device = await meetNewDevice(ports, target);
+  expect(await device.run(plan)).toMatchObject({ device: { id: box.id } });
+  expect(claims.settledResults).toMatchObject([
+    { type: 'rejected', value: { code: 'TICKET_INVALID' } },
+    { type: 'fulfilled' },
+  ]);
 });
 
 test('after a power cut between the claim and the key, the owner gets one at their first sign-in', async () => {
