@@ -27,6 +27,11 @@ export interface StoredPage {
   isFull: boolean;
 }
 
+/** Those of one post in all of these pairs. Only comments have an index for those of any post. */
+type ReactionQuery = { pairIds: string[]; limit: number } & (
+  { kind: 'comments'; postId?: string } | { kind: 'likes'; postId: string }
+);
+
 /** With no fields it deletes. The server adds the time. */
 export interface StoreWrite {
   path: string;
@@ -41,11 +46,7 @@ export interface StoreWrite {
 export interface FeedStore {
   watchPairs(accountId: string, watcher: Watcher<StoredPair[]>): StopWatching;
   watchPosts(pairId: string, limit: number, watcher: Watcher<StoredPage>): StopWatching;
-  /** Those of one post, or of any, in all of these pairs. */
-  watchReactions(
-    query: { kind: 'comments' | 'likes'; pairIds: string[]; postId?: string; limit: number },
-    watcher: Watcher<StoredPage>,
-  ): StopWatching;
+  watchReactions(query: ReactionQuery, watcher: Watcher<StoredPage>): StopWatching;
   /** Always asks the server, and so also shows that it is in reach. */
   hasPair(accountId: string, pairId: string): Promise<boolean>;
   read(path: string): Promise<StoredDocument | undefined>;
