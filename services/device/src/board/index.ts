@@ -1,10 +1,12 @@
 import { HearthrollError } from '@hearthroll/contracts';
-import { asyncNoop } from 'es-toolkit';
+import { asyncNoop, noop } from 'es-toolkit';
 import type { DiskCare } from '../disks/care';
 import { offerFolders } from '../disks/prepare-folders';
 import { reachDiskHelper } from '../disks/prepare-protocol';
 import type { Board } from '../setup/board';
 import { isWildcard, networkAddresses } from './addresses';
+
+const REJOIN_INTERVAL_MS = 2 * 60_000;
 
 interface BoardOptions {
   host: string;
@@ -15,6 +17,12 @@ interface BoardOptions {
   diskHelper: string | undefined;
 }
 
+/** For as long as the process runs. A try that fails is followed by the next. */
+function stayOnWifi(busAddress: string): void {
+  const rejoin = async () => (await import('./network-manager')).rejoinWifi(busAddress);
+  setInterval(() => void rejoin().catch(noop), REJOIN_INTERVAL_MS).unref();
+}
+
 /** The real machine. D-Bus is loaded only on one that uses it. */
 export function createBoard({
   host,
@@ -22,6 +30,7 @@ export function createBoard({
   busAddress,
   diskHelper,
 }: BoardOptions): Board & { disks: DiskCare } {
+  if (busAddress) stayOnWifi(busAddress);
   return {
     radio: {
       async serve(advertisement, handlers) {

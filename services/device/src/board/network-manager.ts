@@ -2,10 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { HearthrollError, type WifiDetails } from '@hearthroll/contracts';
 import { DBusError, Variant } from '@jellybrick/dbus-next';
 import { compact, delay, noop } from 'es-toolkit';
+import pLimit from 'p-limit';
 import { type Dictionary, openService, type Service } from './bus';
 
 const NM = 'org.freedesktop.NetworkManager';
 const NM_PATH = '/org/freedesktop/NetworkManager';
+const SETTINGS_PATH = `${NM_PATH}/Settings`;
+const PROFILE = `${NM}.Settings.Connection`;
 const NO_OBJECT = '/';
 const PROFILE_NAME = 'Hearthroll';
 
@@ -15,11 +18,12 @@ const SCAN_LIMIT_MS = 8000;
 /** NetworkManager itself gives an access point 25 s to let it in. */
 const JOIN_LIMIT_MS = 42_000;
 
-// From NetworkManager's nm-dbus-interface.h.
+// From NetworkManager's nm-dbus-interface.h and nm-setting-wireless.h.
 const WIFI_DEVICE_TYPE = 2;
 const DEVICE_STATE = { disconnected: 30, failed: 120 };
 const ACTIVE_STATE = { activated: 2, deactivated: 4 };
 const REASON = { noSecrets: 7, supplicantDisconnect: 8, ssidNotFound: 53 };
+const POWER_SAVING_OFF = 2;
 const PRIVACY_FLAG = 0x1;
 const KEY_FLAG = { psk: 0x100, sae: 0x400, owe: 0x800 };
 
@@ -65,6 +69,8 @@ function profileOf(wifi: WifiDetails, security: Security, uuid: string, autoconn
       ssid: new Variant('ay', Buffer.from(wifi.ssid)),
       // A hidden network that has answered a scan looks like any other, so all are asked for by name.
       hidden: new Variant('b', true),
+      // A dozing adapter answers late, and a phone gives home two seconds.
+      powersave: new Variant('u', POWER_SAVING_OFF),
     },
     ...(security !== 'open' && {
       '802-11-wireless-security': {
@@ -91,11 +97,23 @@ async function findWifiDevice({ at }: Service): Promise<string> {
   throw failed('the device has no Wi-Fi adapter');
 }
 
+/** The saved profiles that this server made. */
+async function findOwnProfiles({ at }: Service): Promise<string[]> {
+  const own = [];
+  for (const path of await at(SETTINGS_PATH, `${NM}.Settings`).call<string[]>('ListConnections')) {
+    const { connection } = await at(path, PROFILE).call<{ connection: Dictionary }>('GetSettings');
+    if (connection.id?.value === PROFILE_NAME) own.push(path);
+  }
+  return own;
+}
+
+const activate = ({ at }: Service, profile: string, device: string) =>
+  at(NM_PATH, NM).call<string>('ActivateConnection', 'ooo', profile, device, NO_OBJECT);
+
 async function join(service: Service, wifi: WifiDetails): Promise<void> {
   const { at } = service;
-  const manager = at(NM_PATH, NM);
-  const settings = at(`${NM_PATH}/Settings`, `${NM}.Settings`);
-  const profileAt = (path: string) => at(path, `${NM}.Settings.Connection`);
+  const settings = at(SETTINGS_PATH, `${NM}.Settings`);
+  const profileAt = (path: string) => at(path, PROFILE);
   const device = await findWifiDevice(service);
   const readDevice = () => at(device, `${NM}.Device`).read<Device>();
   /** An active connection leaves the bus soon after it has ended. */
@@ -103,8 +121,6 @@ async function join(service: Service, wifi: WifiDetails): Promise<void> {
     at(path, `${NM}.Connection.Active`)
       .read<{ State: number; Connection: string }>()
       .catch(() => ({ State: ACTIVE_STATE.deactivated, Connection: NO_OBJECT }));
-  const activate = (profile: string) =>
-    manager.call<string>('ActivateConnection', 'ooo', profile, device, NO_OBJECT);
 
   async function scan(): Promise<AccessPoint[]> {
     const ssid = Buffer.from(wifi.ssid);
@@ -127,21 +143,19 @@ async function join(service: Service, wifi: WifiDetails): Promise<void> {
     await service.onSignal<number[]>(`${NM}.Device`, 'StateChanged', (path, [state, , why]) => {
       if (path === device && state === DEVICE_STATE.failed) reason = why;
     });
-    const active = await activate(profile);
+    const active = await activate(service, profile, device);
     const state = async () => (await readActive(active)).State;
     await waitUntil(JOIN_LIMIT_MS, async () => (await state()) >= ACTIVE_STATE.activated);
     if ((await state()) !== ACTIVE_STATE.activated) throw failureOf(reason);
   }
 
   async function forgetAllBut(kept: string): Promise<void> {
-    for (const path of await settings.call<string[]>('ListConnections')) {
-      const { connection } = await profileAt(path).call<{ connection: Dictionary }>('GetSettings');
-      const isOutdated = path !== kept && connection.id?.value === PROFILE_NAME;
-      if (isOutdated) await profileAt(path).call('Delete');
+    for (const path of await findOwnProfiles(service)) {
+      if (path !== kept) await profileAt(path).call('Delete');
     }
   }
 
-  await manager.set('WirelessEnabled', new Variant('b', true));
+  await at(NM_PATH, NM).set('WirelessEnabled', new Variant('b', true));
   const isReady = async () => (await readDevice()).State >= DEVICE_STATE.disconnected;
   await waitUntil(RADIO_ON_LIMIT_MS, isReady);
   const security = securityOf(await scan(), wifi.password);
@@ -156,16 +170,37 @@ async function join(service: Service, wifi: WifiDetails): Promise<void> {
     await profileAt(profile).call('Update', 'a{sa{sv}}', profileOf(wifi, security, uuid, true));
   } catch (error) {
     await profileAt(profile).call('Delete').catch(noop);
-    if (previous !== NO_OBJECT) await activate(previous).catch(noop);
+    if (previous !== NO_OBJECT) await activate(service, previous, device).catch(noop);
     throw error;
   }
   await forgetAllBut(profile).catch(noop);
 }
 
+/** One at a time, so that going back to the old network never cuts into the trial of a new one. */
+const inTurn = pLimit(1);
+
+const withNetworkManager = (busAddress: string, work: (service: Service) => Promise<void>) =>
+  inTurn(async () => {
+    const service = await openService(busAddress, NM);
+    await work(service).finally(() => service.bus.disconnect());
+  });
+
+/**
+ * Has an idle adapter try the saved network. NetworkManager takes one handshake that breaks off for
+ * a wrong password, and then tries no more until someone types another, or the board restarts.
+ */
+export const rejoinWifi = (busAddress: string) =>
+  withNetworkManager(busAddress, async (service) => {
+    const [profile] = await findOwnProfiles(service);
+    if (!profile) return;
+    const device = await findWifiDevice(service);
+    const { State } = await service.at(device, `${NM}.Device`).read<Device>();
+    if (State === DEVICE_STATE.disconnected) await activate(service, profile, device);
+  });
+
 export async function joinWifi(busAddress: string, wifi: WifiDetails): Promise<void> {
   try {
-    const service = await openService(busAddress, NM);
-    await join(service, wifi).finally(() => service.bus.disconnect());
+    await withNetworkManager(busAddress, (service) => join(service, wifi));
   } catch (error) {
     if (error instanceof HearthrollError) throw error;
     // Only the refusal's name: its text may quote a setting.

@@ -1,6 +1,7 @@
 import { Variant } from '@jellybrick/dbus-next';
-import { expect, test } from 'vitest';
-import { joinWifi } from '../network-manager';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { createBoard } from '..';
+import { joinWifi, rejoinWifi } from '../network-manager';
 import { MOCK, startPrivateBus } from './mock-bus';
 
 const NM = 'org.freedesktop.NetworkManager';
@@ -61,7 +62,9 @@ async function startNetworkManager() {
     };
   }
   return {
+    address,
     manager: at(NM_PATH, NM),
+    adapter: at(device, `${NM}.Device`),
     join: (ssid, password) => joinWifi(address, { ssid, password }),
     async saved() {
       const paths = await at(`${NM_PATH}/Settings`, `${NM}.Settings`).call('ListConnections');
@@ -109,6 +112,24 @@ test('says why a change failed, and goes back to the network that it had', async
     expect(await saved()).toEqual([old]);
     expect(await active()).toEqual(old);
   }
+});
+
+test('goes back to its network after NetworkManager has given it up', async () => {
+  const { address, adapter, manager, join, active } = await startNetworkManager();
+  await rejoinWifi(address);
+  expect(await adapter.read()).toMatchObject({ State: 30 });
+  await join('Old', PASSWORD);
+  const { ActiveConnections } = await manager.read();
+  await rejoinWifi(address);
+  expect(await manager.read()).toMatchObject({ ActiveConnections });
+
+  await manager.call('DeactivateConnection', 'o', ActiveConnections[0]);
+  expect(await adapter.read()).toMatchObject({ State: 30 });
+  vi.useFakeTimers({ toFake: ['setInterval'] });
+  onTestFinished(() => vi.useRealTimers());
+  createBoard({ host: '127.0.0.1', diskDirs: [], busAddress: address });
+  vi.advanceTimersByTime(2 * 60_000);
+  await expect.poll(active).toMatchObject({ ssid: 'Old' });
 });
 
 test('fails plainly with no NetworkManager or no Wi-Fi adapter', async () => {
