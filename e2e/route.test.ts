@@ -1,50 +1,7 @@
-import { makeJpeg } from '@hearthroll/dev/testing/media-files';
 import { startTestRelay } from '@hearthroll/dev/testing/relay';
 import { onTestFinished } from 'vitest';
-import { expect, test, type Phone } from './support';
-
-const BANNER = 'Away from home – backup waits';
-
-const text = ({ page }: Phone, words: string) => page.getByText(words).filter({ visible: true });
-const says = (phone: Phone, words: string) => text(phone, words).last().waitFor();
-const openTab = ({ page }: Phone, name: string) => page.getByRole('tab', { name }).click();
-const takePhoto = async ({ roll }: Phone) =>
-  roll.add([{ fileName: 'away.jpg', content: await makeJpeg() }]);
-
-async function openRouteScreen(phone: Phone) {
-  await openTab(phone, 'Settings');
-  await phone.page.getByRole('button', { name: /Connection route/ }).click();
-}
-
-test('home only, away from home: backup pauses under a banner, and goes on at home', async ({
-  phone,
-}) => {
-  await phone.signIn();
-  await openRouteScreen(phone);
-  await says(phone, 'Home only');
-  await says(phone, 'Only the device’s owner can change the route.');
-  expect(await phone.page.getByRole('radio').count()).toBe(0);
-  await phone.press('Back');
-  await openTab(phone, 'Library');
-
-  await phone.setConditions({ awayFromHome: true });
-  await phone.page.getByText(BANNER, { exact: true }).waitFor();
-  await takePhoto(phone);
-  await says(phone, 'Waiting until you are home');
-  expect(await text(phone, BANNER).count()).toBe(1);
-  expect(phone.link.uploadedBytes()).toBe(0);
-
-  await phone.setNetwork('cellular');
-  await says(phone, 'Waiting for Wi-Fi');
-  expect(await text(phone, BANNER).count()).toBe(0);
-  await phone.setNetwork('wifi');
-  await says(phone, BANNER);
-
-  await phone.setConditions({ awayFromHome: false });
-  await says(phone, 'All backed up');
-  expect(await text(phone, BANNER).count()).toBe(0);
-  expect((await phone.account.media.listAssets()).assets).toHaveLength(1);
-});
+import { openRouteScreen, openTab, says, takePhoto } from './route-screen';
+import { expect, test } from './support';
 
 test('the owner tests routes until one passes, backs up by it, and confirms a restart', async ({
   rig,

@@ -2,82 +2,16 @@ import { readdir, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { formatAddress } from '@hearthroll/client';
 import { WIFI_NETWORKS } from '@hearthroll/dev/stand-ins/board';
-import { startNewTestDevice } from '@hearthroll/dev/testing/new-device';
-import { onTestFinished, vi } from 'vitest';
-import { expect, test, type Phone } from './support';
+import { vi } from 'vitest';
+import { OWNER, unboxBeside } from './setup-screen';
+import { expect, test } from './support';
 
 const [wifi, newWifi] = WIFI_NETWORKS;
-const PASSWORD = 'violet-anchor-meadow-7';
-const OWNER = {
-  'Device name': 'Attic',
-  Username: 'Mara',
-  Password: PASSWORD,
-  'Type it again': PASSWORD,
-};
 
-async function unboxBeside(phone: Phone) {
-  const { page } = phone;
-  const box = await startNewTestDevice();
-  onTestFinished(box.stop);
-  const field = (label: string) => page.getByLabel(label, { exact: true });
-  return {
-    box,
-    field,
-    see: (text: string) => page.getByText(text).first().waitFor(),
-    seeStep: (name: string) => page.getByRole('listitem', { name }).waitFor(),
-    choose: (name: string) => page.getByRole('button', { name }).click(),
-    submit: async (values: Record<string, string>, button = 'Continue') => {
-      for (const [label, value] of Object.entries(values)) await field(label).fill(value);
-      await phone.press(button);
-    },
-  };
-}
-
-test('a new device is set up over Bluetooth, as far as an empty library, and later changes Wi-Fi', async ({
+test('each thing that goes wrong says what to do, setup goes on from there, and Wi-Fi is changed later', async ({
   phone,
 }) => {
-  const { box, see, seeStep, choose, submit } = await unboxBeside(phone);
-  phone.placeNearby(box);
-  const { prepare } = box.board.disks;
-  vi.spyOn(box.board.disks, 'prepare').mockImplementationOnce(async (...disk) => {
-    await seeStep('Building the mirror: under way');
-    await prepare(...disk);
-  });
-
-  await phone.launch();
-  await phone.press('Set up a new device');
-  await see('Strong');
-  await choose(box.label.name);
-  await submit({ 'Setup code': box.label.code.toLowerCase().replaceAll('-', ' ') });
-  await submit({ 'Wi-Fi name': wifi.ssid, 'Wi-Fi password': wifi.password });
-  await submit(OWNER, 'Set up the device');
-  await see('Attic is ready');
-  expect(await box.joinedWifi()).toBe(wifi.ssid);
-
-  await phone.press('Continue');
-  await phone.page.getByRole('checkbox', { name: 'I have saved my recovery code' }).click();
-  await phone.press('Continue');
-  await see('Home only');
-  await phone.press('Open my library');
-  await see('No photos backed up yet');
-
-  await phone.setNetwork('none');
-  await phone.page.getByRole('tab', { name: 'Settings' }).click();
-  await choose('Change Wi-Fi');
-  await choose(box.label.name);
-  await submit({ 'Setup code': box.label.code });
-  await submit(
-    { 'Wi-Fi name': newWifi.ssid, 'Wi-Fi password': newWifi.password },
-    'Join this network',
-  );
-  await see('Attic has joined New Router');
-  expect(await box.joinedWifi()).toBe(newWifi.ssid);
-});
-
-test('each thing that goes wrong says what to do, and setup goes on from there', async ({
-  phone,
-}) => {
-  const { box, field, see, seeStep, choose, submit } = await unboxBeside(phone);
+  const { box, field, see, seeStep, choose, submit, openLibrary } = await unboxBeside(phone);
   const [first, second] = [box.diskDir('first'), box.diskDir('second')];
   await writeFile(join(first, 'taxes.txt'), '');
   await writeFile(join(second, 'disk.json'), '{}');
@@ -136,6 +70,19 @@ test('each thing that goes wrong says what to do, and setup goes on from there',
   await phone.press('Try again');
   await see('Attic is ready');
   expect(await readdir(first)).not.toContain('taxes.txt');
+
+  await openLibrary();
+  await phone.setNetwork('none');
+  await phone.page.getByRole('tab', { name: 'Settings' }).click();
+  await choose('Change Wi-Fi');
+  await choose(box.label.name);
+  await submit({ 'Setup code': box.label.code });
+  await submit(
+    { 'Wi-Fi name': newWifi.ssid, 'Wi-Fi password': newWifi.password },
+    'Join this network',
+  );
+  await see('Attic has joined New Router');
+  expect(await box.joinedWifi()).toBe(newWifi.ssid);
 });
 
 test('without Bluetooth, a device on a cable is set up by its address', async ({ phone }) => {

@@ -9,7 +9,7 @@ export { expect } from 'vitest';
 export type { Phone } from './phone';
 
 interface Fixtures {
-  /** One device and one browser for the whole file. */
+  /** One device and one browser. */
   rig: Rig;
   /** Opens phones, which close with the test. */
   newPhone: Rig['newPhone'];
@@ -17,32 +17,39 @@ interface Fixtures {
   phone: Phone;
 }
 
-export const test = base.extend<Fixtures>({
-  rig: [
-    // eslint-disable-next-line no-empty-pattern -- Vitest reads what a fixture needs from this.
-    async ({}, use) => {
-      const rig = await startRig();
-      await use(rig);
-      await rig.stop();
-    },
-    { scope: 'file' },
-  ],
+/** For tests that share a device with these options: those of a file, or of one of Vitest's workers. */
+export const testOnDevice = (
+  options?: Parameters<typeof startRig>[0],
+  scope: 'file' | 'worker' = 'file',
+) =>
+  base.extend<Fixtures>({
+    rig: [
+      // eslint-disable-next-line no-empty-pattern -- Vitest reads what a fixture needs from this.
+      async ({}, use) => {
+        const rig = await startRig(options);
+        await use(rig);
+        await rig.stop();
+      },
+      { scope },
+    ],
 
-  async newPhone({ rig, task }, use) {
-    const cleanup = createCleanup();
-    await use(async (options) => {
-      const phone = await rig.newPhone(options);
-      cleanup.add(() => phone.close());
-      cleanup.add(async () => {
-        if (task.result?.state !== 'fail') return;
-        const file = path.join(tmpdir(), 'hearthroll-failures', `${task.id}-${Date.now()}.png`);
-        await phone.screenshot(file);
-        console.error(`The phone's screen when the test failed: ${file}`);
+    async newPhone({ rig, task }, use) {
+      const cleanup = createCleanup();
+      await use(async (phoneOptions) => {
+        const phone = await rig.newPhone(phoneOptions);
+        cleanup.add(() => phone.close());
+        cleanup.add(async () => {
+          if (task.result?.state !== 'fail') return;
+          const file = path.join(tmpdir(), 'hearthroll-failures', `${task.id}-${Date.now()}.png`);
+          await phone.screenshot(file);
+          console.error(`The phone's screen when the test failed: ${file}`);
+        });
+        return phone;
       });
-      return phone;
-    });
-    await cleanup.run();
-  },
+      await cleanup.run();
+    },
 
-  phone: async ({ newPhone }, use) => use(await newPhone()),
-});
+    phone: async ({ newPhone }, use) => use(await newPhone()),
+  });
+
+export const test = testOnDevice();

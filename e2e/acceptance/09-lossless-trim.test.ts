@@ -1,13 +1,15 @@
 import { makeSteadyVideo } from '@hearthroll/dev/testing/steady-video';
-import { expectTrimOf } from '../services/device/src/media/__tests__/editing';
-import { assetsOf, editorOf, sharedFile, viewing } from './editing-screen';
-import { expect, test } from './support';
+import { expectTrimOf } from '../../services/device/src/media/__tests__/editing';
+import { assetsOf, editorOf, sharedFile, viewing } from '../editing-screen';
+import { expect, test } from './home';
 
 /** Every build of Chromium plays this. Noise at a fixed quality keeps its bitrate steady. */
 const STEADY_VP9 =
   '-vf noise=alls=60:allf=t -c:v libvpx-vp9 -deadline realtime -cpu-used 8 -crf 50 -qmin 50 -qmax 50 -c:a libopus';
 
-test('a 10 s video is trimmed to 2–6 s without loss', async ({ newPhone }) => {
+test('a 10 s video trimmed to 2–6 s lasts 4 s, at its own bytes per second', async ({
+  newPhone,
+}) => {
   const phone = await newPhone({ hasTouch: true });
   const { page } = phone;
   const content = await makeSteadyVideo({ codec: STEADY_VP9.split(' ') });
