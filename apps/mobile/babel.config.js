@@ -6,4 +6,17 @@ module.exports = {
     // Must stay last.
     'react-native-worklets/plugin',
   ],
+  // In tests a module loads when it is first used, as on a phone through Metro's inline requires.
+  overrides: [
+    {
+      exclude: (file) => file?.includes('__tests__'),
+      env: {
+        test: {
+          presets: [
+            ['module:@react-native/babel-preset', { lazyImportExportTransform: () => true }],
+          ],
+        },
+      },
+    },
+  ],
 };

@@ -26,6 +26,8 @@ module.exports = {
   },
   transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')}))`],
   setupFiles: ['react-native-gesture-handler/jestSetup', './jest.setup.js'],
-  // The first test of a file also pays for compiling what React Native loads lazily.
+  // Jest's default would leave one of two cores idle.
+  maxWorkers: '100%',
+  // The first test to use a module also pays for compiling it.
   testTimeout: 120_000,
 };

@@ -3,6 +3,8 @@ import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Toasts } from './components';
+// Metro loads a module at its first use, and `useTranslation` does not name this one.
+import './i18n/instance';
 import { CrashScreen } from './navigation/CrashScreen';
 import { Root } from './navigation/Root';
 import type { Platform } from './platform/types';

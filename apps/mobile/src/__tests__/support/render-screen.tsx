@@ -6,16 +6,20 @@ import {
   useNavigationBuilder,
 } from '@react-navigation/native';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { Fragment, type ComponentType } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { createStore } from 'zustand/vanilla';
 import { Toasts } from '../../components';
 import { createPictureCache } from '../../features/pictures/picture-cache';
+import '../../i18n/instance';
 import { AccountContext, ClientContext, PlatformContext } from '../../services/context';
 import { refetchOnChange, refetchOnReturn } from '../../services/query-client';
 import { fakePlatform } from './fake-platform';
 import { fakeBackup, fakeClient, fakeLibrary, fakeSession } from './fake-services';
+
+// A module that is first used during a wait may have to be compiled then.
+configure({ asyncUtilTimeout: 30_000 });
 
 /** A stack with no transitions, whose timers would outlive a test. */
 const Stack = createNavigatorFactory(function StillStack(props) {

@@ -14,6 +14,12 @@ import { systemModules } from './system';
 
 export type Phone = ReturnType<typeof createPhone>;
 
+// These keep no state, and loading them would be most of each boot.
+for (const name of ['@hearthroll/contracts', 'es-toolkit', 'zod']) {
+  const loaded = jest.requireActual(name);
+  jest.doMock(name, () => loaded);
+}
+
 const cleanups: (() => unknown)[] = [];
 afterEach(async () => {
   while (cleanups.length > 0) await cleanups.shift()?.();
