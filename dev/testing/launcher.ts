@@ -20,6 +20,8 @@ async function buildVersion(release: string, version: string, edits: Edits = {})
   const all: Edits = { ...edits, 'version.ts': () => `export const SERVER_VERSION = '${version}'` };
   const folder = join(release, SERVER_FOLDER);
   await bundle(folder, [
+    // They would be most of the time that a release takes to build, pack and unpack.
+    { name: 'no source maps', setup: (build) => void (build.initialOptions.sourcemap = false) },
     {
       name: 'edits',
       setup: (build) =>

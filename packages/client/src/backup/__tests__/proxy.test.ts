@@ -99,9 +99,9 @@ async function behindProxy(contents) {
 }
 
 it.each([
-  { limit: 100 * MB, refusal: 413, size: 150 * MB },
-  { limit: MB, refusal: 413, size: 150 * MB },
-  { limit: MB, refusal: 'reset', size: 40 * MB },
+  { limit: 100 * MB, refusal: 413, size: 101 * MB },
+  { limit: MB, refusal: 413, size: 35 * MB },
+  { limit: MB, refusal: 'reset', size: 35 * MB },
 ])(
   'gets a video and 20 photos past a $refusal for bodies over $limit',
   async ({ limit, refusal, size }) => {

@@ -70,13 +70,18 @@ beforeAll(async () => {
 const withOwnIds = (route, { ids }) =>
   requestFor(route, { account: member.account.id, next: (kind) => ids[kind] });
 
+async function expectNoWork() {
+  const due = 'select from graphile_worker.jobs where run_at <= now()';
+  expect(await queryOnce(home.device.databaseUrl, due)).toEqual([]);
+  for (const api of [owner, member]) expect(await api.get('/tasks')).toEqual({ tasks: [] });
+}
+
 /** The rows and files that differ after `work`, which starts once the device is at rest. */
 async function changedBy(work) {
+  await vi.waitFor(expectNoWork, PATIENTLY);
   const before = await vi.waitFor(async () => {
     const first = await contentsOf(home.device);
-    const due = 'select from graphile_worker.jobs where run_at <= now()';
-    expect(await queryOnce(home.device.databaseUrl, due)).toEqual([]);
-    for (const api of [owner, member]) expect(await api.get('/tasks')).toEqual({ tasks: [] });
+    await expectNoWork();
     expect(xor(first, await contentsOf(home.device))).toEqual([]);
     return first;
   }, PATIENTLY);

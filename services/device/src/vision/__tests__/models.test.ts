@@ -1,4 +1,4 @@
-import { subscribe } from 'node:diagnostics_channel';
+import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { getPriority } from 'node:os';
 import { groupPhoto } from '@hearthroll/dev/testing/portraits';
 import { afterAll, expect, test } from 'vitest';
@@ -6,7 +6,9 @@ import { createModels } from '../models';
 import { page, plain } from './support';
 
 const children = [];
-subscribe('child_process', (started) => children.push(started.process));
+const note = (started) => children.push(started.process);
+subscribe('child_process', note);
+afterAll(() => unsubscribe('child_process', note));
 const running = () =>
   children
     .filter((child) => /tinypool/.test(child.spawnargs) && child.connected)
