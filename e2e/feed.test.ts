@@ -78,7 +78,7 @@ test('two homes pair, post 20 assets, comment, like, delete and unpair', async (
   await fill(ada, 'Your message', 'A week by the sea');
   await ada.press('Add photos or videos');
   for (const { fileName } of files.slice(1)) {
-    await ada.page.locator(`[aria-selected][aria-label^="${fileName},"]`).click();
+    await ada.page.locator(`[aria-pressed][aria-label^="${fileName},"]`).click();
   }
   await ada.press('Add');
   await ada.press('Post');

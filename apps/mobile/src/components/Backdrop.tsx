@@ -8,7 +8,7 @@ export function Backdrop() {
   const { colors } = useTheme();
   const id = useId();
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
+    <View testID="backdrop" aria-hidden style={StyleSheet.absoluteFill}>
       <Svg width="100%" height="100%">
         <Defs>
           <LinearGradient id={id} x1="0" y1="0" x2="1" y2="1">

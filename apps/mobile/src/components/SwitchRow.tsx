@@ -3,6 +3,7 @@ import { StyleSheet, Switch, View } from 'react-native';
 import { useTheme } from '../theme';
 import { Row, type RowContent } from './Row';
 
+const ONLY_DRAWN = { 'aria-hidden': true, inert: true };
 const WHITE_THUMB = { thumbColor: onPhoto.text, activeThumbColor: onPhoto.text };
 
 interface SwitchRowProps extends RowContent {
@@ -20,7 +21,7 @@ export function SwitchRow({ value, onValueChange, ...content }: SwitchRowProps) 
       checked={value}
       onPress={() => onValueChange(!value)}
       trailing={
-        <View aria-hidden style={styles.untouchable}>
+        <View {...ONLY_DRAWN} style={styles.untouchable}>
           <Switch
             value={value}
             {...WHITE_THUMB}

@@ -12,11 +12,20 @@ interface TextProps extends NativeTextProps {
   centered?: boolean;
 }
 
-export function Text({ variant = 'body', tone, centered, style, ...rest }: TextProps) {
+export function Text({
+  variant = 'body',
+  tone,
+  centered,
+  style,
+  maxFontSizeMultiplier = MAX_SCALE[variant],
+  ...rest
+}: TextProps) {
   const { colors, tones } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_SCALE[variant]}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
+      // A browser has no such limit, so it is given as data.
+      {...{ dataSet: { maxScale: maxFontSizeMultiplier } }}
       style={[
         typeScale[variant],
         // Unlike a phone, a browser would make a row as wide as its longest word.

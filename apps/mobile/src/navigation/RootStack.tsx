@@ -8,6 +8,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, type ReactNode } from 'react';
 import { useTheme } from '../theme';
 import type { RootRoutes } from './routes';
+import { screenLayout } from './screen-layout';
 
 export const Stack = createStackNavigator<RootRoutes>();
 
@@ -42,7 +43,10 @@ export function RootStack({
       theme={theme}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+      <Stack.Navigator
+        screenLayout={screenLayout}
+        screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+      >
         {children}
       </Stack.Navigator>
     </NavigationContainer>

@@ -46,7 +46,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps) {
               </Text>
               {options?.tabBarBadge !== undefined && (
                 <View style={styles.badge}>
-                  <Text variant="tab" allowFontScaling={false} style={styles.badgeLabel}>
+                  <Text variant="tab" maxFontSizeMultiplier={1} style={styles.badgeLabel}>
                     {options.tabBarBadge}
                   </Text>
                 </View>

@@ -12,15 +12,13 @@ import { StyleSheet, View } from 'react-native';
 import {
   Button,
   Dialog,
-  EmptyState,
-  Loading,
+  NotLoaded,
   Row,
   Screen,
   Section,
   showError,
   showToast,
 } from '../../components';
-import { describeError } from '../../i18n';
 import { useAccountServices } from '../../services';
 import { formatMoment } from '../progress/format-moment';
 
@@ -111,22 +109,14 @@ export function SignedInPhonesScreen() {
   const { t } = useTranslation();
   const { session } = useAccountServices();
   const navigation = useNavigation();
-  const { data, error, refetch } = useQuery({ queryKey, queryFn: () => listPhones(session) });
+  const phones = useQuery({ queryKey, queryFn: () => listPhones(session) });
 
   return (
     <Screen title={t('account.phones.title')} onBack={() => navigation.goBack()}>
-      {error ? (
-        <EmptyState
-          icon={Smartphone}
-          tone="warning"
-          title={t('account.phones.failed')}
-          message={describeError(error)}
-          action={{ label: t('common.tryAgain'), onPress: () => void refetch() }}
-        />
-      ) : data ? (
-        <PhoneList phones={data} />
+      {phones.isSuccess ? (
+        <PhoneList phones={phones.data} />
       ) : (
-        <Loading />
+        <NotLoaded queries={[phones]} words={{ failed: t('account.phones.failed') }} />
       )}
     </Screen>
   );

@@ -5,13 +5,12 @@ import BookImage from 'lucide-react-native/icons/book-image';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState, useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, useTabBarInset } from '../../components';
+import { Blank, NotLoaded, Screen, useTabBarInset } from '../../components';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAccountServices } from '../../services';
 import { useChange } from '../actions/use-change';
 import { CoverButton } from './CoverButton';
 import { describeAlbum } from './describe-album';
-import { Pending } from './Pending';
 import { TitleForm } from './TitleForm';
 import { finishAdding, tellAdded } from './use-add-to-album';
 import { useAlbumList, useAlbums } from './use-albums';
@@ -84,7 +83,9 @@ export function AddToAlbumScreen({ route, navigation }: RootScreenProps<'AddToAl
           )}
         />
       ) : (
-        <Pending queries={[list]} />
+        <Blank>
+          <NotLoaded queries={[list]} />
+        </Blank>
       )}
     </Screen>
   );

@@ -11,6 +11,7 @@ import {
   ChoiceRow,
   EmptyState,
   Notice,
+  NotLoaded,
   Row,
   Screen,
   Section,
@@ -22,7 +23,6 @@ import { useChange } from '../actions/use-change';
 import { useLeaveGuard } from '../actions/use-leave-guard';
 import { describeCount } from './describe-album';
 import { useAlbums } from './use-albums';
-import { Pending } from './Pending';
 import { WithAlbum } from './WithAlbum';
 
 export function AlbumPeopleScreen({ route, navigation }: RootScreenProps<'AlbumPeople'>) {
@@ -69,7 +69,7 @@ function MemberChoice({ album }: { album: AlbumSummary }) {
   const isChanged = xor(chosenIds, memberIds).length > 0;
   const { question, unguarded } = useLeaveGuard(isChanged);
 
-  if (!relatives.data) return <Pending queries={[relatives]} />;
+  if (!relatives.data) return <NotLoaded queries={[relatives]} />;
   if (relatives.data.length === 0) {
     return (
       <EmptyState

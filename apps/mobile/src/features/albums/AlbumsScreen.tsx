@@ -11,9 +11,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
+  Blank,
   EmptyState,
   IconButton,
   Menu,
+  NotLoaded,
   Row,
   Screen,
   Section,
@@ -27,7 +29,6 @@ import { OfflineNotice } from '../library/OfflineNotice';
 import { CategoryCards } from '../rediscover/CategoryCards';
 import { CoverButton, type Covered } from './CoverButton';
 import { describeAlbum, describeCount } from './describe-album';
-import { Pending } from './Pending';
 import { PhotoMark } from './PhotoMark';
 import { useAlbumList } from './use-albums';
 
@@ -141,7 +142,13 @@ export function AlbumsScreen({ navigation }: TabScreenProps<'Albums'>) {
           contentContainerStyle={{ paddingTop: spacing.snug, paddingBottom }}
         />
       ) : (
-        <Pending queries={[albums, folders]} />
+        <Blank>
+          <NotLoaded
+            shape="cards"
+            queries={[albums, folders]}
+            words={{ offline: t('albums.offline') }}
+          />
+        </Blank>
       )}
       <Menu
         visible={isMenuOpen}

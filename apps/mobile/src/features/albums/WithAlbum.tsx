@@ -2,7 +2,7 @@ import type { AlbumSummary } from '@hearthroll/contracts';
 import BookImage from 'lucide-react-native/icons/book-image';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NotListed } from './Pending';
+import { NotListed } from './NotListed';
 import { useAlbumList } from './use-albums';
 
 interface WithAlbumProps {

@@ -5,9 +5,8 @@ import { compact, uniq } from 'es-toolkit';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice, Row, Section, TextField } from '../../components';
+import { Notice, NotLoaded, Row, Section, TextField } from '../../components';
 import { useAccountServices } from '../../services';
-import { NotLoaded } from '../search/NotLoaded';
 
 export const areaOf = ({ region, country }: Town) => uniq(compact([region, country])).join(', ');
 
@@ -55,7 +54,7 @@ function Towns({ name, onChoose }: Pick<TownSearchProps, 'onChoose'> & { name: s
 
   if (!towns.data || (towns.isPlaceholderData && towns.data.length === 0)) {
     const words = { offline: t('corrections.town.offline'), failed: t('search.failed') };
-    return <NotLoaded query={towns} words={words} />;
+    return <NotLoaded queries={[towns]} words={words} />;
   }
   if (towns.data.length === 0) return <Notice message={t('corrections.town.none')} />;
   return (

@@ -8,7 +8,15 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, Pressable, StyleSheet, View } from 'react-native';
-import { Card, EmptyState, Notice, Screen, Text, useTabBarInset } from '../../components';
+import {
+  Card,
+  EmptyState,
+  Notice,
+  NotLoaded,
+  Screen,
+  Text,
+  useTabBarInset,
+} from '../../components';
 import { COLUMN_WIDTH } from '../../components/Screen';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAccountServices } from '../../services';
@@ -16,7 +24,6 @@ import { touchStyles, useTheme } from '../../theme';
 import { formatBytes, formatDayTitle } from '../../utils/format';
 import { itemOf, useAssetList } from '../grid';
 import { Thumbnail } from '../pictures/Thumbnail';
-import { Unanswered } from './Unanswered';
 import { useDiskNews } from './use-disks';
 
 const PICTURE_SIZE = 56;
@@ -86,7 +93,7 @@ export function DamagedFilesScreen({ navigation }: RootScreenProps<'DamagedFiles
         }
         ListFooterComponent={
           files.length > 0 && (query.error || query.hasNextPage) ? (
-            <Unanswered query={query} />
+            <NotLoaded queries={[query]} />
           ) : null
         }
         ListEmptyComponent={
@@ -98,7 +105,7 @@ export function DamagedFilesScreen({ navigation }: RootScreenProps<'DamagedFiles
               message={t('disks.damaged.noneMessage')}
             />
           ) : (
-            <Unanswered query={query} />
+            <NotLoaded queries={[query]} />
           )
         }
       />

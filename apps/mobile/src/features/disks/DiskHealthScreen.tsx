@@ -5,7 +5,16 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Notice, Row, Screen, Section, showError, showToast } from '../../components';
+import {
+  Button,
+  Notice,
+  NotLoaded,
+  Row,
+  Screen,
+  Section,
+  showError,
+  showToast,
+} from '../../components';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAccountServices } from '../../services';
 import { formatTimeSpan } from '../../utils/format';
@@ -13,7 +22,6 @@ import { formatMoment } from '../progress/format-moment';
 import { DiskCard } from './DiskCard';
 import { DamageNotices } from './DiskNotices';
 import { MirrorCard, WorkProgress } from './MirrorCard';
-import { Unanswered } from './Unanswered';
 import { useDiskHealth, useDiskRequest } from './use-disks';
 
 const needsReplacing = ({ problem }: DiskReport) => problem !== null && problem !== 'behind';
@@ -131,7 +139,7 @@ export function DiskHealthScreen({ navigation }: RootScreenProps<'DiskHealth'>) 
           )}
         </>
       ) : (
-        <Unanswered query={query} />
+        <NotLoaded queries={[query]} words={{ failed: t('settings.disk.checkFailed') }} />
       )}
     </Screen>
   );

@@ -3,13 +3,12 @@ import type { DiskHealth, ReplaceRequest } from '@hearthroll/contracts';
 import { useQuery } from '@tanstack/react-query';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, Loading, Notice, Screen } from '../../components';
+import { Button, EmptyState, Loading, Notice, NotLoaded, Screen } from '../../components';
 import { describeError } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAccountServices } from '../../services';
 import { MirrorCard } from './MirrorCard';
 import { ReplacementSteps } from './ReplacementSteps';
-import { Unanswered } from './Unanswered';
 import { useDiskHealth, useDiskRequest } from './use-disks';
 
 const LOOK_EVERY_MS = 4000;
@@ -30,7 +29,7 @@ function Guide({ number, health, onReplace }: GuideProps) {
     gcTime: 0,
   });
   const replacement = query.data;
-  if (!replacement) return <Unanswered query={query} />;
+  if (!replacement) return <NotLoaded queries={[query]} />;
 
   const { source } = replacement;
   const other = 3 - number;
@@ -67,7 +66,7 @@ export function ReplaceDiskScreen({ navigation, route }: RootScreenProps<'Replac
   const isReplaced = !isPreparing && (replace.isSuccess || (replace.isError && isRebuilding));
 
   function content() {
-    if (!health) return <Unanswered query={query} />;
+    if (!health) return <NotLoaded queries={[query]} />;
     if (isReplaced) return <MirrorCard health={health} />;
     if (isPreparing) {
       return (

@@ -25,7 +25,7 @@ function Step({ index, title, message, children }: StepProps) {
     <View style={styles.step}>
       <View style={styles.heading}>
         <View aria-hidden style={styles.index}>
-          <Text variant="row" allowFontScaling={false} style={styles.digit}>
+          <Text variant="row" maxFontSizeMultiplier={1} style={styles.digit}>
             {index}
           </Text>
         </View>

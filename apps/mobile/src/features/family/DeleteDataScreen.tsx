@@ -8,12 +8,21 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { Button, Card, Dialog, Notice, Row, Screen, Section, showToast } from '../../components';
+import {
+  Button,
+  Card,
+  Dialog,
+  Notice,
+  NotLoaded,
+  Row,
+  Screen,
+  Section,
+  showToast,
+} from '../../components';
 import { describeError } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAccountServices, useClient } from '../../services';
 import { FormField } from '../onboarding/FormField';
-import { MembersPending } from './MembersPending';
 import { useFamily, useMembers } from './use-family';
 
 function DeleteDataForm({ person }: { person: 'member' | 'owner' | 'lastOwner' }) {
@@ -108,7 +117,7 @@ export function DeleteDataScreen({ navigation }: RootScreenProps<'DeleteData'>) 
       {role === 'member' || members.data ? (
         <DeleteDataForm person={members.data?.length === 1 ? 'lastOwner' : role} />
       ) : (
-        <MembersPending members={members} />
+        <NotLoaded queries={[members]} />
       )}
     </Screen>
   );

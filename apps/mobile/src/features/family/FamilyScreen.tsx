@@ -4,11 +4,10 @@ import User from 'lucide-react-native/icons/user';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, Row, Screen, Section } from '../../components';
+import { Button, Notice, NotLoaded, Row, Screen, Section } from '../../components';
 import { describeError } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/routes';
 import { describeMember } from './describe-member';
-import { MembersPending } from './MembersPending';
 import { useMembers } from './use-family';
 
 export function FamilyScreen({ navigation }: RootScreenProps<'Family'>) {
@@ -55,7 +54,7 @@ export function FamilyScreen({ navigation }: RootScreenProps<'Family'>) {
       {members.data ? (
         <Section footer={t('family.privacy')}>{present.map(rowOf)}</Section>
       ) : (
-        <MembersPending members={members} />
+        <NotLoaded queries={[members]} words={{ failed: t('family.loadFailed') }} />
       )}
       {removed.length > 0 && (
         <Section

@@ -17,7 +17,7 @@ export function Avatar({ name, friendId, size = 40 }: AvatarProps) {
   const backgroundColor = useTheme().tones[tone].tint;
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor }]}>
-      <Text variant={size < 36 ? 'row' : 'heading'} tone={tone} allowFontScaling={false}>
+      <Text variant={size < 36 ? 'row' : 'heading'} tone={tone} maxFontSizeMultiplier={1}>
         {Array.from(name)[0]?.toUpperCase()}
       </Text>
     </View>

@@ -1,5 +1,4 @@
 import { outgoingPosts, type FeedPost } from '@hearthroll/client';
-import { spacing } from '@hearthroll/design-tokens';
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { uniqBy } from 'es-toolkit';
@@ -9,8 +8,7 @@ import UsersRound from 'lucide-react-native/icons/users-round';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { EmptyState, IconButton, Loading, Notice, Screen, useTabBarInset } from '../../components';
+import { Blank, EmptyState, IconButton, Loading, Notice, Screen } from '../../components';
 import type { TabScreenProps } from '../../navigation/routes';
 import { useAccountServices } from '../../services';
 import { useLasting } from '../backup/use-lasting';
@@ -33,7 +31,6 @@ export function FeedScreen({ navigation }: TabScreenProps<'Feed'>) {
   const { t } = useTranslation();
   const { feed, session } = useAccountServices();
   const queries = useQueryClient();
-  const paddingBottom = useTabBarInset() + spacing.gutter;
   const posts = usePosts();
   const hasFriends = usePairedFriends().length > 0;
   const isLoading = useFeedState(({ source, hasMore }) => source === 'nothing' || hasMore);
@@ -93,7 +90,7 @@ export function FeedScreen({ navigation }: TabScreenProps<'Feed'>) {
       }
     >
       {posts.length === 0 ? (
-        <ScrollView contentContainerStyle={[styles.blank, { paddingBottom }]}>{blank()}</ScrollView>
+        <Blank>{blank()}</Blank>
       ) : (
         <PostList
           posts={posts}
@@ -119,5 +116,3 @@ export function FeedScreen({ navigation }: TabScreenProps<'Feed'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ blank: { flexGrow: 1 } });

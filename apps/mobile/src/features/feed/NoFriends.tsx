@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Loading } from '../../components';
+import { EmptyState, Skeleton } from '../../components';
 import { useAccountServices } from '../../services';
 import { useLasting } from '../backup/use-lasting';
 import { useFeedState } from './use-feed';
@@ -11,7 +11,7 @@ export function NotLoaded() {
   const { t } = useTranslation();
   const { feed, session } = useAccountServices();
   const isOffline = useLasting(useFeedState((state) => state.isOutOfReach));
-  if (!isOffline) return <Loading />;
+  if (!isOffline) return <Skeleton shape="rows" />;
 
   function onPress() {
     session.reconnect();

@@ -2,10 +2,9 @@ import CardSim from 'lucide-react-native/icons/card-sim';
 import Folder from 'lucide-react-native/icons/folder';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import { useTranslation } from 'react-i18next';
-import { Button, ChoiceRow, Row, Screen, Section, Text } from '../../components';
+import { Button, ChoiceRow, NotLoaded, Row, Screen, Section, Text } from '../../components';
 import type { RootScreenProps } from '../../navigation/routes';
 import { describeCount } from '../albums/describe-album';
-import { Pending } from '../albums/Pending';
 import { useFolderList } from './use-folders';
 import { useImportFiles } from './use-import-files';
 
@@ -62,7 +61,7 @@ export function CameraImportScreen({ route, navigation }: RootScreenProps<'Camer
           </Section>
         </>
       ) : (
-        <Pending queries={[list]} />
+        <NotLoaded queries={[list]} />
       )}
     </Screen>
   );

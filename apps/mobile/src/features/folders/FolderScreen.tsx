@@ -14,7 +14,7 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { useAccountServices } from '../../services';
 import { CollectionMenu } from '../albums/CollectionMenu';
 import { describeCount } from '../albums/describe-album';
-import { NotListed } from '../albums/Pending';
+import { NotListed } from '../albums/NotListed';
 import { PhotoMark } from '../albums/PhotoMark';
 import { AssetGrid, SelectButton, usePagedAssets, useSelectionHeader } from '../grid';
 import { ImportCard } from './ImportCard';

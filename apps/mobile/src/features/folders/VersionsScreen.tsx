@@ -6,13 +6,12 @@ import Image from 'lucide-react-native/icons/image';
 import { useMemo, useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Button, Screen, Section, showToast } from '../../components';
+import { Badge, Button, NotLoaded, Screen, Section, showToast } from '../../components';
 import type { RootScreenProps } from '../../navigation/routes';
 import { FOLLOWS_LIBRARY, useAccountServices } from '../../services';
 import { formatBytes } from '../../utils/format';
 import { useChange } from '../actions/use-change';
 import { CoverButton } from '../albums/CoverButton';
-import { Pending } from '../albums/Pending';
 import { useAssetList } from '../grid';
 import { formatMoment } from '../progress/format-moment';
 
@@ -103,7 +102,7 @@ export function VersionsScreen({ route, navigation }: RootScreenProps<'Versions'
           ))}
         </Section>
       ) : (
-        <Pending queries={[history]} />
+        <NotLoaded queries={[history]} />
       )}
     </Screen>
   );

@@ -1,15 +1,21 @@
 import type { TimelineItem } from '@hearthroll/client';
-import { hasErrorCode, type Asset } from '@hearthroll/contracts';
+import type { Asset } from '@hearthroll/contracts';
 import { sizes, spacing } from '@hearthroll/design-tokens';
 import { FlashList } from '@shopify/flash-list';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { EmptyState, Loading, Notice, TAB_BAR_HEIGHT, useTabBarInset } from '../../components';
-import { describeError } from '../../i18n';
+import {
+  describeTrouble,
+  EmptyState,
+  Loading,
+  Notice,
+  Skeleton,
+  TAB_BAR_HEIGHT,
+  useTabBarInset,
+  type TroubleWords,
+} from '../../components';
 import { useAccountServices } from '../../services';
 import type { ListActions } from '../actions/asset-action';
 import { GRID_GUTTER } from '../library/layout';
@@ -32,16 +38,13 @@ interface AssetGridProps extends ListActions {
   tileMark?: (asset: Asset) => ReactNode;
   /** For tiles that do something other than open and select. `size` includes the gap. */
   renderTile?: (asset: Asset, size: number) => ReactElement;
-  /** In place of the general words for a list that did not load. */
-  words?: { offline: string; failed: string };
+  words?: TroubleWords;
 }
 
 /** A list of assets as square tiles, with its loading and failed states. It fills a `Screen`. */
 export function AssetGrid(props: AssetGridProps) {
   const { t } = useTranslation();
-  const { empty, header, extraAction, singleAction, tileMark, renderTile } = props;
-  const { words = { offline: t('library.list.offline'), failed: t('library.list.failed') } } =
-    props;
+  const { empty, header, extraAction, singleAction, tileMark, renderTile, words } = props;
   const { query, assets, list, selection, view, loadMore } = props.assets;
   const { session } = useAccountServices();
   const isOffline = useStore(session.live, ({ connection }) => connection === 'offline');
@@ -91,10 +94,7 @@ export function AssetGrid(props: AssetGridProps) {
       void (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch());
     },
   };
-  const trouble =
-    isOffline || hasErrorCode(error, 'DEVICE_UNREACHABLE')
-      ? { icon: WifiOff, title: t('errors.DEVICE_UNREACHABLE'), message: words.offline }
-      : error && { icon: CircleAlert, title: words.failed, message: describeError(error) };
+  const trouble = (isOffline || error) && describeTrouble(error, words, isOffline);
   const notice = trouble && <Notice tone="warning" {...trouble} action={tryAgain} />;
 
   return (
@@ -113,7 +113,7 @@ export function AssetGrid(props: AssetGridProps) {
             {trouble ? (
               <EmptyState tone="warning" {...trouble} action={tryAgain} />
             ) : query.isPending ? (
-              <Loading />
+              <Skeleton shape="tiles" />
             ) : (
               empty
             )}

@@ -2,9 +2,11 @@ import Images from 'lucide-react-native/icons/images';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { EmptyState, Loading } from '../../components';
+import { EmptyState, Skeleton } from '../../components';
 import { useAccountServices } from '../../services';
+import { GRID_GUTTER } from './layout';
 
 export function NoPhotos() {
   const { t } = useTranslation();
@@ -12,7 +14,13 @@ export function NoPhotos() {
   const phase = useStore(library.state, (state) => state.phase);
   const [isRetrying, startRetry] = useTransition();
 
-  if (phase === 'loading' || isRetrying) return <Loading label={t('library.loading')} />;
+  if (phase === 'loading' || isRetrying) {
+    return (
+      <View style={styles.grid}>
+        <Skeleton shape="tiles" label={t('library.loading')} />
+      </View>
+    );
+  }
   if (phase === 'ready') {
     return <EmptyState icon={Images} title={t('library.empty')} message={t('library.emptyHint')} />;
   }
@@ -30,3 +38,5 @@ export function NoPhotos() {
     />
   );
 }
+
+const styles = StyleSheet.create({ grid: { padding: GRID_GUTTER } });

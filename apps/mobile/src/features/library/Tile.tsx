@@ -36,7 +36,9 @@ export const Tile = memo(function Tile(props: TileProps) {
     <Pressable
       role="button"
       aria-label={tileLabel(item, t)}
-      aria-selected={isChosen}
+      // Phones call a chosen button selected, and ARIA calls it pressed.
+      accessibilityState={{ selected: isChosen }}
+      aria-pressed={isChosen}
       accessibilityActions={[{ name: 'longpress', label: t('library.select') }]}
       onAccessibilityAction={() => selection.toggle(item)}
       onPress={() => onPress(item)}

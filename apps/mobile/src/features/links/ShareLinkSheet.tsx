@@ -5,11 +5,9 @@ import Globe from 'lucide-react-native/icons/globe';
 import House from 'lucide-react-native/icons/house';
 import Plus from 'lucide-react-native/icons/plus';
 import Unlink from 'lucide-react-native/icons/unlink';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, Loading, Notice, Row, Section, Sheet, Text } from '../../components';
-import { describeError } from '../../i18n';
+import { Button, Notice, NotLoaded, Row, Section, Sheet, Text } from '../../components';
 import { formatMoment } from '../progress/format-moment';
 import { LinkCard } from './LinkCard';
 import { NewLink } from './NewLink';
@@ -48,18 +46,7 @@ function Content({ album, isFamilyAlbum }: ContentProps) {
   const { list, create, revoke } = useLinks(album.id);
   const [isAdding, setAdding] = useState(false);
 
-  if (!list.data) {
-    if (!list.error || list.isFetching) return <Loading />;
-    return (
-      <EmptyState
-        icon={WifiOff}
-        tone="warning"
-        title={t('links.loadFailed')}
-        message={describeError(list.error)}
-        action={{ label: t('common.tryAgain'), onPress: () => void list.refetch() }}
-      />
-    );
-  }
+  if (!list.data) return <NotLoaded queries={[list]} words={{ failed: t('links.loadFailed') }} />;
 
   const [ended, working] = partition(list.data.links, (link) => link.revoked || link.expired);
   return (

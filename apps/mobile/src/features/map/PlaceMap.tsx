@@ -34,7 +34,7 @@ export function PlaceMap({ asset }: { asset: Pick<Asset, 'lat' | 'lon' | 'placeN
       >
         {width > 0 && <Ground lat={lat} lon={lon} width={width} />}
         <Pin />
-        <Text variant="label" numberOfLines={1} allowFontScaling={false} style={styles.name}>
+        <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1} style={styles.name}>
           {placeName?.split(', ')[0]}
         </Text>
       </View>
@@ -96,7 +96,7 @@ function Ground({ lat, lon, width }: Point & { width: number }) {
         .map(({ name, left, top }) => (
           <View key={`${left}/${top}`} style={[styles.label, { left, top }]}>
             <View style={styles.dot} />
-            <Text variant="label" tone="neutral" numberOfLines={1} allowFontScaling={false}>
+            <Text variant="label" tone="neutral" numberOfLines={1} maxFontSizeMultiplier={1}>
               {name}
             </Text>
           </View>

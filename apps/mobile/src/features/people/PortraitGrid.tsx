@@ -3,8 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useTabBarInset } from '../../components';
-import { NotLoaded } from '../search/NotLoaded';
+import { NotLoaded, useTabBarInset, type AwaitedQuery } from '../../components';
 import type { PagedList } from './queries';
 
 const LEAST_COLUMNS = 3;
@@ -18,10 +17,14 @@ interface PortraitGridProps<Item extends { id: string }> {
   render: (item: Item, width: number, index: number) => ReactNode;
 }
 
-export function PeopleNotLoaded({ query }: Pick<Parameters<typeof NotLoaded>[0], 'query'>) {
+export function PeopleNotLoaded({ query }: { query: AwaitedQuery }) {
   const { t } = useTranslation();
   return (
-    <NotLoaded query={query} words={{ offline: t('people.offline'), failed: t('people.failed') }} />
+    <NotLoaded
+      shape="faces"
+      queries={[query]}
+      words={{ offline: t('people.offline'), failed: t('people.failed') }}
+    />
   );
 }
 

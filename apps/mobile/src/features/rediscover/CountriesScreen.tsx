@@ -5,11 +5,10 @@ import { FlashList } from '@shopify/flash-list';
 import Globe from 'lucide-react-native/icons/globe';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, Screen, Text, useTabBarInset } from '../../components';
+import { Blank, EmptyState, NotLoaded, Screen, Text, useTabBarInset } from '../../components';
 import type { RootScreenProps } from '../../navigation/routes';
 import { describeCount } from '../albums/describe-album';
 import { KIND_ICONS } from '../search/kind-icons';
-import { NotLoaded } from '../search/NotLoaded';
 import { usePlaces } from '../search/queries';
 import { Shelf } from '../search/Shelf';
 import { PhotoCard } from './PhotoCard';
@@ -24,17 +23,22 @@ export function CountriesScreen({ navigation }: RootScreenProps<'Countries'>) {
 
   return (
     <Screen scroll={false} title={t('search.places.title')} onBack={navigation.goBack}>
-      {!countries.data ? (
-        <NotLoaded
-          query={countries}
-          words={{ offline: t('rediscover.places.offline'), failed: t('albums.loadFailed') }}
-        />
-      ) : countries.data.length === 0 ? (
-        <EmptyState
-          icon={KIND_ICONS.place}
-          title={t('search.places.none')}
-          message={t('search.places.howTo')}
-        />
+      {!countries.data?.length ? (
+        <Blank>
+          {countries.data ? (
+            <EmptyState
+              icon={KIND_ICONS.place}
+              title={t('search.places.none')}
+              message={t('search.places.howTo')}
+            />
+          ) : (
+            <NotLoaded
+              shape="cards"
+              queries={[countries]}
+              words={{ offline: t('rediscover.places.offline') }}
+            />
+          )}
+        </Blank>
       ) : (
         <FlashList
           data={countries.data}

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Button, Loading, Notice, Screen, Section, Text } from '../../components';
+import { Button, Notice, Screen, Section, Skeleton, Text } from '../../components';
 import { describeError } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAccountServices } from '../../services';
@@ -35,7 +35,7 @@ export function ConnectionRouteScreen({ navigation, route }: RootScreenProps<'Co
       {status.data && (
         <RouteForm status={status.data} onChanged={() => status.refetch()} next={next} />
       )}
-      {status.isLoading && <Loading />}
+      {status.isLoading && <Skeleton shape="rows" />}
       {status.isLoadingError && !isLocked && (
         <Notice
           tone="warning"

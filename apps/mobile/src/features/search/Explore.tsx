@@ -5,11 +5,10 @@ import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { EmptyState, Text, useTabBarInset } from '../../components';
+import { Blank, EmptyState, NotLoaded, Text, useTabBarInset } from '../../components';
 import { Chip } from './Chip';
 import { CoverTile, PlaceTile } from './CoverTile';
 import { KIND_ICONS } from './kind-icons';
-import { NotLoaded } from './NotLoaded';
 import { usePlaces, useSuggestions } from './queries';
 import { Shelf } from './Shelf';
 import type { RecentSearches } from './use-recent-searches';
@@ -34,76 +33,81 @@ export function Explore({ recent, peopleRow, onSearch, onPlace, onAllPlaces }: E
   const ofKind = (kind: Suggestion['kind']) =>
     starters.data?.filter((one) => one.kind === kind) ?? [];
 
+  if (!starters.data?.length) {
+    const words = { offline: t('search.offline'), failed: t('search.failed') };
+    return (
+      <Blank>
+        {starters.data ? (
+          <EmptyState
+            icon={Search}
+            title={t('search.blank.title')}
+            message={t('search.blank.message')}
+          />
+        ) : (
+          <NotLoaded shape="cards" queries={[starters]} words={words} />
+        )}
+      </Blank>
+    );
+  }
+
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={[styles.content, { paddingBottom }]}
     >
-      {!starters.data ? (
-        <NotLoaded query={starters} />
-      ) : starters.data.length === 0 ? (
-        <EmptyState
-          icon={Search}
-          title={t('search.blank.title')}
-          message={t('search.blank.message')}
-        />
-      ) : (
-        <>
-          <Shelf
-            title={t('search.recent')}
-            action={{
-              label: t('search.forget'),
-              spokenLabel: t('search.forgetRecent'),
-              onPress: recent.clear,
-            }}
-          >
-            {recent.texts.map((text) => (
-              <Chip key={text} label={text} icon={Clock} onPress={() => onSearch(text)} />
-            ))}
-          </Shelf>
-          {peopleRow}
-          <Shelf
-            title={t('search.places.title')}
-            action={{
-              label: t('search.seeAll'),
-              spokenLabel: t('search.places.seeAll'),
-              onPress: onAllPlaces,
-            }}
-          >
-            {places.map((place) => (
-              <PlaceTile key={place.id} place={place} size={TILE_SIZE} onPress={onPlace} />
-            ))}
-          </Shelf>
-          <Shelf title={t('search.shelf.thing')}>
-            {ofKind('thing').map(({ text, cover }) => (
-              <CoverTile
-                key={text}
-                label={text}
-                cover={cover}
-                icon={KIND_ICONS.thing}
-                size={TILE_SIZE}
-                onPress={() => onSearch(text)}
-              />
-            ))}
-          </Shelf>
-          {(['type', 'date', 'camera'] as const).map((kind) => (
-            <Shelf key={kind} title={t(`search.shelf.${kind}`)} wraps={kind !== 'date'}>
-              {ofKind(kind).map(({ text }) => (
-                <Chip key={text} label={text} onPress={() => onSearch(text)} />
-              ))}
-            </Shelf>
+      <Shelf
+        title={t('search.recent')}
+        action={{
+          label: t('search.forget'),
+          spokenLabel: t('search.forgetRecent'),
+          onPress: recent.clear,
+        }}
+      >
+        {recent.texts.map((text) => (
+          <Chip key={text} label={text} icon={Clock} onPress={() => onSearch(text)} />
+        ))}
+      </Shelf>
+      {peopleRow}
+      <Shelf
+        title={t('search.places.title')}
+        action={{
+          label: t('search.seeAll'),
+          spokenLabel: t('search.places.seeAll'),
+          onPress: onAllPlaces,
+        }}
+      >
+        {places.map((place) => (
+          <PlaceTile key={place.id} place={place} size={TILE_SIZE} onPress={onPlace} />
+        ))}
+      </Shelf>
+      <Shelf title={t('search.shelf.thing')}>
+        {ofKind('thing').map(({ text, cover }) => (
+          <CoverTile
+            key={text}
+            label={text}
+            cover={cover}
+            icon={KIND_ICONS.thing}
+            size={TILE_SIZE}
+            onPress={() => onSearch(text)}
+          />
+        ))}
+      </Shelf>
+      {(['type', 'date', 'camera'] as const).map((kind) => (
+        <Shelf key={kind} title={t(`search.shelf.${kind}`)} wraps={kind !== 'date'}>
+          {ofKind(kind).map(({ text }) => (
+            <Chip key={text} label={text} onPress={() => onSearch(text)} />
           ))}
-          <View style={styles.smallPrint}>
-            <Text tone="neutral" centered>
-              {t('search.private')}
-            </Text>
-            <Text tone="neutral" centered>
-              {t('search.credit')}
-            </Text>
-          </View>
-        </>
-      )}
+        </Shelf>
+      ))}
+      <View style={styles.smallPrint}>
+        <Text tone="neutral" centered>
+          {t('search.private')}
+        </Text>
+        <Text tone="neutral" centered>
+          {t('search.credit')}
+        </Text>
+      </View>
     </ScrollView>
   );
 }

@@ -5,12 +5,11 @@ import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, Screen, useTabBarInset } from '../../components';
+import { EmptyState, NotLoaded, Screen, useTabBarInset } from '../../components';
 import type { RootScreenProps } from '../../navigation/routes';
 import { Chip } from './Chip';
 import { PlaceTile } from './CoverTile';
 import { KIND_ICONS } from './kind-icons';
-import { NotLoaded } from './NotLoaded';
 import { usePlaces } from './queries';
 import { Strip } from './Shelf';
 
@@ -47,7 +46,7 @@ export function PlacesScreen({ route, navigation }: RootScreenProps<'Places'>) {
       </Strip>
       <View style={styles.grid} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         {!towns.data ? (
-          <NotLoaded query={towns} />
+          <NotLoaded shape="cards" queries={[towns]} />
         ) : shown.length === 0 ? (
           <EmptyState
             icon={KIND_ICONS.place}
@@ -70,7 +69,9 @@ export function PlacesScreen({ route, navigation }: RootScreenProps<'Places'>) {
               onEndReached={() =>
                 towns.hasNextPage && void towns.fetchNextPage({ cancelRefetch: false })
               }
-              ListFooterComponent={towns.hasNextPage ? <NotLoaded query={towns} /> : null}
+              ListFooterComponent={
+                towns.hasNextPage ? <NotLoaded shape="cards" queries={[towns]} /> : null
+              }
             />
           )
         )}

@@ -50,7 +50,7 @@ export function DeviceCard({ disks }: { disks: DiskReading[] }) {
       </View>
       <View accessible style={styles.account}>
         <View aria-hidden style={styles.avatar}>
-          <Text variant="heading" allowFontScaling={false} style={styles.initial}>
+          <Text variant="heading" maxFontSizeMultiplier={1} style={styles.initial}>
             {account.username.charAt(0).toUpperCase()}
           </Text>
         </View>

@@ -79,7 +79,7 @@ export function VideoPage({ item, isOpen, between }: VideoPageProps) {
         <Still item={item} isOpen={isOpen} />
         {isOpen && isLoading && (
           <View style={styles.spinner}>
-            <ActivityIndicator color={onPhoto.text} />
+            <ActivityIndicator aria-hidden color={onPhoto.text} />
           </View>
         )}
       </View>
