@@ -115,7 +115,7 @@ test('Albums opens each category and place, and a favourite shows at once', asyn
 
   await press('Favourites, 1 item');
   await open(phone, 'castle.jpg');
-  await viewerOf(phone).button('Unfavourite').click();
+  await viewerOf(phone).button('Remove favourite').click();
   await page.getByText('No favourites yet').waitFor();
 });
 

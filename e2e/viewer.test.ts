@@ -184,7 +184,7 @@ test('tells what the file says, and shares, saves and favourites the original', 
 
   await button('Favourite').click();
   await expect.poll(() => onDevice(phone)).toMatchObject([{ favourite: true }]);
-  await button('Unfavourite').click();
+  await button('Remove favourite').click();
   await expect.poll(() => onDevice(phone)).toMatchObject([{ favourite: false }]);
 
   const original = [{ name: file.fileName, bytes: file.content }];

@@ -16,6 +16,11 @@ body,
   scrollbar-width: none;
 }
 
+/* On a phone an icon keeps its size beside a long label. */
+svg {
+  flex-shrink: 0;
+}
+
 /* A page cannot set env(safe-area-inset-*), so whatever asks for them gets a phone's. */
 .notch [style*='safe-area-inset-top'] {
   padding: 50px 0 24px !important;

@@ -9,7 +9,7 @@ test('two members search one device, and each finds only their own photos', asyn
   await backUp(ben, [photo('castle.jpg', { gps: LISBON })]);
   const [annas, bens] = [await searchTabOf(anna), await searchTabOf(ben)];
 
-  await expect.poll(bens.places).toEqual(['See all places', 'Lisbon, Portugal, 1 item']);
+  await expect.poll(bens.places).toEqual(['See all places', 'Lisbon, 1 item, Portugal']);
   // The stand-in models see a dog in every picture.
   await bens.field.fill('dog');
   await expect.poll(bens.results).toEqual(['castle.jpg']);

@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { touchStyles, useTheme } from '../theme';
-import { Text } from './Text';
+import { Text, TIGHT_TEXT_SCALE } from './Text';
 
 /** A button as data, for the components that draw their own. */
 export interface Action {
@@ -21,6 +21,8 @@ interface ButtonProps extends Action {
   spokenLabel?: string;
   variant?: 'primary' | 'secondary' | 'danger' | 'plain';
   compact?: boolean;
+  /** In a bar, which has little room for large text. */
+  tight?: boolean;
   icon?: LucideIcon;
   /** Shows a spinner and ignores presses. */
   busy?: boolean;
@@ -34,6 +36,7 @@ export function Button({
   onPress,
   variant = 'primary',
   compact,
+  tight,
   icon: Icon,
   busy,
   disabled,
@@ -68,7 +71,12 @@ export function Button({
       ) : (
         Icon && <Icon size={18} color={ink} />
       )}
-      <Text variant={compact ? 'row' : 'heading'} centered style={[styles.label, { color: ink }]}>
+      <Text
+        variant={compact ? 'row' : 'heading'}
+        centered
+        maxFontSizeMultiplier={tight ? TIGHT_TEXT_SCALE : undefined}
+        style={[styles.label, { color: ink }]}
+      >
         {label}
       </Text>
     </Pressable>

@@ -37,7 +37,11 @@ export function Dialog({
   return (
     <Overlay visible={visible} label={title} onClose={onCancel} style={styles.place}>
       <View style={styles.dialog}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+        <ScrollView
+          persistentScrollbar
+          alwaysBounceVertical={false}
+          contentContainerStyle={styles.content}
+        >
           {icon && <IconTile icon={icon} tone={destructive ? 'danger' : 'info'} size={44} />}
           <Text role="heading" variant="dialog">
             {title}
@@ -79,6 +83,7 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   content: { gap: spacing.gap },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.gap },
+  // Where they are stacked, both systems put Cancel lowest.
+  buttons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.gap },
   button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
 }));

@@ -4,6 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { makeStyles, touchStyles, useTheme, type Tone } from '../theme';
+import { Beside } from './Beside';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 
@@ -39,11 +40,10 @@ export function Row({
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={tone} />}
-      <View style={styles.words}>
+      <Beside end={trailing ?? (onPress && <ChevronRight size={18} color={colors.inputOutline} />)}>
         <Text variant="row">{title}</Text>
         {subtitle !== undefined && <Text tone="neutral">{subtitle}</Text>}
-      </View>
-      {trailing ?? (onPress && <ChevronRight size={18} color={colors.inputOutline} />)}
+      </Beside>
     </>
   );
 
@@ -75,5 +75,4 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingVertical: spacing.gap,
   },
   pressed: { backgroundColor: colors.inset },
-  words: { flex: 1, gap: spacing.hair },
 }));

@@ -7,13 +7,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles } from '../theme';
 import { Backdrop } from './Backdrop';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { Text, TIGHT_TEXT_SCALE } from './Text';
 import { useTabBarInset } from './use-tab-bar-inset';
 
 /** On a tablet, or a phone held sideways, text and cards keep to a column this wide. */
 export const COLUMN_WIDTH = 640;
-/** The header does not scroll away, so its title grows less than the content does. */
-const MAX_TITLE_SCALE = 1.4;
 
 interface ScreenProps {
   title?: string;
@@ -51,7 +49,7 @@ export function Screen({ title, onBack, actions, scroll = true, footer, children
               role="heading"
               aria-hidden={title === ''}
               variant={onBack ? 'section' : 'title'}
-              maxFontSizeMultiplier={MAX_TITLE_SCALE}
+              maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
               numberOfLines={2}
               style={styles.fill}
             >

@@ -5,6 +5,9 @@ import { useTheme, type Tone } from '../theme';
 /** Text that is large already grows less, so that its words still fit on a line. */
 const MAX_SCALE: Partial<Record<TypeRole, number>> = { title: 1.5, section: 1.7, tab: 1.3 };
 
+/** For words in a place that can neither grow nor scroll. */
+export const TIGHT_TEXT_SCALE = 1.4;
+
 interface TextProps extends NativeTextProps {
   variant?: TypeRole;
   /** `neutral` is the secondary text colour. */

@@ -11,6 +11,8 @@ import { useAnnouncement } from './use-announcement';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus'> {
   label: string;
+  /** Cuts off a label that has a name in it. */
+  labelLines?: number;
   hint?: string;
   error?: string;
   ref?: Ref<TextInput>;
@@ -25,6 +27,7 @@ const heightOf = (lines?: number) => lines && lines * typeScale.lead.lineHeight 
 
 export function TextField({
   label,
+  labelLines,
   hint,
   error,
   trailing,
@@ -43,7 +46,7 @@ export function TextField({
 
   return (
     <View style={styles.field}>
-      <Text aria-hidden variant="row">
+      <Text aria-hidden variant="row" numberOfLines={labelLines}>
         {label}
       </Text>
       <View style={[styles.box, focused && styles.focused, error !== undefined && styles.invalid]}>

@@ -7,7 +7,7 @@ import { create } from 'zustand';
 import { describeError } from '../i18n';
 import { makeStyles, useTheme, type Tone } from '../theme';
 import { Button, type Action } from './Button';
-import { Text } from './Text';
+import { Text, TIGHT_TEXT_SCALE } from './Text';
 import { TONE_ICONS } from './tone-icons';
 import { useAnnouncement } from './use-announcement';
 import { TAB_BAR_HEIGHT, useTabBarOffset } from './use-tab-bar-inset';
@@ -43,7 +43,12 @@ function ToastCard({ message, tone = 'success', action }: ToastContent) {
   return (
     <View style={styles.card}>
       <Icon size={20} color={tones[tone].ink} />
-      <Text role="alert" variant="row" style={styles.message}>
+      <Text
+        role="alert"
+        variant="row"
+        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+        style={styles.message}
+      >
         {message}
       </Text>
       {action && (
@@ -51,6 +56,7 @@ function ToastCard({ message, tone = 'success', action }: ToastContent) {
           label={action.label}
           variant="secondary"
           compact
+          tight
           onPress={() => {
             Toast.hide();
             action.onPress();
@@ -108,5 +114,5 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.tabBar,
   },
-  message: { flex: 1, paddingVertical: 6 },
+  message: { flex: 1, paddingVertical: 6, paddingRight: spacing.snug },
 }));

@@ -1,4 +1,5 @@
 export { Badge } from './Badge';
+export { Beside } from './Beside';
 export { Blank } from './Blank';
 export { Button, type Action } from './Button';
 export { Card } from './Card';
@@ -19,7 +20,7 @@ export { Section } from './Section';
 export { Sheet } from './Sheet';
 export { Skeleton } from './Skeleton';
 export { SwitchRow } from './SwitchRow';
-export { Text } from './Text';
+export { Text, TIGHT_TEXT_SCALE } from './Text';
 export { TextField, type TextFieldProps } from './TextField';
 export { showError, showToast, Toasts, useToastClearance } from './Toasts';
 export {

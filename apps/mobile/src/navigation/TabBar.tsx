@@ -41,7 +41,7 @@ export function TabBar({ state, descriptors, navigation }: BottomTabBarProps) {
               ]}
             >
               {options?.tabBarIcon?.({ focused, color: tones[tone].ink, size: 22 })}
-              <Text variant="tab" tone={tone} numberOfLines={1}>
+              <Text variant="tab" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
                 {options?.title}
               </Text>
               {options?.tabBarBadge !== undefined && (
@@ -69,7 +69,6 @@ const useStyles = makeStyles(({ scheme, colors, shadows }) => ({
   },
   bar: {
     flexDirection: 'row',
-    gap: spacing.tight,
     width: '100%',
     maxWidth: 480,
     height: TAB_BAR_HEIGHT,

@@ -22,11 +22,12 @@ export function tile({ words, days }: Reader, albumPath: string, item: SharedIte
       ? html`<img loading="lazy" src="${path}/thumbnail" alt="" />`
       : html`!${icon('picture')}<span class="name">${item.fileName}</span>`;
   const length = item.durationMs ? lengthOf(item.durationMs) : '';
+  const kind = isVideo ? `${words.video} ${length}`.trim() : words.photo;
   const badge = isVideo ? html`<span class="length">!${icon('play')}${length}</span>` : '';
   return html`<a
     class="tile"
     href="${path}/file"
-    aria-label="${isVideo ? words.video : words.photo}, ${day}, ${item.fileName}"
+    aria-label="${kind}, ${day}, ${item.fileName}"
     data-kind="${item.kind}"
     data-name="${item.fileName}"
     data-day="${day}"

@@ -55,6 +55,8 @@
   background: var(--on-photo-shade);
   color: var(--on-photo-text);
   font: var(--font-label);
+  font-size: min(0.75rem, 16px);
+  line-height: 1.33;
 }
 .length .icon {
   width: 1em;

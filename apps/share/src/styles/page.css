@@ -43,6 +43,9 @@ header {
   padding: var(--space-gutter);
 }
 header .button {
+  flex-wrap: wrap;
+  row-gap: 0;
+  text-align: center;
   margin-top: var(--space-snug);
 }
 main {
@@ -52,6 +55,9 @@ main {
 }
 h1 {
   font: var(--font-title);
+  /* Large already, so it grows less with the reader's text size. */
+  font-size: min(1.625rem, 11vw);
+  line-height: 1.23;
   overflow-wrap: break-word;
 }
 

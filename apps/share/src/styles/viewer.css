@@ -10,7 +10,11 @@
   top: var(--size-row);
 }
 
+/* Its words grow only so far, or it would cover a video's own controls. */
 .bar {
+  --font-heading: 600 min(1rem, 18px)/1.3 system-ui, sans-serif;
+  --font-body: 400 min(0.8125rem, 16px)/1.4 system-ui, sans-serif;
+
   position: fixed;
   right: 0;
   left: 0;

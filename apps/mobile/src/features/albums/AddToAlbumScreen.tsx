@@ -5,11 +5,12 @@ import BookImage from 'lucide-react-native/icons/book-image';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState, useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Blank, NotLoaded, Screen, useTabBarInset } from '../../components';
+import { StyleSheet } from 'react-native';
+import { Blank, Card, NotLoaded, Screen, useTabBarInset } from '../../components';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAccountServices } from '../../services';
 import { useChange } from '../actions/use-change';
-import { CoverButton } from './CoverButton';
+import { CoverButton, type Covered } from './CoverButton';
 import { describeAlbum } from './describe-album';
 import { TitleForm } from './TitleForm';
 import { finishAdding, tellAdded } from './use-add-to-album';
@@ -58,10 +59,13 @@ export function AddToAlbumScreen({ route, navigation }: RootScreenProps<'AddToAl
           data={list.data}
           keyExtractor={(album) => album.id}
           maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingHorizontal: spacing.gutter, paddingBottom }}
+          contentContainerStyle={{
+            paddingHorizontal: spacing.gutter,
+            paddingTop: spacing.snug,
+            paddingBottom,
+          }}
           ListHeaderComponent={
-            <CoverButton
-              shape="row"
+            <Choice
               cover={null}
               icon={Plus}
               title={t('albums.new')}
@@ -71,8 +75,7 @@ export function AddToAlbumScreen({ route, navigation }: RootScreenProps<'AddToAl
             />
           }
           renderItem={({ item: album }) => (
-            <CoverButton
-              shape="row"
+            <Choice
               cover={album.cover}
               icon={BookImage}
               title={album.title}
@@ -90,3 +93,15 @@ export function AddToAlbumScreen({ route, navigation }: RootScreenProps<'AddToAl
     </Screen>
   );
 }
+
+function Choice(props: Covered & { disabled: boolean }) {
+  return (
+    <Card variant="rows" style={styles.choice}>
+      <CoverButton shape="row" {...props} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  choice: { marginBottom: spacing.snug, paddingHorizontal: spacing.snug },
+});

@@ -3,7 +3,7 @@ import { spacing } from '@hearthroll/design-tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Text } from '../../components';
+import { Text, TIGHT_TEXT_SCALE } from '../../components';
 import { touchStyles } from '../../theme';
 import { Cover } from './Cover';
 
@@ -25,6 +25,7 @@ interface CoverButtonProps extends Covered {
 
 export function CoverButton(props: CoverButtonProps) {
   const { cover, icon, title, detail, mark, shape, disabled, onPress } = props;
+  const maxScale = shape === 'card' ? TIGHT_TEXT_SCALE : undefined;
   return (
     <Pressable
       role="button"
@@ -42,10 +43,10 @@ export function CoverButton(props: CoverButtonProps) {
         {mark}
       </View>
       <View style={shape === 'card' ? styles.under : styles.beside}>
-        <Text variant="row" numberOfLines={2}>
+        <Text variant="row" numberOfLines={2} maxFontSizeMultiplier={maxScale}>
           {title}
         </Text>
-        <Text tone="neutral" numberOfLines={2}>
+        <Text tone="neutral" numberOfLines={2} maxFontSizeMultiplier={maxScale}>
           {detail}
         </Text>
       </View>
@@ -56,8 +57,6 @@ export function CoverButton(props: CoverButtonProps) {
 const styles = StyleSheet.create({
   card: { gap: spacing.snug },
   row: {
-    flexGrow: 1,
-    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.gap,

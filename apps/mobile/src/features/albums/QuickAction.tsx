@@ -1,7 +1,7 @@
 import { radii, sizes, spacing } from '@hearthroll/design-tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import { Pressable } from 'react-native';
-import { Text, type Action } from '../../components';
+import { Text, TIGHT_TEXT_SCALE, type Action } from '../../components';
 import { makeStyles, touchStyles, useTheme } from '../../theme';
 
 /** One of a row of equal buttons, each with its icon over its label. */
@@ -16,7 +16,7 @@ export function QuickAction({ icon: Icon, label, onPress }: Action & { icon: Luc
       style={({ pressed }) => [styles.action, pressed && touchStyles.pressed]}
     >
       <Icon size={20} color={ink} />
-      <Text variant="label" tone="info" centered maxFontSizeMultiplier={1.6}>
+      <Text variant="label" tone="info" centered maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
         {label}
       </Text>
     </Pressable>
@@ -30,7 +30,7 @@ const useStyles = makeStyles(({ tones }) => ({
     justifyContent: 'center',
     gap: spacing.tight,
     minHeight: sizes.row,
-    padding: spacing.snug,
+    paddingVertical: spacing.snug,
     borderRadius: radii.control,
     backgroundColor: tones.info.tint,
   },

@@ -121,6 +121,7 @@ const styles = StyleSheet.create({
     maxWidth: COLUMN_WIDTH,
     gap: spacing.gap,
     paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.snug,
   },
   row: { flexDirection: 'row', alignItems: 'center', padding: spacing.gap },
   picture: { borderRadius: radii.tile, overflow: 'hidden' },

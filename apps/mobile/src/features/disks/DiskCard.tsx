@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
     gap: spacing.tight,
   },
   facts: { flexDirection: 'row', flexWrap: 'wrap' },
-  fact: { flexBasis: '45%', flexGrow: 1, gap: spacing.hair },
+  fact: { minWidth: '45%', maxWidth: '100%', gap: spacing.hair },
 });

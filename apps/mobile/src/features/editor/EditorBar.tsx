@@ -3,8 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Text } from '../../components';
-import { MAX_TEXT_SCALE } from '../viewer/StageNote';
+import { Button, Text, TIGHT_TEXT_SCALE } from '../../components';
 
 export function EditorBar({ isVideo, children }: { isVideo: boolean; children?: ReactNode }) {
   const { t } = useTranslation();
@@ -16,10 +15,11 @@ export function EditorBar({ isVideo, children }: { isVideo: boolean; children?: 
           label={t('common.cancel')}
           variant="plain"
           compact
+          tight
           onPress={() => navigation.goBack()}
         />
       </View>
-      <Text role="heading" variant="dialog" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+      <Text role="heading" variant="dialog" maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
         {t(isVideo ? 'editor.trim.title' : 'editor.crop.title')}
       </Text>
       <View style={[styles.side, styles.end]}>{children}</View>

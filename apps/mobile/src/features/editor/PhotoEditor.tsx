@@ -70,6 +70,7 @@ export function PhotoEditor({ subject, upright }: { subject: Subject; upright: S
             label={t('editor.reset')}
             variant="plain"
             compact
+            tight
             disabled={!differsFrom({ rotate: 0, crop: WHOLE_PICTURE })}
             onPress={reset}
           />

@@ -1,9 +1,8 @@
 import { radii, sizes, spacing } from '@hearthroll/design-tokens';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, View } from 'react-native';
-import { Text } from '../../components';
+import { Text, TIGHT_TEXT_SCALE } from '../../components';
 import { makeStyles, touchStyles } from '../../theme';
-import { MAX_TEXT_SCALE } from '../viewer/StageNote';
 
 const NAMED = ['free', 'original', 'square'] as const;
 const SHAPES = [...NAMED, '16:9', '3:2', '7:5', '4:3', '5:4'] as const;
@@ -51,7 +50,7 @@ export function ShapeChips({ chosen, isTall, onChoose }: ShapeChipsProps) {
           <View style={[styles.chip, shape === chosen && styles.chosen]}>
             <Text
               variant="row"
-              maxFontSizeMultiplier={MAX_TEXT_SCALE}
+              maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
               style={shape === chosen && styles.chosenLabel}
             >
               {labelOf(shape)}

@@ -72,6 +72,7 @@ export function Workbench({ subject, edit, isChanged, tools, onSaving, children 
           <Button
             label={t('editor.save.button')}
             compact
+            tight
             disabled={!isChanged || revert.isPending}
             onPress={() => {
               onSaving?.();
@@ -89,6 +90,7 @@ export function Workbench({ subject, edit, isChanged, tools, onSaving, children 
                 icon={Undo2}
                 variant="plain"
                 compact
+                tight
                 busy={revert.isPending}
                 disabled={isChanged}
                 onPress={() => revert.mutate(undefined, { onSuccess: (done) => done && close() })}

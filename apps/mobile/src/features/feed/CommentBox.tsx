@@ -67,6 +67,7 @@ export function CommentBox({ post, suggestedId }: { post: FeedPost; suggestedId?
         <View style={styles.field}>
           <TextField
             label={t('feed.comments.to', { name: friend.displayName })}
+            labelLines={1}
             multiline
             maxLines={4}
             value={text}
@@ -129,5 +130,5 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.page,
   },
   column: { width: '100%', maxWidth: COLUMN_WIDTH },
-  field: { gap: spacing.tight, paddingHorizontal: spacing.card },
+  field: { gap: spacing.tight, paddingHorizontal: spacing.gutter },
 }));

@@ -44,6 +44,7 @@ export function ComposeScreen({ navigation, route }: RootScreenProps<'FeedCompos
       actions={
         <Button
           compact
+          tight
           label={t('feed.compose.post')}
           busy={posting.isPending}
           disabled={posting.isSuccess || !postDraftSchema.safeParse(draft).success}

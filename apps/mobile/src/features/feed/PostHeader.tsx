@@ -6,7 +6,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Dialog, IconButton, showToast, Text } from '../../components';
+import { Badge, Dialog, IconButton, showToast, Text, TIGHT_TEXT_SCALE } from '../../components';
 import { useAccountServices } from '../../services';
 import { formatMoment } from '../progress/format-moment';
 import { Avatar } from './Avatar';
@@ -66,10 +66,15 @@ export function PostHeader({ post, isNew }: { post: FeedPost; isNew?: boolean })
     <View style={styles.header}>
       {isOwn ? <Avatar name={ownName} /> : <Avatar name={names} friendId={post.friendIds[0]} />}
       <View accessible style={styles.words}>
-        <Text role="heading" variant="heading" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant="heading"
+          numberOfLines={2}
+          maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
+        >
           {isOwn ? t('feed.you') : names}
         </Text>
-        <Text tone="neutral" numberOfLines={2}>
+        <Text tone="neutral" numberOfLines={2} maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
           {isOwn ? t('feed.post.to', { when, names }) : when}
         </Text>
       </View>

@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: COLUMN_WIDTH,
     alignSelf: 'center',
-    paddingHorizontal: spacing.card,
+    paddingHorizontal: spacing.gutter,
   },
   header: { gap: spacing.gap, paddingBottom: spacing.tight },
   post: { paddingVertical: spacing.snug },

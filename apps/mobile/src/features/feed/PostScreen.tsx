@@ -99,7 +99,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: COLUMN_WIDTH,
     gap: spacing.card,
-    padding: spacing.card,
+    padding: spacing.gutter,
     paddingTop: spacing.snug,
   },
 });

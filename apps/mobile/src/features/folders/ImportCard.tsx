@@ -5,7 +5,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Button, Card, Dialog, IconTile, ProgressBar, showError, Text } from '../../components';
+import {
+  Beside,
+  Button,
+  Card,
+  Dialog,
+  IconTile,
+  ProgressBar,
+  showError,
+  Text,
+} from '../../components';
 import { describeError, i18n } from '../../i18n';
 import { useAccountServices } from '../../services';
 import { STATE_LOOKS } from '../backup/state-looks';
@@ -56,7 +65,16 @@ export function ImportCard({ work, name }: { work: FolderImport; name?: string }
     <Card style={name === undefined && styles.inList}>
       <View style={styles.head}>
         <IconTile icon={icon} tone={tone} size={42} />
-        <View style={styles.words}>
+        <Beside
+          end={
+            <Button
+              compact
+              variant="secondary"
+              label={t(remainingCount > 0 ? 'folders.progress.stop' : 'folders.progress.dismiss')}
+              onPress={remainingCount > 0 ? () => setAsking(true) : dismiss}
+            />
+          }
+        >
           {name !== undefined && (
             <Text variant="label" tone="neutral" numberOfLines={1}>
               {name}
@@ -66,13 +84,7 @@ export function ImportCard({ work, name }: { work: FolderImport; name?: string }
             {title}
           </Text>
           <Text tone="neutral">{detailOf(work)}</Text>
-        </View>
-        <Button
-          compact
-          variant="secondary"
-          label={t(remainingCount > 0 ? 'folders.progress.stop' : 'folders.progress.dismiss')}
-          onPress={remainingCount > 0 ? () => setAsking(true) : dismiss}
-        />
+        </Beside>
       </View>
       {remainingCount > faulted.length && (
         <>
@@ -128,5 +140,4 @@ const styles = StyleSheet.create({
   // A list cuts off whatever reaches past its edges.
   inList: { boxShadow: 'none' },
   head: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
-  words: { flex: 1, gap: spacing.hair },
 });

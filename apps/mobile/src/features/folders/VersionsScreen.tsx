@@ -46,20 +46,22 @@ function VersionRow({ asset, version }: { asset: Asset; version: AssetVersion })
 
   return (
     <View style={styles.row}>
-      <CoverButton
-        shape="row"
-        cover={alone[0]}
-        icon={Image}
-        title={moment}
-        detail={compact([
-          changesPicture(edit) && t('folders.versions.edited'),
-          edit?.withoutLocation && t('corrections.place.part'),
-          formatBytes(byteSize),
-          width && height && `${width}×${height}`,
-        ]).join(' · ')}
-        onPress={() => view(asset.id)}
-      />
-      <View>
+      <View style={styles.version}>
+        <CoverButton
+          shape="row"
+          cover={alone[0]}
+          icon={Image}
+          title={moment}
+          detail={compact([
+            changesPicture(edit) && t('folders.versions.edited'),
+            edit?.withoutLocation && t('corrections.place.part'),
+            formatBytes(byteSize),
+            width && height && `${width}×${height}`,
+          ]).join(' · ')}
+          onPress={() => view(asset.id)}
+        />
+      </View>
+      <View style={styles.standing}>
         {version.id === asset.currentVersionId ? (
           <Badge tone="success" label={t('folders.versions.current')} />
         ) : (
@@ -111,9 +113,13 @@ export function VersionsScreen({ route, navigation }: RootScreenProps<'Versions'
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.snug,
+    justifyContent: 'flex-end',
+    columnGap: spacing.snug,
     paddingHorizontal: spacing.gap,
     paddingVertical: spacing.tight,
   },
+  version: { flexGrow: 1, flexBasis: '58%' },
+  standing: { paddingVertical: spacing.snug },
 });

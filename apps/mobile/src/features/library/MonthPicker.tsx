@@ -38,7 +38,7 @@ function Years({ months, onPick }: Pick<MonthPickerProps, 'months' | 'onPick'>) 
               key={mark.month}
               variant="secondary"
               compact
-              label={t('library.monthShort', { date: new Date(`${mark.month}-01T00:00:00Z`) })}
+              label={t('library.month', { date: new Date(`${mark.month}-01T00:00:00Z`) })}
               spokenLabel={formatMonthTitle(mark.month)}
               onPress={() => onPick(mark)}
               style={styles.month}
@@ -52,5 +52,5 @@ function Years({ months, onPick }: Pick<MonthPickerProps, 'months' | 'onPick'>) 
 const styles = StyleSheet.create({
   year: { gap: spacing.snug },
   months: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.snug },
-  month: { minWidth: '22.5%' },
+  month: { minWidth: '31%', paddingHorizontal: spacing.tight },
 });

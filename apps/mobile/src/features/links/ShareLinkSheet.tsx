@@ -55,7 +55,7 @@ function Content({ album, isFamilyAlbum }: ContentProps) {
         {album.title}
       </Text>
       <Reach reach={list.data.reach} />
-      {isFamilyAlbum && <Notice message={t('links.ownPhotosOnly')} />}
+      {isFamilyAlbum && <Text tone="neutral">{t('links.ownPhotosOnly')}</Text>}
       {isAdding || working.length === 0 ? (
         <NewLink create={create} onMade={() => setAdding(false)} />
       ) : (

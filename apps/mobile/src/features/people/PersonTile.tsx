@@ -2,7 +2,7 @@ import type { Person } from '@hearthroll/contracts';
 import { spacing } from '@hearthroll/design-tokens';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
-import { Text } from '../../components';
+import { Text, TIGHT_TEXT_SCALE } from '../../components';
 import { touchStyles } from '../../theme';
 import { Portrait } from './Portrait';
 
@@ -36,13 +36,14 @@ export function PersonTile({ person, width, chosen, onPress }: PersonTileProps) 
         variant={isChip ? 'label' : 'row'}
         tone={person.name ? undefined : 'neutral'}
         centered
+        maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
         numberOfLines={isChip ? 1 : 2}
         style={styles.name}
       >
         {name}
       </Text>
       {!isChip && (
-        <Text tone="neutral" centered>
+        <Text tone="neutral" centered maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
           {count}
         </Text>
       )}

@@ -1,6 +1,6 @@
 import { radii, sizes, spacing } from '@hearthroll/design-tokens';
 import { Pressable, View } from 'react-native';
-import { Text } from '../../components';
+import { Text, TIGHT_TEXT_SCALE } from '../../components';
 import { makeStyles, touchStyles } from '../../theme';
 
 interface SegmentsProps<Option> {
@@ -36,7 +36,7 @@ export function Segments<Option extends string>({
             variant="row"
             tone={option === value ? 'info' : 'neutral'}
             centered
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
           >
             {labelOf(option)}
           </Text>

@@ -130,6 +130,6 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   words: { flex: 1 },
   figures: { flexDirection: 'row', gap: spacing.gap },
-  figure: { flex: 1, gap: spacing.hair },
+  figure: { flex: 1, justifyContent: 'space-between', gap: spacing.hair },
   digits: { fontVariant: ['tabular-nums'] },
 });

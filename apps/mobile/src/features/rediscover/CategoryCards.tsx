@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
     marginHorizontal: -spacing.gap / 2,
   },
   cell: { flexGrow: 1, paddingHorizontal: spacing.gap / 2 },
-  card: { flexGrow: 1, minHeight: 92 },
+  card: { flexGrow: 1, minHeight: 100 },
 });

@@ -1,5 +1,5 @@
 import type { Asset } from '@hearthroll/contracts';
-import { onPhoto, radii, spacing } from '@hearthroll/design-tokens';
+import { brand, onPhoto, radii, spacing } from '@hearthroll/design-tokens';
 import { compact } from 'es-toolkit';
 import type { LucideIcon } from 'lucide-react-native';
 import { useId } from 'react';
@@ -55,6 +55,7 @@ export function PhotoCard(props: PhotoCardProps) {
     >
       <View aria-hidden style={StyleSheet.absoluteFill}>
         <CoverPicture asset={cover} large={large} blurred={blurred} />
+        {cover && blurred && <View style={styles.wash} />}
       </View>
       {Icon && (
         <View style={[styles.icon, cover && styles.iconOnPhoto]}>
@@ -100,10 +101,13 @@ function Shade() {
 const useStyles = makeStyles(({ colors, tones }) => ({
   card: {
     justifyContent: 'flex-end',
+    paddingTop: spacing.card,
     overflow: 'hidden',
     borderRadius: radii.card,
     backgroundColor: tones.info.tint,
   },
+  // Blurred by itself, a white page would be a grey smear.
+  wash: { flex: 1, backgroundColor: brand.blue, opacity: 0.6 },
   icon: {
     position: 'absolute',
     top: spacing.snug,

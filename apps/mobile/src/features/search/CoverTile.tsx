@@ -4,7 +4,7 @@ import { compact } from 'es-toolkit';
 import type { LucideIcon } from 'lucide-react-native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { IconTile, Text, type Action } from '../../components';
+import { IconTile, Text, TIGHT_TEXT_SCALE, type Action } from '../../components';
 import { touchStyles } from '../../theme';
 import { itemOf } from '../grid';
 import { Thumbnail } from '../pictures/Thumbnail';
@@ -41,11 +41,11 @@ export function CoverTile({ label, note, spokenLabel = label, onPress, ...cover 
     >
       <Cover {...cover} />
       <View style={styles.words}>
-        <Text variant="row" numberOfLines={2}>
+        <Text variant="row" numberOfLines={2} maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
           {label}
         </Text>
         {note !== undefined && (
-          <Text tone="neutral" numberOfLines={1}>
+          <Text tone="neutral" numberOfLines={1} maxFontSizeMultiplier={TIGHT_TEXT_SCALE}>
             {note}
           </Text>
         )}
@@ -67,7 +67,7 @@ export function PlaceTile({ place, size, onPress }: PlaceTileProps) {
     <CoverTile
       label={place.name}
       note={note}
-      spokenLabel={compact([place.name, place.detail, note]).join(', ')}
+      spokenLabel={compact([place.name, note, place.detail]).join(', ')}
       cover={place.cover}
       icon={KIND_ICONS.place}
       size={size}

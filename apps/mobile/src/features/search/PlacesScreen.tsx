@@ -62,7 +62,7 @@ export function PlacesScreen({ route, navigation }: RootScreenProps<'Places'>) {
               keyExtractor={({ id }) => id}
               renderItem={({ item }) => (
                 <View style={styles.cell}>
-                  <PlaceTile place={item} size={width / columns - spacing.snug} onPress={open} />
+                  <PlaceTile place={item} size={width / columns - spacing.gap} onPress={open} />
                 </View>
               )}
               contentContainerStyle={{ paddingBottom }}
@@ -81,6 +81,6 @@ export function PlacesScreen({ route, navigation }: RootScreenProps<'Places'>) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flex: 1, marginTop: spacing.card, marginHorizontal: spacing.gutter - spacing.tight },
-  cell: { paddingHorizontal: spacing.tight, paddingBottom: spacing.card },
+  grid: { flex: 1, marginTop: spacing.card, marginHorizontal: spacing.gutter - spacing.gap / 2 },
+  cell: { paddingHorizontal: spacing.gap / 2, paddingBottom: spacing.card },
 });

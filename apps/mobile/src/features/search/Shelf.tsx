@@ -34,7 +34,7 @@ export function Shelf({ title, action, wraps, children }: ShelfProps) {
         <Text role="heading" variant="dialog" style={styles.title}>
           {title}
         </Text>
-        {action && <Button {...action} variant="plain" compact />}
+        {action && <Button {...action} variant="plain" compact tight />}
       </View>
       {wraps ? (
         <View style={[styles.items, styles.wrapped]}>{children}</View>

@@ -82,6 +82,7 @@ export function Trimmer({ subject, footage }: { subject: Subject; footage: Foota
             label={t('editor.reset')}
             variant="plain"
             compact
+            tight
             disabled={isEqual(trim, whole)}
             onPress={() => change(whole, 'trimStartMs')}
           />

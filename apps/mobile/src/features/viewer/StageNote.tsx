@@ -1,10 +1,7 @@
 import { onPhoto, radii, spacing } from '@hearthroll/design-tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
-import { Button, Text, type Action } from '../../components';
-
-/** The stage cannot scroll, so what is written on it grows only this far. */
-export const MAX_TEXT_SCALE = 1.4;
+import { Button, Text, TIGHT_TEXT_SCALE, type Action } from '../../components';
 
 interface StageNoteProps {
   icon: LucideIcon;
@@ -25,16 +22,16 @@ export function StageNote({ icon: Icon, title, message, action, low }: StageNote
           <Text
             variant="heading"
             centered
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            maxFontSizeMultiplier={TIGHT_TEXT_SCALE}
             style={styles.title}
           >
             {title}
           </Text>
-          <Text centered maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.message}>
+          <Text centered maxFontSizeMultiplier={TIGHT_TEXT_SCALE} style={styles.message}>
             {message}
           </Text>
         </View>
-        {action && <Button {...action} variant="secondary" compact />}
+        {action && <Button {...action} variant="secondary" compact tight />}
       </View>
     </View>
   );

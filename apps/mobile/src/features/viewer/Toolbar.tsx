@@ -11,7 +11,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { startTransition, useOptimistic, useState, useTransition, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { Menu, Text, type Action } from '../../components';
+import { Menu, Text, TIGHT_TEXT_SCALE, type Action } from '../../components';
 import { useAccountServices } from '../../services';
 import { touchStyles } from '../../theme';
 import type { ListActions } from '../actions/asset-action';
@@ -19,7 +19,6 @@ import { useAssetActions } from '../actions/use-asset-actions';
 import { useMoreActions } from '../actions/use-more-actions';
 import { useEdit } from '../editor/use-edit-actions';
 import { backupFact } from './facts';
-import { MAX_TEXT_SCALE } from './StageNote';
 
 interface ToolbarProps {
   item: TimelineItem | undefined;
@@ -72,7 +71,7 @@ function OwnersTools({ asset, info }: { asset: Asset; info: ReactNode }) {
         icon={Heart}
         filled={favourite}
         label={t('actions.favourite')}
-        spokenLabel={t(favourite ? 'actions.unfavourite' : 'actions.favourite')}
+        spokenLabel={t(favourite ? 'viewer.unfavourite' : 'actions.favourite')}
         onPress={toggleFavourite}
       />
       {info}
@@ -113,10 +112,10 @@ function NotBackedUp({ item, info }: { item: TimelineItem; info: ReactNode }) {
       <View accessible style={styles.state}>
         <Icon size={22} color={onPhoto.text} />
         <View style={styles.words}>
-          <Text variant="row" maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.label}>
+          <Text variant="row" maxFontSizeMultiplier={TIGHT_TEXT_SCALE} style={styles.label}>
             {title}
           </Text>
-          <Text maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.detail}>
+          <Text maxFontSizeMultiplier={TIGHT_TEXT_SCALE} style={styles.detail}>
             {t('viewer.backup.onlyHere')}
           </Text>
         </View>
@@ -175,7 +174,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.snug,
   },
-  words: { flexShrink: 1 },
+  words: { flexShrink: 1, paddingVertical: spacing.snug },
   label: { color: onPhoto.text },
   detail: { color: onPhoto.textSecondary },
 });

@@ -6,12 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { IconButton, Text } from '../../components';
+import { IconButton, Text, TIGHT_TEXT_SCALE } from '../../components';
 import { useAccountServices } from '../../services';
 import { touchStyles } from '../../theme';
 import { formatDayTitle, formatTime } from '../../utils/format';
 import { usePicture } from '../pictures/use-picture';
-import { MAX_TEXT_SCALE } from './StageNote';
 
 interface TopBarProps {
   item: TimelineItem | undefined;
@@ -68,10 +67,10 @@ function Title({ item }: { item: TimelineItem }) {
 
   return (
     <View accessible role="heading" style={styles.title}>
-      <Text variant="heading" centered maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.day}>
+      <Text variant="heading" centered maxFontSizeMultiplier={TIGHT_TEXT_SCALE} style={styles.day}>
         {formatDayTitle(item.takenAt)}
       </Text>
-      <Text variant="label" centered maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.time}>
+      <Text variant="label" centered maxFontSizeMultiplier={TIGHT_TEXT_SCALE} style={styles.time}>
         {remark ? `${time} · ${remark}` : time}
       </Text>
     </View>

@@ -96,7 +96,7 @@ function Viewer({ items, listActions, itemKey, onClose }: ViewerProps) {
     if (count === 0) onClose();
   }, [count, onClose]);
   useEffect(() => zoomOut(stage), [stage, openKey, frame.width]);
-  useToastClearance(bottomHeight);
+  useToastClearance(infoOpen ? 0 : bottomHeight);
   useAnnouncement(item && spokenName(item));
 
   const { scale, pullY } = stage;

@@ -75,7 +75,7 @@ test('changes the language at once, and back to the phone’s', async () => {
   await press('繁體中文', 'radio');
   expect(screen.getByRole('heading', { name: '設定' })).toBeOnTheScreen();
   await press('語言');
-  await press('跟隨系統', 'radio');
+  await press('與手機相同', 'radio');
   expect(screen.getByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
 });
 
