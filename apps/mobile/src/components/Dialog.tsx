@@ -85,5 +85,5 @@ const useStyles = makeStyles(({ colors }) => ({
   content: { gap: spacing.gap },
   // Where they are stacked, both systems put Cancel lowest.
   buttons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.gap },
-  button: { flexGrow: 1, minWidth: '45%', maxWidth: '100%' },
+  button: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },
 }));

@@ -1,5 +1,5 @@
 import type { Asset } from '@hearthroll/contracts';
-import { brand, onPhoto, radii, spacing } from '@hearthroll/design-tokens';
+import { onPhoto, palettes, radii, spacing } from '@hearthroll/design-tokens';
 import { compact } from 'es-toolkit';
 import type { LucideIcon } from 'lucide-react-native';
 import { useId } from 'react';
@@ -63,7 +63,7 @@ export function PhotoCard(props: PhotoCardProps) {
         </View>
       )}
       <View style={styles.words}>
-        {cover && <Shade />}
+        {cover && !blurred && <Shade />}
         <Text variant="row" maxFontSizeMultiplier={MAX_TEXT_SCALE} style={{ color: text }}>
           {title}
         </Text>
@@ -106,8 +106,8 @@ const useStyles = makeStyles(({ colors, tones }) => ({
     borderRadius: radii.card,
     backgroundColor: tones.info.tint,
   },
-  // Blurred by itself, a white page would be a grey smear.
-  wash: { flex: 1, backgroundColor: brand.blue, opacity: 0.6 },
+  // Under the shade, a blurred white page would be a grey smear.
+  wash: { flex: 1, backgroundColor: palettes.light.link, opacity: 0.9 },
   icon: {
     position: 'absolute',
     top: spacing.snug,
