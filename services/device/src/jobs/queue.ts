@@ -38,6 +38,8 @@ interface JobOptions {
   delayMs?: number;
 }
 
+const jobKey = (kind: keyof Jobs, key: string) => `${kind}/${key}`;
+
 /** Given a transaction, the job exists exactly if that commits. */
 export async function enqueue<Kind extends keyof Jobs>(
   db: Database,
@@ -52,13 +54,28 @@ export async function enqueue<Kind extends keyof Jobs>(
       priority => ${PRIORITY[kind]},
       max_attempts => ${MAX_ATTEMPTS[kind] ?? null},
       flags => ${'accountId' in payload ? [payload.accountId] : null},
-      job_key => ${key === undefined ? null : `${kind}/${key}`},
+      job_key => ${key === undefined ? null : jobKey(kind, key)},
       run_at => now() + ${delayMs} * interval '1 millisecond'
     )`.execute(db);
 }
 
 export function enqueueAnalysis(db: Database, accountId: string, versionId: string) {
   return enqueue(db, 'analyse', { accountId, versionId }, { key: versionId });
+}
+
+/** The same for any number of versions, in one statement and in their order. */
+export async function enqueueAnalyses(db: Database, accountId: string, versionIds: string[]) {
+  const specs = versionIds.map((versionId) => ({
+    identifier: 'analyse',
+    payload: { accountId, versionId } satisfies Jobs['analyse'],
+    priority: PRIORITY.analyse,
+    flags: [accountId],
+    job_key: jobKey('analyse', versionId),
+  }));
+  await sql`
+    select from graphile_worker.add_jobs(array(
+      select json_populate_recordset(null::graphile_worker.job_spec, ${JSON.stringify(specs)}::json)
+    ))`.execute(db);
 }
 
 export function enqueueSnapshot(db: Database, accountId: string, delayMs = 0) {

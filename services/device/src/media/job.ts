@@ -1,6 +1,7 @@
-import { type Edit, EMPTY_EXIF, type PictureProblem, type Trim } from '@hearthroll/contracts';
+import type { Edit, PictureProblem, Trim } from '@hearthroll/contracts';
 import type { Format } from './format';
 import type { Patch } from './location/patches';
+import { cameraDetails } from './metadata/values';
 import type { FileDates } from './taken-at';
 import type { MediaReport, MediaType, Pictures } from './types';
 
@@ -42,7 +43,7 @@ export const NO_FACTS: Facts = {
   width: null,
   height: null,
   durationMs: null,
-  exif: EMPTY_EXIF,
+  exif: cameraDetails({}),
   lat: null,
   lon: null,
   embeddedClip: null,

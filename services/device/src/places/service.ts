@@ -12,11 +12,10 @@ const IDLE_MS = 10_000;
 type Tasks = typeof worker;
 export type Places = ReturnType<typeof createPlaces>;
 
-/** Names places from the bundled list, in one process that is started on demand. */
+/** Names places from the bundled list, in one thread that is started on demand. */
 export function createPlaces(log: Log) {
   const pool = new Tinypool({
     filename: createRequire(import.meta.url).resolve('#workers/places'),
-    runtime: 'child_process',
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: IDLE_MS,

@@ -1,4 +1,5 @@
 import { type DeviceTask, hasErrorCode } from '@hearthroll/contracts';
+import { chunk } from 'es-toolkit';
 import { correctType } from '../assets/intake';
 import { findAsset } from '../assets/queries';
 import { takenAtColumns } from '../assets/record';
@@ -9,11 +10,13 @@ import type { Database } from '../database/tables';
 import { findVersionFile } from '../files/queries';
 import { openStoredFile, picturePaths } from '../files/stored-file';
 import { joinVersions } from '../folders/versions';
-import { enqueueAnalysis, type Jobs } from '../jobs/queue';
+import { enqueueAnalyses, type Jobs } from '../jobs/queue';
 import type { MediaProcessor, MediaReport } from '../media';
 import type { Places } from '../places/service';
 import { pairUp } from './pairing';
 import { countPendingVersions, findPendingVersions } from './queries';
+
+const RESUMED_AT_ONCE = 2000;
 
 export type ProcessingService = ReturnType<typeof createProcessingService>;
 
@@ -99,9 +102,8 @@ export function createProcessingService(context: Context, media: MediaProcessor,
   }
 
   async function resume(accountId: string): Promise<void> {
-    for (const { id } of await findPendingVersions(db, accountId)) {
-      await enqueueAnalysis(db, accountId, id);
-    }
+    const ids = (await findPendingVersions(db, accountId)).map(({ id }) => id);
+    for (const some of chunk(ids, RESUMED_AT_ONCE)) await enqueueAnalyses(db, accountId, some);
   }
 
   vault.onUnlock((accountId) => {

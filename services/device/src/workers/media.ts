@@ -2,12 +2,10 @@ import { invariant, noop } from 'es-toolkit';
 import type { Sharp } from 'sharp';
 import { lowerOwnPriority } from '../low-priority';
 import { encodeFull, encodePictures } from '../media/decode/encode';
-import { renderFilmstrip } from '../media/decode/filmstrip';
 import { open } from '../media/decode/open';
 import { problemOf } from '../media/decode/problem';
 import { readRange } from '../media/decode/read-range';
 import { fullTarget, PREVIEW, type Target } from '../media/decode/sizes';
-import { renderEdit } from '../media/edit/render';
 import { type Job, notify, type Outcome, type Reply } from '../media/job';
 import { planMovie } from '../media/location/movie';
 import { readMovieIndex } from '../media/metadata/video-tags';
@@ -49,8 +47,12 @@ export async function makePictures(job: Job) {
 
 export const makeFull = (job: Job) =>
   make(() => decode(job, fullTarget(job.maxPixels)).then(encodeFull));
-export const makeFilmstrip = (job: Job) => make(() => renderFilmstrip(job));
-export const makeEdit = (job: Job) => make(() => renderEdit(job, job.edit ?? {}));
+
+// These two bring zod with them, which a worker that only takes files in has no use for.
+export const makeFilmstrip = (job: Job) =>
+  make(async () => (await import('../media/decode/filmstrip')).renderFilmstrip(job));
+export const makeEdit = (job: Job) =>
+  make(async () => (await import('../media/edit/render')).renderEdit(job, job.edit ?? {}));
 
 export const findKeyframes = (job: Job) =>
   make(async () => {

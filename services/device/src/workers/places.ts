@@ -1,4 +1,4 @@
-/** Runs in a process of its own, so that the list of towns leaves memory when it is not needed. */
+/** Runs in a thread of its own, so that the list of towns leaves memory when it is not needed. */
 import { placeAt } from '../places/gazetteer';
 import type { Point } from '../places/place';
 

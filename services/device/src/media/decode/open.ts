@@ -5,7 +5,7 @@ import type { Facts, Job } from '../job';
 import { openPicture } from './picture';
 import { ProblemError } from './problem';
 import { openRaw } from './raw';
-import { readRange } from './read-range';
+import { readStart } from './read-range';
 import type { Target } from './sizes';
 import { openVideo } from './video';
 
@@ -24,7 +24,7 @@ export async function open(job: Job): Promise<OpenFile> {
   if (decoder === 'frame' && !fits) throw new ProblemError('TOO_LARGE');
   if (decoder === 'video' || decoder === 'frame') return openVideo(job);
 
-  const bytes = await readRange(job, 0, fits ? job.size : METADATA_BYTES);
+  const bytes = await readStart(job, fits ? job.size : METADATA_BYTES);
   // The directory that tells a RAW file from a plain TIFF can be at the file's end.
   const whole = await identify(bytes, '');
   const type = whole.kind === 'raw' ? whole : job.format;
