@@ -1,18 +1,16 @@
 import type { Context } from '../context';
 import type { Erasure } from '../family/erasure';
 import type { Feature } from '../feature';
-import type { MediaProcessor } from '../media';
 import { createRenderer } from './render';
 import { editRoutes } from './routes';
 import { createEditService } from './service';
 
 interface Parts {
   activity: Erasure['activity'];
-  media: MediaProcessor;
 }
 
-export function editsFeature(context: Context, { activity, media }: Parts) {
-  const renderer = createRenderer(context, media);
+export function editsFeature(context: Context, { activity }: Parts) {
+  const renderer = createRenderer(context);
   const edits = createEditService(context, renderer, activity);
   return {
     jobs: {},

@@ -1,14 +1,12 @@
 import { extname } from 'node:path';
 import { changesPicture, type Edit, MAX_FILE_NAME_CHARS, trimOf } from '@hearthroll/contracts';
-import { pick } from 'es-toolkit';
 import pLimit from 'p-limit';
 import type { Context, KeyHolder } from '../context';
 import { paths } from '../disks/paths';
-import { openFile, openStoredFile, picturePaths } from '../files/stored-file';
+import { openFile, openStoredFile, picturePaths, type StoredFile } from '../files/stored-file';
 import { writeFile } from '../files/write-file';
-import type { MediaProcessor } from '../media';
-import { ProblemError } from '../media/decode/problem';
-import { createMediaEditor, type Trimmable } from '../media/editor';
+import type { MediaSource } from '../media';
+import { createMediaEditor, type Look, type Trimmable } from '../media/editor';
 import { isMadeFileId, madeFileId } from '../restore/made-files';
 import type { FileKey } from '../vault/file-key';
 import type { History, Version } from './queries';
@@ -46,9 +44,19 @@ async function* reporting(bytes: Bytes, expectedBytes: number, onProgress: OnPro
   }
 }
 
+/** Undefined if a power cut has taken its pictures. */
+async function storedLook(version: Version, file: StoredFile): Promise<Look | undefined> {
+  const { details, width, height, shown } = version;
+  const thumbnail = await file.readPicture('thumbnail');
+  const preview = await file.readPicture('preview');
+  if (!thumbnail || !preview || !shown) return undefined;
+  const pictures = { thumbnail, preview, thumbHash: shown.thumbHash };
+  return { mimeType: details.mimeType, width, height, pictures };
+}
+
 export type Renderer = ReturnType<typeof createRenderer>;
 
-export function createRenderer(context: Context, media: MediaProcessor) {
+export function createRenderer(context: Context) {
   const { mirror, catalog } = context;
   const editor = createMediaEditor();
   const videos = new Map<string, Promise<Trimmable>>();
@@ -61,8 +69,13 @@ export function createRenderer(context: Context, media: MediaProcessor) {
       ...picturePaths(accountId, fileId),
     ]);
 
-  /** The file is read back and decoded, so that one which does not open never replaces anything. */
-  async function store(holder: KeyHolder, history: History, bytes: Bytes, filename = '') {
+  /** A new picture is read back and decoded, so that one which does not open replaces nothing. */
+  async function store(
+    holder: KeyHolder,
+    history: History,
+    bytes: Bytes,
+    lookAt: (file: MediaSource) => Promise<Look> = editor.look,
+  ) {
     const { accountId, key } = holder;
     const fileId = madeFileId();
     const path = paths.incoming(accountId, fileId);
@@ -70,21 +83,11 @@ export function createRenderer(context: Context, media: MediaProcessor) {
     try {
       await mirror.move(path, paths.original(accountId, fileId));
       const file = openFile(context, { accountId, fileId, size, key: fileKey });
-      const report = await media.analyse(file, { filename });
-      const { pictures, problem, mimeType } = report;
-      if (!pictures) throw new ProblemError(problem ?? 'DAMAGED');
+      const { pictures, mimeType, width, height } = await lookAt(file);
       await file.writePictures(pictures);
       const fileName = editedName(history, mimeType);
       const details = { contentHash: sha256, fileName, mimeType, byteSize: size };
-      const { thumbHash } = pictures;
-      return {
-        fileId,
-        fileKey,
-        checksum,
-        details,
-        thumbHash,
-        ...pick(report, ['width', 'height']),
-      };
+      return { fileId, fileKey, checksum, details, thumbHash: pictures.thumbHash, width, height };
     } catch (error) {
       await Promise.allSettled([discard(accountId, fileId)]);
       throw error;
@@ -107,11 +110,13 @@ export function createRenderer(context: Context, media: MediaProcessor) {
     async photo(holder: KeyHolder, history: History, edit: Edit): Promise<Rendered> {
       const { file, details } = history.base;
       const source = openStoredFile(context, holder, file);
-      const bytes = await editor.editPhoto(source, details.fileName, edit);
+      const { bytes, showsTheSame } = await editor.editPhoto(source, details.fileName, edit);
       await mirror.assertRoomFor(bytes.length);
       // Some RAW files are told from a TIFF by their name alone.
       const name = changesPicture(edit) ? '' : details.fileName;
-      return { ...(await store(holder, history, [bytes], name)), edit, duration_ms: null };
+      const known = showsTheSame ? await storedLook(history.base, source) : undefined;
+      const lookAt = async (made: MediaSource) => known ?? editor.look(made, name);
+      return { ...(await store(holder, history, [bytes], lookAt)), edit, duration_ms: null };
     },
 
     video: (holder: KeyHolder, history: History, edit: Edit, onProgress: OnProgress) =>

@@ -3,8 +3,8 @@ import { sum } from 'es-toolkit';
 import pLimit from 'p-limit';
 import type { OnProgress } from './render';
 
-/** One file is rewritten while the one before it is read back. */
-const AT_A_TIME = 2;
+/** Two files are rewritten while the two before them are flushed. */
+const AT_A_TIME = 4;
 const OWN_FAULTS = locationResultSchema.shape.failed.element.shape.code.options;
 
 /** An asset's own fault is listed. Any other, such as full disks, stops the rest and is thrown. */

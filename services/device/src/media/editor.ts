@@ -2,12 +2,12 @@ import type { Edit, Trim } from '@hearthroll/contracts';
 import pLimit from 'p-limit';
 import { ProblemError } from './decode/problem';
 import { formatOf } from './format';
-import { type Outcome, type Splice, TIME_LIMIT_MS } from './job';
+import { type EditedPhoto, type Outcome, type Splice, TIME_LIMIT_MS } from './job';
 import { patched } from './location/patches';
 import { isIndexed } from './scan-limit';
 import { withToolJob } from './tool-job';
 import { remux, survey } from './trim/remux';
-import type { Consume, MediaSource } from './types';
+import type { Consume, MediaReport, MediaSource, Pictures } from './types';
 import { createWorkerPool } from './worker-pool';
 
 /** ffmpeg is taken to hang if it copies more slowly than this. */
@@ -18,6 +18,10 @@ export interface Trimmable {
   keyframesMs: number[];
   /** The start must be one of `keyframesMs`. */
   trim<Result>(source: MediaSource, trim: Trim, consume: Consume<Result>): Promise<Result>;
+}
+
+export interface Look extends Pick<MediaReport, 'mimeType' | 'width' | 'height'> {
+  pictures: Pictures;
 }
 
 function productOf<Product>(outcome: Outcome<Product>): Product {
@@ -37,7 +41,7 @@ async function* spliced(source: MediaSource, { head, ranges }: Splice, signal: A
 
 /** Makes edited files. What is wrong with a source is thrown as a `ProblemError`. */
 export function createMediaEditor() {
-  const workers = createWorkerPool(1);
+  const workers = createWorkerPool(2);
   const closing = new AbortController();
   const fewSurveysAtATime = pLimit(2);
   const deadlineFor = ({ size }: MediaSource) =>
@@ -75,9 +79,16 @@ export function createMediaEditor() {
   }
 
   return {
-    async editPhoto(source: MediaSource, fileName: string, edit: Edit): Promise<Uint8Array> {
+    async editPhoto(source: MediaSource, fileName: string, edit: Edit): Promise<EditedPhoto> {
       const format = await formatOf(source, fileName);
       return productOf(await workers.run('makeEdit', source, { format, edit }));
+    },
+    /** Decodes an edited file in the worker that made it, which is running and behind no backup. */
+    async look(source: MediaSource, fileName = ''): Promise<Look> {
+      const format = await formatOf(source, fileName);
+      const result = await workers.run('makePictures', source, { format });
+      const { type = format, width, height } = result.facts;
+      return { mimeType: type.mimeType, width, height, pictures: productOf(result) };
     },
     openVideo: async (source: MediaSource) => (await byIndex(source)) ?? byFfmpeg(source),
     /** The video as it reads without its location. Nothing is copied yet. */

@@ -19,6 +19,8 @@ export interface Job {
   url: string;
   size: number;
   format: Format;
+  /** Nobody is waiting for it. Its worker keeps a low priority from then on. */
+  isBackground?: boolean;
   /** For a full picture. */
   maxPixels?: number;
   edit?: Edit;
@@ -56,12 +58,18 @@ export interface Splice {
   ranges: { start: number; end: number }[];
 }
 
+export interface EditedPhoto {
+  bytes: Uint8Array;
+  /** Its picture was found to be its source's, byte for byte. */
+  showsTheSame: boolean;
+}
+
 /** What each of the worker's functions makes. */
 export interface Products {
   makePictures: Pictures;
   makeFull: Uint8Array;
   makeFilmstrip: Uint8Array;
-  makeEdit: Uint8Array;
+  makeEdit: EditedPhoto;
   /** In milliseconds. Null where only ffmpeg can trim the file. */
   findKeyframes: number[] | null;
   planTrim: Splice;

@@ -19,7 +19,8 @@ export function createMediaProcessor({ concurrency, now }: MediaProcessorOptions
   return {
     async analyse(source, hints) {
       const format = await formatOf(source, hints.filename);
-      const { facts, product, problem } = await analysers.run('makePictures', source, { format });
+      const task = { format, isBackground: true };
+      const { facts, product, problem } = await analysers.run('makePictures', source, task);
       const type = pick(facts.type ?? format, ['kind', 'mimeType']);
       return {
         ...type,

@@ -41,7 +41,7 @@ async function decode(job: Job, target: Target): Promise<Sharp> {
 }
 
 export async function makePictures(job: Job) {
-  await lowerOwnPriority();
+  if (job.isBackground) await lowerOwnPriority();
   return make(() => decode(job, PREVIEW).then(encodePictures));
 }
 

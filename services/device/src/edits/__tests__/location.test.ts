@@ -1,3 +1,4 @@
+import { rm } from 'node:fs/promises';
 import { makeJpeg, makeVideo } from '@hearthroll/dev/testing/media-files';
 import { readZip } from '@hearthroll/dev/testing/zip';
 import getPort from 'get-port';
@@ -48,6 +49,20 @@ test('a link gives no location after a crop or a revert, until it is brought bac
   await hide([photo], false);
   expect(await reread(photo)).toMatchObject({ ...gps, edit: null });
   expect(await given()).toEqual(bytes);
+});
+
+test('a photo without its location shows as before, also if its pictures were lost', async () => {
+  for (const isLost of [false, true]) {
+    const photo = await home.api.add(await makeJpeg({ gps, orientation: 6 }));
+    const preview = await home.api.bytes(pathOf(photo, 'preview'));
+    for (const disk of isLost ? [0, 1] : []) {
+      await rm(home.pathOn(disk, 'derived'), { recursive: true });
+    }
+    const hidden = await save(photo, { withoutLocation: true });
+    expect(hidden.currentVersionId).not.toBe(photo.currentVersionId);
+    expect(hidden).toMatchObject({ width: 300, height: 400, thumbHash: photo.thumbHash });
+    expect(await home.api.bytes(pathOf(hidden, 'preview'))).toEqual(preview);
+  }
 });
 
 test('each copy keeps its own choice, and a crop that races the removal undoes nothing', async () => {

@@ -13,7 +13,8 @@ export function sharedEditor() {
   const editor = createMediaEditor();
   afterAll(() => editor.close());
   return {
-    edit: async (bytes, edit) => Buffer.from(await editor.editPhoto(sourceOf(bytes), '', edit)),
+    edit: async (bytes, edit) =>
+      Buffer.from((await editor.editPhoto(sourceOf(bytes), '', edit)).bytes),
     videoWithoutLocation: async (bytes) =>
       buffer(editor.readWhole(await editor.hideLocation(sourceOf(bytes)))),
     async openVideo(bytes) {

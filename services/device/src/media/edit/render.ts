@@ -9,15 +9,18 @@ import {
 import sharp, { type Metadata, type Sharp } from 'sharp';
 import { applyProfile, toSrgb } from '../decode/colour';
 import { decodeHeic, heifColourSpace } from '../decode/heif';
-import { open } from '../decode/open';
+import type { OpenFile } from '../decode/open';
 import { loadOptions, readHeader } from '../decode/picture';
 import { fromPixels, toPixels } from '../decode/pixels';
 import { ProblemError } from '../decode/problem';
-import { readRange } from '../decode/read-range';
+import { openRaw } from '../decode/raw';
+import { readStart } from '../decode/read-range';
 import { fullTarget, shortEdge, type Size } from '../decode/sizes';
+import { openVideo } from '../decode/video';
 import { identify } from '../format';
-import type { Job } from '../job';
+import type { EditedPhoto, Job } from '../job';
 import { photoWithoutLocation } from '../location/photo';
+import { picturePrint } from './picture-print';
 import { withOrientation, withTagsOf } from './tags';
 
 /** Optimised coding holds the whole picture in memory. */
@@ -90,8 +93,7 @@ async function cutAnimation(bytes: Buffer, header: Metadata, edit: Edit): Promis
 }
 
 /** RAW files, and the formats that only ffmpeg reads: from the picture that the viewer shows. */
-async function cutDecoded(job: Job, edit: Edit): Promise<Sharp> {
-  const { facts, decode } = await open(job);
+async function cutDecoded({ facts, decode }: OpenFile, edit: Edit): Promise<Sharp> {
   const pixels = await toPixels(await decode(fullTarget()));
   if (shortEdge(pixels) < WHOLE_SHARE * Math.min(facts.width ?? 0, facts.height ?? 0)) {
     throw new ProblemError('DECODER_MISSING');
@@ -102,10 +104,12 @@ async function cutDecoded(job: Job, edit: Edit): Promise<Sharp> {
 /** A file that holds the edited picture, and nothing of what was cropped away. */
 async function changePicture(job: Job, bytes: Buffer, isRaw: boolean, edit: Edit): Promise<Buffer> {
   if (isRaw) {
-    return withTagsOf(bytes, await (await cutDecoded(job, edit)).jpeg(JPEG).toBuffer(), false);
+    const image = await cutDecoded(await openRaw(bytes), edit);
+    return withTagsOf(bytes, await image.jpeg(JPEG).toBuffer(), false);
   }
   if (job.format.decoder === 'frame') {
-    return withTagsOf(bytes, await (await cutDecoded(job, edit)).png().toBuffer(), false);
+    const image = await cutDecoded(await openVideo(job), edit);
+    return withTagsOf(bytes, await image.png().toBuffer(), false);
   }
 
   const header = await readHeader(bytes);
@@ -125,11 +129,21 @@ async function changePicture(job: Job, bytes: Buffer, isRaw: boolean, edit: Edit
   return withTagsOf(bytes, await encodeLike(image, header, bytes), !isHeif);
 }
 
-export async function renderEdit(job: Job, edit: Edit): Promise<Buffer> {
+export async function renderEdit(job: Job, edit: Edit): Promise<EditedPhoto> {
   if (job.size > MAX_PICTURE_BYTES) throw new ProblemError('TOO_LARGE');
-  const bytes = await readRange(job, 0, job.size);
+  const bytes = await readStart(job, job.size);
   const isRaw = job.format.kind === 'raw' || (await identify(bytes, '')).kind === 'raw';
-  if (edit.withoutLocation && !changesPicture(edit)) return photoWithoutLocation(bytes, isRaw);
+  if (edit.withoutLocation && !changesPicture(edit)) {
+    const print = await picturePrint(bytes);
+    const erased = await photoWithoutLocation(bytes, isRaw);
+    return {
+      bytes: erased,
+      showsTheSame: print !== null && print === (await picturePrint(erased)),
+    };
+  }
   const changed = await changePicture(job, bytes, isRaw, edit);
-  return edit.withoutLocation ? photoWithoutLocation(changed, false) : changed;
+  return {
+    bytes: edit.withoutLocation ? await photoWithoutLocation(changed, false) : changed,
+    showsTheSame: false,
+  };
 }

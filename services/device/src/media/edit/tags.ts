@@ -1,6 +1,6 @@
 import { memoryFileRoom, withMemoryFile } from '../decode/memory-file';
 import { SIDE_INPUT } from '../decode/tool';
-import { runExiftool } from '../metadata/exiftool';
+import { exiftoolOn, runExiftool } from '../metadata/exiftool';
 
 /**
  * By name, since thumbnails, depth maps and faces that were cropped away hide in all sorts of
@@ -21,8 +21,10 @@ const KEPT_TAGS = [
 const COLOUR_TAGS = ['EXIF:ColorSpace', 'EXIF:InteropIndex'];
 
 function rewrite(input: Buffer, changes: string[], sideInput?: Buffer): Promise<Buffer> {
-  const args = ['-ignoreMinorErrors', '--printConv', ...changes, '-out', '-', '-'];
-  return runExiftool(args, { input, sideInput, mustSucceed: true });
+  const args = ['-ignoreMinorErrors', '--printConv', ...changes, '-out', '-'];
+  return sideInput
+    ? runExiftool([...args, '-'], { input, sideInput, mustSucceed: true })
+    : exiftoolOn(input, args, { mustSucceed: true });
 }
 
 const copying = (from: string, tags: string[]) => [

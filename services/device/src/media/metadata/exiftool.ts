@@ -36,12 +36,16 @@ export async function runExiftool(args: string[], options: ToolOptions): Promise
   return runTool('perl', await exiftoolCommand(args), options);
 }
 
-export async function askExiftool(bytes: Buffer, asked: string[]) {
-  const args = ['-json', '-duplicates', '-G4', ...asked];
+/** What ExifTool prints for this file. */
+export function exiftoolOn(input: Buffer, args: string[], { mustSucceed = false } = {}) {
   // A pipe is second best: there, one wrong offset in a maker's notes asks for gigabytes.
-  const output = await withMemoryFile(bytes, (path) => askRunningExiftool([...args, path])).catch(
-    () => runExiftool([...args, '-'], { input: bytes }),
+  return withMemoryFile(input, (path) => askRunningExiftool([...args, path], mustSucceed)).catch(
+    () => runExiftool([...args, '-'], { input, mustSucceed }),
   );
+}
+
+export async function askExiftool(bytes: Buffer, asked: string[]) {
+  const output = await exiftoolOn(bytes, ['-json', '-duplicates', '-G4', ...asked]);
   const [tags = {}] = JSON.parse(output.toString()) as Record<string, unknown>[];
   return tags;
 }
