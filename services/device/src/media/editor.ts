@@ -84,7 +84,7 @@ export function createMediaEditor() {
       return productOf(await workers.run('makeEdit', source, { format, edit }));
     },
     /** Decodes an edited file in the worker that made it, which is running and behind no backup. */
-    async look(source: MediaSource, fileName = ''): Promise<Look> {
+    look: async (source: MediaSource, fileName = ''): Promise<Look> => {
       const format = await formatOf(source, fileName);
       const result = await workers.run('makePictures', source, { format });
       const { type = format, width, height } = result.facts;

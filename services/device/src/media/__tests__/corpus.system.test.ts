@@ -2,6 +2,10 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { memoize } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
+import { DISPLAY_P3, SRGB } from '../decode/colour';
+import { readHeader } from '../decode/picture';
+import { spaceOfProfile } from '../decode/profile';
+import { probePhoneClip } from '../metadata/phone-clip';
 import { NOW_MS, sharedProcessor, sizeOf, written } from './support';
 
 const { analyse } = sharedProcessor();
@@ -48,6 +52,20 @@ describe.skipIf(!folder)('files from real phones and cameras', () => {
     expect(Math.min(width, height)).toBe(Math.min(250, report.width, report.height));
     expect(width / height).toBeCloseTo(entry.width / entry.height, 1);
   });
+
+  it.each([
+    ['photo/IMG_4394.HEIC', DISPLAY_P3],
+    ['photo/pixel-8a-motion.jpg', DISPLAY_P3],
+    ['photo/PXL_20231006_063000139.jpg', SRGB],
+    ['photo/nikon-d5000.jpg', SRGB],
+  ])('%s has a known profile', async (file, space) => {
+    expect(await spaceOfProfile((await readHeader(await read(file))).icc)).toBe(space);
+  });
+
+  it.each(['video/iphone15pro-hdr.MOV', 'video/android-nokia-6.1.mp4'])(
+    '%s needs no ffprobe',
+    async (file) => expect(probePhoneClip(await read(file))).not.toBeNull(),
+  );
 
   it("pair an iPhone's still with its clip", async () => {
     const [{ key }] = (await reportOn('video/IMG_4394.mov')).pairing;

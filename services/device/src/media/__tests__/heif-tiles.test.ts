@@ -11,6 +11,7 @@ const HALF = { width: 180, height: 100 };
 
 test.each([
   [0, HALF],
+  [2, HALF],
   [3, { width: 100, height: 180 }],
   [1, { width: 200, height: 360 }],
 ])('a grid with %i quarter turns looks at %o as it does to libheif', async (quarterTurns, size) => {

@@ -1,5 +1,4 @@
-import { crc32, deflateSync } from 'node:zlib';
-import sharp, { type Sharp } from 'sharp';
+import type { Sharp } from 'sharp';
 import { fromPixels, toPixels } from './pixels';
 
 /** From linear light in each gamut to linear sRGB, row by row. */
@@ -38,6 +37,8 @@ export interface ColourSpace {
   curve: keyof typeof CURVES;
 }
 
+export const SRGB: ColourSpace = { gamut: 'srgb', curve: 'srgb' };
+export const DISPLAY_P3: ColourSpace = { gamut: 'p3', curve: 'srgb' };
 export const ADOBE_RGB: ColourSpace = { gamut: 'adobe', curve: 'adobe' };
 
 /** By the numbers of ITU-T H.273, which HEIF uses, and by ffprobe's names for them. */
@@ -70,26 +71,39 @@ const SRGB_OF_LIGHT = Uint8ClampedArray.from({ length: LIGHT_STEPS + 1 }, (_, st
   const light = step / LIGHT_STEPS;
   return 255 * (light <= 0.0031308 ? 12.92 * light : 1.055 * light ** (1 / 2.4) - 0.055);
 });
-const encode = (light: number) =>
-  light <= 0 ? 0 : light >= 1 ? 255 : (SRGB_OF_LIGHT[(light * LIGHT_STEPS + 0.5) | 0] ?? 0);
 
-function convert(data: Buffer, { gamut, curve }: ColourSpace): void {
-  const lightOf = Float32Array.from({ length: 256 }, (_, byte) => CURVES[curve](byte / 255));
-  const [rr, rg, rb, gr, gg, gb, br, bg, bb] = GAMUTS[gamut];
+/** Any brighter, and a sum would not fit into 32 bits. */
+const MAX_LIGHT = 32;
+
+/** In place, and in whole numbers, which is over twice as fast. */
+export function convert(data: Buffer, { gamut, curve }: ColourSpace): void {
+  const stepsOf = Int32Array.from({ length: 256 }, (_, byte) =>
+    Math.round(LIGHT_STEPS * Math.min(CURVES[curve](byte / 255), MAX_LIGHT)),
+  );
+  const fractionBits = 12;
+  const cells = Int32Array.from(GAMUTS[gamut], (cell) => Math.round(cell * 2 ** fractionBits));
+  const [rr = 0, rg = 0, rb = 0, gr = 0, gg = 0, gb = 0, br = 0, bg = 0, bb = 0] = cells;
   const isHdr = curve === 'hlg' || curve === 'pq';
+  const levels = SRGB_OF_LIGHT;
+  const white = levels.length - 1;
 
-  for (let at = 0; at < data.length; at += 3) {
-    const r = lightOf[data[at] ?? 0] ?? 0;
-    const g = lightOf[data[at + 1] ?? 0] ?? 0;
-    const b = lightOf[data[at + 2] ?? 0] ?? 0;
-    const red = rr * r + rg * g + rb * b;
-    const green = gr * r + gg * g + gb * b;
-    const blue = br * r + bg * g + bb * b;
-    const peak = isHdr ? Math.max(red, green, blue) : 0;
-    const gain = peak > KNEE ? toneMap(peak) / peak : 1;
-    data[at] = encode(red * gain);
-    data[at + 1] = encode(green * gain);
-    data[at + 2] = encode(blue * gain);
+  for (let at = 0, end = data.length; at < end; at += 3) {
+    const r = stepsOf[data[at] ?? 0] ?? 0;
+    const g = stepsOf[data[at + 1] ?? 0] ?? 0;
+    const b = stepsOf[data[at + 2] ?? 0] ?? 0;
+    let red = (rr * r + rg * g + rb * b) >> fractionBits;
+    let green = (gr * r + gg * g + gb * b) >> fractionBits;
+    let blue = (br * r + bg * g + bb * b) >> fractionBits;
+    const peak = isHdr ? Math.max(red, green, blue) / white : 0;
+    if (isHdr && peak > KNEE) {
+      const gain = toneMap(peak) / peak;
+      red = (red * gain) | 0;
+      green = (green * gain) | 0;
+      blue = (blue * gain) | 0;
+    }
+    data[at] = levels[red < 0 ? 0 : red > white ? white : red] ?? 0;
+    data[at + 1] = levels[green < 0 ? 0 : green > white ? white : green] ?? 0;
+    data[at + 2] = levels[blue < 0 ? 0 : blue > white ? white : blue] ?? 0;
   }
 }
 
@@ -99,19 +113,4 @@ export async function toSrgb(image: Sharp, space: ColourSpace): Promise<Sharp> {
   const pixels = await toPixels(image);
   convert(pixels.data, space);
   return fromPixels(pixels);
-}
-
-/** PNG's signature and first chunk. */
-const PNG_HEADER_BYTES = 33;
-
-/** sharp applies only a profile that it finds in a file, so the pixels are wrapped in a PNG. */
-export async function applyProfile(image: Sharp, profile: Buffer): Promise<Sharp> {
-  const png = await image.png({ compressionLevel: 0 }).toBuffer();
-  const content = Buffer.concat([Buffer.from('iCCPicc\0\0'), deflateSync(profile)]);
-  const chunk = Buffer.alloc(content.length + 8);
-  chunk.writeUInt32BE(content.length - 4);
-  content.copy(chunk, 4);
-  chunk.writeUInt32BE(crc32(content), chunk.length - 4);
-  const tagged = [png.subarray(0, PNG_HEADER_BYTES), chunk, png.subarray(PNG_HEADER_BYTES)];
-  return sharp(Buffer.concat(tagged), { failOn: 'none', limitInputPixels: false });
 }

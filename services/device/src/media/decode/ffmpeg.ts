@@ -47,6 +47,8 @@ export function inputOptions({ format, url }: Job): string[] {
   ];
 }
 
+export type Probe = Pick<Awaited<ReturnType<typeof probe>>, 'streams' | 'seconds' | 'tags'>;
+
 export async function probe(job: Job) {
   const args = [...inputOptions(job), '-show_format', '-show_streams', '-of', 'json'];
   const output = await runTool('ffprobe', args);

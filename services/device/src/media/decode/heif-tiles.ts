@@ -3,7 +3,7 @@ import { MAX_PICTURE_BYTES, MAX_WHOLE_HEIC_PIXELS } from '@hearthroll/contracts'
 import { sumBy } from 'es-toolkit';
 import type { Sharp } from 'sharp';
 import { colourCodesOf, numbersIn, readItems } from './heif-items';
-import { fromPixels, toPixels } from './pixels';
+import { fromPixels } from './pixels';
 import { ProblemError } from './problem';
 import { type Size, turned } from './sizes';
 import { runTool } from './tool';
@@ -13,6 +13,8 @@ const START_CODE = Buffer.from([0, 0, 0, 1]);
 const LENGTH_SIZE_AT = 21;
 /** By the numbers of ITU-T H.273. */
 const MATRICES: Record<number, string> = { 1: 'bt709', 9: 'bt2020' };
+/** ffmpeg's filters for each number of them, anticlockwise. */
+const QUARTER_TURNS = [[], ['transpose=cclock'], ['hflip', 'vflip'], ['transpose=clock']];
 
 /** Puts start codes in the place of lengths. */
 function unpack(bytes: Buffer, lengthBytes: number, start = 0, count = Infinity) {
@@ -95,6 +97,11 @@ function filtersFor(grid: ReturnType<typeof readGrid>, wanted: Size, codes: Buff
   return { ...size, filters: [scale(tile), join(size)] };
 }
 
+function turnsFor({ type, body }: { type: string; body: Buffer }): string[] {
+  if (type === 'irot') return QUARTER_TURNS[body.readUInt8() & 3] ?? [];
+  return type === 'imir' ? [body.readUInt8() & 1 ? 'hflip' : 'vflip'] : [];
+}
+
 /** Upright, in the file's own colours, and at least as large as `needed`. */
 export async function decodeTiles(file: Buffer, needed: Size): Promise<Sharp> {
   const grid = readGrid(file);
@@ -104,6 +111,7 @@ export async function decodeTiles(file: Buffer, needed: Size): Promise<Sharp> {
   const isOnItsSide = (propertyOf('irot')?.readUInt8() ?? 0) & 1;
   const wanted = isOnItsSide ? turned(needed) : needed;
   const { width, height, filters } = filtersFor(grid, wanted, colourCodesOf(file));
+  filters.push(...grid.properties.flatMap(turnsFor));
   const data = await runTool(
     'ffmpeg',
     [
@@ -124,14 +132,5 @@ export async function decodeTiles(file: Buffer, needed: Size): Promise<Sharp> {
     { input: grid.stream },
   );
   if (data.length !== width * height * 3) throw new ProblemError('DAMAGED');
-
-  let image = fromPixels({ data, width, height });
-  // In the file's order. Within one pass, sharp has an order of its own.
-  for (const { type, body } of grid.properties) {
-    if (type === 'irot') image.rotate(-90 * (body.readUInt8() & 3));
-    else if (type === 'imir') image[body.readUInt8() & 1 ? 'flop' : 'flip']();
-    else continue;
-    image = fromPixels(await toPixels(image));
-  }
-  return image;
+  return fromPixels({ data, ...(isOnItsSide ? turned({ width, height }) : { width, height }) });
 }

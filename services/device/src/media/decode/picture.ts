@@ -3,11 +3,12 @@ import sharp, { type Metadata, type Sharp, type SharpOptions } from 'sharp';
 import { findEmbeddedClip } from '../metadata/motion-clip';
 import { readPictureTags } from '../metadata/picture-tags';
 import { positive } from '../metadata/values';
-import { ADOBE_RGB, applyProfile, toSrgb } from './colour';
+import { ADOBE_RGB, toSrgb } from './colour';
 import { decodeHeic, heifColourSpace } from './heif';
 import type { OpenFile } from './open';
 import { opaque } from './pixels';
 import { ProblemError } from './problem';
+import { toSrgbByProfile } from './profile';
 import { PREVIEW, sizeFor, type Target } from './sizes';
 
 // Files are decoded side by side in processes, and none is seen twice.
@@ -58,7 +59,7 @@ export async function decodePicture(
     : sharp(bytes, { ...loadOptions(header), ignoreIcc: convertsLast });
   const image = opaque(whole).resize(size);
 
-  if (header.icc) return convertsLast ? applyProfile(image, header.icc) : image;
+  if (header.icc) return convertsLast ? toSrgbByProfile(image, header.icc) : image;
   if (header.format === 'heif') return toSrgb(image, heifColourSpace(bytes));
   return isAdobeRgb ? toSrgb(image, ADOBE_RGB) : image;
 }

@@ -1,17 +1,36 @@
-import { get, type IncomingMessage } from 'node:http';
+import { connect } from 'node:net';
 import { finished } from 'node:stream/promises';
 import type { Job } from '../job';
 
+const END_OF_HEAD = '\r\n\r\n';
 const MAX_KEPT_BYTES = 64 * 1024 * 1024;
+
+/** For all sockets: each read is copied out of it before the next begins. */
+const landing = Buffer.alloc(256 * 1024);
 let kept = Buffer.alloc(0);
 
+/** Not with `node:http`, which leaves two more copies of every byte for V8 to collect. */
 async function readInto(bytes: Buffer, { url }: Job, start: number): Promise<Buffer> {
-  const headers = { Range: `bytes=${start}-${start + bytes.length - 1}` };
-  const response = await new Promise<IncomingMessage>((resolve, reject) => {
-    get(url, { headers, agent: false }, resolve).on('error', reject);
-  });
+  const { hostname: host, port, pathname } = new URL(url);
+  let head: Buffer | null = Buffer.alloc(0);
   let filled = 0;
-  await finished(response.on('data', (chunk: Buffer) => (filled += chunk.copy(bytes, filled))));
+  function callback(length: number): boolean {
+    let body = landing.subarray(0, length);
+    if (head) {
+      head = Buffer.concat([head, body]);
+      const end = head.indexOf(END_OF_HEAD);
+      if (end < 0) return true;
+      body = body.subarray(length - (head.length - end - END_OF_HEAD.length));
+      head = null;
+    }
+    filled += body.copy(bytes, filled);
+    return true;
+  }
+  const socket = connect({ host, port: Number(port), onread: { buffer: landing, callback } });
+  const range = `Range: bytes=${start}-${start + bytes.length - 1}`;
+  socket.write(`GET ${pathname} HTTP/1.0\r\n${range}${END_OF_HEAD}`);
+  await finished(socket.resume());
+  if (filled < bytes.length) throw new Error('The file was not sent whole');
   return bytes;
 }
 

@@ -2,6 +2,7 @@ import { MEMORY_LIMIT_BYTES, TIME_LIMIT_MS } from '../job';
 import { ProblemError } from './problem';
 
 const COMMAND_NOT_FOUND = 127;
+const MAX_OUTPUT_BYTES = MEMORY_LIMIT_BYTES / 4;
 
 type Tool = 'ffmpeg' | 'ffprobe' | 'perl' | 'dcraw_emu';
 
@@ -42,20 +43,29 @@ export async function runTool(
   { input, sideInput, mustSucceed }: ToolOptions = {},
 ): Promise<Buffer> {
   const { execa } = await import('execa');
-  const { stdout, exitCode, isMaxBuffer } = await execa(
+  const tool = execa(
     '/bin/sh',
     [...script(CPU_LIMIT, sideInput ? WITH_SIDE_INPUT : 'exec "$@"'), command, ...args],
     {
       ...options(),
       stdio: ['pipe', 'pipe', 'ignore', sideInput ?? 'ignore'],
       input: input ?? '',
-      maxBuffer: MEMORY_LIMIT_BYTES / 4,
+      // execa would copy a picture several times over as its buffer grows.
+      buffer: false,
     },
   );
+  const pieces: Buffer[] = [];
+  let length = 0;
+  tool.stdout.on('data', (piece: Buffer) => {
+    if ((length += piece.length) <= MAX_OUTPUT_BYTES) return void pieces.push(piece);
+    tool.kill();
+    tool.stdout.destroy();
+  });
+  const { exitCode } = await tool;
   if (exitCode === COMMAND_NOT_FOUND) throw new ProblemError('DECODER_MISSING');
-  if (isMaxBuffer) throw new ProblemError('TOO_LARGE');
+  if (length > MAX_OUTPUT_BYTES) throw new ProblemError('TOO_LARGE');
   if (mustSucceed && exitCode !== 0) throw new ProblemError('DAMAGED');
-  return Buffer.from(stdout.buffer, stdout.byteOffset, stdout.length);
+  return Buffer.concat(pieces);
 }
 
 /**

@@ -1,7 +1,10 @@
 import { MAX_PICTURE_PIXELS } from '@hearthroll/contracts';
+import { attempt } from 'es-toolkit';
 import type { Job } from '../job';
+import { probePhoneClip } from '../metadata/phone-clip';
 import { positive } from '../metadata/values';
-import { readVideoTags } from '../metadata/video-tags';
+import { readMovieIndex, readVideoTags } from '../metadata/video-tags';
+import { isIndexed } from '../scan-limit';
 import { colourSpaceOf, toSrgb } from './colour';
 import { grabFrame, mainFootage, pixelsIn, probe, type Stream } from './ffmpeg';
 import type { OpenFile } from './open';
@@ -28,15 +31,21 @@ export function displayedSize(stream: Stream): Size | null {
   return Math.abs(rotation) % 180 === 90 ? turned({ width, height }) : { width, height };
 }
 
+async function describe(job: Job) {
+  const index = isIndexed(job.format.mimeType) ? await readMovieIndex(job) : null;
+  const [, ofPhone] = attempt(() => index && probePhoneClip(index));
+  return { ...(ofPhone ?? (await probe(job))), index };
+}
+
 /** Also opens the still formats that only ffmpeg reads. */
 export async function openVideo(job: Job): Promise<OpenFile> {
-  const { streams, seconds, tags, isMovie } = await probe(job);
+  const { streams, seconds, tags, index } = await describe(job);
   const stream = mainFootage(streams);
   const size = stream && displayedSize(stream);
   const durationMs = job.format.kind === 'video' ? positive(seconds * 1000) : null;
 
   return {
-    facts: { ...(await readVideoTags(job, tags, isMovie)), ...size, durationMs },
+    facts: { ...(await readVideoTags(job, tags, index)), ...size, durationMs },
     async decode(target) {
       if (!stream) throw new ProblemError(streams.length ? 'UNKNOWN_FORMAT' : 'DAMAGED');
       if (!stream.codec_name) throw new ProblemError('DECODER_MISSING');

@@ -7,12 +7,13 @@ import {
   MAX_PICTURE_PIXELS,
 } from '@hearthroll/contracts';
 import sharp, { type Metadata, type Sharp } from 'sharp';
-import { applyProfile, toSrgb } from '../decode/colour';
+import { toSrgb } from '../decode/colour';
 import { decodeHeic, heifColourSpace } from '../decode/heif';
 import type { OpenFile } from '../decode/open';
 import { loadOptions, readHeader } from '../decode/picture';
 import { fromPixels, toPixels } from '../decode/pixels';
 import { ProblemError } from '../decode/problem';
+import { applyProfile } from '../decode/profile';
 import { openRaw } from '../decode/raw';
 import { readStart } from '../decode/read-range';
 import { fullTarget, shortEdge, type Size } from '../decode/sizes';

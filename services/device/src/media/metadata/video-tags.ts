@@ -5,6 +5,7 @@ import { parseOffset, parseTimestamp, type Timestamp } from '../timestamp';
 import { lensInMovie } from './apple';
 import { MAX_BOX_HEADER_BYTES, MAX_BOXES, readBox } from './boxes';
 import { readWithExiftool } from './exiftool';
+import { isFromPhone } from './phone-clip';
 import { cameraDetails, cleanText, placeAt } from './values';
 
 const MAX_MOVIE_INDEX_BYTES = 16 * 1024 * 1024;
@@ -39,14 +40,13 @@ function inOffset(time: Timestamp | null, offsetMinutes: number | null): Timesta
 export async function readVideoTags(
   job: Job,
   tags: Record<string, string>,
-  isMovie: boolean,
+  index: Buffer | null,
 ): Promise<Facts> {
   const text = (name: string) => cleanText(tags[name]);
   const apple = (name: string) => text(`com.apple.quicktime.${name}`);
 
-  const description = await (isMovie ? readMovieIndex(job) : readRange(job, 0, STREAM_START_BYTES));
-  const isFromPhone = apple('creationdate') ?? text('com.android.version');
-  const reading = isFromPhone ? null : await readWithExiftool(description).catch(() => null);
+  const description = index ?? (await readRange(job, 0, STREAM_START_BYTES));
+  const reading = isFromPhone(tags) ? null : await readWithExiftool(description).catch(() => null);
   const camera = reading?.facts ?? NO_FACTS;
 
   const location = apple('location.iso6709') ?? text('location') ?? '';
@@ -56,7 +56,7 @@ export async function readVideoTags(
   const phone = cameraDetails({
     make: apple('make') ?? text('com.android.manufacturer') ?? text('make'),
     model: apple('model') ?? text('com.android.model') ?? text('model'),
-    lens: isMovie ? lensInMovie(description) : null,
+    lens: index && lensInMovie(index),
   });
 
   return {
