@@ -40,7 +40,8 @@ function createSlot(): Tinypool {
       ...(pick(process.env, ['PATH', 'TMPDIR']) as Record<string, string>),
       // libvips would otherwise unpack a large picture into a temporary file.
       VIPS_DISC_THRESHOLD: '1000g',
-      MALLOC_ARENA_MAX: '2',
+      // Its threads take turns, so each can have the memory that another has freed.
+      MALLOC_ARENA_MAX: '1',
       // The worker watches its own memory, but cannot while JavaScript is busy.
       // With a small nursery, it lets go of one file's buffers before it reads many more.
       NODE_OPTIONS: '--max-old-space-size=512 --max-semi-space-size=1',

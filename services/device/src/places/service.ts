@@ -19,6 +19,8 @@ export function createPlaces(log: Log) {
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: IDLE_MS,
+    // Loading the list would grow it by 14 MB, for as long as the thread lives.
+    resourceLimits: { maxYoungGenerationSizeMb: 3 },
   });
   pool.on('error', (error) => log.fault('The worker that names places ended', error));
   const run = <Name extends keyof Tasks>(name: Name, task: Parameters<Tasks[Name]>[0]) =>

@@ -21,6 +21,7 @@ import { openVideo } from '../decode/video';
 import { identify } from '../format';
 import type { EditedPhoto, Job } from '../job';
 import { photoWithoutLocation } from '../location/photo';
+import { wakeExiftool } from '../metadata/running-exiftool';
 import { picturePrint } from './picture-print';
 import { withOrientation, withTagsOf } from './tags';
 
@@ -142,6 +143,7 @@ export async function renderEdit(job: Job, edit: Edit): Promise<EditedPhoto> {
       showsTheSame: print !== null && print === (await picturePrint(erased)),
     };
   }
+  wakeExiftool();
   const changed = await changePicture(job, bytes, isRaw, edit);
   return {
     bytes: edit.withoutLocation ? await photoWithoutLocation(changed, false) : changed,

@@ -1,5 +1,6 @@
 /** ExifTool takes a quarter of a second to start, so a worker keeps one for as long as it lives. */
 import { randomInt } from 'node:crypto';
+import { noop } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { ProblemError } from '../decode/problem';
 import { startTool } from '../decode/tool';
@@ -43,3 +44,6 @@ export const askRunningExiftool = (args: string[], mustSucceed = false): Promise
     stdin.end();
     throw new ProblemError('DAMAGED');
   });
+
+/** So that it starts while other work goes on. */
+export const wakeExiftool = () => void (running ?? askRunningExiftool(['-ver']).catch(noop));
