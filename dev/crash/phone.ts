@@ -70,7 +70,7 @@ export async function signUp(port: number, token: string) {
       for (onOffset(offset, status.uploadId); !assetId; onOffset(offset, status.uploadId)) {
         const { headers } = await call(
           `/uploads/${status.uploadId}`,
-          { method: 'PATCH', body: bytes.subarray(offset, offset + 2 * UPLOAD_BLOCK_BYTES) },
+          { method: 'PATCH', body: bytes.subarray(offset, offset + 6 * UPLOAD_BLOCK_BYTES) },
           { 'upload-offset': offset, 'content-type': TUS_CONTENT_TYPE },
         );
         offset = Number(headers.get('upload-offset'));

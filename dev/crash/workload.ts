@@ -26,7 +26,7 @@ export async function createWorkload(phone: Phone, ledger: Ledger, dice: Dice) {
   const acknowledged = { upload: 0, edit: 0, delete: 0, purge: 0 };
 
   function newPhoto(): Photo {
-    const outputLength = 16 + Math.floor(dice() * 5 * UPLOAD_BLOCK_BYTES);
+    const outputLength = 16 + Math.floor(dice() * 15 * UPLOAD_BLOCK_BYTES);
     const filler = createHash('shake128', { outputLength }).update(String(dice())).digest();
     const photo = { bytes: Buffer.concat([picture, filler]), offset: 0, state: null };
     ledger.photos.add(photo);

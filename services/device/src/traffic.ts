@@ -44,13 +44,12 @@ export function createTraffic() {
       });
     },
 
-    /** For an upload to call as its bytes arrive. Says whether it should wait. */
-    mustUploadWait(): boolean {
+    /** An upload waits for whoever browses, and has background work wait for it. */
+    takeUploadTurn(): Promise<void> {
       requestAtMs = performance.now();
-      return isBrowsing();
+      return waitWhile(isBrowsing, BROWSING_MS / 2, MAX_WAIT_FOR_BROWSING_MS);
     },
 
-    waitForBrowsing: () => waitWhile(isBrowsing, BROWSING_MS / 2, MAX_WAIT_FOR_BROWSING_MS),
     waitForRequests: () => waitWhile(isBusy, LOOK_MS, MAX_WAIT_FOR_REQUESTS_MS),
   };
 }

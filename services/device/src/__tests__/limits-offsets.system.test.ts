@@ -2,7 +2,6 @@ import { createHash, randomBytes } from 'node:crypto';
 import { Readable } from 'node:stream';
 import { expect, test } from 'vitest';
 import { nodeFileSystem } from '../disks/file-system';
-import { lengthOf } from '../disks/folder';
 import { BLOCK, pathOf, useHome } from './support';
 
 const MIB = 2 ** 20;
@@ -15,7 +14,7 @@ async function openHollow(...args) {
   return Object.assign(file, {
     writev: async (buffers, at) =>
       at > 8 * MIB && at < EDGE - 8 * MIB
-        ? { buffers, bytesWritten: lengthOf(buffers) }
+        ? { buffers, bytesWritten: buffers[0].length }
         : writev(buffers, at),
   });
 }

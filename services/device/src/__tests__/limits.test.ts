@@ -58,7 +58,7 @@ test('the chunks of a 50 GB file are found again at 2^31, at 2^32 and at its end
     room.set(plain);
     const run = { firstIndex: start / BLOCK, fileSize: VIDEO_BYTES, room, length: plain.length };
     const stored = encryptRun(key[PAYLOAD_KEY], run);
-    await writeAll(sparse, [stored], key.positionOfChunk(run.firstIndex));
+    await writeAll(sparse, stored, key.positionOfChunk(run.firstIndex));
     const read = await buffer(decryptRange(sparse, key, VIDEO_BYTES, start + 7, end));
     expect(read.equals(plain.subarray(7))).toBe(true);
   }

@@ -1,5 +1,6 @@
 /** Statements that change assets. Each runs inside `catalog.commit`. */
 import { type Insertable, sql, type Updateable } from 'kysely';
+import { PREPARED } from '../database/prepared';
 import type { Database, Tables } from '../database/tables';
 
 export const anyOf = (ids: string[]) => sql<string>`any(${ids}::uuid[])`;
@@ -27,6 +28,7 @@ export async function insertWithOriginal(
     .with('part', (db) => db.insertInto('asset_parts').values(part))
     .insertInto('asset_versions')
     .values(version)
+    .modifyEnd(PREPARED)
     .execute();
 }
 

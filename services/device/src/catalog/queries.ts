@@ -9,6 +9,7 @@ export const ownerColumnOf = (table: string) => sql.ref(table === 'accounts' ? '
 export async function takeChangeNumber(tx: Database, accountId: string): Promise<number> {
   const { change } = await tx
     .selectNoFrom(sql<number>`current_change(${accountId})`.as('change'))
+    .modifyEnd(PREPARED)
     .executeTakeFirstOrThrow();
   return change;
 }
@@ -40,6 +41,7 @@ export async function clearOutbox(db: Database, accountId: string, after: number
     .where('account_id', '=', accountId)
     .where('change', '>', after)
     .where('change', '<=', upTo)
+    .modifyEnd(PREPARED)
     .execute();
 }
 

@@ -1,39 +1,42 @@
 import type { FileHandle } from 'node:fs/promises';
-import { noop } from 'es-toolkit';
+import { asyncNoop } from 'es-toolkit';
 import { checksumOf, hasNote, noteOf, writeNote } from './checksums';
-import { type Folder, lengthOf, writeAll } from './folder';
+import { type Folder, writeAll } from './folder';
 import { JOURNAL_RESERVE_BYTES, type Mirror } from './mirror';
 import type { Member, Pair } from './pair';
+import { openStage, type Way } from './stage';
+import { openPastCache } from './uncached';
 
 const PIECES_PER_ROOM_CHECK = 32;
-/** So that the disks work while more is still coming, and little is left for the last flush. */
-const EARLY_FLUSH_BYTES = 4 * 1024 * 1024;
 
 type Batches = AsyncIterable<Uint8Array[]> | Iterable<Uint8Array[]>;
 
 /** One file, held open on each disk that works now and has all of it up to `start`. */
 function openOnEach(pair: Pair, path: string, start: number) {
-  const files = new Map<Member, FileHandle | undefined>();
+  const files = new Map<Member, Partial<Record<Way, FileHandle>>>();
   for (const disk of pair.working) {
-    files.set(disk, undefined);
+    files.set(disk, {});
     if (start === 0) disk.backlog?.inStep.add(path);
     else if (!disk.backlog?.inStep.has(path)) disk.backlog?.miss([path]);
   }
   return {
-    each: (step: (file: FileHandle, folder: Folder) => Promise<void>) =>
+    each: (step: (file: FileHandle, folder: Folder) => Promise<void>, way: Way = 'cached') =>
       pair.write([path], async (disk) => {
-        if (!files.has(disk) || disk.backlog?.inStep.has(path) === false) return;
-        const file = files.get(disk) ?? (await disk.folder.open(path, start === 0 ? 'w' : 'r+'));
-        files.set(disk, file);
-        await step(file, disk.folder);
+        const [{ folder, backlog }, file] = [disk, files.get(disk)];
+        if (!file || backlog?.inStep.has(path) === false) return;
+        file.cached ??= await folder.open(path, start === 0 ? 'w' : 'r+');
+        await step((file[way] ??= await openPastCache(folder, path, 'O_WRONLY')), folder);
       }),
-    close: () => Promise.allSettled([...files.values()].map(async (file) => file?.close())),
+    close() {
+      const handles = [...files.values()].flatMap((file) => Object.values(file));
+      return Promise.allSettled(handles.map((handle) => handle.close()));
+    },
   };
 }
 
 /**
  * Writes batches to both disks from `start` on, and flushes them. A `start` of 0 makes the file
- * anew. Each batch is written before the next is asked for. Resolves to the new end.
+ * anew. Each batch is copied before the next is asked for. Resolves to the new end.
  *
  * A new file's name is flushed too, unless the file `isMovedNext`, as moving does that.
  */
@@ -46,25 +49,19 @@ export function appendToMirror(
 ): Promise<number> {
   return pair.turns.write([path], async () => {
     const files = openOnEach(pair, path, start);
+    const stage = openStage(start, (bytes, at, way) =>
+      files.each((file) => writeAll(file, bytes, at), way),
+    );
     const isNoted = hasNote(path);
-    let end = start;
     let checksum = 0;
-    let flushing = Promise.resolve();
-    let nextFlushAt = start + EARLY_FLUSH_BYTES;
+    let opened: Promise<void> | undefined;
     try {
       for await (const batch of batches) {
-        const position = end;
-        if (position >= nextFlushAt) {
-          nextFlushAt = Infinity;
-          flushing = files.each((file) => file.datasync());
-          // A failure is thrown at the end: the last flush would not report it again.
-          flushing.then(() => (nextFlushAt = position + EARLY_FLUSH_BYTES), noop);
-        }
-        end += lengthOf(batch);
+        await (opened ??= files.each(asyncNoop));
         if (isNoted) checksum = checksumOf(batch, checksum);
-        await files.each((file) => writeAll(file, batch, position));
+        for (const bytes of batch) await stage.add(bytes);
       }
-      await flushing;
+      const end = await stage.drain();
       if (end === start) return end;
       await files.each(async (file, folder) => {
         await file.datasync();
@@ -74,7 +71,7 @@ export function appendToMirror(
       });
       return end;
     } finally {
-      await flushing.catch(noop);
+      stage.close();
       await files.close();
     }
   });

@@ -4,7 +4,7 @@ import { promisify } from 'node:util';
 
 /** All that the device asks of the system about its disks and boot medium, as Node names it. */
 export interface FileSystem {
-  /** Flags are given as a number only for reading. */
+  /** Flags are given as a number only for a file that is there. */
   open: (path: string, flags: 'r' | 'w' | 'r+' | number, mode?: number) => Promise<fs.FileHandle>;
   readFile: (path: string) => Promise<Buffer>;
   writeFile: (

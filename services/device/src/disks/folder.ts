@@ -1,22 +1,32 @@
 import { randomUUID } from 'node:crypto';
 import type { FileHandle } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
-import { noop, sumBy } from 'es-toolkit';
+import { chunk, noop, uniq } from 'es-toolkit';
 import { type FileSystem, nodeFileSystem } from './file-system';
 
 const OWNER_ONLY_FILE = 0o600;
 const OWNER_ONLY_FOLDER = 0o700;
+/** On two disks, this leaves a few of Node's threads to everyone else's reads. */
+const REMOVALS_AT_ONCE = 6;
 
 export const DRAFT_ENDING = /\.[\da-f-]{36}\.tmp$/;
 export const draftOf = (path: string) => `${path}.${randomUUID()}.tmp`;
 
-export const lengthOf = (buffers: Uint8Array[]) => sumBy(buffers, (buffer) => buffer.length);
-
 /** A disk that fills up first writes less than it was given; only the next write says why. */
-export async function writeAll(file: FileHandle, buffers: Uint8Array[], at: number): Promise<void> {
-  const { bytesWritten } = await file.writev(buffers, at);
-  if (bytesWritten === lengthOf(buffers)) return;
-  await writeAll(file, [Buffer.concat(buffers).subarray(bytesWritten)], at + bytesWritten);
+export async function writeAll(file: FileHandle, bytes: Uint8Array, at: number): Promise<void> {
+  for (let done = 0; done < bytes.length;) {
+    done += (await file.writev([bytes.subarray(done)], at + done)).bytesWritten;
+  }
+}
+
+/** Like `Promise.all`, but nothing is still writing when the caller hears of a failure. */
+export async function allEnded(writes: Promise<unknown>[]): Promise<void> {
+  await Promise.allSettled(writes);
+  await Promise.all(writes);
+}
+
+async function aFewAtOnce(paths: string[], step: (path: string) => Promise<unknown>) {
+  for (const few of chunk(paths, REMOVALS_AT_ONCE)) await allEnded(few.map(step));
 }
 
 export function systemCode(error: unknown): string | undefined {
@@ -119,10 +129,10 @@ export class Folder {
 
   async remove(paths: string[]): Promise<void> {
     const targets = paths.map((path) => this.#at(path));
-    for (const target of targets) await unlessMissing(this.#fs.unlink(target));
-    for (const folder of new Set(targets.map(dirname))) {
-      await ifMissing(this.#flushFolder(folder), () => this.#assertMounted());
-    }
+    await aFewAtOnce(targets, (target) => unlessMissing(this.#fs.unlink(target)));
+    await aFewAtOnce(uniq(targets.map(dirname)), (folder) =>
+      ifMissing(this.#flushFolder(folder), () => this.#assertMounted()),
+    );
   }
 
   /** One branch at a time, so that a large library does not hold up everyone else's reads. */

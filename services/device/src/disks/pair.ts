@@ -2,7 +2,7 @@ import { HearthrollError } from '@hearthroll/contracts';
 import pLimit from 'p-limit';
 import type { Log } from '../log';
 import { Backlog } from './backlog';
-import { type Folder, systemCode } from './folder';
+import { allEnded, type Folder, systemCode } from './folder';
 import {
   type Disk,
   readCompleteDisks,
@@ -83,9 +83,7 @@ export class Pair {
         disk.backlog.miss(touched);
       }),
     );
-    // Nothing may still be writing when the caller hears of a failure.
-    await Promise.allSettled(attempts);
-    await Promise.all(attempts);
+    await allEnded(attempts);
     await this.#recordAbsence();
   }
 

@@ -116,7 +116,7 @@ async function copyOver(job: Job, source: Copy, target: Copy): Promise<void> {
     try {
       let at = 0;
       for await (const block of blocksOf(job, source)) {
-        await writeAll(file, [block], at);
+        await writeAll(file, block, at);
         at += block.length;
       }
       if (judged !== undefined && source.checksum !== judged) {

@@ -1,4 +1,4 @@
-/** Reads that come from the disk itself, and not from what the system remembers having written. */
+/** Reads and writes that go to the disk itself, and not to the system's cache of it. */
 import { constants } from 'node:fs';
 import { memoize } from 'es-toolkit';
 import pLimit from 'p-limit';
@@ -8,24 +8,28 @@ declare const WebAssembly: { Memory: new (pages: { initial: number }) => { buffe
 
 /** Such a read must begin and end on a sector, in the file and in memory. */
 const SECTOR_BYTES = 4096;
-/** Of 64 KiB each. */
-const SCRATCH_PAGES = 32;
+const SCRATCH_BYTES = 2 * 1024 * 1024;
+const WASM_PAGE_BYTES = 64 * 1024;
 
 /** WebAssembly's is the only memory that Node aligns. */
-const newScratch = () => ({
-  bytes: Buffer.from(new WebAssembly.Memory({ initial: SCRATCH_PAGES }).buffer),
-  inTurn: pLimit(1),
-});
+export const alignedMemory = (length: number) =>
+  Buffer.from(new WebAssembly.Memory({ initial: length / WASM_PAGE_BYTES }).buffer);
+
+export function openPastCache(folder: Folder, path: string, access: 'O_RDONLY' | 'O_WRONLY') {
+  return folder.open(path, constants[access] | constants.O_DIRECT).catch((error) => {
+    // A folder in memory, or on some FUSE file systems, can be reached in no other way.
+    if (systemCode(error) === 'EINVAL') return folder.open(path, constants[access]);
+    throw error;
+  });
+}
+
+const newScratch = () => ({ bytes: alignedMemory(SCRATCH_BYTES), inTurn: pLimit(1) });
 const scratchFor = memoize<(diskRoot: string) => ReturnType<typeof newScratch>>(newScratch);
 
 /** One read takes a little under 2 MiB at most. */
 export async function openUncached(folder: Folder, path: string) {
   const { bytes, inTurn } = scratchFor(folder.root);
-  const file = await folder.open(path, constants.O_RDONLY | constants.O_DIRECT).catch((error) => {
-    // A folder in memory, or on some FUSE file systems, can be read in no other way.
-    if (systemCode(error) === 'EINVAL') return folder.open(path, 'r');
-    throw error;
-  });
+  const file = await openPastCache(folder, path, 'O_RDONLY');
   return {
     close: () => file.close(),
     read: (into: Buffer, offset: number, length: number, at: number) =>

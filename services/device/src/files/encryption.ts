@@ -1,29 +1,9 @@
 import { noop } from 'es-toolkit';
 import { checksumOf } from '../disks/checksums';
 import type { FileKey } from '../vault/file-key';
-import { CHUNK_BYTES } from '../vault/payload';
+import { CHUNK_BYTES, type Run } from '../vault/payload';
 import { createRunEncrypter } from '../vault/payload-thread';
 import { giveBack, inRuns, type Plaintext } from './runs';
-
-/** So that receiving, encrypting and writing all go on at once. */
-const RUNS_AHEAD = 3;
-
-async function* readAhead<Item>(items: AsyncGenerator<Item, void>) {
-  function ask() {
-    const next = items.next();
-    next.catch(noop);
-    return next;
-  }
-  const asked = Array.from({ length: RUNS_AHEAD }, ask);
-  try {
-    for (let item; (item = await asked.shift()) && !item.done;) {
-      asked.push(ask());
-      yield item.value;
-    }
-  } finally {
-    await items.return();
-  }
-}
 
 /**
  * Turns plaintext into an age file. It must be dropped after a failed write: a chunk may have
@@ -54,7 +34,8 @@ export class Encryption {
    */
   async *batches(plain: Plaintext, size = Infinity): AsyncGenerator<Uint8Array[]> {
     const before = this.offset === 0 ? [this.#header] : [];
-    for await (const { encrypting } of readAhead(this.#startRuns(plain, size))) {
+    const runs = inRuns(plain, size - this.offset, (run, isLast) => this.#start(run, isLast, size));
+    for await (const { encrypting } of runs) {
       const { stored, ...sums } = await encrypting;
       Object.assign(this, sums);
       yield [...before.splice(0), stored];
@@ -62,21 +43,18 @@ export class Encryption {
     }
   }
 
-  async *#startRuns(plain: Plaintext, size: number) {
-    for await (const { room, ...run } of inRuns(plain, size - this.offset)) {
-      const end = this.offset + run.length;
-      const endsHere = run.isLast && size === Infinity;
-      const fileSize = endsHere ? end : size;
-      const length = end === fileSize ? run.length : run.length - (run.length % CHUNK_BYTES);
-      if (length === 0 && !endsHere) return;
+  #start({ room, length: given }: Pick<Run, 'room' | 'length'>, isLast: boolean, size: number) {
+    const end = this.offset + given;
+    const endsHere = isLast && size === Infinity;
+    const fileSize = endsHere ? end : size;
+    const length = end === fileSize ? given : given - (given % CHUNK_BYTES);
+    if (length === 0 && !endsHere) return undefined;
 
-      const firstIndex = this.offset / CHUNK_BYTES;
-      if (firstIndex === 0)
-        this.head = Buffer.from(room.subarray(0, Math.min(length, CHUNK_BYTES)));
-      this.offset += length;
-      const encrypting = this.#encrypt({ room, length, firstIndex, fileSize });
-      encrypting.catch(noop);
-      yield { encrypting };
-    }
+    const firstIndex = this.offset / CHUNK_BYTES;
+    if (firstIndex === 0) this.head = Buffer.from(room.subarray(0, Math.min(length, CHUNK_BYTES)));
+    this.offset += length;
+    const encrypting = this.#encrypt({ room, length, firstIndex, fileSize });
+    encrypting.catch(noop);
+    return { encrypting };
   }
 }

@@ -1,8 +1,11 @@
 /** Gathers plaintext, however it is cut up, into rooms in which it can be encrypted. */
-import { debounce } from 'es-toolkit';
+import { pipeline, Transform } from 'node:stream';
+import { debounce, noop } from 'es-toolkit';
 import { CHUNK_BYTES, storedLength } from '../vault/payload';
 
-const RUN_BYTES = 16 * CHUNK_BYTES;
+const RUN_BYTES = 32 * CHUNK_BYTES;
+/** So that receiving, encrypting and writing all go on at once. */
+const RUNS_AHEAD = 3;
 const KEEP_ROOMS_MS = 1000;
 
 export type Plaintext = AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
@@ -21,22 +24,38 @@ function newRun() {
   return { room: new Uint8Array(room), length: 0 };
 }
 
-/** age marks a file's last chunk, so a full run waits until it is known that more follows. */
-export async function* inRuns(plain: Plaintext, maxBytes: number) {
+/**
+ * Gives what `start` makes of each run, which it is handed a few runs ahead of the reader. A reader
+ * that stops does not wait for `plain`.
+ */
+export function inRuns<Started extends object>(
+  plain: Plaintext,
+  maxBytes: number,
+  start: (run: ReturnType<typeof newRun>, isLast: boolean) => Started | undefined,
+): AsyncIterable<Started> {
   let run = newRun();
   let left = maxBytes;
-  for await (const piece of plain) {
-    for (let at = 0; at < piece.length && left > 0;) {
-      if (run.length === RUN_BYTES) {
-        yield { ...run, isLast: false };
-        run = newRun();
+  const runs = new Transform({
+    writableHighWaterMark: 4 * CHUNK_BYTES,
+    readableObjectMode: true,
+    readableHighWaterMark: RUNS_AHEAD,
+    transform(piece: Buffer, _, done) {
+      for (let at = 0; at < piece.length && left > 0;) {
+        // age marks a file's last chunk, so a full run waits until it is known that more follows.
+        if (run.length === RUN_BYTES) {
+          this.push(start(run, false));
+          run = newRun();
+        }
+        const part = piece.subarray(at, at + Math.min(left, RUN_BYTES - run.length));
+        run.room.set(part, run.length);
+        run.length += part.length;
+        at += part.length;
+        left -= part.length;
       }
-      const part = piece.subarray(at, at + Math.min(left, RUN_BYTES - run.length));
-      run.room.set(part, run.length);
-      run.length += part.length;
-      at += part.length;
-      left -= part.length;
-    }
-  }
-  yield { ...run, isLast: true };
+      done();
+    },
+    flush: (done) => done(null, start(run, true)),
+  });
+  // The reader hears of any error.
+  return pipeline(plain, runs, noop);
 }

@@ -1,35 +1,36 @@
-import type { Insertable, Selectable } from 'kysely';
+import { MAX_UNFINISHED_UPLOADS } from '@hearthroll/contracts';
+import { type Insertable, type Selectable, sql } from 'kysely';
+import { PREPARED } from '../database/prepared';
 import type { Database, Tables } from '../database/tables';
 
 export type UploadRow = Selectable<Tables['uploads']>;
 
-const ofAccount = (db: Database, accountId: string) =>
-  db.selectFrom('uploads').where('account_id', '=', accountId);
-
 export function findUpload(db: Database, accountId: string, uploadId: string) {
-  return ofAccount(db, accountId).selectAll().where('id', '=', uploadId).executeTakeFirst();
-}
-
-export async function countOtherUploads(db: Database, accountId: string, hashKey: Buffer) {
-  const { count } = await ofAccount(db, accountId)
-    .where('hash_key', '!=', hashKey)
-    .select(({ fn }) => fn.countAll<number>().as('count'))
-    .executeTakeFirstOrThrow();
-  return count;
-}
-
-/** The same bytes continue the same upload, under the newest sender's name and dates. */
-export function upsertUpload(db: Database, upload: Insertable<Tables['uploads']>) {
   return db
-    .insertInto('uploads')
-    .values(upload)
-    .onConflict((conflict) =>
-      conflict
-        .columns(['account_id', 'hash_key', 'byte_size'])
-        .doUpdateSet({ sealed: upload.sealed, touched_at: upload.touched_at, mends: upload.mends }),
+    .selectFrom('uploads')
+    .selectAll()
+    .where('account_id', '=', accountId)
+    .where('id', '=', uploadId)
+    .modifyEnd(PREPARED)
+    .executeTakeFirst();
+}
+
+/**
+ * The same bytes continue the same upload, under the newest sender's name and dates. Resolves to
+ * its id, or to undefined if the account has too many others.
+ */
+export async function upsertUpload(db: Database, upload: UploadRow) {
+  const { id, account_id, hash_key, byte_size, sealed, touched_at, mends } = upload;
+  const { rows } = await sql<{ id: string }>`
+    insert into uploads (id, account_id, hash_key, byte_size, sealed, touched_at, mends)
+    select ${id}, ${account_id}, ${hash_key}, ${byte_size}, ${sealed}, ${touched_at}, ${mends}
+    where ${MAX_UNFINISHED_UPLOADS} > (
+      select count(*) from uploads where account_id = ${account_id} and hash_key <> ${hash_key}
     )
-    .returning('id')
-    .executeTakeFirstOrThrow();
+    on conflict (account_id, hash_key, byte_size) do update
+    set sealed = excluded.sealed, touched_at = excluded.touched_at, mends = excluded.mends
+    returning id ${PREPARED}`.execute(db);
+  return rows[0]?.id;
 }
 
 export async function touchUpload(db: Database, uploadId: string, at: Date): Promise<void> {
@@ -48,6 +49,7 @@ export async function turnIntoFile(tx: Database, file: Insertable<Tables['files'
     .values(file)
     .onConflict((conflict) => conflict.columns(['account_id', 'hash_key']).doNothing())
     .returning('id')
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
   return inserted !== undefined;
 }

@@ -52,6 +52,8 @@ function checkSize(size: number): void {
   );
 }
 
+type Upload = queries.UploadRow & { metadata: UploadMetadata };
+
 const metadataOf = ({ key }: Caller, upload: queries.UploadRow) =>
   key.open('uploads', { id: upload.hash_key.toString('hex'), sealed: upload.sealed });
 
@@ -91,23 +93,17 @@ export function createUploadService(context: Context) {
     }
   }
 
-  async function complete(
-    caller: Caller,
-    upload: queries.UploadRow,
-    slot: Slot,
-    file: IncomingFile,
-  ) {
-    const metadata = metadataOf(caller, upload);
+  async function complete(caller: Caller, upload: Upload, slot: Slot, file: IncomingFile) {
+    const { accountId } = caller;
+    const { id: fileId, byte_size: size, metadata } = upload;
     if (file.sha256 !== metadata.sha256) {
-      await discard(caller.accountId, upload.id, slot);
+      await discard(accountId, fileId, slot);
       throw new HearthrollError(
         'HASH_MISMATCH',
         'The bytes that arrived do not have the declared SHA-256. Nothing was kept.',
       );
     }
     slot.file = undefined;
-    const { accountId } = caller;
-    const { id: fileId, byte_size: size } = upload;
     if (upload.mends) {
       const path = paths.incoming(accountId, fileId);
       const sent = openFile(context, { accountId, fileId, size, key: file.fileKey, path });
@@ -132,14 +128,11 @@ export function createUploadService(context: Context) {
       }
       const file = (slot.file ??= await reopenUpload(mirror, caller, uploadId, upload.byte_size));
       if (chunk) await receive(upload, slot, file, chunk);
-      const assetId = file.offset === file.size ? await complete(caller, upload, slot, file) : null;
-      return {
-        uploadId,
-        size: file.size,
-        offset: file.offset,
-        assetId,
-        metadata: metadataOf(caller, upload),
-      };
+      const { offset, size } = file;
+      const metadata = metadataOf(caller, upload);
+      const assetId =
+        offset === size ? await complete(caller, { ...upload, metadata }, slot, file) : null;
+      return { uploadId, size, offset, assetId, metadata };
     });
   }
 
@@ -151,14 +144,8 @@ export function createUploadService(context: Context) {
 
       const { accountId, key } = caller;
       const hashKey = key.keyedHash('content', metadata.sha256);
-      if ((await queries.countOtherUploads(db, accountId, hashKey)) >= MAX_UNFINISHED_UPLOADS) {
-        throw new HearthrollError(
-          'TOO_MANY_UPLOADS',
-          `Finish or cancel some of the ${MAX_UNFINISHED_UPLOADS} uploads that are under way.`,
-        );
-      }
       const newId = randomUUID();
-      const { id: uploadId } = await queries.upsertUpload(db, {
+      const uploadId = await queries.upsertUpload(db, {
         id: newId,
         account_id: accountId,
         hash_key: hashKey,
@@ -168,6 +155,12 @@ export function createUploadService(context: Context) {
         touched_at: new Date(now()),
         mends: known?.uploadId ?? null,
       });
+      if (!uploadId) {
+        throw new HearthrollError(
+          'TOO_MANY_UPLOADS',
+          `Finish or cancel some of the ${MAX_UNFINISHED_UPLOADS} uploads that are under way.`,
+        );
+      }
       if (uploadId !== newId) return advance(caller, uploadId);
 
       return withSlot(accountId, uploadId, async (slot) => {

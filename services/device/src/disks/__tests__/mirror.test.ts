@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { mkdir, readdir, rename, rm, rmdir } from 'node:fs/promises';
+import { PassThrough } from 'node:stream';
 import { MIN_FREE_BYTES } from '@hearthroll/contracts';
 import { afterEach, expect, test, vi } from 'vitest';
 import { BLOCK, outcomeOf, pathOf, PATIENTLY, sha256, useHome } from '../../__tests__/support';
@@ -10,6 +11,11 @@ const home = useHome();
 afterEach(() => vi.restoreAllMocks());
 
 const states = async () => (await home.api.get('/device')).diskStates;
+
+function failNextOpen() {
+  const full = Object.assign(new Error('no space'), { code: 'ENOSPC', syscall: 'open' });
+  vi.spyOn(Folder.prototype, 'open').mockRejectedValueOnce(full);
+}
 
 /** Leaves an empty folder, as a disk that is not mounted does. */
 async function unmount(disk) {
@@ -31,8 +37,7 @@ test('a disk that fills during a write is not a failed one, and the upload goes 
   const bytes = randomBytes(4 * BLOCK);
   const { uploadId } = await home.api.begin(bytes);
   await home.api.patch(uploadId, 0, bytes.subarray(0, BLOCK));
-  const full = Object.assign(new Error('no space'), { code: 'ENOSPC', syscall: 'open' });
-  vi.spyOn(Folder.prototype, 'open').mockRejectedValueOnce(full);
+  failNextOpen();
 
   const second = bytes.subarray(BLOCK, 2 * BLOCK);
   expect(await outcomeOf(home.api.patch(uploadId, BLOCK, second))).toBe('507 DEVICE_FULL');
@@ -40,6 +45,17 @@ test('a disk that fills during a write is not a failed one, and the upload goes 
   expect(await home.api.offsetOf(uploadId)).toBeGreaterThanOrEqual(BLOCK);
   expect(sha256(await home.api.bytes(pathOf(await home.api.add(bytes))))).toBe(sha256(bytes));
   expect(home.log).toEqual([]);
+});
+
+test('a failed write is reported at once, also to a sender who has stalled', async () => {
+  const bytes = randomBytes(80 * BLOCK);
+  const { uploadId } = await home.api.begin(bytes);
+  failNextOpen();
+  const body = new PassThrough();
+  body.write(bytes.subarray(0, 40 * BLOCK));
+  expect(await outcomeOf(home.api.patch(uploadId, 0, body))).toBe('507 DEVICE_FULL');
+  body.end();
+  expect(sha256(await home.api.bytes(pathOf(await home.api.add(bytes))))).toBe(sha256(bytes));
 });
 
 test('an unfinished file that has gone costs its upload, and not the disks', async () => {

@@ -9,7 +9,7 @@ import { decryptRange } from '../chunks';
 import { Encryption } from '../encryption';
 
 const SEEDED = { seed: 8, numRuns: 60 };
-const MAX_BYTES = 18 * CHUNK_BYTES;
+const MAX_BYTES = 34 * CHUNK_BYTES;
 const NOISE = createCipheriv('aes-128-ctr', Buffer.alloc(16), Buffer.alloc(16)).update(
   Buffer.alloc(MAX_BYTES + 2),
 );
@@ -21,7 +21,7 @@ const account = await AccountKey.of(identity);
 const place = fc.oneof(
   fc.nat(MAX_BYTES),
   fc
-    .tuple(fc.constantFrom(0, 1, 2, 3, 16, 17, 18), fc.integer({ min: -2, max: 2 }))
+    .tuple(fc.constantFrom(0, 1, 2, 3, 32, 33, 34), fc.integer({ min: -2, max: 2 }))
     .map(([chunks, beside]) => Math.max(0, chunks * CHUNK_BYTES + beside)),
 );
 /** A file, and a range in it. */

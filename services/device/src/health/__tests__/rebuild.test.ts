@@ -32,7 +32,7 @@ test.each([0, 1])('an upload outlasts disk %i being pulled and put back', async 
   const send = (from, to) =>
     outcomeOf(home.api.patch(uploadId, from * BLOCK, bytes.subarray(from * BLOCK, to * BLOCK)));
   let writes = 0;
-  disks.hooks.before = (call) => call === 'writev' && ++writes === 3 && setDisk(disk, 'unplugged');
+  disks.hooks.before = (call) => call === 'writev' && ++writes === 2 && setDisk(disk, 'unplugged');
   expect(await send(0, 40)).toBe('204');
   expect(await states()).toEqual(inOrder(disk, 'failed', 'ok'));
   expect((await health()).disks[disk]).toMatchObject({ problem: 'missing', errorCount: 0 });

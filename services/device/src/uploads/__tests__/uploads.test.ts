@@ -35,10 +35,10 @@ async function halfSent(blocks = 4) {
 
 test('a file of any size, cut into requests anywhere, comes back whole from two equal copies', async () => {
   const size = fc
-    .tuple(fc.constantFrom(0, 1, 2, 16, 17, 33), fc.constantFrom(-1, 0, 1, 4321))
+    .tuple(fc.constantFrom(0, 1, 2, 32, 33, 65), fc.constantFrom(-1, 0, 1, 4321))
     .map(([blocks, rest]) => Math.max(16, blocks * BLOCK + rest));
   await fc.assert(
-    fc.asyncProperty(size, fc.integer({ min: BLOCK, max: 20 * BLOCK }), async (length, step) => {
+    fc.asyncProperty(size, fc.integer({ min: BLOCK, max: 40 * BLOCK }), async (length, step) => {
       const bytes = randomBytes(length);
       const { uploadId } = await home.api.begin(bytes);
       for (let offset = 0; offset < length;) {
@@ -141,14 +141,14 @@ describe('a refusal', () => {
 
 describe('resuming', () => {
   test('a request that fell silent gives way to the next, and its whole blocks count', async () => {
-    const bytes = randomBytes(40 * BLOCK);
+    const bytes = randomBytes(80 * BLOCK);
     const { uploadId } = await home.api.begin(bytes);
     const body = new PassThrough();
     const stalled = home.api.patch(uploadId, 0, body).catch(() => 'cut');
-    body.write(bytes.subarray(0, 20 * BLOCK + 100));
+    body.write(bytes.subarray(0, 40 * BLOCK + 100));
     await vi.waitFor(() => stat(home.pathOn(0, 'incoming', uploadId)), PATIENTLY);
 
-    expect(await home.api.begin(bytes)).toEqual({ uploadId, offset: 20 * BLOCK, assetId: null });
+    expect(await home.api.begin(bytes)).toEqual({ uploadId, offset: 40 * BLOCK, assetId: null });
     expect(await stalled).toBe('cut');
     await home.api.upload(bytes);
     await expectStored(bytes);
