@@ -5,19 +5,19 @@ import { createStore } from 'zustand/vanilla';
 import type { LocalItem } from '../ports';
 import { Chore } from './chore';
 import { canList, networkPauseOf, refusalOf } from './conditions';
-import { interrupted, pauseReasonOf } from './faults';
+import { interrupted } from './faults';
 import { newJob } from './job';
 import { createPreferences, scopeOf } from './preferences';
 import { createQueue } from './queue';
 import { recheck } from './recheck';
 import { scan } from './scan';
+import { statusOf } from './status';
 import type {
   BackupEngine,
   BackupOptions,
   BackupStatus,
   ManualQueue,
   NetworkKind,
-  PauseReason,
   SourceAccess,
 } from './types';
 import { createUploader } from './uploader';
@@ -123,43 +123,10 @@ export function createBackupEngine(options: BackupOptions): BackupEngine & Manua
     publish();
   }
 
-  function readPauseReason(hasWork: boolean, heldFor: PauseReason | null): PauseReason | null {
-    const { settings } = preferences.get();
-    const refusal = refusalOf(settings, access);
-    if (refusal) return refusal;
-    if (scanning.fault?.code === 'PHOTO_ACCESS_DENIED') return 'photoAccess';
-    if (!hasWork) return null;
-    const recheckFault = uploader.isBusy() ? null : rechecking.fault;
-    return (
-      networkPauseOf(settings, network) ?? heldFor ?? (recheckFault && pauseReasonOf(recheckFault))
-    );
-  }
-
-  function readActivity(pauseReason: PauseReason | null): BackupStatus['activity'] {
-    if (!scanning.hasEnded) return 'starting';
-    if (pauseReason) return 'paused';
-    if (uploader.isBusy()) return 'sending';
-    return scanning.isRunning || owesRecheck() ? 'scanning' : 'idle';
-  }
-
   function readStatus(): BackupStatus {
-    const totals = queue.tally.read();
-    const { heldFor, ...sending } = uploader.read();
     const { settings } = preferences.get();
-    const isAwayFromHome =
-      lacksWayHome && !refusalOf(settings, access) && !networkPauseOf(settings, network);
-    const reason = readPauseReason(totals.remainingCount > 0 || owesRecheck(), heldFor);
-    const pauseReason = reason === 'unreachable' && isAwayFromHome ? 'awayFromHome' : reason;
-    return {
-      ...totals,
-      ...sending,
-      settings,
-      access,
-      activity: readActivity(pauseReason),
-      pauseReason,
-      isAwayFromHome,
-      scanFault: scanning.fault,
-    };
+    const conditions = { settings, access, network, lacksWayHome, owesRecheck: owesRecheck() };
+    return statusOf({ ...conditions, queue, uploader, scanning, rechecking });
   }
 
   function publish() {

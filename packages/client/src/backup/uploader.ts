@@ -19,6 +19,8 @@ interface UploaderEvents {
   onOpening: () => void;
 }
 
+export type Uploader = ReturnType<typeof createUploader>;
+
 /** Keeps a few transfers going, and decides what each one's end means for the rest. */
 export function createUploader(options: BackupOptions, queue: Queue, events: UploaderEvents) {
   const transfers = new Map<string, Transfer>();
