@@ -1,22 +1,14 @@
-import type { DeviceEvent, DeviceTask, Rendition } from '@hearthroll/contracts';
-import type { Caller } from './context';
-import type { Download } from './downloads/service';
+import type { DeviceEvent, DeviceTask } from '@hearthroll/contracts';
+import type { Sharer } from './downloads/service';
 import type { Api } from './http/api';
 import type { JobHandlers } from './jobs/runner';
 
 /** What one concern of the device adds to it. */
-export interface Feature {
+export interface Feature extends Sharer {
   routes?(api: Api): void;
   /** What browsers may open, with no account. */
   pages?(site: Api): void;
   jobs?: Partial<JobHandlers>;
-  /** A rendition of someone else's photo, if it is shared with the caller. */
-  findShared?(
-    caller: Caller,
-    assetId: string,
-    versionId: string,
-    rendition: Rendition,
-  ): Promise<Download | undefined>;
   /** Its work, as In progress shows it to one account. */
   tasksOf?(account: { accountId: string }): Promise<DeviceTask[]>;
   /** What else an account's phones are told, along with its tasks. */

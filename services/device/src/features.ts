@@ -2,10 +2,11 @@ import { albumsFeature } from './albums/feature';
 import type { AuthService } from './auth/service';
 import type { Context } from './context';
 import { correctionsFeature } from './corrections/feature';
-import type { DeviceOptions } from './device';
+import type { DiskOptions } from './disks/open';
 import { editsFeature } from './edits/feature';
-import type { Erasure } from './family/erasure';
+import type { Erasure, ErasureOptions } from './family/erasure';
 import type { Feature } from './feature';
+import type { CopyOptions } from './feed/copies';
 import { feedFeature } from './feed/feature';
 import { foldersFeature } from './folders/feature';
 import { createGrants } from './grants';
@@ -23,9 +24,10 @@ import { searchFeature } from './search/feature';
 import type { UploadService } from './uploads/service';
 import { verificationFeature } from './verification/feature';
 import { visionFeature } from './vision/feature';
+import type { VisionOptions } from './vision/types';
 
 interface Parts {
-  options: DeviceOptions;
+  options: CopyOptions & DiskOptions & ErasureOptions & VisionOptions;
   activity: Erasure['activity'];
   auth: AuthService;
   media: MediaProcessor;

@@ -112,3 +112,6 @@ export async function* readManifest(path: string): AsyncGenerator<ManifestLine> 
   }
   throw new Error('It is cut short.');
 }
+
+export const originalOf = ({ files }: AssetRecord) =>
+  files.find(({ role }) => role === 'original') as FileRecord;

@@ -1,8 +1,5 @@
-import type { AssetKind } from '@hearthroll/contracts';
 import type { Generated } from 'kysely';
 import type { Owned } from '../database/owned';
-import type { TakenAt } from '../media';
-import type { SealedRows } from '../vault/sealed-rows';
 
 export interface AlbumTables {
   /**
@@ -54,6 +51,4 @@ export interface AlbumTables {
 export interface AlbumSealed {
   albums: { title: string };
   camera_folders: { name: string };
-  /** What its asset says of itself while this file is the original. */
-  folder_files: { kind: AssetKind; takenAt: TakenAt; details: SealedRows['assets'] };
 }

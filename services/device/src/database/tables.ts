@@ -11,13 +11,21 @@ import type { AlbumTables } from '../albums/tables';
 import type { FeedTables } from '../feed/tables';
 import type { SharingTables } from '../grants/tables';
 import type { HealthTables } from '../health/tables';
+import type { PlaybackTables } from '../playback/tables';
 import type { RestoreColumns } from '../restore/tables';
 import type { SearchTables } from '../search/tables';
 import type { VisionTables } from '../vision/tables';
 import type { Owned } from './owned';
 
 export interface Tables
-  extends AlbumTables, FeedTables, SharingTables, HealthTables, SearchTables, VisionTables {
+  extends
+    AlbumTables,
+    FeedTables,
+    SharingTables,
+    HealthTables,
+    PlaybackTables,
+    SearchTables,
+    VisionTables {
   device: { id: string; epoch: Generated<string> };
   change_counters: RestoreColumns & { account_id: string; change: number };
   catalog_outbox: {

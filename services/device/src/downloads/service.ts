@@ -7,7 +7,6 @@ import {
 import pLimit from 'p-limit';
 import { findAsset } from '../assets/queries';
 import type { Caller, Context } from '../context';
-import type { Feature } from '../feature';
 import { findPartFiles } from '../files/queries';
 import { openStoredFile } from '../files/stored-file';
 import type { MediaProcessor, MediaSource } from '../media';
@@ -19,6 +18,16 @@ import { createVersionFinder } from './queries';
 export type Download =
   | { mimeType: string; bytes: Uint8Array }
   | { mimeType: string; fileName: string; source: MediaSource };
+
+export interface Sharer {
+  /** A rendition of someone else's photo, if it is shared with the caller. */
+  findShared?(
+    caller: Caller,
+    assetId: string,
+    versionId: string,
+    rendition: Rendition,
+  ): Promise<Download | undefined>;
+}
 
 export type DownloadService = ReturnType<typeof createDownloadService>;
 
@@ -34,7 +43,7 @@ export function createDownloadService(
   context: Context,
   media: MediaProcessor,
   processing: ProcessingService,
-  sharers: Pick<Feature, 'findShared'>[],
+  sharers: Sharer[],
   playback: Playback,
 ) {
   const { db } = context;
@@ -46,7 +55,7 @@ export function createDownloadService(
     return file && { ...file.details, source: openStoredFile(context, caller, file) };
   }
 
-  async function findShared(...wanted: Parameters<NonNullable<Feature['findShared']>>) {
+  async function findShared(...wanted: Parameters<NonNullable<Sharer['findShared']>>) {
     for (const sharer of sharers) {
       const download = await sharer.findShared?.(...wanted);
       if (download) return download;

@@ -75,10 +75,6 @@ export function findItem(db: Database, grantIds: string[], assetId: string) {
   return wholeItems(db, grantIds).where('item.asset_id', '=', assetId).executeTakeFirst();
 }
 
-export function findItems(db: Database, grantIds: string[], assetIds: string[]) {
-  return wholeItems(db, grantIds).where('item.asset_id', '=', anyOf(assetIds)).execute();
-}
-
 export function itemPage(
   db: Database,
   grantIds: string[],

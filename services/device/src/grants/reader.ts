@@ -15,7 +15,7 @@ import type { MediaProcessor, MediaSource } from '../media';
 import { notFound } from '../not-found';
 import { noPlayback, type Playback } from '../playback/service';
 import { GrantKey } from '../vault/grant-key';
-import { countItems, findItem, findItems, findLiveGrant, itemPage, type ItemRow } from './queries';
+import { countItems, findItem, findLiveGrant, itemPage, type ItemRow } from './queries';
 
 /** A grant whose token was shown. It is good for one request: open it again for the next. */
 export interface OpenGrant {
@@ -152,10 +152,6 @@ export function createGrantReader(
       if (!row || (versionId ?? row.version_id) !== row.version_id) notFound('asset');
       return toGranted(grants, row);
     },
-
-    /** Those of the assets that the grants give, in no order. */
-    findMany: async (grants: OpenGrant[], assetIds: string[]) =>
-      (await findItems(db, idsOf(grants), assetIds)).map((row) => toGranted(grants, row)),
 
     read,
 

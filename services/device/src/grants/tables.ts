@@ -1,6 +1,5 @@
 import type { Generated } from 'kysely';
 import type { Owned } from '../database/owned';
-import type { Copy } from '../playback/copy';
 
 export interface SharingTables {
   grants: Owned & {
@@ -33,12 +32,6 @@ export interface SharingTables {
     revoked: Generated<boolean>;
     view_count: Generated<number>;
     sealed: Buffer;
-  };
-  playback_copies: {
-    file_id: string;
-    account_id: string;
-    state: 'unneeded' | 'ready' | 'failed';
-    copy: Copy | null;
   };
 }
 

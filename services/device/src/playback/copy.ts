@@ -11,17 +11,10 @@ import { withToolJob } from '../media/tool-job';
 import { PAYLOAD_SALT_BYTES } from '../vault/file-key';
 import { defragment } from './defragment';
 import { outputOptions, playEverywhere, type Tracks, tracksOf } from './recipe';
+import type { Copy } from './tables';
 
 /** For two seconds of video, on a slow board that is busy with other things. */
 const STALLED_MS = 5 * 60_000;
-
-/** What it takes to read a copy, besides its original's key. On the disk its head comes last. */
-export interface Copy {
-  /** Base 64. */
-  salt: string;
-  byteSize: number;
-  headBytes: number;
-}
 
 /** Throws a `ProblemError` for a file in which there is no video to play. */
 export async function examine(context: Context, original: FileAccess, closing: AbortSignal) {

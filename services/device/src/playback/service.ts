@@ -3,8 +3,9 @@ import type { Context } from '../context';
 import type { Erasure } from '../family/erasure';
 import { type FileAccess, openFile } from '../files/stored-file';
 import type { MediaSource } from '../media';
-import { type Copy, openCopy } from './copy';
+import { openCopy } from './copy';
 import { deleteFailures, deletePlayback } from './queries';
+import type { Copy } from './tables';
 import { createWorkshop } from './workshop';
 
 const ASK_AGAIN_SECONDS = 2;

@@ -5,8 +5,9 @@ import { paths } from '../disks/paths';
 import type { Erasure } from '../family/erasure';
 import type { FileAccess } from '../files/stored-file';
 import { ProblemError } from '../media/decode/problem';
-import { type Copy, examine, makeCopy } from './copy';
+import { examine, makeCopy } from './copy';
 import { findPlayback, insertPlayback, isFileLive, type PlaybackRow } from './queries';
+import type { Copy } from './tables';
 
 /** Whoever waits for a copy asks again well within this time. */
 const STILL_WAITING_MS = 15_000;

@@ -1,10 +1,9 @@
-import type { AssetPart, DateHints, Exif, UploadMetadata } from '@hearthroll/contracts';
+import type { AssetKind, AssetPart, DateHints, Exif, UploadMetadata } from '@hearthroll/contracts';
 import type { AlbumSealed } from '../albums/tables';
 import type { Corrections } from '../corrections/layers';
 import type { FeedSealed } from '../feed/tables';
 import type { SharingSealed } from '../grants/tables';
-
-import type { Dating, PairingClue } from '../media';
+import type { Dating, PairingClue, TakenAt } from '../media';
 import type { SearchSealed } from '../search/tables';
 import type { VisionSealed } from '../vision/tables';
 
@@ -34,4 +33,6 @@ export interface SealedRows
   };
   asset_versions: { thumbHash: string };
   asset_parts: Omit<AssetPart, 'id' | 'role'>;
+  /** What its asset says of itself while this file is the original. */
+  folder_files: { kind: AssetKind; takenAt: TakenAt; details: SealedRows['assets'] };
 }

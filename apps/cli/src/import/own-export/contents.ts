@@ -2,10 +2,9 @@ import { stat } from 'node:fs/promises';
 import { dirname, relative, sep } from 'node:path';
 import { fold } from '@hearthroll/contracts/file-names';
 import { pick } from 'es-toolkit';
-import { type FileRecord, readManifest } from '../../export/manifest';
+import { type FileRecord, originalOf, readManifest } from '../../export/manifest';
 import { SIDECAR_ENDING } from '../../export/names';
 import { systemPath } from '../../platform/paths';
-import { originalOf } from './files';
 
 export type OwnExport = Awaited<ReturnType<typeof openExport>>;
 

@@ -2,11 +2,10 @@ import { type Asset, captionSchema, type Correction } from '@hearthroll/contract
 import { noop } from 'es-toolkit';
 import type { Sidecar, SidecarTime } from '../../sidecars/types';
 import { isAsWritten } from '../../sidecars/xmp-write';
-import type { AssetRecord } from '../../export/manifest';
+import { type AssetRecord, originalOf } from '../../export/manifest';
 import { SIDECAR_ENDING } from '../../export/names';
 import { readSidecar } from '../details';
 import { lookAt } from '../entry';
-import { originalOf } from './files';
 import type { Tally } from './tally';
 
 /** About a metre. Programs round the coordinates that they write back. */

@@ -5,15 +5,12 @@ import type { CommandContext } from '../../context';
 import { waitForDevice } from '../wait';
 import { ridingOutDrops, stopsAllWork } from '../../patience';
 import { hashFile } from '../../platform/files';
-import type { AssetRecord, FileRecord } from '../../export/manifest';
+import { type AssetRecord, type FileRecord, originalOf } from '../../export/manifest';
 import type { Tally } from './tally';
 
 export type Sender = ReturnType<typeof createSender>;
 
 const NO_ORIGINAL = new Error('Its original did not arrive. Name it to import it anyway.');
-
-export const originalOf = ({ files }: AssetRecord) =>
-  files.find(({ role }) => role === 'original') as FileRecord;
 
 /** Outside a camera folder, an earlier version can come back only as an edit of its original. */
 const arrivalsOf = ({ files, folderId }: AssetRecord) =>

@@ -10,6 +10,7 @@ import {
   type AssetRecord,
   type FolderRecord,
   type ManifestLine,
+  originalOf,
   readManifest,
 } from '../../export/manifest';
 import { DELETED } from '../report';
@@ -17,7 +18,7 @@ import { createAlbumRestorer, restoreFolders } from './collections';
 import type { Manifest } from './contents';
 import { findDeleted } from './deleted';
 import { correctionsOf, withChangedSidecar } from './details';
-import { createSender, originalOf } from './files';
+import { createSender } from './files';
 import { matchAssets, readLibrary } from './matches';
 import { createSteps, finished, made, putInAlbum, shown, type Target } from './steps';
 import type { Tally } from './tally';

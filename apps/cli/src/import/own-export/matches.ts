@@ -1,9 +1,8 @@
 import type { MediaStore } from '@hearthroll/client';
 import type { Asset } from '@hearthroll/contracts';
 import { ridingOutDrops } from '../../patience';
-import type { AssetRecord } from '../../export/manifest';
+import { type AssetRecord, originalOf } from '../../export/manifest';
 import { walkLibrary } from '../../export/walk';
-import { originalOf } from './files';
 
 type Told = Pick<Asset, 'id' | 'takenAt'> & Partial<Pick<Asset, 'edit' | 'caption' | 'folderId'>>;
 type Match = Told & Pick<Asset, 'contentHash' | 'uncorrected'>;

@@ -3,8 +3,7 @@ import { createHash } from 'node:crypto';
 import { createImportMarks, type Session } from '@hearthroll/client';
 import type { ImportMark } from '@hearthroll/contracts';
 import { ridingOutDrops } from '../../patience';
-import type { AssetRecord } from '../../export/manifest';
-import { originalOf } from './files';
+import { type AssetRecord, originalOf } from '../../export/manifest';
 import type { Tally } from './tally';
 
 const markOf = <Hash extends string | undefined>(contentHash: Hash, ...facts: unknown[]) => ({

@@ -2,8 +2,8 @@ import type { MediaStore } from '@hearthroll/client';
 import { noop } from 'es-toolkit';
 import { waitForDevice } from '../wait';
 import { ridingOutDrops, stopsAllWork } from '../../patience';
-import type { AssetRecord } from '../../export/manifest';
-import { originalOf, type Sender } from './files';
+import { type AssetRecord, originalOf } from '../../export/manifest';
+import type { Sender } from './files';
 import type { Tally } from './tally';
 
 export const hasVersions = ({ edit, files }: AssetRecord) =>
