@@ -66,7 +66,7 @@ const lacks = (object, ...properties) =>
   properties.map((property) => ({ ...(object && { object }), property, message }));
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '.dev/', 'apps/mobile/{ios,android}/']),
+  globalIgnores(['**/dist/', '.dev/', 'apps/mobile/{ios/,android/,src/platform/libraries.js}']),
   js.configs.recommended,
   tseslint.configs.recommendedTypeChecked,
   {

@@ -1,5 +1,6 @@
 /** Bundles the relay and its libraries into one file, which needs nothing but Node. */
 import { build } from 'esbuild';
+import { appendLicences } from '../../scripts/licences';
 
 await build({
   absWorkingDir: import.meta.dirname,
@@ -9,6 +10,7 @@ await build({
   platform: 'node',
   format: 'esm',
   target: 'node20.19',
+  plugins: [appendLicences],
   // For the CommonJS libraries, which require Node's own modules.
   banner: {
     js: "import { createRequire } from 'node:module'; const require = createRequire(import.meta.url);",

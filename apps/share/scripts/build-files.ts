@@ -1,21 +1,24 @@
 import { createHash } from 'node:crypto';
 import { join } from 'node:path';
 import { build } from 'esbuild';
+import { licencesComment } from '../../../scripts/licences';
 import type { PageFiles } from '../src/page-files';
 import { markSvg, tokensCss } from './tokens';
 
 /** A grandparent's phone may be some years old. */
 const BROWSERS = ['chrome88', 'firefox90', 'safari15'];
 
-async function bundle(entry: string): Promise<string> {
-  const { outputFiles } = await build({
+async function bundle(entry: string) {
+  const { outputFiles, metafile } = await build({
+    absWorkingDir: import.meta.dirname,
     entryPoints: [join(import.meta.dirname, '../src', entry)],
     bundle: true,
     minify: true,
     target: BROWSERS,
     write: false,
+    metafile: true,
   });
-  return outputFiles.map((file) => file.text).join('');
+  return { text: outputFiles.map((file) => file.text).join(''), metafile };
 }
 
 function named(ending: string, mimeType: string, text: string) {
@@ -29,8 +32,12 @@ export async function buildFiles(): Promise<PageFiles> {
     bundle('styles/main.css'),
   ]);
   return {
-    script: named('js', 'text/javascript', script),
-    styles: named('css', 'text/css', tokensCss + styles),
+    script: named(
+      'js',
+      'text/javascript',
+      script.text + licencesComment(script.metafile, import.meta.dirname),
+    ),
+    styles: named('css', 'text/css', tokensCss + styles.text),
     mark: named('svg', 'image/svg+xml', markSvg),
   };
 }

@@ -6,6 +6,7 @@ import { countBy, memoize, omit } from 'es-toolkit';
 import express, { Router, type ErrorRequestHandler } from 'express';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
+import { appLibraries } from '../../../scripts/licences';
 import type { PhoneState } from '../protocol';
 import type { CameraRoll, RollItem } from './camera-roll';
 import type { Forwarder } from './forwarder';
@@ -85,6 +86,10 @@ export function phoneApi({ state, roll, forwarder, ...hooks }: Parts): Router {
 
   api.get('/pin', async (request, response) => {
     response.json(await forwarder.readPin(addressSchema.parse(request.query)));
+  });
+
+  api.get('/libraries', async (_, response) => {
+    response.json(await appLibraries());
   });
 
   api.get('/albums', (_, response) => {

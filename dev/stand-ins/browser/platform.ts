@@ -9,7 +9,7 @@ import { discovery } from './discovery';
 import { files } from './file-access';
 import { cache } from './file-cache';
 import { picker } from './file-picker';
-import { phoneState } from './phone-state';
+import { askPhone, phoneState } from './phone-state';
 import { photos } from './photo-library';
 import { radio } from './radio';
 import { secrets, storage } from './storage';
@@ -52,6 +52,7 @@ export const browserPlatform: Platform = {
   picker,
   radio,
   locale,
+  listLibraries: () => askPhone('/libraries', 'INTERNAL'),
   ClockPicker,
   VideoPlayer,
 };

@@ -1,11 +1,12 @@
 import { createHash } from 'node:crypto';
 import { createReadStream, existsSync, type Stats } from 'node:fs';
-import { cp, mkdtemp, readFile, rm, stat } from 'node:fs/promises';
+import { cp, mkdtemp, readFile, rm, stat, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { execa } from 'execa';
 import { create } from 'tar';
+import { deviceLibraries, licencesText } from '../../../scripts/licences';
 import type { Archive } from '../src/updates/manifest';
 import { SERVER_FOLDER } from '../src/updates/releases';
 import { bundle } from './bundle';
@@ -16,6 +17,7 @@ export const REPO_ROOT = join(import.meta.dirname, '../../..');
 const BLOCK_BYTES = 4096;
 const DEPLOY_FOLDER = 'services/device/deploy';
 const NOTICES = ['LICENSE', 'THIRD-PARTY-NOTICES.md'];
+const LICENCES = 'THIRD-PARTY-LICENCES.txt';
 
 /** Writes `paths` of `folder` to `file`, and describes it for the manifest. */
 export async function pack(
@@ -55,6 +57,8 @@ export async function packServer(cpu: string, file: string): Promise<Archive> {
     }
     await execa({ cwd: stage })`npm ci --workspace @hearthroll/device --omit dev
       --os linux --cpu ${cpu} --libc glibc --ignore-scripts --no-bin-links --prefer-offline`;
+    const installed = await deviceLibraries(stage);
+    await writeFile(join(stage, LICENCES), licencesText(installed));
     // Links to our own packages, which are in the bundle.
     await rm(join(stage, 'node_modules/@hearthroll'), { recursive: true });
     await bundle(join(stage, SERVER_FOLDER));
@@ -64,7 +68,7 @@ export async function packServer(cpu: string, file: string): Promise<Archive> {
     );
     return await pack(
       stage,
-      [...NOTICES, DEPLOY_FOLDER, SERVER_FOLDER, ...libraries],
+      [...NOTICES, LICENCES, DEPLOY_FOLDER, SERVER_FOLDER, ...libraries],
       file,
       (path) => isUnusedModelFile(path, cpu),
     );

@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { copyFile } from 'node:fs/promises';
+import { copyFile, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { createSessionStorage } from '@hearthroll/client';
@@ -17,6 +17,7 @@ test('the built program imports, exports and saves its sign-in, away from node_m
   const cwd = await folderOf({ 'a.jpg': photo });
   await run('npm', ['run', 'build'], { cwd: WORKSPACE });
   await copyFile(join(WORKSPACE, 'dist/hearthroll.cjs'), join(cwd, 'hearthroll'));
+  expect(await readFile(join(cwd, 'hearthroll'), 'utf8')).toMatch(/\ncommander [\d.]+\n-+\n.*MIT/);
 
   const device = await startTestDevice();
   onTestFinished(() => device.stop());

@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { statSync } from 'node:fs';
 import path from 'node:path';
+import { difference, uniq } from 'es-toolkit';
 import { execa } from 'execa';
 import prettyBytes from 'pretty-bytes';
 import { inApp } from '../app-dir';
-import { packageDir, reactNative, read, type System } from './tools';
+import { findAll, packageDir, reactNative, read, type System } from './tools';
 
 const HERMESC: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
@@ -12,6 +13,7 @@ const HERMESC: Partial<Record<NodeJS.Platform, string>> = {
 };
 
 const SHIPS = /^(apps\/mobile|packages|node_modules)\/|^__prelude__$/;
+const LICENCES = 'src/platform/libraries.js';
 const TEST_CODE = /\/__(tests|mocks)__\//;
 
 /** Builds a release bundle as Gradle and Xcode do, and looks at what went into it. */
@@ -34,6 +36,12 @@ export async function checkBundle(system: System, outDir: string): Promise<strin
     sources.some((file) => file.includes('@firebase/auth/dist/rn/')),
     "The bundle lacks Firebase's React Native build, the only one that can use the keychain.",
   );
+
+  assert(sources.includes(`apps/mobile/${LICENCES}`), 'The bundle has no licences.');
+  const listed = findAll(read(LICENCES), /"title":"(\S+) /g);
+  const libraries = uniq(findAll(sources.join('\n'), /^.*node_modules\/((?:@.+?\/)?.+?)\//gm));
+  const unlisted = difference(libraries, listed);
+  assert(unlisted.length === 0, `The bundle lacks the licences of ${unlisted.join(', ')}.`);
 
   const hermesc = HERMESC[process.platform] ?? 'linux64-bin/hermesc';
   const bytecode = `${bundle}.hbc`;

@@ -34,6 +34,8 @@ import { PairFriendScreen } from '../features/feed/PairFriendScreen';
 import { PostScreen } from '../features/feed/PostScreen';
 import { FreeSpaceScreen } from '../features/free-space/FreeSpaceScreen';
 import { PickAssetsScreen } from '../features/grid/PickAssetsScreen';
+import { LicenceScreen } from '../features/licences/LicenceScreen';
+import { LicencesScreen } from '../features/licences/LicencesScreen';
 import { MergePersonScreen } from '../features/people/MergePersonScreen';
 import { MoveFacesScreen } from '../features/people/MoveFacesScreen';
 import { PeopleScreen } from '../features/people/PeopleScreen';
@@ -113,6 +115,8 @@ export function SignedInNavigator() {
         <Stack.Screen name="ReplaceDisk" component={ReplaceDiskScreen} />
         <Stack.Screen name="DamagedFiles" component={DamagedFilesScreen} />
         <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
+        <Stack.Screen name="Licences" component={LicencesScreen} />
+        <Stack.Screen name="Licence" component={LicenceScreen} />
         <Stack.Screen name="InProgress" component={InProgressScreen} />
         <Stack.Screen name="People" component={PeopleScreen} />
         <Stack.Screen name="Person" component={PersonScreen} />

@@ -57,6 +57,8 @@ export type RootRoutes = FeatureRoutes & {
   ReplaceDisk: { number: number };
   DamagedFiles: undefined;
   Diagnostics: undefined;
+  Licences: undefined;
+  Licence: { title: string; text: string };
   InProgress: undefined;
   /** With a country to browse, a place opens by itself. Otherwise it is searched for. */
   Places: { browse: string } | undefined;

@@ -45,6 +45,7 @@ export function createPhonePlatform(firebase: FirebaseOptions): Platform {
     pbkdf2: (password, salt, rounds) =>
       callNative('INTERNAL', () => NativeHearthroll.pbkdf2(password, salt, rounds)),
     phoneName: phoneName(),
+    listLibraries: async () => (await import('./libraries')).libraries,
     background,
     cache,
     discovery,

@@ -158,6 +158,14 @@ export interface VideoPlayerProps {
   onError?(): void;
 }
 
+export interface OpenSourceLibrary {
+  /** Its name and version. */
+  title: string;
+  /** As SPDX names it. Empty where only the text says. */
+  licence: string;
+  text: string;
+}
+
 export interface Platform extends ClientPorts, FeedPorts {
   storage: KeyValueStore;
   photos: PhotoLibrary;
@@ -169,6 +177,8 @@ export interface Platform extends ClientPorts, FeedPorts {
   picker: FilePicker;
   radio: PhoneRadio;
   locale: Locale;
+  /** Those that this build was made with. */
+  listLibraries(): Promise<OpenSourceLibrary[]>;
   ClockPicker: ComponentType<ClockPickerProps>;
   VideoPlayer: ComponentType<VideoPlayerProps>;
   /** The system's map view, where it can show the app's own tiles and no others. */

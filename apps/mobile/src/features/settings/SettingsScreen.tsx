@@ -11,6 +11,7 @@ import { DiagnosticsRow } from '../diagnostics/DiagnosticsScreen';
 import { DiskHealthRow } from '../disks/DiskHealthRow';
 import { DeleteDataRow, FamilyRow } from '../family/SettingsRows';
 import { UnlessRemoved } from '../family/UnlessRemoved';
+import { LicencesRow } from '../licences/LicencesScreen';
 import { RouteRow } from '../route/WayRow';
 import { ChangeWifiRow } from '../setup/ChangeWifiScreen';
 import { RestoreDeviceRow } from '../setup/RestoreDeviceScreen';
@@ -71,6 +72,7 @@ export function SettingsScreen() {
       <Section title={t('settings.sections.phone')}>
         <LanguageRow />
         <DiagnosticsRow />
+        <LicencesRow />
         <SignOutRow />
       </Section>
       <Section>
