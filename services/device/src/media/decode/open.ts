@@ -1,22 +1,15 @@
 import { MAX_PICTURE_BYTES } from '@hearthroll/contracts';
-import type { Sharp } from 'sharp';
 import { identify } from '../format';
-import type { Facts, Job } from '../job';
+import type { Job } from '../job';
+import type { OpenFile } from './open-file';
 import { openPicture } from './picture';
 import { ProblemError } from './problem';
 import { openRaw } from './raw';
 import { readStart } from './read-range';
-import type { Target } from './sizes';
 import { openVideo } from './video';
 
 /** How much of a picture too large to decode is searched for its metadata. */
 const METADATA_BYTES = 4 * 1024 * 1024;
-
-export interface OpenFile {
-  facts: Facts;
-  /** Upright, in sRGB, at the target's size. */
-  decode: (target: Target) => Promise<Sharp>;
-}
 
 export async function open(job: Job): Promise<OpenFile> {
   const { decoder } = job.format;

@@ -5,7 +5,7 @@ import { readPictureTags } from '../metadata/picture-tags';
 import { positive } from '../metadata/values';
 import { ADOBE_RGB, toSrgb } from './colour';
 import { decodeHeic, heifColourSpace } from './heif';
-import type { OpenFile } from './open';
+import type { OpenFile } from './open-file';
 import { opaque } from './pixels';
 import { ProblemError } from './problem';
 import { toSrgbByProfile } from './profile';

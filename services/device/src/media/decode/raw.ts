@@ -5,7 +5,7 @@ import { readWithExiftool, type ExiftoolReading } from '../metadata/exiftool';
 import { cleanText, positive } from '../metadata/values';
 import { parseTimestamp } from '../timestamp';
 import { develop } from './libraw';
-import type { OpenFile } from './open';
+import type { OpenFile } from './open-file';
 import { decodePicture, readHeader, type Picture } from './picture';
 import { fromPixels, toPixels } from './pixels';
 import { ProblemError } from './problem';

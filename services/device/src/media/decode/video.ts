@@ -7,7 +7,7 @@ import { readMovieIndex, readVideoTags } from '../metadata/video-tags';
 import { isIndexed } from '../scan-limit';
 import { colourSpaceOf, toSrgb } from './colour';
 import { grabFrame, mainFootage, pixelsIn, probe, type Stream } from './ffmpeg';
-import type { OpenFile } from './open';
+import type { OpenFile } from './open-file';
 import { fromPixels, type Pixels } from './pixels';
 import { ProblemError } from './problem';
 import { sizeFor, turned, type Size } from './sizes';
