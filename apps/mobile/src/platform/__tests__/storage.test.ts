@@ -41,6 +41,40 @@ test('a secret stays on this phone, can be read while it is locked, and outlasts
   expect(await secrets.getItem('session')).toBeNull();
 });
 
+test.each([1, 2])('on iOS a secret outlasts changes that fail at write %i', async (failing) => {
+  const phone = createPhone('ios');
+  await launch(phone).platform.secrets.setItem('session', 'old');
+
+  for (let writesLeft of [failing, 1]) {
+    const { platform, native } = launch(phone);
+    native.RNKeychainManager.setGenericPasswordForOptions.mockImplementation(
+      async ({ service }, _user, password) => {
+        phone.keychain.delete(service);
+        if (--writesLeft === 0) throw nativeError('E_STORAGE_ACCESS_ERROR', 'I/O error.');
+        phone.keychain.set(service, password);
+        return { service, storage: 'keychain' };
+      },
+    );
+    await expect(platform.secrets.setItem('session', 'new')).rejects.toMatchObject(
+      withCode('INTERNAL'),
+    );
+    expect(await platform.secrets.getItem('session')).toBe('old');
+  }
+
+  await launch(phone).platform.secrets.removeItem('session');
+  expect([...phone.keychain.values()]).not.toContain('old');
+});
+
+test('a changed secret leaves no copy of the old one', async () => {
+  const phone = createPhone('ios');
+  const { secrets } = launch(phone).platform;
+  await secrets.setItem('session', 'old');
+  await secrets.setItem('session', 'new');
+
+  expect(await secrets.getItem('session')).toBe('new');
+  expect([...phone.keychain.values()]).not.toContain('old');
+});
+
 test('a reinstall starts signed out, though iOS kept the keychain', async () => {
   const phone = createPhone('ios');
   phone.keychain.set('session', 'phone key');
