@@ -8,13 +8,15 @@ import {
 import { base64 } from '@scure/base';
 import { noop, once } from 'es-toolkit';
 import { PermissionsAndroid, Platform, type Permission } from 'react-native';
-import { BleErrorCode, BleManager, State, type BleError } from 'react-native-ble-plx';
+import { BleErrorCode, BleManager, ScanMode, State, type BleError } from 'react-native-ble-plx';
 
 const ANDROID_12 = 31;
 const CONNECT_TIMEOUT_MS = 15_000;
 /** Android starts at 23 and must ask. iOS agrees on at least this much by itself. */
 const WANTED_MTU = 185;
 const FAINTEST_DBM = -100;
+/** By default Android listens only now and then, and may keep missing a slow advertiser. */
+const SCAN_OPTIONS = { allowDuplicates: true, scanMode: ScanMode.LowLatency };
 const FRAMES = [SETUP_SERVICE_UUID, SETUP_FRAME_UUID] as const;
 
 const STATE_FAULTS: Partial<Record<State, ErrorCode>> = {
@@ -71,7 +73,7 @@ export const radio: PhoneRadio = {
     await new Promise((resolve, reject: (error: BleError) => void) => {
       signal.addEventListener('abort', resolve);
       manager()
-        .startDeviceScan([uuid], { allowDuplicates: true }, (error, device) => {
+        .startDeviceScan([uuid], SCAN_OPTIONS, (error, device) => {
           if (error) reject(error);
           if (!device) return;
           const { id: radioId, localName, name, rssi } = device;

@@ -2,6 +2,7 @@ import type { PhoneRadio } from '@hearthroll/client';
 import { SETUP_FRAME_UUID, SETUP_SERVICE_UUID } from '@hearthroll/contracts';
 import { boot, createPhone, withCode, type Phone } from './support/phone';
 
+const SCAN_MODE_LOW_LATENCY = 2;
 const DEVICE = {
   id: 'AA:BB',
   name: 'raspberrypi',
@@ -71,7 +72,9 @@ test('a scan tells advertised names and strengths until it is stopped, or fails'
   stop.abort();
   await scan;
   emit('ScanEvent', [null, DEVICE]);
-  expect(ble.startDeviceScan.mock.calls[0][0]).toEqual([SETUP_SERVICE_UUID]);
+  expect(ble.startDeviceScan.mock.calls).toEqual([
+    [[SETUP_SERVICE_UUID], { allowDuplicates: true, scanMode: SCAN_MODE_LOW_LATENCY }],
+  ]);
   expect(onFound.mock.calls).toEqual([
     [{ radioId: 'AA:BB', name: 'Hearthroll 7K2M', signalDbm: -61 }],
   ]);
