@@ -1,3 +1,4 @@
+import { EARLIEST_YEAR } from '@hearthroll/contracts';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Platform as System } from 'react-native';
 import type { ClockPickerProps } from './types';
@@ -8,6 +9,8 @@ export function ClockPicker(props: ClockPickerProps) {
   const shared = {
     mode,
     value,
+    // Android's calendar would begin in 1900.
+    minimumDate: new Date(Date.UTC(EARLIEST_YEAR, 0)),
     timeZoneName: 'UTC',
     onValueChange: (_event: unknown, chosen: Date) => onChange(chosen),
   };

@@ -32,6 +32,15 @@ test("on Android the app's button opens the system's dialog", async () => {
     .mockImplementation(({ onValueChange }) => onValueChange({}, CHOSEN));
 
   root.findByType('Button').props.onPress();
-  expect(open.mock.calls).toMatchObject([[{ mode: 'date', value: SHOWN, timeZoneName: 'UTC' }]]);
+  expect(open.mock.calls).toMatchObject([
+    [
+      {
+        mode: 'date',
+        value: SHOWN,
+        minimumDate: new Date('1826-01-01T00:00Z'),
+        timeZoneName: 'UTC',
+      },
+    ],
+  ]);
   expect(onChange.mock.calls).toEqual([[CHOSEN]]);
 });
