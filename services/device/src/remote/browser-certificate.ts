@@ -5,12 +5,20 @@ import { z } from 'zod';
 import type { Context } from '../context';
 
 const FILE_NAME = 'browser-certificate.json';
-/** Let's Encrypt allows five failed checks of a name in an hour. */
+const DAY_MS = 24 * 3_600_000;
+/** Let's Encrypt allows five failed checks of a name in an hour, and asks for one try a day at last. */
 const FIRST_RETRY_MS = 5 * 60_000;
-const LAST_RETRY_MS = 12 * 3_600_000;
+const LAST_RETRY_MS = DAY_MS;
+const SHORT_LIFE_MS = 10 * DAY_MS;
 
 const savedSchema = z.object({ directory: z.string(), key: z.string(), cert: z.string() });
 type Saved = z.infer<typeof savedSchema>;
+
+/** As Let's Encrypt advises: with a third of its life left, or half of a short one. */
+export function renewalTime(fromMs: number, expiresAtMs: number): number {
+  const lifeMs = expiresAtMs - fromMs;
+  return expiresAtMs - lifeMs / (lifeMs < SHORT_LIFE_MS ? 2 : 3);
+}
 
 /** The certificate for the name that browsers use. `serve` gets it, and each one after it. */
 export async function loadBrowserCertificate(
@@ -30,8 +38,8 @@ export async function loadBrowserCertificate(
     if (!certificate.checkHost(name)) return;
     serve({ key, cert });
     const expiresAtMs = Date.parse(certificate.validTo);
-    const lifeMs = expiresAtMs - Date.parse(certificate.validFrom);
-    held = { directory, expiresAtMs, renewAtMs: expiresAtMs - lifeMs / 3 };
+    const renewAtMs = renewalTime(Date.parse(certificate.validFrom), expiresAtMs);
+    held = { directory, expiresAtMs, renewAtMs };
   }
 
   async function order(directory: string): Promise<void> {
@@ -71,7 +79,7 @@ export async function loadBrowserCertificate(
       return isOrdering ? 'requesting' : stateWithout;
     },
 
-    /** Orders one if there is none from this authority, or a third of its life is left. */
+    /** Orders one if there is none from this authority, or it is due for renewal. */
     keepFresh(directory: string | undefined): void {
       stateWithout = directory ? 'failed' : 'noAuthority';
       if (!directory || isOrdering) return;
