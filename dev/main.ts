@@ -5,7 +5,7 @@ import { createCleanup } from './cleanup';
 import { databaseServerUrl } from './database';
 import { FRIEND_LOGIN, TEST_LOGINS } from './logins';
 import { DEV_DIR, type StackInfo } from './stack-info';
-import { missingPrerequisites } from './stack/prerequisites';
+import { adviceOnFfmpeg, missingPrerequisites } from './stack/prerequisites';
 
 const PARENT_CHECK_MS = 250;
 
@@ -39,6 +39,8 @@ const cleanup = createCleanup();
 try {
   const missing = await missingPrerequisites(databaseServerUrl());
   if (missing.length) throw new Error(missing.join('\n'));
+  const advice = await adviceOnFfmpeg();
+  if (advice) console.warn(advice);
 
   console.log('Starting Firebase’s emulators, the device and the preview…');
   const { startStack } = await import('./stack/start-stack');

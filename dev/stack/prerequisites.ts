@@ -17,10 +17,10 @@ async function checkPrograms(): Promise<string[]> {
       'firebase',
       { nothrow: true },
     ),
-    'ffmpeg is missing: install ffmpeg 5.1 or later, with its ffprobe.': Promise.all([
-      runs('ffmpeg', '-version'),
-      runs('ffprobe', '-version'),
-    ]).then((found) => found.every(Boolean)),
+    'ffmpeg is missing: install ffmpeg 5.1 or later, with its ffprobe, libx264 and libzimg.':
+      Promise.all([runs('ffmpeg', '-version'), runs('ffprobe', '-version')]).then((found) =>
+        found.every(Boolean),
+      ),
     'Perl is missing: install Perl 5, which ExifTool runs on.': runs('perl', '-v'),
   };
   const passed = await Promise.all(Object.values(checks));
@@ -71,4 +71,11 @@ async function checkDatabase(url: string): Promise<string[]> {
 /** One line for each thing that is missing, saying what to install, start or set. */
 export async function missingPrerequisites(databaseUrl: string): Promise<string[]> {
   return (await Promise.all([checkDatabase(databaseUrl), checkPrograms()])).flat();
+}
+
+/** Some common builds lack it. All else works without, so it does not hold the stack back. */
+export async function adviceOnFfmpeg(): Promise<string | undefined> {
+  const { stdout } = await execa('ffmpeg', ['-filters']);
+  if (stdout.includes(' zscale ')) return undefined;
+  return 'This ffmpeg has no zscale filter, so HDR videos get no playback copy: install one with libzimg.';
 }

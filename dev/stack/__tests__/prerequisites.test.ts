@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { mkdtemp, readdir, rm, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -8,7 +8,7 @@ import pg from 'pg';
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { databaseServerUrl } from '../../database';
 import { REPO_ROOT } from '../../stack-info';
-import { missingPrerequisites } from '../prerequisites';
+import { adviceOnFfmpeg, missingPrerequisites } from '../prerequisites';
 
 afterEach(() => vi.restoreAllMocks());
 
@@ -39,6 +39,17 @@ test('with nothing installed, each prerequisite gets one line and nothing is sta
   expect(all).not.toContain('s3cret');
   expect(exitCode).toBe(1);
   expect(await readdir(empty)).toEqual([]);
+});
+
+test('only an ffmpeg without zscale gets advice', async () => {
+  const folder = await mkdtemp(path.join(tmpdir(), 'hearthroll-ffmpeg-'));
+  onTestFinished(() => (vi.unstubAllEnvs(), rm(folder, { recursive: true })));
+  expect(await adviceOnFfmpeg()).toBeUndefined();
+
+  const script = '#!/bin/sh\necho " ..C scale V->V Scale the input video size."\n';
+  await writeFile(path.join(folder, 'ffmpeg'), script, { mode: 0o755 });
+  vi.stubEnv('PATH', folder);
+  expect(await adviceOnFfmpeg()).toContain('libzimg');
 });
 
 test('a working database needs nothing', async () => {
