@@ -4,6 +4,7 @@ import type { Context, KeyHolder } from '../context';
 import { withChecksum, withoutChecksum } from '../disks/checksums';
 import { JOURNAL_RESERVE_BYTES } from '../disks/mirror';
 import { paths, type PictureName } from '../disks/paths';
+import { openUncached } from '../disks/uncached';
 import type { FileKey } from '../vault/file-key';
 import { decryptRange } from './chunks';
 
@@ -52,14 +53,18 @@ export function openFile({ mirror, log }: Pick<Context, 'mirror' | 'log'>, acces
      * Changes disks at each bad chunk, so it fails only where the same chunk is bad on both. A bad
      * copy is then mended in the background, unless the caller sees to that.
      */
-    async *read(start: number, end: number, { doubts = true } = {}): AsyncGenerator<Buffer> {
+    async *read(
+      start: number,
+      end: number,
+      { doubts = true, isCached = true } = {},
+    ): AsyncGenerator<Buffer> {
       let position = start;
       while (position < end) {
         const before = position;
         for (const folder of mirror.readable()) {
           let file;
           try {
-            file = await folder.open(path, 'r');
+            file = await (isCached ? folder.open(path, 'r') : openUncached(folder, path));
             for await (const plain of decryptRange(file, key, size, position, end)) {
               position += plain.length;
               yield plain;

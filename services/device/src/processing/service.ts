@@ -11,7 +11,7 @@ import { findVersionFile } from '../files/queries';
 import { openStoredFile, picturePaths } from '../files/stored-file';
 import { joinVersions } from '../folders/versions';
 import { enqueueAnalyses, type Jobs } from '../jobs/queue';
-import type { MediaProcessor, MediaReport } from '../media';
+import type { MediaProcessor, MediaReport, MediaSource } from '../media';
 import type { Places } from '../places/service';
 import { pairUp } from './pairing';
 import { countPendingVersions, findPendingVersions } from './queries';
@@ -84,7 +84,11 @@ export function createProcessingService(context: Context, media: MediaProcessor,
     const asset = row && (await findAsset(db, holder.accountId, row.asset_id));
     if (!row || !asset) return undefined;
     const file = openStoredFile(context, holder, row);
-    const report = await media.analyse(file, holder.key.open('assets', asset).hints);
+    // A photo is read once, and would only push thumbnails out of the system's cache.
+    const read: MediaSource['read'] = (start, end) =>
+      file.read(start, end, { isCached: asset.kind === 'video' });
+    const { hints } = holder.key.open('assets', asset);
+    const report = await media.analyse({ size: file.size, read }, hints);
     if (report.pictures) await file.writePictures(report.pictures);
     return { report, subject: { assetId: asset.id, versionId, fileId: row.id } };
   }

@@ -5,9 +5,10 @@ import { fromPixels, opaque, toPixels } from './pixels';
 import { sizeFor, THUMB_HASH, THUMBNAIL } from './sizes';
 
 /** Optimised coding triples the encoder's time, to save a few percent. */
-const JPEG = { quality: 80, optimiseCoding: false };
-const FULL_JPEG = { ...JPEG, quality: 90 };
-const WEBP = { quality: 80, effort: 2 };
+const FULL_JPEG = { quality: 90, optimiseCoding: false };
+/** At half a photo's size, each pixel has a colour of its own. */
+const JPEG = { ...FULL_JPEG, quality: 80, chromaSubsampling: '4:4:4' };
+const WEBP = { quality: 80, effort: 3 };
 
 /** Each picture is made from the one before. None carries metadata. */
 export async function encodePictures(image: Sharp): Promise<Pictures> {
@@ -16,7 +17,8 @@ export async function encodePictures(image: Sharp): Promise<Pictures> {
     .jpeg(JPEG)
     .toBuffer({ resolveWithObject: true });
   // A JPEG can be decoded at a fraction of its size, which is quicker than shrinking its pixels.
-  const small = await toPixels(sharp(preview).resize(sizeFor(THUMBNAIL, info)));
+  const size = { ...sizeFor(THUMBNAIL, info), fastShrinkOnLoad: false };
+  const small = await toPixels(sharp(preview).resize(size));
   const tiny = sizeFor(THUMB_HASH, small);
   const rgba = await fromPixels(small).resize(tiny).ensureAlpha().raw().toBuffer();
   return {
