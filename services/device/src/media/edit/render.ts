@@ -9,7 +9,7 @@ import {
 import sharp, { type Metadata, type Sharp } from 'sharp';
 import { toSrgb } from '../decode/colour';
 import { decodeHeic, heifColourSpace } from '../decode/heif';
-import type { OpenFile } from '../decode/open';
+import type { OpenFile } from '../decode/open-file';
 import { loadOptions, readHeader } from '../decode/picture';
 import { fromPixels, toPixels } from '../decode/pixels';
 import { ProblemError } from '../decode/problem';
