@@ -7,11 +7,13 @@ import type { Places } from '../places/service';
 import { addChanges, addSighting, countWaiting } from './backlog';
 import { BATCH_SIZE, indexBatch } from './batch';
 import type { Dictionary } from './dictionary';
+import { Progress } from './progress';
 import { findSightings } from './queries';
 import type { SearchIndex } from './types';
 
-/** Changes gather for this long, so that an import is indexed in batches. */
+/** Changes gather until they pause, so that indexing does not slow a job of many batches. */
 const GATHER_MS = 500;
+const MAX_GATHER_MS = 5000;
 const RETRY_MS = 10_000;
 /** A search waits this long at most for the latest changes to be indexed. */
 const PATIENCE_MS = 1000;
@@ -31,24 +33,27 @@ export function createIndexer(
 ) {
   const { db, catalog, vault, log } = context;
   /** By account: a pass that is due, and one that is under way with how much it has indexed. */
-  const due = new Map<string, NodeJS.Timeout>();
+  const due = new Map<string, { timer: NodeJS.Timeout; sinceMs: number }>();
   const passes = new Map<string, Promise<void>>();
-  const finishedCounts = new Map<string, number>();
+  const progresses = new Map<string, Progress>();
   const listeners: ((accountId: string) => void)[] = [];
   const oneSightingAtATime = pLimit(1);
   let isClosed = false;
 
   function schedule(accountId: string, delayMs = GATHER_MS): void {
-    if (isClosed || due.has(accountId)) return;
-    due.set(
-      accountId,
-      setTimeout(() => void runNow(accountId), delayMs),
-    );
+    if (isClosed) return;
+    const waiting = due.get(accountId);
+    if (!waiting) {
+      const timer = setTimeout(() => void runNow(accountId), delayMs);
+      due.set(accountId, { timer, sinceMs: performance.now() });
+    } else if (performance.now() - waiting.sinceMs < MAX_GATHER_MS) {
+      waiting.timer.refresh();
+    }
   }
 
   /** Resolves to whether there may be more. */
-  async function step(accountId: string): Promise<boolean> {
-    clearTimeout(due.get(accountId));
+  async function step(accountId: string, progress: Progress): Promise<boolean> {
+    clearTimeout(due.get(accountId)?.timer);
     due.delete(accountId);
     const key = vault.keyOf(accountId);
     if (!key || isClosed) return false;
@@ -56,19 +61,21 @@ export function createIndexer(
     const count = await indexBatch(db, { places, dictionary }, { accountId, key });
     if (count === 0) return false;
     dictionary.forgetCounts(accountId);
-    finishedCounts.set(accountId, (finishedCounts.get(accountId) ?? 0) + count);
+    progress.finished += count;
     for (const listener of listeners) listener(accountId);
     return count === BATCH_SIZE;
   }
 
   async function pass(accountId: string): Promise<void> {
+    const progress = new Progress();
+    progresses.set(accountId, progress);
     try {
-      while (await activity.track(accountId, step(accountId)));
+      while (await activity.track(accountId, step(accountId, progress)));
     } catch (error) {
       if (!isClosed) log.fault('Indexing failed and will be tried again', error, { accountId });
       schedule(accountId, RETRY_MS);
     }
-    finishedCounts.delete(accountId);
+    progresses.delete(accountId);
   }
 
   /** After the pass that is under way, runs the one that is due, if that still is. */
@@ -97,15 +104,15 @@ export function createIndexer(
 
     /** So that a search straight after a change shows it. A long backlog is not waited for. */
     async catchUp(accountId: string): Promise<void> {
-      if ((finishedCounts.get(accountId) ?? 0) >= BATCH_SIZE) return;
+      if ((progresses.get(accountId)?.finished ?? 0) >= BATCH_SIZE) return;
       await Promise.race([runNow(accountId), sleep(PATIENCE_MS, undefined, { ref: false })]);
     },
 
     tasksOf: async ({ accountId }: { accountId: string }): Promise<DeviceTask[]> => {
-      const { epoch } = await catalog.markOf(accountId);
-      const remaining = await countWaiting(db, accountId, epoch);
+      const soFar = progresses.get(accountId) ?? new Progress();
+      const remaining = await soFar.remaining(() => countWaiting(db, accountId, catalog.epoch));
       if (remaining === 0) return [];
-      const finished = finishedCounts.get(accountId) ?? 0;
+      const { finished } = soFar;
       const progress = Math.floor((100 * finished) / (finished + remaining));
       return [{ id: 'index', kind: 'index', state: 'running', progress, remaining }];
     },
@@ -113,7 +120,7 @@ export function createIndexer(
 
     close: async (): Promise<void> => {
       isClosed = true;
-      for (const timer of due.values()) clearTimeout(timer);
+      for (const { timer } of due.values()) clearTimeout(timer);
       await Promise.all(passes.values());
     },
   };
