@@ -50,12 +50,10 @@ function detailsOf(key: AccountKey, file: ShownFile): ItemDetails {
 /** Seals each asset's current version into its place. Another account's asset gets none. */
 export async function sealPlaces(tx: Database, holder: KeyHolder, places: Place[]): Promise<void> {
   const { accountId, key } = holder;
+  if (places.length === 0) return;
+  const grantIds = places.map((place) => place.grant_id);
+  const keyOf = await grantKeys(tx, holder, grantIds);
   for (const batch of chunk(places, PLACES_PER_BATCH)) {
-    const keyOf = await grantKeys(
-      tx,
-      holder,
-      batch.map((place) => place.grant_id),
-    );
     const assetIds = batch.map((place) => place.asset_id);
     const files = keyBy(await findShownFiles(tx, accountId, assetIds), (file) => file.id);
     const items = batch.flatMap((place) => {
@@ -66,9 +64,9 @@ export async function sealPlaces(tx: Database, holder: KeyHolder, places: Place[
       const sealed = file.deleted_at
         ? null
         : keyOf(place.grant_id).sealItem(version_id, fileKey, detailsOf(key, file));
-      return { ...place, account_id: accountId, version_id, day, taken_at, sealed };
+      return { ...place, version_id, day, taken_at, sealed };
     });
-    await putItems(tx, items);
+    await putItems(tx, accountId, items);
   }
 }
 

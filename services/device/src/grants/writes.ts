@@ -119,20 +119,21 @@ export function findShownFiles(tx: Database, accountId: string, assetIds: string
 
 export type ShownFile = Awaited<ReturnType<typeof findShownFiles>>[number];
 
-export async function putItems(tx: Database, items: Insertable<Tables['grant_items']>[]) {
-  if (items.length === 0) return;
-  await tx
-    .insertInto('grant_items')
-    .values(items)
-    .onConflict((conflict) =>
-      conflict.columns(['asset_id', 'grant_id']).doUpdateSet((row) => ({
-        version_id: row.ref('excluded.version_id'),
-        day: row.ref('excluded.day'),
-        taken_at: row.ref('excluded.taken_at'),
-        sealed: row.ref('excluded.sealed'),
-      })),
+type Item = Omit<Tables['grant_items'], 'id' | 'account_id'>;
+
+export async function putItems(tx: Database, accountId: string, items: Item[]) {
+  const all = (column: keyof Item) => items.map((item) => item[column]);
+  await sql`
+    insert into grant_items
+      (account_id, grant_id, asset_id, album_asset_id, version_id, day, taken_at, sealed)
+    select ${accountId}, * from unnest(
+      ${all('grant_id')}::uuid[], ${all('asset_id')}::uuid[], ${all('album_asset_id')}::uuid[],
+      ${all('version_id')}::uuid[], ${all('day')}::date[], ${all('taken_at')}::timestamptz[],
+      ${all('sealed')}::bytea[]
     )
-    .execute();
+    on conflict (asset_id, grant_id) do update
+    set (version_id, day, taken_at, sealed) =
+      (excluded.version_id, excluded.day, excluded.taken_at, excluded.sealed)`.execute(tx);
 }
 
 export async function deleteItems(
