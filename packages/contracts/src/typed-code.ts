@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+const MAX_TYPED_CHARS = 500;
+
 /** Case, separators and the look-alike letters O, I and L make no difference to a typed code. */
 export const codeCharactersOf = (typed: string) =>
   typed
@@ -11,12 +13,19 @@ export const codeCharactersOf = (typed: string) =>
 
 export const inGroups = (characters: string) => characters.replace(/.{4}(?=.)/g, '$&-');
 
+/** The code alone, where it was pasted with its dashes out of a message, a note or a log. */
+function withoutWordsAround(typed: string, length: number): string {
+  const shape = new RegExp(`^\\w{4}(-\\w{4}){${length / 4 - 1}}$`);
+  const [code, another] = typed.split(/[^0-9a-z-]+/i).filter((word) => shape.test(word));
+  return code && !another ? code : typed;
+}
+
 /** A code in Crockford's base 32, in groups of four. */
 export function typedCodeSchema(length: number, name: string) {
   return z
     .string()
-    .max(200)
-    .overwrite((typed) => inGroups(codeCharactersOf(typed)))
+    .max(MAX_TYPED_CHARS)
+    .overwrite((typed) => inGroups(codeCharactersOf(withoutWordsAround(typed, length))))
     .regex(
       new RegExp(`^([0-9A-TV-Z]{4}-){${length / 4 - 1}}[0-9A-TV-Z]{4}$`),
       `${name} has ${length} letters and digits`,

@@ -69,9 +69,17 @@ test('another code opens nothing, and a key of low order is refused', () => {
   expect(() => beginHandshake('device', CODE).complete(new Uint8Array(33))).toThrow();
 });
 
-test.each(['olab cdef ghjk mnpq', ' OIAB–CDEF–GHJK–MNPQ\n', '０１ＡＢCDEFGHJKMNPQ'])(
-  'the code may be typed as %j',
-  (typed) => expect(setupCodeSchema.parse(typed)).toBe(CODE),
+test.each([
+  'olab cdef ghjk mnpq',
+  ' OIAB–CDEF–GHJK–MNPQ\n',
+  '０１ＡＢCDEFGHJKMNPQ',
+  `Here is your code, Mary-Jane: ${CODE}.`,
+  `{"pid":4120,"msg":"Hearthroll S7EH is not set up yet. Its setup code is ${CODE}"}`,
+])('the code may be typed as %j', (typed) => expect(setupCodeSchema.parse(typed)).toBe(CODE));
+
+test.each([`${CODE}-RSTV`, `${CODE} or 01AB-CDEF-GHJK-MNPR`, `It is ${CODE.slice(0, -1)}`])(
+  'no code is guessed from %j',
+  (typed) => expect(setupCodeSchema.safeParse(typed).success).toBe(false),
 );
 
 test('Wi-Fi details keep their spaces, and a name is limited in bytes', () => {
