@@ -85,4 +85,6 @@ export const network: NetworkMonitor = {
 export const locale: Locale = {
   languages: () => [...navigator.languages],
   timeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone,
+  uses24HourClock: () =>
+    !Intl.DateTimeFormat(navigator.language, { hour: 'numeric' }).resolvedOptions().hour12,
 };

@@ -11,10 +11,15 @@ const CHOICE_KEY = 'app/language';
 type LanguagePorts = Pick<Platform, 'storage' | 'locale'>;
 
 export const languageChoice = createStore<LanguageChoice>(() => 'system');
+export const hourCycle = createStore<'h12' | 'h23'>(() => 'h12');
 
 async function apply({ locale }: LanguagePorts, choice: LanguageChoice): Promise<void> {
+  const tags = locale.languages();
+  const language = choice === 'system' ? bestLanguage(tags) : choice;
   languageChoice.setState(choice);
-  await i18n.changeLanguage(choice === 'system' ? bestLanguage(locale.languages()) : choice);
+  hourCycle.setState(locale.uses24HourClock() ? 'h23' : 'h12');
+  // The phone's region, as in `en-GB`, decides how dates and numbers are written.
+  await i18n.changeLanguage(tags.find((tag) => tag.startsWith(`${language}-`)) ?? language);
 }
 
 /** Switches to the language chosen in Settings, or else to the best of the phone's. */

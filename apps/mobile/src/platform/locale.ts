@@ -1,7 +1,8 @@
-import { getLocales, getTimeZone } from 'react-native-localize';
+import { getLocales, getTimeZone, uses24HourClock } from 'react-native-localize';
 import type { Locale } from './types';
 
 export const locale: Locale = {
   languages: () => getLocales().map(({ languageTag }) => languageTag),
   timeZone: getTimeZone,
+  uses24HourClock,
 };

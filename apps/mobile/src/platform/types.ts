@@ -119,6 +119,7 @@ export interface Locale {
   /** BCP 47 tags, the preferred one first. */
   languages(): string[];
   timeZone(): string;
+  uses24HourClock(): boolean;
 }
 
 export interface ClockPickerProps {

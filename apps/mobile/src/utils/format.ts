@@ -5,7 +5,7 @@
 import { DAY_MS, dayOf } from '@hearthroll/contracts';
 import { memoize } from 'es-toolkit';
 import prettyBytes from 'pretty-bytes';
-import { i18n } from '../i18n';
+import { hourCycle, i18n } from '../i18n';
 
 const MINUTE_S = 60;
 const HOUR_MIN = 60;
@@ -36,7 +36,10 @@ const fullDate = wallClockFormat({
   day: 'numeric',
 });
 const monthAndYear = wallClockFormat({ year: 'numeric', month: 'long' });
-const timeOfDay = wallClockFormat({ hour: 'numeric', minute: '2-digit' });
+const timeOfDay = {
+  h12: wallClockFormat({ hour: 'numeric', minute: '2-digit', hourCycle: 'h12' }),
+  h23: wallClockFormat({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }),
+};
 
 /** `3.42 MB` */
 export function formatBytes(bytes: number): string {
@@ -99,7 +102,7 @@ export function formatOffset(takenAt: string): string {
   return offset.endsWith('00:00') ? 'UTC' : `UTC${offset.replace('-', '−')}`;
 }
 
-/** `8:45 PM` */
+/** `8:45 PM` or `20:45`, as the phone's own clock would show it. */
 export function formatTime(takenAt: string): string {
-  return timeOfDay(dayOf(takenAt), takenAt.slice(11, 19));
+  return timeOfDay[hourCycle.getState()](dayOf(takenAt), takenAt.slice(11, 19));
 }

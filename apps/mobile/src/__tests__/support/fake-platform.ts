@@ -53,7 +53,11 @@ export function fakePlatform(overrides: Partial<Platform> = {}): Platform {
       copyText: jest.fn(),
       pasteText: jest.fn(async () => ''),
     },
-    locale: { languages: jest.fn(() => ['en-US']), timeZone: jest.fn(() => 'UTC') },
+    locale: {
+      languages: jest.fn(() => ['en-US']),
+      timeZone: jest.fn(() => 'UTC'),
+      uses24HourClock: jest.fn(() => false),
+    },
     ClockPicker: jest.fn(() => null),
     VideoPlayer: jest.fn(() => null),
     ...overrides,

@@ -11,7 +11,7 @@ import { today } from '../../utils/today';
 import { usePagedAssets } from '../grid';
 
 const useLibrarySearch = () => librarySearch(useAccountServices().session);
-const useLanguage = () => useTranslation().i18n.language as Language;
+const useLanguage = () => useTranslation().i18n.resolvedLanguage as Language;
 
 export function useResults(search: Search, options: { enabled: boolean }) {
   const { assets } = useLibrarySearch();

@@ -5,7 +5,7 @@ import { memoryStorage } from '../../__tests__/support/fake-platform';
 
 const phoneIn = (...tags: string[]) => ({
   storage: memoryStorage(),
-  locale: { languages: () => tags, timeZone: () => 'UTC' },
+  locale: { languages: () => tags, timeZone: () => 'UTC', uses24HourClock: () => false },
 });
 
 afterEach(() => i18n.changeLanguage('en'));
@@ -22,7 +22,7 @@ test.each([
   [[], 'en'],
 ])('a phone set to %j gets %s', async (tags, language) => {
   await restoreLanguage(phoneIn(...tags));
-  expect(i18n.language).toBe(language);
+  expect(i18n.resolvedLanguage).toBe(language);
 });
 
 test('a chosen language outlasts a restart, until the phone’s is chosen again', async () => {
@@ -30,11 +30,11 @@ test('a chosen language outlasts a restart, until the phone’s is chosen again'
   await chooseLanguage(phone, 'zh-Hant');
   await i18n.changeLanguage('en');
   await restoreLanguage(phone);
-  expect(i18n.language).toBe('zh-Hant');
+  expect(i18n.resolvedLanguage).toBe('zh-Hant');
 
   await chooseLanguage(phone, 'system');
   expect(i18n.t('common.cancel')).toBe('取消');
-  expect(i18n.language).toBe('zh-Hans');
+  expect(i18n.resolvedLanguage).toBe('zh-Hans');
 });
 
 test.each(['Tom & Ann’s <den>', '$t(common.back)', '{{username}}', "$& $' $1"])(

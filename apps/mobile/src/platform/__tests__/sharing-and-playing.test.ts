@@ -30,6 +30,7 @@ test("the phone's name, language, zone and clipboard are the system's", () => {
   expect(native.RNCClipboard.setString).toHaveBeenCalledWith('code');
   expect(platform.locale.languages()).toEqual(['zh-Hant-TW']);
   expect(platform.locale.timeZone()).toBe('Asia/Taipei');
+  expect(platform.locale.uses24HourClock()).toBe(true);
   expect(platform.phoneName).toBe('Pixel 8');
 });
 

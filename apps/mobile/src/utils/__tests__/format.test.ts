@@ -1,4 +1,5 @@
-import { i18n } from '../../i18n';
+import { memoryStorage } from '../../__tests__/support/fake-platform';
+import { i18n, restoreLanguage } from '../../i18n';
 import {
   formatBytes,
   formatCount,
@@ -10,7 +11,13 @@ import {
   formatTimeSpan,
 } from '../format';
 
-afterEach(() => i18n.changeLanguage('en'));
+const setPhoneTo = (tag: string, has24Hours: boolean) =>
+  restoreLanguage({
+    storage: memoryStorage(),
+    locale: { languages: () => [tag], timeZone: () => 'UTC', uses24HourClock: () => has24Hours },
+  });
+
+afterEach(() => setPhoneTo('en-US', false));
 
 test.each(['-12:00', '-08:00', 'Z', '.250+05:45', '+14:00'])(
   'a photo taken at 20:45%s shows that day and time, wherever the phone is',
@@ -59,4 +66,17 @@ test('dates follow a change of language', async () => {
   expect(formatMonthTitle('2023-12')).toBe('December 2023');
   await i18n.changeLanguage('zh-Hans');
   expect(formatMonthTitle('2023-12')).toBe('2023年12月');
+});
+
+test.each([
+  ['en-US', false, /^Sunday, December 31, 2023 12:05\sAM$/],
+  ['en-US', true, /^Sunday, December 31, 2023 00:05$/],
+  ['en-GB', true, /^Sunday,? 31 December 2023 00:05$/],
+  ['en-GB', false, /^Sunday,? 31 December 2023 12:05\sam$/],
+  ['de-DE', true, /^Sunday, December 31, 2023 00:05$/],
+  ['zh-Hant-TW', true, /^2023年12月31日 ?星期日 00:05$/],
+])('a phone in %s, with a 24-hour clock %s, shows %s', async (tag, has24Hours, shown) => {
+  const takenAt = '2023-12-31T00:05:00Z';
+  await setPhoneTo(tag, has24Hours);
+  expect(`${formatDate(takenAt)} ${formatTime(takenAt)}`).toMatch(shown);
 });

@@ -93,6 +93,7 @@ export const systemModules = (phone: Phone) => ({
       },
     ],
     getTimeZone: () => 'Asia/Taipei',
+    uses24HourClock: () => true,
   },
 
   RNShare: {
