@@ -50,7 +50,7 @@ function partOf(asset: Asset, role: AssetPart['role']): OutgoingFile | undefined
   return part && partFile(asset, part);
 }
 
-const shownPart = (asset: Asset) => asset.parts.find(({ id }) => id === asset.currentPartId);
+export const shownPart = (asset: Asset) => asset.parts.find(({ id }) => id === asset.currentPartId);
 
 /** The original; but of an edited photo the edit, so that what was cropped away stays private. */
 export function fileToShare(asset: Asset): OutgoingFile {

@@ -30,6 +30,7 @@ import {
   formatOffset,
   formatTime,
 } from '../../utils/format';
+import { shownPart } from '../actions/outgoing-files';
 import { isVideo } from '../pictures/item-facts';
 import { pixelsOf } from './showing';
 
@@ -67,6 +68,7 @@ function fileFact(item: TimelineItem): Fact | null {
   const file = item.asset ?? item.local;
   if (!file) return null;
   const pixels = pixelsOf(item.asset);
+  const { byteSize } = (item.asset && shownPart(item.asset)) ?? file;
   const megapixels = pixels && !isVideo(item) && round((pixels.width * pixels.height) / 1e6, 1);
   return {
     icon: isVideo(item) ? Video : ImageIcon,
@@ -76,7 +78,7 @@ function fileFact(item: TimelineItem): Fact | null {
       file.durationMs && formatDuration(file.durationMs),
       megapixels && i18n.t('viewer.info.megapixels', { megapixels }),
       pixels && `${pixels.width} × ${pixels.height}`,
-      file.byteSize && formatBytes(file.byteSize),
+      byteSize && formatBytes(byteSize),
     ),
   };
 }

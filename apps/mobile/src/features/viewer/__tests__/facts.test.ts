@@ -25,7 +25,7 @@ describe('the info panel', () => {
         iso: 80,
         focalMm: 6.764999,
       },
-      parts: [{ role: 'motion', fileName: 'IMG_4394.MOV', byteSize: 3_000_000 }],
+      parts: [{ id: 'clip', role: 'motion', fileName: 'IMG_4394.MOV', byteSize: 3_000_000 }],
     });
     expect(lines(itemOf(asset))).toEqual([
       'Saturday, December 9, 2023 | 8:45 PM · UTC−08:00',
@@ -35,6 +35,12 @@ describe('the info panel', () => {
       'IMG_4394.MOV | Live Photo clip · 3 MB',
       'Backed up | The original is on your home device.',
     ]);
+  });
+
+  it('gives an edited photo the size of its edit, as it does the pixels', () => {
+    const parts = [{ id: 'cropped', role: 'edit', fileName: 'a.jpg', byteSize: 300_000 }];
+    const asset = sampleAsset('a', { width: 900, height: 900, parts, currentPartId: 'cropped' });
+    expect(lines(itemOf(asset))[1]).toMatch(/900 × 900 · 300 kB$/);
   });
 
   it('says of a video on the phone only what is known, and why it is not backed up', () => {
