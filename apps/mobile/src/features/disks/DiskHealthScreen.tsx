@@ -31,7 +31,9 @@ function OwnersButtons({ number, disk }: { number: number; disk: DiskReport }) {
   const navigation = useNavigation();
   const look = useDiskRequest((disks) => disks.look());
   const tellIfStillFailed = ({ disks }: DiskHealth) => {
-    if (disks[number - 1]?.state === 'failed') showToast(t('disks.stillFailed', { number }));
+    if (disks[number - 1]?.state === 'failed') {
+      showToast(t('disks.stillFailed', { number }), { tone: 'warning' });
+    }
   };
   return (
     <View style={styles.buttons}>

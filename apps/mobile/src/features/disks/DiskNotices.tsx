@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components';
-import { useAccountServices } from '../../services';
 import { DiskWarning } from '../settings/DiskWarning';
 import { useDiskNews } from './use-disks';
 
@@ -42,13 +41,12 @@ export function DamageNotices() {
   );
 }
 
-/** The Library's cards. Only the owner can do anything about a disk, so only they see that one. */
+/** The Library's cards. Members see a bad disk too, as they must keep their phones' copies. */
 export function DiskNotices() {
-  const { role } = useAccountServices().session.account;
   const news = useDiskNews();
   return (
     <>
-      {news && role === 'owner' && <DiskWarning disks={news.states} />}
+      {news && <DiskWarning disks={news.states} />}
       <DamageNotices />
     </>
   );
