@@ -38,7 +38,7 @@ export function PickAssetsScreen({ route, navigation }: RootScreenProps<'PickAss
   const warning =
     assets.length > max
       ? t('library.pick.tooMany', { max })
-      : leftOut > 0 && t('library.leftOut', { count: leftOut });
+      : leftOut > 0 && t('library.pick.leftOut', { count: leftOut });
 
   function confirm() {
     finishPicking(assets);
