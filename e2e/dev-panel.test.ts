@@ -10,12 +10,14 @@ const noisyPng = (edge: number) =>
 test('a file added in the dev panel waits while away from home, then is backed up', async ({
   newPhone,
 }) => {
-  const phone = await newPhone({ width: 1400, height: 960 });
+  const phone = await newPhone({ width: 1280, height: 720 });
   const { page, account } = phone;
   await phone.signIn();
   await page.goto(phone.url);
   const app = page.frameLocator('iframe');
   await app.getByText('No photos backed up yet').waitFor();
+  // In a window this low the frame is scaled down, and must still be hit where it shows.
+  await app.getByRole('tab', { name: 'Settings' }).click();
 
   const buffer = await noisyPng(200);
   await page.getByRole('switch', { name: 'Away from home' }).check();

@@ -30,7 +30,7 @@ export function PhoneFrame({ ref, scheme, width, height }: Props) {
 
   return (
     <main className="phone-place" style={{ width: width * scale, height: height * scale }}>
-      <div className="phone" style={{ width, height, scale }}>
+      <div className="phone" style={{ width, height, transform: `scale(${scale})` }}>
         <iframe
           ref={ref}
           title="Phone"
