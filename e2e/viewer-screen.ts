@@ -6,6 +6,7 @@ type Point = [x: number, y: number];
 type Path = [from: Point, to: Point];
 
 const MOVES = 12;
+const FRAME_MS = 16;
 
 export const tileOf = ({ page }: Phone, fileName: string) =>
   page.locator(`[role="button"][aria-label^="${fileName},"]`);
@@ -36,21 +37,26 @@ export function viewerOf({ page }: Phone) {
 /** Real touches, which Playwright offers only as single taps. */
 export async function fingersOn({ page }: Phone) {
   const chromium = await page.context().newCDPSession(page);
-  const send = (type: string, points: Point[]) =>
+  // A slide's moves are stamped a frame apart, so that a busy machine cannot slow it down.
+  let clockMs = 0;
+  const catchUp = () => (clockMs = Math.max(clockMs, Date.now()));
+  const send = (type: string, points: Point[], atMs = clockMs) =>
     chromium.send('Input.dispatchTouchEvent', {
       type,
+      timestamp: atMs / 1000,
       touchPoints: points.map(([x, y], id) => ({ x, y, id })),
     });
 
-  const press = (...points: Point[]) => send('touchStart', points);
+  const press = (...points: Point[]) => send('touchStart', points, catchUp());
   const lift = () => send('touchEnd', []);
 
   /** Moves one finger for each path, all together. */
   async function slide(...paths: Path[]) {
+    catchUp();
     for (const move of range(1, MOVES + 1)) {
       const along = (from: number, to: number) => from + ((to - from) * move) / MOVES;
       const points = paths.map(([from, to]) => [along(from[0], to[0]), along(from[1], to[1])]);
-      await send('touchMove', points);
+      await send('touchMove', points, (clockMs += FRAME_MS));
     }
   }
 

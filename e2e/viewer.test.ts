@@ -1,13 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { Readable } from 'node:stream';
-import {
-  convertWithFfmpeg,
-  makeJpeg,
-  makePng,
-  makeVideo,
-} from '@hearthroll/dev/testing/media-files';
+import { convertWithFfmpeg, makePng, makeVideo } from '@hearthroll/dev/testing/media-files';
 import { expect, test, type Phone } from './support';
-import { fingersOn, pictureWidth, tileOf, viewerOf } from './viewer-screen';
+import { backUp, onDevice, open, photo, picturesMade } from './viewer-photos';
+import { fingersOn, pictureWidth, tileOf } from './viewer-screen';
 
 /** Every build of Chromium plays this. */
 const VP9 = ['-c:v', 'libvpx-vp9', '-deadline', 'realtime', '-pix_fmt', 'yuv420p', '-r', '2'];
@@ -23,29 +19,6 @@ const DOWNWARD = [
   [195, 600],
 ];
 const UPWARD = DOWNWARD.toReversed();
-
-/** Taken that many minutes after ten, so the highest number is the first tile. */
-const photo = async (minute: number, options = {}) => ({
-  fileName: `IMG_${minute}.jpg`,
-  content: await makeJpeg({ takenAt: `2024-05-04 10:0${minute}:00`, offset: '+00:00', ...options }),
-});
-
-const onDevice = async ({ account }: Phone) => (await account.media.listAssets()).assets;
-const namesOnDevice = async (phone: Phone) => (await onDevice(phone)).map((a) => a.fileName);
-
-const picturesMade = (phone: Phone, count: number) =>
-  expect
-    .poll(async () => (await onDevice(phone)).filter((asset) => asset.pictureState !== 'pending'))
-    .toHaveLength(count);
-
-/** A signed-in phone that has backed these files up. */
-async function backUp(newPhone, files): Promise<Phone> {
-  const phone = await newPhone({ hasTouch: true });
-  await phone.roll.add(await Promise.all(files));
-  await phone.signIn();
-  await picturesMade(phone, files.length);
-  return phone;
-}
 
 /** A signed-in phone whose library has these files, though it has no copy of its own. */
 async function storedElsewhere(newPhone, files): Promise<Phone> {
@@ -64,13 +37,6 @@ async function storedElsewhere(newPhone, files): Promise<Phone> {
   await phone.signIn();
   await picturesMade(phone, files.length);
   return phone;
-}
-
-async function open(phone: Phone, fileName: string) {
-  const viewer = viewerOf(phone);
-  await tileOf(phone, fileName).click();
-  await viewer.figure.waitFor();
-  return viewer;
 }
 
 test('swipes, zooms to full resolution, hides its bars and closes, all by touch', async ({
@@ -275,51 +241,6 @@ test('plays video, Live Photos and GIFs from the device, and explains what it ca
   await expect
     .poll(async () => (await phone.savedFiles()).filter(({ bytes }) => bytes.equals(clip.content)))
     .toHaveLength(2);
-});
-
-test('deletes with Undo, restores, and what is deleted for good is never backed up again', async ({
-  newPhone,
-}) => {
-  const phone = await backUp(newPhone, [photo(3), photo(2), photo(1)]);
-  const { page } = phone;
-  const { title, button, close } = await open(phone, 'IMG_3.jpg');
-
-  await button('Delete').click();
-  await title.getByText('10:02').waitFor();
-  await phone.press('Undo');
-  await title.getByText('10:03').waitFor();
-  expect(await onDevice(phone)).toHaveLength(3);
-
-  for (const next of ['10:02', '10:01']) {
-    await button('Delete').click();
-    await title.getByText(next).waitFor();
-  }
-  await close();
-  expect(await tileOf(phone, 'IMG_3.jpg').count()).toBe(0);
-
-  await page.getByRole('tab', { name: 'Settings' }).click();
-  await page.getByRole('button', { name: 'Recently deleted' }).click();
-  const deleted = (name: string) =>
-    page.getByRole('checkbox', { name: new RegExp(`^${name}.*30 days left`) });
-  await deleted('IMG_2').click();
-  await phone.press('Restore');
-  await deleted('IMG_2').waitFor({ state: 'hidden' });
-  await deleted('IMG_3').click();
-  await phone.press('Delete now');
-  await phone.press('Cancel');
-  expect((await phone.account.media.listDeleted()).assets).toHaveLength(1);
-  await phone.press('Delete now');
-  await phone.press('Delete for good');
-  await page.getByText('Nothing recently deleted').waitFor();
-
-  await phone.wipeAppData();
-  await phone.roll.add([await photo(4)]);
-  await phone.signIn();
-  await phone.runInBackground();
-  await expect.poll(() => namesOnDevice(phone)).toEqual(['IMG_4.jpg', 'IMG_2.jpg', 'IMG_1.jpg']);
-  await tileOf(phone, 'IMG_2.jpg').waitFor();
-  await tileOf(phone, 'IMG_3.jpg').waitFor({ state: 'detached' });
-  expect(phone.roll.items()).toHaveLength(4);
 });
 
 test('offline, shows what it has kept and what is only on the phone, and refuses changes', async ({
