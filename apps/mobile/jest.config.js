@@ -26,8 +26,10 @@ module.exports = {
   },
   transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED.join('|')}))`],
   setupFiles: ['react-native-gesture-handler/jestSetup', './jest.setup.js'],
-  // Jest's default would leave one of two cores idle.
-  maxWorkers: '100%',
+  // Several workers would each compile the same modules.
+  maxWorkers: 1,
+  // A worker grows with each file that it has run.
+  workerIdleMemoryLimit: '1GB',
   // The first test to use a module also pays for compiling it.
   testTimeout: 120_000,
 };
