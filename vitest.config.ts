@@ -1,4 +1,3 @@
-import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 // Reads .env, which the tests' processes inherit.
 import './dev/stack-info.ts';
@@ -20,12 +19,12 @@ const shared = {
 };
 
 /** Sorts the tests whose names end in `suffix` by what has to be started for them. */
-export function configFor(suffix: string, leftOut: string[] = []) {
+export function configFor(suffix: string, { leftOut = [] as string[], plain = {} }) {
   const exclude = ['**/node_modules/**', 'apps/mobile/**', ...leftOut];
   const named = (kind = '') => `**/__tests__/**/*${kind}${suffix}`;
   const [mocked, withFirebase] = [named('.mocked'), named('.firebase')];
   const projects = [
-    { name: 'unit', include: [named()], exclude: [...exclude, mocked, withFirebase] },
+    { name: 'unit', include: [named()], exclude: [...exclude, mocked, withFirebase], ...plain },
     { name: 'mocked', include: [mocked], isolate: true },
     { name: 'firebase', include: [withFirebase], isolate: true, globalSetup: [EMULATORS] },
     { name: 'e2e', include: [`e2e/**/*${suffix}`], globalSetup: [EMULATORS, PREVIEW_BUILD] },
@@ -33,10 +32,12 @@ export function configFor(suffix: string, leftOut: string[] = []) {
   return defineConfig({
     test: {
       globalSetup: ['dev/testing/global-setup.ts'],
-      maxWorkers: Math.min(4, availableParallelism() + 1),
+      // Also on two cores, since a test spends much of its time waiting for a disk or a process.
+      maxWorkers: 3,
+      teardownTimeout: 60_000,
       projects: projects.map((own) => ({ test: { ...shared, exclude, ...own } })),
     },
   });
 }
 
-export default configFor('.test.ts', ['**/*.system.test.ts']);
+export default configFor('.test.ts', { leftOut: ['**/*.system.test.ts'] });

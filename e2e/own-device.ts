@@ -1,1 +1,0 @@
-export { testOnDevice } from './support';
