@@ -99,7 +99,7 @@ export function deletedPage(db: Database, accountId: string, { after, limit }: P
 
 /**
  * One statement, so that a client can build on the days with deltas from that change. `days` is
- * the text of a JSON array.
+ * what stands between a JSON array's brackets.
  */
 export function timelineDays(db: Database, accountId: string, since?: number) {
   const days = sql`timeline_days where account_id = ${accountId}`;
@@ -109,9 +109,10 @@ export function timelineDays(db: Database, accountId: string, since?: number) {
       sql<number>`coalesce(
         (select change from change_counters where account_id = ${accountId}), 0
       )`.as('change'),
-      sql<string>`'[' || array_to_string(array(
-        select as_json from ${days} and ${isWanted} order by day desc
-      ), ',') || ']'`.as('days'),
+      sql<string>`(
+        select coalesce(string_agg(as_json, ','), '')
+        from (select as_json from ${days} and ${isWanted} order by day desc) wanted
+      )`.as('days'),
     ])
     .$if(since !== undefined, (query) =>
       query.select(sql<number>`(select coalesce(sum(count), 0) from ${days})`.as('total')),

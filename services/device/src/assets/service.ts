@@ -39,7 +39,7 @@ export function createAssetService(context: Context) {
     /** As JSON. To parse thousands of days and write them again would take longer than to find them. */
     async timeline({ accountId }: Caller, since?: number): Promise<string> {
       const { days, ...rest } = await queries.timelineDays(db, accountId, since);
-      return `${JSON.stringify({ epoch: catalog.epoch, ...rest }).slice(0, -1)},"days":${days}}`;
+      return `${JSON.stringify({ epoch: catalog.epoch, ...rest }).slice(0, -1)},"days":[${days}]}`;
     },
 
     async changes({ accountId, key }: Caller, { since, limit }: DeltaQuery): Promise<Delta> {
