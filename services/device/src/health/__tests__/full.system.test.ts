@@ -60,7 +60,7 @@ test.each([0, 1])('an upload outlasts disk %i running out of its very last block
   const bytes = randomBytes(6 * MIB);
   const { uploadId } = await api.begin(bytes);
   const body = new PassThrough();
-  body.write(bytes.subarray(0, 2 * MIB));
+  body.write(bytes.subarray(0, 3 * MIB));
   const sending = outcomeOf(api.patch(uploadId, 0, body));
   await expect
     .poll(async () => (await filesUnder(mounts[disk])).join(), PATIENTLY)
@@ -69,7 +69,7 @@ test.each([0, 1])('an upload outlasts disk %i running out of its very last block
   const filler = join(mounts[disk], 'filler');
   await execa({ reject: false })`fallocate --length 1G ${filler}`;
   expect(await freeOn(mounts[disk])).toBeLessThan(MIB);
-  body.end(bytes.subarray(2 * MIB));
+  body.end(bytes.subarray(3 * MIB));
   expect(await sending).toBe('507 DEVICE_FULL');
   expect((await api.get('/device')).diskStates).toEqual(['ok', 'ok']);
   expect(await api.lookUp(bytes)).toBeUndefined();
