@@ -37,8 +37,6 @@ export async function buildServer(root: string): Promise<string> {
   return join(outdir, 'entry.js');
 }
 
-export type Server = ReturnType<typeof launchServer>;
-
 export function launchServer(entry: string, settings: EntrySettings) {
   // It leads a process group of its own, so that one signal ends its workers too.
   const child = fork(entry, [JSON.stringify(settings)], {

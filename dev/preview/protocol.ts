@@ -64,7 +64,7 @@ export interface RollItemDetails extends LocalItem {
   parts: { role: 'original' | PartRole; fileName: string }[];
 }
 
-export interface SharedFile {
+interface SharedFile {
   name: string;
   mimeType: string;
   url: string;

@@ -39,7 +39,7 @@ export const HOURS: Record<TimeOfDay, number> = {
 };
 const FIRST_FILE_NUMBER = 4100;
 
-export type Form = 'wide' | 'tall' | 'clip' | 'live' | 'raw';
+type Form = 'wide' | 'tall' | 'clip' | 'live' | 'raw';
 
 export interface Trip {
   daysAgo: number;

@@ -26,8 +26,6 @@ const drive = (name: string, serial: string, sizeBytes = DISK_BYTES) => ({
   sizeBytes,
 });
 
-export type StandInDisks = ReturnType<typeof createStandInDisks>;
-
 export function createStandInDisks() {
   let switches = SOUND_DISKS;
   let spares = 0;

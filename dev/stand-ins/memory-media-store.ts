@@ -15,7 +15,7 @@ import { bytesToHex, concatBytes } from '@noble/hashes/utils.js';
 import { createMemoryCatalog } from './memory-media-store-catalog';
 import { createMemoryEdits, fail } from './memory-media-store-edits';
 
-export interface FaultScope {
+interface FaultScope {
   /** The calls that fail; all of them by default. */
   only?: (keyof MediaStore)[];
   /** How many calls fail; by default every one, until `recover`. */

@@ -5,8 +5,6 @@ import { runDevice } from '@hearthroll/device';
 import { createStandInBoard } from '../stand-ins/board';
 import { startTestDevice } from './device';
 
-export type NewTestDevice = Awaited<ReturnType<typeof startNewTestDevice>>;
-
 /** The real server as it comes out of its box, on a stand-in board. */
 export async function startNewTestDevice(overrides?: Parameters<typeof startTestDevice>[0]) {
   const boardDir = await mkdtemp(join(tmpdir(), 'hearthroll-board-'));

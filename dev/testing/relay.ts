@@ -10,8 +10,6 @@ import { Folder } from '../../services/device/src/disks/folder';
 import { type DeviceKey, loadDeviceKey } from '../../services/device/src/vault/device-key';
 import { LOOPBACK } from '../loopback';
 
-export type TestRelay = Awaited<ReturnType<typeof startTestRelay>>;
-
 /** The real relay, on loopback. */
 export async function startTestRelay(
   overrides: Partial<Settings> = {},

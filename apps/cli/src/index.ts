@@ -1,4 +1,4 @@
 export { createNodeFiles } from './platform/files';
-export { createNodePorts, nodePbkdf2, type NodePorts } from './platform/ports';
-export { connectPinned, createNodeTransport, type NodeTransport } from './platform/transport';
+export { createNodePorts, nodePbkdf2 } from './platform/ports';
+export { createNodeTransport, type NodeTransport } from './platform/transport';
 export { runProcess } from './run-process';

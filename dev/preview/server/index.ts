@@ -36,8 +36,6 @@ function isFromOwnPage({ headers }: IncomingMessage): boolean {
   return origin ? origin === `http://${host}` : headers['sec-fetch-site'] === 'same-origin';
 }
 
-export type Preview = Awaited<ReturnType<typeof startPreview>>;
-
 /** Serves one stand-in phone: its pages, its camera roll, its switches and its forwarder. */
 export async function startPreview(options: PreviewOptions) {
   const state = createStore<PhoneState>(() => ({

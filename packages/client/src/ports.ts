@@ -51,7 +51,7 @@ export interface Resource {
   headers: HttpHeaders;
 }
 
-export interface HttpRequest extends Resource {
+interface HttpRequest extends Resource {
   method: string;
   body?: string;
   signal: AbortSignal;
@@ -64,7 +64,7 @@ export interface HttpReply {
   body: string;
 }
 
-export interface SocketHandlers {
+interface SocketHandlers {
   onMessage(text: string): void;
   /** Called once, also when the socket never opened. */
   onClose(): void;

@@ -1,7 +1,7 @@
 import type { PartRole } from '@hearthroll/contracts';
 import type { Entry, MediaEntry } from './entry';
 
-export interface Part {
+interface Part {
   file: MediaEntry;
   role: PartRole;
 }

@@ -74,7 +74,7 @@ async function handshake(options: ConnectionOptions, signal?: AbortSignal): Prom
 }
 
 /** A TLS socket, with nothing yet written to it, whose certificate has that SHA-256. */
-export async function connectPinned(address: Endpoint, pin: string, signal?: AbortSignal) {
+async function connectPinned(address: Endpoint, pin: string, signal?: AbortSignal) {
   const socket = await handshake(untrusted(address), signal);
   if (pinOf(socket) === pin) return socket;
   socket.destroy();

@@ -60,7 +60,7 @@ export interface NetworkMonitor {
   onChange(listener: (network: NetworkKind) => void): Unsubscribe;
 }
 
-export interface CachedFile {
+interface CachedFile {
   name: string;
   byteSize: number;
   modifiedMs: number;

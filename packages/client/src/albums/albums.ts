@@ -12,8 +12,6 @@ import { chunk } from 'es-toolkit';
 import { readReply } from '../connection/replies';
 import { change, readPage, type Caller } from './calls';
 
-export type Albums = ReturnType<typeof createAlbums>;
-
 function fitting(assetIds: string[]): string[] {
   if (assetIds.length > MAX_ALBUM_ASSETS) throw albumFull();
   return assetIds;

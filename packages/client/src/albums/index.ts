@@ -1,2 +1,2 @@
-export { createAlbums, type Albums } from './albums';
+export { createAlbums } from './albums';
 export { createImportMarks } from './import-marks';

@@ -7,7 +7,7 @@ export interface StagedPart extends PreparedFile {
   ref: string;
 }
 
-export interface StoredPart {
+interface StoredPart {
   ref: string;
   sha256: string;
   size: number;

@@ -13,7 +13,7 @@ export const tokensSchema = z.object({
   /** The last that the device is known to have taken. At home it stays good past its expiry. */
   accepted: z.string(),
 });
-export type Tokens = z.infer<typeof tokensSchema>;
+type Tokens = z.infer<typeof tokensSchema>;
 
 interface TokenKeeperOptions {
   tokens: Tokens;

@@ -35,12 +35,12 @@ export interface Reactions {
   likes: { friendId: string; isOwn: boolean }[];
 }
 
-export interface ShownPictures extends Pick<PostPictures, 'obstacle'> {
+interface ShownPictures extends Pick<PostPictures, 'obstacle'> {
   assets: Asset[];
 }
 
 /** `refused` is never sent again unless the person asks for it. */
-export type Delivery = 'sending' | 'refused';
+type Delivery = 'sending' | 'refused';
 
 export type FeedWrite = { id: string } & (
   | ({ kind: 'post' } & PostDraft)

@@ -9,8 +9,6 @@ import {
 import { change, readPage, type Caller } from '../albums/calls';
 import { readReply } from '../connection/replies';
 
-export type Folders = ReturnType<typeof createFolders>;
-
 /** An account's camera folders. Files enter one by an upload that names it. */
 export function createFolders(session: Caller) {
   const list = async () =>

@@ -1,3 +1,3 @@
-export { createFolders, type Folders } from './folders';
+export { createFolders } from './folders';
 export { createCameraImports } from './imports';
 export type { CameraImports, FilePicker, FolderImport, PickedFile } from './imports';

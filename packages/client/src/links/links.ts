@@ -2,8 +2,6 @@ import { type LinkDays, linkListSchema, shareLinkSchema } from '@hearthroll/cont
 import { readReply, unexpectedReply } from '../connection/replies';
 import type { Session } from '../session/types';
 
-export type Links = ReturnType<typeof createLinks>;
-
 /** The links by which people with no account see an album. */
 export function createLinks(session: Pick<Session, 'call'>) {
   return {

@@ -17,8 +17,6 @@ interface SessionOptions extends Pick<ClientPorts, 'transport' | 'files' | 'disc
   onRevoked: (reason: ErrorCode) => Promise<void>;
 }
 
-export type OpenSession = ReturnType<typeof openSession>;
-
 /** Brings a session to life from its keys, with no call to the network. */
 export function openSession({ transport, files, discovery, saved, ...options }: SessionOptions) {
   const { phoneKey } = saved;

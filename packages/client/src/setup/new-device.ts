@@ -39,7 +39,7 @@ export interface SetupPlan {
 }
 
 /** The owner can sign in now. */
-export interface ReadyDevice {
+interface ReadyDevice {
   device: FoundDevice & { address: DeviceAddress };
   owner: OwnerDetails;
 }

@@ -8,7 +8,7 @@ export interface NearbyDevice {
 }
 
 /** A connection to a device's setup characteristic. */
-export interface RadioLink {
+interface RadioLink {
   mtu: number;
   write(frame: Uint8Array): Promise<void>;
   /** Empty while the device has nothing to say. */

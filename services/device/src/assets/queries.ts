@@ -14,7 +14,7 @@ interface PartRow {
 }
 
 /** One statement, so that an asset is never seen between two of its changes. */
-export function wholeAssets(db: Database, accountId: string) {
+function wholeAssets(db: Database, accountId: string) {
   return db
     .selectFrom('assets')
     .innerJoin('asset_versions as shown', 'shown.id', 'assets.current_version_id')

@@ -7,7 +7,7 @@ export const examinationSchema = setupDiskSchema.omit({ holds: true }).extend({
   /** Null where the disk, or its USB case, does not tell. */
   smart: smartSchema.nullable(),
 });
-export type Examination = z.infer<typeof examinationSchema>;
+type Examination = z.infer<typeof examinationSchema>;
 
 /** The board's disk tools, as a device that is in use needs them. */
 export interface DiskCare extends DiskTools {

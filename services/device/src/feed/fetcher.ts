@@ -25,8 +25,6 @@ interface Parts {
   peers: Peers;
 }
 
-export type Fetcher = ReturnType<typeof createFetcher>;
-
 /** Brings friends' pictures to this device: when a phone asks, and ahead of that. */
 export function createFetcher({ db }: Context, { background, copies, listings, peers }: Parts) {
   const picturesOnTheWay = new Map<string, Promise<Download>>();

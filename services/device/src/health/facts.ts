@@ -9,7 +9,7 @@ import { findFates } from './queries';
 const KEPT_WRAP = /\/keys\/(password|recovery)\.(age|id)$/;
 
 /** The file or phone that a path is named for. */
-export const idIn = (path: string) => basename(path).replace(/^phone-|\..*/g, '');
+const idIn = (path: string) => basename(path).replace(/^phone-|\..*/g, '');
 
 export const originalIdsIn = (filePaths: string[]) =>
   filePaths

@@ -5,7 +5,7 @@ import { readDirectory } from './tiff';
 import type { MediaSource, MediaType } from './types';
 
 /** How much of a file's start tells its format. */
-export const HEAD_BYTES = 64 * 1024;
+const HEAD_BYTES = 64 * 1024;
 
 /** `frame` is a still picture that only ffmpeg reads. */
 type Decoder = 'picture' | 'raw' | 'video' | 'frame';

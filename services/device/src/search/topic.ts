@@ -7,7 +7,7 @@ export type Meaning = { facets: string[] } | { words: string[] };
 /** An asset must match one meaning of each clause. */
 export type Clause = Meaning[];
 
-export interface Name {
+interface Name {
   text: string;
   plain: string;
   phrase: string;

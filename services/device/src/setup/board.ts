@@ -24,7 +24,7 @@ export interface Radio {
   serve(advertisement: Advertisement, handlers: RadioHandlers): Promise<() => Promise<void>>;
 }
 
-export interface Network {
+interface Network {
   /**
    * Resolves within a minute, once the board has an address there and will rejoin after a restart.
    * Rejects with `WIFI_PASSWORD_WRONG`, `WIFI_NOT_FOUND` or `WIFI_FAILED`, and then keeps the

@@ -20,8 +20,6 @@ export interface Pass {
   look(holder: KeyHolder, subject: Subject, preview: Uint8Array): Promise<void>;
 }
 
-export type Backlog = ReturnType<typeof createBacklog>;
-
 /**
  * The pictures that each pass has still to look at. The list follows the library's change numbers
  * in batches, so an upload does nothing for it, and it lies in PostgreSQL, so a restart loses nothing.

@@ -17,8 +17,6 @@ const LONGEST_RETRY_MS = 30 * 60_000;
 /** After this many failures in a row, In progress says that the work is stuck. */
 const STUCK_AFTER_FAILURES = 3;
 
-export type Indexer = ReturnType<typeof createIndexer>;
-
 export interface IndexerParts {
   activity: Erasure['activity'];
   processing: ProcessingService;

@@ -11,8 +11,6 @@ import { hasHistory, useVersionHistory } from '../folders/use-version-history';
 import type { AssetAction } from './asset-action';
 import { useAssetActions } from './use-asset-actions';
 
-export type { AssetAction };
-
 /** What the viewer and a selection offer under More. */
 export function useMoreActions(assets: Asset[]) {
   const { t } = useTranslation();

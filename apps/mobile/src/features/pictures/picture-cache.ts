@@ -21,7 +21,7 @@ export const MAX_DOWNLOADS = 6;
 const FIRST_RETRY_MS = 2000;
 const LONGEST_RETRY_MS = 60_000;
 
-export interface Picture {
+interface Picture {
   assetId: string;
   versionId: string;
   rendition: Rendition;

@@ -16,8 +16,6 @@ const choiceSchema = z.object({
   triedIn: z.string().nullable(),
 });
 
-export type FreeTextModel = ReturnType<typeof createFreeTextModel>;
-
 /** The owner's switch, which lies on the boot medium, and getting SigLIP 2 ready once it is on. */
 export function createFreeTextModel(
   { bootMedium, log }: Context,
