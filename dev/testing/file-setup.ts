@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { afterAll, expect, vi } from 'vitest';
 
 /** Vitest would go through them byte by byte, at seconds for a megabyte. */
@@ -9,4 +10,6 @@ expect.addEqualityTesters([sameBytes]);
 // Files share a process, so each leaves the clock and the environment as it found them.
 afterAll(() => {
   vi.useRealTimers().unstubAllEnvs().unstubAllGlobals();
+  // Loading the media worker's decoder bars most formats, for the whole process.
+  sharp.unblock({ operation: ['VipsForeignLoad'] });
 });
