@@ -64,6 +64,7 @@ export function createDeletionService(context: Context) {
           paths.playback(accountId, id),
           ...picturePaths(accountId, id),
         ]),
+        { inAnyOrder: true },
       );
     },
   };

@@ -25,8 +25,8 @@ export async function allEnded(writes: Promise<unknown>[]): Promise<void> {
   await Promise.all(writes);
 }
 
-async function aFewAtOnce(paths: string[], step: (path: string) => Promise<unknown>) {
-  for (const few of chunk(paths, REMOVALS_AT_ONCE)) await allEnded(few.map(step));
+async function inGroups(size: number, paths: string[], step: (path: string) => Promise<unknown>) {
+  for (const few of chunk(paths, size)) await allEnded(few.map(step));
 }
 
 export function systemCode(error: unknown): string | undefined {
@@ -127,10 +127,12 @@ export class Folder {
     if (flush) await this.flushName(to);
   }
 
-  async remove(paths: string[]): Promise<void> {
+  /** In their order, unless told otherwise, so that a crash leaves none without those after it. */
+  async remove(paths: string[], { inAnyOrder = false } = {}): Promise<void> {
+    const atOnce = inAnyOrder ? REMOVALS_AT_ONCE : 1;
     const targets = paths.map((path) => this.#at(path));
-    await aFewAtOnce(targets, (target) => unlessMissing(this.#fs.unlink(target)));
-    await aFewAtOnce(uniq(targets.map(dirname)), (folder) =>
+    await inGroups(atOnce, targets, (target) => unlessMissing(this.#fs.unlink(target)));
+    await inGroups(atOnce, uniq(targets.map(dirname)), (folder) =>
       ifMissing(this.#flushFolder(folder), () => this.#assertMounted()),
     );
   }

@@ -96,8 +96,8 @@ export class Mirror {
     });
   }
 
-  remove(targets: string[]): Promise<void> {
-    return this.#change(targets, ({ folder }) => folder.remove(targets.flatMap(withNote)));
+  remove(...[targets, options]: Parameters<Folder['remove']>): Promise<void> {
+    return this.#change(targets, ({ folder }) => folder.remove(targets.flatMap(withNote), options));
   }
 
   /** The disks to read from, the soundest first. Every read is authenticated, so any may be tried. */

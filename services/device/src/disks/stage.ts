@@ -3,12 +3,10 @@
  * for two copies of every photo takes time, and pushes the thumbnails out.
  */
 import { once, range } from 'es-toolkit';
-import { alignedMemory } from './uncached';
+import { alignedMemory, PAGE_BYTES } from './uncached';
 
 const STAGE_BYTES = 4 * 1024 * 1024;
 const ALIGNED_STAGES = 8;
-/** The largest page of any board, so that no page is written both through the cache and past it. */
-const PAGE_BYTES = 64 * 1024;
 /** Less is not worth opening the file a second time. */
 const MIN_UNCACHED_BYTES = 4 * PAGE_BYTES;
 

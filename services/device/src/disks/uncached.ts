@@ -6,8 +6,11 @@ import { type Folder, systemCode } from './folder';
 
 declare const WebAssembly: { Memory: new (pages: { initial: number }) => { buffer: ArrayBuffer } };
 
-/** Such a read must begin and end on a sector, in the file and in memory. */
-const SECTOR_BYTES = 4096;
+/**
+ * The largest page of any board. Each read and write begins and ends on one: ZFS refuses any other,
+ * and no page is then written both through the cache and past it.
+ */
+export const PAGE_BYTES = 64 * 1024;
 const SCRATCH_BYTES = 2 * 1024 * 1024;
 const WASM_PAGE_BYTES = 64 * 1024;
 
@@ -34,8 +37,8 @@ export async function openUncached(folder: Folder, path: string) {
     close: () => file.close(),
     read: (into: Buffer, offset: number, length: number, at: number) =>
       inTurn(async () => {
-        const lead = at % SECTOR_BYTES;
-        const span = Math.ceil((lead + length) / SECTOR_BYTES) * SECTOR_BYTES;
+        const lead = at % PAGE_BYTES;
+        const span = Math.ceil((lead + length) / PAGE_BYTES) * PAGE_BYTES;
         const { bytesRead } = await file.read(bytes, 0, span, at - lead);
         const wanted = bytes.subarray(lead, Math.min(bytesRead, lead + length));
         return { bytesRead: wanted.copy(into, offset) };

@@ -22,6 +22,7 @@ export function wrapFiles(mirror: Mirror, accountId: string, kind: PassphraseKin
     await mirror.write(to, sound);
   }
 
+  /** The id goes first: left without its wrap, it would be a change that can never be kept. */
   const dropWaiting = () => mirror.remove([waiting.id, waiting.wrap]);
 
   async function statusOf(id: string): Promise<ChangeStatus> {
