@@ -1,5 +1,5 @@
 import type { FileHandle } from 'node:fs/promises';
-import { asyncNoop } from 'es-toolkit';
+import { asyncNoop, sumBy } from 'es-toolkit';
 import { checksumOf, hasNote, noteOf, writeNote } from './checksums';
 import { type Folder, writeAll } from './folder';
 import { JOURNAL_RESERVE_BYTES, type Mirror } from './mirror';
@@ -7,7 +7,7 @@ import type { Member, Pair } from './pair';
 import { openStage, type Way } from './stage';
 import { openPastCache } from './uncached';
 
-const PIECES_PER_ROOM_CHECK = 32;
+const BYTES_PER_ROOM_CHECK = 2 * 1024 * 1024;
 
 type Batches = AsyncIterable<Uint8Array[]> | Iterable<Uint8Array[]>;
 
@@ -78,10 +78,17 @@ export function appendToMirror(
 }
 
 /** Stops a long write of the device's own before it takes the room that is kept for the journal. */
-export async function* whileRoomLasts<Piece>(mirror: Mirror, pieces: AsyncIterable<Piece>) {
-  let count = 0;
+export async function* whileRoomLasts<Piece extends Uint8Array | Uint8Array[]>(
+  mirror: Mirror,
+  pieces: AsyncIterable<Piece>,
+) {
+  let untilCheck = 0;
   for await (const piece of pieces) {
-    if (count++ % PIECES_PER_ROOM_CHECK === 0) await mirror.assertRoomFor(0, JOURNAL_RESERVE_BYTES);
+    if (untilCheck <= 0) {
+      await mirror.assertRoomFor(0, JOURNAL_RESERVE_BYTES);
+      untilCheck = BYTES_PER_ROOM_CHECK;
+    }
+    untilCheck -= sumBy([piece].flat(), (bytes) => bytes.length);
     yield piece;
   }
 }
