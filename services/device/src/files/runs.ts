@@ -1,5 +1,5 @@
 /** Gathers plaintext, however it is cut up, into rooms in which it can be encrypted. */
-import { pipeline, Transform } from 'node:stream';
+import { pipeline, Readable, Transform } from 'node:stream';
 import { debounce, noop } from 'es-toolkit';
 import { CHUNK_BYTES, storedLength } from '../vault/payload';
 
@@ -22,6 +22,13 @@ export function giveBack(room: ArrayBuffer): void {
 function newRun() {
   const room = spareRooms.pop() ?? new ArrayBuffer(storedLength(RUN_BYTES));
   return { room: new Uint8Array(room), length: 0 };
+}
+
+/** A piece is taken whole, so a long one would fill all of its rooms at once. */
+async function* inShortPieces(plain: Plaintext) {
+  for await (const piece of plain) {
+    for (let at = 0; at < piece.length; at += RUN_BYTES) yield piece.subarray(at, at + RUN_BYTES);
+  }
 }
 
 /**
@@ -57,5 +64,5 @@ export function inRuns<Started extends object>(
     flush: (done) => done(null, start(run, true)),
   });
   // The reader hears of any error.
-  return pipeline(plain, runs, noop);
+  return pipeline(plain instanceof Readable ? plain : inShortPieces(plain), runs, noop);
 }

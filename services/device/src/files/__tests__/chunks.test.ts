@@ -117,3 +117,11 @@ test('a file cut between two chunks cannot pass for a shorter one', async () => 
   const cut = stored.subarray(0, key.positionOfChunk(2));
   expect(await read(cut, key, shorter)).toEqual({ hasFailed: true, reached: CHUNK_BYTES });
 });
+
+test('a file that is given in one piece is not copied all at once', async () => {
+  const file = new Encryption(account.beginFile());
+  const batches = file.batches([Buffer.alloc(40 * 2 ** 20)]);
+  await batches.next();
+  await batches.return();
+  expect(file.offset).toBeLessThanOrEqual(16 * 2 ** 20);
+});
