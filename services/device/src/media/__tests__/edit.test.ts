@@ -83,6 +83,15 @@ test.each([
   await expectColour(report.pictures.preview, [215, 93, 31], 6);
 });
 
+test('no tag of one photo reaches the next that the worker edits', async () => {
+  const bare = await ramp().jpeg().toBuffer();
+  for (const change of [{ crop: MIDDLE }, { rotate: 90 }]) {
+    await edit(await makeJpeg(SHOT), { crop: MIDDLE });
+    const report = await analyse(await edit(bare, change));
+    expect(report).toMatchObject({ problem: null, lat: null, exif: { make: null, lens: null } });
+  }
+});
+
 test("a crop keeps a camera's mark for Adobe RGB", async () => {
   const source = await makeJpeg({ adobeRgb: true, colour: [60, 160, 60] });
   const previewOf = async (bytes) => (await analyse(bytes)).pictures.preview;
