@@ -82,7 +82,7 @@ describe('Connect', () => {
     await type('Username', 'maya@example.com');
     await type('Password', '');
     await press('Sign in');
-    expectFieldError('Username', /letters \(a–z\) and digits/);
+    expectFieldError('Username', /letters a–z and digits/);
     expectFieldError('Password', 'Enter your password.');
     expect(client.signIn).not.toHaveBeenCalled();
   });
