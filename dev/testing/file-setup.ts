@@ -1,5 +1,6 @@
 import sharp from 'sharp';
-import { afterAll, expect, vi } from 'vitest';
+import { afterAll, expect } from 'vitest';
+import { restoreGlobals } from './restore-globals';
 
 /** Vitest would go through them byte by byte, at seconds for a megabyte. */
 const sameBytes = (one: unknown, other: unknown) =>
@@ -8,8 +9,4 @@ const sameBytes = (one: unknown, other: unknown) =>
 expect.addEqualityTesters([sameBytes]);
 
 // Files share a process, so each leaves the clock and the environment as it found them.
-afterAll(() => {
-  vi.useRealTimers().unstubAllEnvs().unstubAllGlobals();
-  // Loading the media worker's decoder bars most formats, for the whole process.
-  sharp.unblock({ operation: ['VipsForeignLoad'] });
-});
+afterAll(restoreGlobals);
