@@ -77,7 +77,7 @@ async function assemble(options: DeviceOptions, onClose: OnClose) {
   const uploads = createUploadService(context);
   const deletion = createDeletionService(context);
   const erasure = createErasure(context, { auth, uploads }, options);
-  const places = createPlaces(log);
+  const places = createPlaces();
   onClose(places.close);
   const processing = createProcessingService(context, media, places);
   const remote = createRemoteService(context, tls, options);

@@ -2,29 +2,22 @@ import { createRequire } from 'node:module';
 import type { Town } from '@hearthroll/contracts';
 import zoneAt from '@photostructure/tz-lookup';
 import { pick, uniqBy } from 'es-toolkit';
-import { Tinypool } from 'tinypool';
-import type { Log } from '../log';
+import { createSoleWorker } from '../sole-worker';
 import type * as worker from '../workers/places';
 import { countryName, hasPoint, type NamedPoint, placeName, type Point, townId } from './place';
-
-const IDLE_MS = 10_000;
 
 type Tasks = typeof worker;
 export type Places = ReturnType<typeof createPlaces>;
 
 /** Names places from the bundled list, in one thread that is started on demand. */
-export function createPlaces(log: Log) {
-  const pool = new Tinypool({
+export function createPlaces() {
+  const pool = createSoleWorker({
     filename: createRequire(import.meta.url).resolve('#workers/places'),
-    minThreads: 0,
-    maxThreads: 1,
-    idleTimeout: IDLE_MS,
     // Loading the list would grow it by 14 MB, for as long as the thread lives.
     resourceLimits: { maxYoungGenerationSizeMb: 3 },
   });
-  pool.on('error', (error) => log.fault('The worker that names places ended', error));
   const run = <Name extends keyof Tasks>(name: Name, task: Parameters<Tasks[Name]>[0]) =>
-    pool.run(task, { name }) as Promise<ReturnType<Tasks[Name]>>;
+    pool.run(name, task) as Promise<ReturnType<Tasks[Name]>>;
 
   const at = async (points: Point[]) =>
     points.length > 0
@@ -64,6 +57,6 @@ export function createPlaces(log: Log) {
       }));
     },
 
-    close: () => pool.destroy(),
+    close: pool.close,
   };
 }

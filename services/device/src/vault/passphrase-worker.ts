@@ -1,23 +1,18 @@
 import { createRequire } from 'node:module';
 import { HearthrollError } from '@hearthroll/contracts';
-import { Tinypool } from 'tinypool';
+import { createSoleWorker } from '../sole-worker';
 import type * as worker from '../workers/passphrase';
-
-const IDLE_MS = 10_000;
 
 type Tasks = typeof worker;
 
 /** One process, started on demand, so there is never more than one scrypt at a time. */
 export function createPassphraseWorker() {
-  const pool = new Tinypool({
+  const pool = createSoleWorker({
     filename: createRequire(import.meta.url).resolve('#workers/passphrase'),
     runtime: 'child_process',
-    minThreads: 0,
-    maxThreads: 1,
-    idleTimeout: IDLE_MS,
   });
   const run = <Name extends keyof Tasks>(name: Name, task: Parameters<Tasks[Name]>[0]) =>
-    pool.run(task, { name }) as ReturnType<Tasks[Name]>;
+    pool.run(name, task) as ReturnType<Tasks[Name]>;
 
   return {
     run,
@@ -29,6 +24,6 @@ export function createPassphraseWorker() {
         'That password is easy to guess. A few unrelated words make a strong one.',
       );
     },
-    close: () => pool.destroy(),
+    close: pool.close,
   };
 }

@@ -182,8 +182,11 @@ describe('work that can be tried again', () => {
     await expect(processor.analyse({ ...sound, read }, hints)).rejects.toThrow('disk gone');
   });
 
-  it('rejects when the processor closes, whether running, waiting or new', async () => {
-    const { own, noted } = await withTools({ ffmpeg: HANG });
+  it.each([
+    ['is at work', HANG],
+    ['gets no time on a core', `kill -STOP $PPID; ${note('stopped')}`],
+  ])('rejects when the processor closes while its worker %s', async (_, ffmpeg) => {
+    const { own, noted } = await withTools({ ffmpeg });
     const video = sourceOf(await files.makeVideo());
     const failure = () => own.analyse(video, hints).catch(({ message }) => message);
     const earlier = [failure(), failure()];
