@@ -9,4 +9,8 @@ const sameBytes = (one: unknown, other: unknown) =>
 expect.addEqualityTesters([sameBytes]);
 
 // Files share a process, so each leaves the clock and the environment as it found them.
-afterAll(restoreGlobals);
+afterAll(() => {
+  restoreGlobals();
+  // Loading the media worker's decoder bars most formats, for the whole process.
+  sharp.unblock({ operation: ['VipsForeignLoad'] });
+});
