@@ -1,15 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { createNodeFiles, createNodeTransport } from '@hearthroll/cli';
-import {
-  createFeed,
-  openSession,
-  type DeviceAddress,
-  type FeedState,
-  type FeedStore,
-} from '@hearthroll/client';
+import { createFeed, type DeviceAddress, type FeedState, type FeedStore } from '@hearthroll/client';
 import { createFeedStore } from '@hearthroll/client/firestore';
 import { findFriendCode, type PhoneGrant } from '@hearthroll/contracts';
-import { asyncNoop, invariant, once } from 'es-toolkit';
+import { invariant, once } from 'es-toolkit';
 import { deleteApp, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth, signInWithCustomToken } from 'firebase/auth';
 import { getFunctions } from 'firebase/functions';
@@ -18,6 +12,7 @@ import { authEmulatorUrl, firestoreEmulatorUrl, functionsEmulatorUrl } from '../
 import { emulatedFirestore } from '../firebase/firestore';
 import { DEMO_PROJECT_ID, mintEmulatorToken } from '../stand-ins/emulator-token-verifier';
 import { storageOver } from './memory-storage';
+import { openTestSession, savedSessionOf } from './session';
 
 const PATIENCE_MS = 90_000;
 
@@ -51,19 +46,10 @@ export async function openFeedPhone(
   const transport = createNodeTransport();
   const files = createNodeFiles(transport);
   const token = mintEmulatorToken({ uid, deviceId: device.id });
-  const opened = openSession({
-    transport,
-    files,
-    saved: {
-      device: { id: device.id, name: 'Home', address: device.address },
-      account,
-      phoneKey,
-      tokens: { newest: token, accepted: token, receivedAtMs: Date.now() },
-    },
-    save: asyncNoop,
-    fetchToken: async () => token,
-    onRevoked: asyncNoop,
-  });
+  const opened = openTestSession(
+    { transport, files },
+    savedSessionOf(device, { account, phoneKey, token }),
+  );
   const { session } = opened;
   const ports = { auth, functions, openFeedStore: () => through(store) };
   const feed = createFeed(ports, session, storageOver(saved));

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { createNodeFiles, type NodeTransport } from '@hearthroll/cli';
-import { openSession } from '@hearthroll/client';
 import type { Role } from '@hearthroll/contracts';
 import { createLogin } from '@hearthroll/dev/firebase/admin';
 import { TEST_LOGINS } from '@hearthroll/dev/logins';
 import type { TestDevice } from '@hearthroll/dev/testing/device';
-import { asyncNoop } from 'es-toolkit';
+import { openTestSession, savedSessionOf } from '@hearthroll/dev/testing/session';
 
 export type TestAccount = Awaited<ReturnType<typeof signUp>>;
 
@@ -14,27 +13,13 @@ const nextUsername = () => `robin${++peopleCount}`;
 
 /** A new account with its key made, its Firebase sign-in, and a session of its own in Node. */
 export async function signUp(device: TestDevice, transport: NodeTransport, as?: Role) {
-  const { account, password, recoveryCode, token, phoneKey } = await device.signUp(
-    nextUsername(),
-    as,
-  );
+  const login = await device.signUp(nextUsername(), as);
+  const { account, password, recoveryCode } = login;
   const { id, username, role } = account;
   await createLogin({ uid: id, username, password, role, deviceId: device.id });
 
   const files = createNodeFiles(transport);
-  const { session } = openSession({
-    transport,
-    files,
-    saved: {
-      device: { id: device.id, name: 'Test device', address: device.address },
-      account,
-      phoneKey,
-      tokens: { newest: token, accepted: token, receivedAtMs: Date.now() },
-    },
-    save: asyncNoop,
-    fetchToken: async () => token,
-    onRevoked: asyncNoop,
-  });
+  const { session } = openTestSession({ transport, files }, savedSessionOf(device, login));
   return { id, username, password, recoveryCode, session, media: session.media, files };
 }
 

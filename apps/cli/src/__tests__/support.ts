@@ -9,6 +9,7 @@ import { buffer, text } from 'node:stream/consumers';
 import { createClient, createSessionStorage, type Client } from '@hearthroll/client';
 import { LOOPBACK } from '@hearthroll/dev/loopback';
 import type { TestDevice } from '@hearthroll/dev/testing/device';
+import { savedSessionOf } from '@hearthroll/dev/testing/session';
 import { memoize, noop } from 'es-toolkit';
 import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth } from 'firebase/auth';
@@ -109,13 +110,8 @@ export async function signedInComputer(
 ) {
   const { address: nowhere } = await listenOnLoopback((socket) => socket.destroy());
   const ports = await newComputer(`http://${nowhere.host}:${nowhere.port}`);
-  const { account, phoneKey, token } = await loginsOn(device)(name);
-  await createSessionStorage(ports.secrets).save({
-    device: { id: device.id, name: 'Test device', address },
-    account,
-    phoneKey,
-    tokens: { newest: token, accepted: token, receivedAtMs: Date.now() },
-  });
+  const login = await loginsOn(device)(name);
+  await createSessionStorage(ports.secrets).save(savedSessionOf({ id: device.id, address }, login));
 
   const { media } = sessionOf(await restoredClient(ports));
   const leftovers = (await media.listAssets()).assets.map((asset) => asset.id);
