@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { contentHashSchema, idSchema } from './assets';
 import { MAX_BATCH_SIZE } from './limits';
+import { INVISIBLE } from './titles';
 
 export const MAX_CAPTION_CHARS = 4000;
 export const EARLIEST_YEAR = 1826;
@@ -8,7 +9,6 @@ export const LATEST_YEAR = 2200;
 
 const LINE_BREAKS = /\r\n?|[\p{Zl}\p{Zp}]/gu;
 const CONTROLS = /[^\P{Cc}\n]/gu;
-const INVISIBLE = /^[\s\p{Cf}]*$/u;
 
 /** It may have several lines. An empty one is no caption. */
 export const captionSchema = z

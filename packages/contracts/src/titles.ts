@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 const BREAKS = /[\p{Cc}\p{Zl}\p{Zp}]+/gu;
-const INVISIBLE = /^[\s\p{Cf}]*$/u;
+export const INVISIBLE = /^[\s\p{Cf}]*$/u;
 
 /** One line that a person typed or pasted to name something. */
 export const titleSchema = (maxChars: number) =>

@@ -1,4 +1,4 @@
-const ENTRY_BYTES = 12;
+export const ENTRY_BYTES = 12;
 
 export interface TiffEntry {
   /** Where the entry itself is. */

@@ -3,16 +3,9 @@
  * every player starts at once and seeks in. ffmpeg itself writes that only to a file in plain.
  */
 import { sum } from 'es-toolkit';
-import {
-  bodiesOf,
-  bodyAt,
-  box,
-  BOX_HEADER_BYTES,
-  boxesFrom,
-  boxesIn,
-  uint32s,
-  uint64s,
-} from './mp4-boxes';
+import { BOX_HEADER_BYTES } from '../media/metadata/boxes';
+import { box } from '../media/write-boxes';
+import { bodiesOf, bodyAt, boxesFrom, boxesIn, uint32s, uint64s } from './mp4-boxes';
 
 const FILE_TYPE = box('ftyp', Buffer.from('isom\0\0\x02\0isomiso2avc1mp41', 'latin1'));
 const LARGE_HEADER_BYTES = 16;

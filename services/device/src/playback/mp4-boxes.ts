@@ -1,5 +1,5 @@
 /** The boxes that an MP4 file is made of (ISO/IEC 14496-12), as far as ffmpeg writes to a pipe. */
-export const BOX_HEADER_BYTES = 8;
+import { BOX_HEADER_BYTES } from '../media/metadata/boxes';
 
 export interface Box {
   type: string;
@@ -42,6 +42,7 @@ export function bodyAt(parent: Buffer, ...path: string[]): Buffer {
   }, parent);
 }
 
+/** Throws for a value that does not fit. */
 export function uint32s(values: number[]): Buffer {
   const bytes = Buffer.alloc(4 * values.length);
   values.forEach((value, index) => bytes.writeUInt32BE(value, 4 * index));
@@ -50,9 +51,3 @@ export function uint32s(values: number[]): Buffer {
 
 export const uint64s = (values: number[]) =>
   uint32s(values.flatMap((value) => [Math.floor(value / 2 ** 32), value % 2 ** 32]));
-
-export function box(type: string, ...parts: Buffer[]): Buffer {
-  const whole = Buffer.concat([uint32s([0]), Buffer.from(type, 'latin1'), ...parts]);
-  whole.writeUInt32BE(whole.length);
-  return whole;
-}

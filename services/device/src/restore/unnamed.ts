@@ -1,10 +1,10 @@
 /** Reading the originals of one disk with no help from their rows. */
 import type { Folder } from '../disks/folder';
 import { paths } from '../disks/paths';
+import { readHeader } from '../files/header';
 import type { AccountKey } from '../vault/account-key';
 import { CHUNK_BYTES, STORED_CHUNK_BYTES } from '../vault/payload';
 
-const MAX_HEADER_BYTES = 1024;
 const ORIGINAL_NAME = /^[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}(?=\.age$)/;
 
 /** The ids of an account's originals, a folder at a time. */
@@ -20,8 +20,8 @@ export async function* listOriginals(
 
 export async function inspectOriginal(folder: Folder, accountId: string, fileId: string) {
   const file = await folder.open(paths.original(accountId, fileId), 'r');
-  const [{ buffer }, { size: storedBytes, mtimeMs }] = await Promise.all([
-    file.read(Buffer.alloc(MAX_HEADER_BYTES), 0, MAX_HEADER_BYTES, 0),
+  const [buffer, { size: storedBytes, mtimeMs }] = await Promise.all([
+    readHeader(file),
     file.stat(),
   ]).finally(() => file.close());
   return {

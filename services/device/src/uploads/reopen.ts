@@ -4,9 +4,8 @@ import { whileRoomLasts } from '../disks/append';
 import type { Mirror } from '../disks/mirror';
 import { paths } from '../disks/paths';
 import { decryptRange } from '../files/chunks';
+import { readHeader } from '../files/header';
 import { IncomingFile } from './incoming-file';
-
-const MAX_HEADER_BYTES = 1024;
 
 /**
  * What survives of an upload. Each copy is opened by its own header, since a crash can leave the
@@ -19,7 +18,7 @@ async function* soundPrefix(mirror: Mirror, holder: KeyHolder, uploadId: string,
       let file;
       try {
         file = await folder.open(pathOf(holder.accountId, uploadId), 'r');
-        const { buffer } = await file.read(Buffer.alloc(MAX_HEADER_BYTES), 0, MAX_HEADER_BYTES, 0);
+        const buffer = await readHeader(file);
         const key = await holder.key.readFileKey(buffer);
         for await (const plain of decryptRange(file, key, size, position, size)) {
           position += plain.length;

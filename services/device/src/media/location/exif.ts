@@ -1,10 +1,9 @@
 /** Erases places from TIFF structures: EXIF blocks, TIFF files and most RAW files. */
-import { readDirectory, type TiffEntry } from '../tiff';
+import { ENTRY_BYTES, readDirectory, type TiffEntry } from '../tiff';
 import { eraseInIptc } from './iptc';
 import { occurrences, startsWith } from './occurrences';
 
 const HEADER_BYTES = 8;
-const ENTRY_BYTES = 12;
 const BYTES_BY_TYPE = [0, 1, 1, 2, 4, 8, 1, 1, 2, 4, 8, 4, 8, 4];
 
 const TAG = { subDirectories: 330, iptc: 33723, exif: 34665, gps: 34853, note: 37500 };

@@ -2,7 +2,8 @@
 import { sumBy } from 'es-toolkit';
 import { findBoxes, readBoxes } from '../metadata/boxes';
 import { boxAt, handlerOf, idOf } from '../trim/read-movie';
-import { box, linksOnlyTo, words } from '../trim/write-movie';
+import { linksOnlyTo } from '../trim/write-movie';
+import { box, words } from '../write-boxes';
 import { eraseUnknownSegments } from './jpeg';
 import { startsWith } from './occurrences';
 import { eraseInTags } from './tags';

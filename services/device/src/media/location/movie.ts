@@ -1,15 +1,14 @@
 /** A movie without its location has the size of its source, and every sample where it was. */
 import { isEqual, sortBy, sumBy } from 'es-toolkit';
 import { ProblemError } from '../decode/problem';
-import { findBoxes, MAX_BOX_HEADER_BYTES, readBox } from '../metadata/boxes';
+import { BOX_HEADER_BYTES, findBoxes, MAX_BOX_HEADER_BYTES, readBox } from '../metadata/boxes';
 import { boxAt, bytesIn, handlerOf, readChunks, readSizes } from '../trim/read-movie';
-import { words } from '../trim/write-movie';
+import { words } from '../write-boxes';
 import { namesAPlace } from './check';
 import { indexWithoutLocation } from './movie-index';
 import { startsWith } from './occurrences';
 import type { Patch } from './patches';
 
-const BOX_HEADER_BYTES = 8;
 const MAX_INDEX_BYTES = 64 * 1024 * 1024;
 const DESCRIBING = ['ftyp', 'moov', 'uuid', 'meta'];
 const FRAGMENTS = ['moof', 'sidx', 'styp', 'mfra'];

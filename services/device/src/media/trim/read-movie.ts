@@ -6,7 +6,7 @@ import { expandRuns, type Run, type Span } from './runs';
 
 /** Nine hours at 60 frames a second. */
 const MAX_FRAMES = 2_000_000;
-const NORMAL_RATE = 0x10000;
+export const NORMAL_RATE = 0x10000;
 
 /** Samples that lie together in the file. */
 export interface Chunk extends Span {

@@ -7,12 +7,12 @@ import { sortBy, sumBy } from 'es-toolkit';
 import { ProblemError } from '../decode/problem';
 import type { Splice } from '../job';
 import { findBoxes, readBoxes } from '../metadata/boxes';
+import { box, words } from '../write-boxes';
 import type { Cut } from './cut-movie';
-import { boxAt, bytesIn, idOf, isWide, type Movie, runsIn } from './read-movie';
+import { boxAt, bytesIn, idOf, isWide, type Movie, NORMAL_RATE, runsIn } from './read-movie';
 import { lengthOf, overlap, type Run, sliceRuns, type Span, totalOf } from './runs';
 
 const NOTHING = Buffer.alloc(0);
-const NORMAL_RATE = 0x10000;
 const VERSION_1 = 0x01000000;
 /** Leaves room for the index before places in the file need eight bytes. */
 const MAX_NARROW_BYTES = 2 ** 32 - 2 ** 27;
@@ -25,21 +25,6 @@ interface Piece extends Span {
   description: number;
   /** Among the samples of the new file. */
   place: number;
-}
-
-export function words(values: number[], bytesEach: 4 | 8 = 4): Buffer {
-  const bytes = Buffer.alloc(values.length * bytesEach);
-  values.forEach((value, index) =>
-    bytesEach === 8
-      ? bytes.writeBigInt64BE(BigInt(value), index * 8)
-      : bytes.writeUInt32BE(value >>> 0, index * 4),
-  );
-  return bytes;
-}
-
-export function box(type: string, ...content: Buffer[]): Buffer {
-  const size = 8 + sumBy(content, (bytes) => bytes.length);
-  return Buffer.concat([words([size]), Buffer.from(type, 'latin1'), ...content]);
 }
 
 const runRows = (runs: Run[]) =>
