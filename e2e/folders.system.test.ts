@@ -1,9 +1,9 @@
 import { createHash, randomBytes } from 'node:crypto';
+import { MIB } from '@hearthroll/contracts';
 import { makeDng, makeJpeg } from '@hearthroll/dev/testing/media-files';
 import { expect, test } from './support';
 
 const PATIENTLY = { timeout: 60_000 };
-const MIB = 1024 * 1024;
 const SHOT = { make: 'Canon', model: 'EOS R6', takenAt: '2024-05-04 10:11:12' };
 const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
 

@@ -1,11 +1,10 @@
 import { Readable } from 'node:stream';
-import { dayOf, rememberedDays } from '@hearthroll/contracts';
+import { DAY_MS, dayOf, rememberedDays } from '@hearthroll/contracts';
 import { makeJpeg, makePng, makeVideo } from '@hearthroll/dev/testing/media-files';
 import { range } from 'es-toolkit';
 import { expect, test, type Phone } from './support';
 import { fingersOn, pictureWidth, tileOf } from './viewer-screen';
 
-const DAY_MS = 86_400_000;
 const NEWEST_MS = Date.parse('2024-06-15T18:00:00Z');
 
 const grid = ({ page }: Phone) => page.getByTestId('photo-grid');

@@ -4,7 +4,7 @@ import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import type { HomeDevice, Replacement } from '@hearthroll/contracts';
+import { DAY_MS, type HomeDevice, type Replacement } from '@hearthroll/contracts';
 import alea from 'alea';
 import { noop } from 'es-toolkit';
 import getPort from 'get-port';
@@ -80,7 +80,7 @@ export async function runCrashes(plan: CrashPlan) {
   let server = launchServer(entry, { ...settings, newAccount });
 
   async function play() {
-    const expiresAt = new Date(Date.now() + 24 * 60 * 60_000);
+    const expiresAt = new Date(Date.now() + DAY_MS);
     const token = mintEmulatorToken({
       uid: newAccount.id,
       deviceId: await server.ready,

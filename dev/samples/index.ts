@@ -1,5 +1,6 @@
 import { mkdir } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
+import { DAY_MS } from '@hearthroll/contracts';
 import { DateTime } from 'luxon';
 import { Tinypool } from 'tinypool';
 import type { CameraRoll, NewRollItem } from '../preview/server/camera-roll';
@@ -9,7 +10,7 @@ import { planShots, type Shot } from './trips';
 
 const MAX_PAINTERS = 4;
 const SCREENSHOT_NAME = 'IMG_4201.PNG';
-const SCREENSHOT_AGE_MS = 14 * 24 * 3_600_000;
+const SCREENSHOT_AGE_MS = 14 * DAY_MS;
 
 async function paint(shots: Shot[], dir: string, signal?: AbortSignal): Promise<NewRollItem[]> {
   signal?.throwIfAborted();

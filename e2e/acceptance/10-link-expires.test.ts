@@ -1,10 +1,9 @@
 import { readFile } from 'node:fs/promises';
+import { DAY_MS } from '@hearthroll/contracts';
 import { makeJpeg } from '@hearthroll/dev/testing/media-files';
 import { readZip } from '@hearthroll/dev/testing/zip';
 import { shareForADay } from '../link-screen';
 import { expect, testOnDevice } from '../support';
-
-const DAY_MS = 86_400_000;
 
 let daysAhead = 0;
 const test = testOnDevice({ now: () => Date.now() + Math.round(daysAhead * DAY_MS) });

@@ -4,7 +4,7 @@ import { mkdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { kindOfName, type PartRole } from '@hearthroll/contracts';
+import { HOUR_MS, kindOfName, type PartRole } from '@hearthroll/contracts';
 import { orderBy } from 'es-toolkit';
 import writeFileAtomic from 'write-file-atomic';
 import type { RollBehaviour, RollItemDetails } from '../protocol';
@@ -122,7 +122,7 @@ export async function openCameraRoll(
     },
 
     /** Adds small, distinct JPEGs that take no room on disk, dated back from `newestMs`. */
-    async addSynthetic(count: number, { newestMs = Date.now(), stepMs = 3_600_000 } = {}) {
+    async addSynthetic(count: number, { newestMs = Date.now(), stepMs = HOUR_MS } = {}) {
       const added = Array.from({ length: count }, (_, index): RollItem => {
         const source = syntheticCount++;
         const fileName = `synthetic-${source}.jpg`;

@@ -7,9 +7,10 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { concatBytes } from '@noble/hashes/utils.js';
 import { base32crockford, hex } from '@scure/base';
 import { z } from 'zod';
+import { DAY_MS } from './durations';
 import { codeCharactersOf, inGroups } from './typed-code';
 
-export const FRIEND_CODE_LIFETIME_MS = 24 * 3_600_000;
+export const FRIEND_CODE_LIFETIME_MS = DAY_MS;
 export const CLOUD_HALF_BYTES = 10;
 export const SECRET_HALF_BYTES = 16;
 const CHECK_BYTES = 4;

@@ -1,11 +1,10 @@
 /** What one home's device asks of another's, and how much of the answer it will take. */
 import { z } from 'zod';
 import { contentHashSchema, idSchema } from './assets';
+import { HOUR_MS } from './durations';
 import { MAX_FILE_BYTES, MAX_FILE_NAME_CHARS, MIN_FREE_BYTES } from './limits';
 import { grantTokenSchema, sharedItemSchema } from './sharing';
-
-const MIB = 2 ** 20;
-const GIB = 2 ** 30;
+import { GIB, MIB } from './sizes';
 
 export const GRANT_HEADER = 'hearthroll-grant';
 export const MAX_PEER_LISTINGS = 25;
@@ -19,7 +18,7 @@ export const PEER_TIME_LIMITS = {
   silenceMs: 20_000,
   answerMs: 20_000,
   slowestBytesPerMs: 32,
-  longestAnswerMs: 6 * 3_600_000,
+  longestAnswerMs: 6 * HOUR_MS,
 };
 
 /** `friendBytes` and `deviceBytes` hold for originals, and once more for thumbnails and previews. */

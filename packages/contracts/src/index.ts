@@ -31,6 +31,7 @@ export * from './setup-channel';
 export * from './setup-frames';
 export * from './setup-proof';
 export * from './sharing';
+export * from './sizes';
 export * from './tickets';
 export * from './timeline';
 export * from './updates';

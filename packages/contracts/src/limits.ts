@@ -1,6 +1,4 @@
-const KIB = 1024;
-const MIB = 1024 * KIB;
-const GIB = 1024 * MIB;
+import { GIB, KIB, MIB } from './sizes';
 
 export const API_PREFIX = '/api/v1';
 export const PROTOCOL_VERSION = 1;

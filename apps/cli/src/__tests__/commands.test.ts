@@ -1,13 +1,11 @@
 import { randomBytes } from 'node:crypto';
 import { readdir, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { renditionPath } from '@hearthroll/contracts';
+import { MIB, renditionPath } from '@hearthroll/contracts';
 import { startTestDevice } from '@hearthroll/dev/testing/device';
 import { makeJpeg, makeLivePair } from '@hearthroll/dev/testing/media-files';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { folderOf, hashesIn, hearthroll, sha256, signedInComputer, startWire } from './support';
-
-const MIB = 1024 * 1024;
 
 let device;
 beforeAll(async () => void (device = await startTestDevice()));

@@ -1,8 +1,9 @@
+import { DAY_MS } from '@hearthroll/contracts';
 import { STAGING_FOLDER } from './file-access';
 import { cache, INCOMING_FOLDER, MAP_FOLDER } from './file-cache';
 
 /** A paused upload resumes from its copy. One that has waited longer is copied again. */
-const KEEP_STAGED_MS = 7 * 24 * 60 * 60_000;
+const KEEP_STAGED_MS = 7 * DAY_MS;
 
 /** Removes the half-written and forgotten files of runs that were killed. */
 export async function sweepLeftovers(): Promise<void> {

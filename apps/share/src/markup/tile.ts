@@ -1,11 +1,9 @@
-import { dayOf, type SharedItem } from '@hearthroll/contracts';
+import { dayOf, HOUR_MS, type SharedItem } from '@hearthroll/contracts';
 import { html } from 'ghtml';
 import { Duration } from 'luxon';
 import prettyBytes from 'pretty-bytes';
 import type { Reader } from '../words/reader';
 import { icon } from './icons';
-
-const HOUR_MS = 3_600_000;
 
 function lengthOf(durationMs: number): string {
   const seconds = Math.max(1, Math.round(durationMs / 1000));

@@ -1,9 +1,10 @@
 /** What the screens show of a feed's state. */
+import { DAY_MS } from '@hearthroll/contracts';
 import type { FeedComment, FeedPost, FeedState, Outgoing, Reactions } from './types';
 import { postKeyOf } from './windows';
 
 /** So that a new phone does not announce old conversations. */
-const COMMENT_IS_NEWS_MS = 14 * 24 * 3_600_000;
+const COMMENT_IS_NEWS_MS = 14 * DAY_MS;
 
 /** One's own posts that are on their way, the newest first. */
 export function outgoingPosts(outbox: Outgoing[], authorId: string): FeedPost[] {

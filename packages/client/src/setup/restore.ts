@@ -1,4 +1,9 @@
-import { type OwnerSecret, ownerSecretSchema, type WifiDetails } from '@hearthroll/contracts';
+import {
+  HOUR_MS,
+  type OwnerSecret,
+  ownerSecretSchema,
+  type WifiDetails,
+} from '@hearthroll/contracts';
 import { noop } from 'es-toolkit';
 import type { DeviceAddress } from '../ports';
 import type { FoundDevice } from '../session/types';
@@ -8,7 +13,7 @@ import type { SetupNetwork } from './network';
 import type { RunOptions, SetupPorts, SetupTarget } from './types';
 
 /** The device answers nobody until it has read the whole catalog, which may be of a million photos. */
-const RESTORE_TIMEOUT_MS = 3 * 60 * 60_000;
+const RESTORE_TIMEOUT_MS = 3 * HOUR_MS;
 
 export const RESTORE_STEPS = ['joiningWifi', 'checkingDisks', 'restoring'] as const;
 export type RestoreStep = (typeof RESTORE_STEPS)[number];

@@ -1,10 +1,10 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { Readable } from 'node:stream';
+import { MIB } from '@hearthroll/contracts';
 import { expect, test } from 'vitest';
 import { nodeFileSystem } from '../disks/file-system';
 import { BLOCK, pathOf, useHome } from './support';
 
-const MIB = 2 ** 20;
 const EDGE = 2 ** 32;
 
 /** Leaves a hole where the middle of the file would be, so that it takes a few megabytes. */

@@ -3,6 +3,7 @@ import { open } from 'node:fs/promises';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import * as limits from '@hearthroll/contracts';
+import { DAY_MS } from '@hearthroll/contracts';
 import { queryOnce } from '@hearthroll/dev/database';
 import { expect, onTestFinished, test } from 'vitest';
 import { nodeFileSystem } from '../disks/file-system';
@@ -12,7 +13,6 @@ import { FileKey, PAYLOAD_KEY } from '../vault/file-key';
 import { encryptRun, storedLength } from '../vault/payload';
 import { BLOCK, filesUnder, outcomeOf, useHome } from './support';
 
-const DAY_MS = 86_400_000;
 const VIDEO_BYTES = 50e9;
 
 let freeBytes = 2e12;

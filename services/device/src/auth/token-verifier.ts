@@ -1,4 +1,4 @@
-import { accountIdSchema, HearthrollError } from '@hearthroll/contracts';
+import { accountIdSchema, HearthrollError, HOUR_MS } from '@hearthroll/contracts';
 import {
   createRemoteJWKSet,
   errors,
@@ -12,7 +12,7 @@ import { z } from 'zod';
 const GOOGLE_KEYS_URL =
   'https://www.googleapis.com/service_accounts/v1/jwk/securetoken@system.gserviceaccount.com';
 const CLOCK_TOLERANCE_SECONDS = 60;
-const KEYS_MAX_AGE_MS = 60 * 60_000;
+const KEYS_MAX_AGE_MS = HOUR_MS;
 const MAX_KEPT_TOKENS = 200;
 
 const claimsSchema = z.object({ sub: accountIdSchema, deviceId: z.string(), exp: z.number() });

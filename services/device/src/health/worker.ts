@@ -1,4 +1,4 @@
-import { type DiskWork, hasErrorCode } from '@hearthroll/contracts';
+import { type DiskWork, hasErrorCode, HOUR_MS } from '@hearthroll/contracts';
 import { throttle } from 'es-toolkit';
 import type { Context } from '../context';
 import { catchUp } from './catch-up';
@@ -9,7 +9,7 @@ import type { OnProgress } from './sweep';
 
 const PROGRESS_EVERY_MS = 1000;
 const FIRST_RETRY_MS = 10_000;
-const LONGEST_RETRY_MS = 60 * 60_000;
+const LONGEST_RETRY_MS = HOUR_MS;
 
 /**
  * Runs the rebuild or the check, whichever is due. Either may take a day, so neither goes through

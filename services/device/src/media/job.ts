@@ -1,11 +1,9 @@
-import type { Edit, PictureProblem, Trim } from '@hearthroll/contracts';
+import { MIB, type Edit, type PictureProblem, type Trim } from '@hearthroll/contracts';
 import type { Format } from './format';
 import type { Patch } from './location/patches';
 import { cameraDetails } from './metadata/values';
 import type { FileDates } from './taken-at';
 import type { MediaReport, MediaType, Pictures } from './types';
-
-const MIB = 1024 * 1024;
 
 /** For one file, all decoders together. */
 export const TIME_LIMIT_MS = 120_000;

@@ -1,11 +1,10 @@
 import { X509Certificate } from 'node:crypto';
 import type { Server } from 'node:tls';
-import type { RouteStatus } from '@hearthroll/contracts';
+import { DAY_MS, type RouteStatus } from '@hearthroll/contracts';
 import { z } from 'zod';
 import type { Context } from '../context';
 
 const FILE_NAME = 'browser-certificate.json';
-const DAY_MS = 24 * 3_600_000;
 /** Let's Encrypt allows five failed checks of a name in an hour, and asks for one try a day at last. */
 const FIRST_RETRY_MS = 5 * 60_000;
 const LAST_RETRY_MS = DAY_MS;

@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import {
+  DAY_MS,
   type DeviceTask,
   HearthrollError,
   UPDATE_STEP_STARTS,
@@ -25,7 +26,7 @@ import { fetchArchive, fetchManifest, UpdateError, type UpdateSource } from './s
 
 const PLATFORM = `${process.platform}-${process.arch}`;
 const CHECK_LASTS_MS = 5 * 60_000;
-const SUCCESS_IS_NEWS_MS = 24 * 3_600_000;
+const SUCCESS_IS_NEWS_MS = DAY_MS;
 /** Left free on the boot medium, for PostgreSQL and the system's logs. */
 const SPARE_BYTES = 256 * 1024 ** 2;
 /** Time for the phones to hear of the restart before their sockets close. */

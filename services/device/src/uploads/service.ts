@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Readable } from 'node:stream';
 import {
   ABANDONED_UPLOAD_DAYS,
+  GIB,
   HearthrollError,
   MAX_FILE_BYTES,
   MAX_UNFINISHED_UPLOADS,
@@ -45,7 +46,7 @@ function checkSize(size: number): void {
   if (size <= MAX_FILE_BYTES) return;
   throw new HearthrollError(
     'FILE_TOO_LARGE',
-    `A file can have at most ${MAX_FILE_BYTES / 2 ** 30} GiB.`,
+    `A file can have at most ${MAX_FILE_BYTES / GIB} GiB.`,
     {
       maxBytes: MAX_FILE_BYTES,
     },

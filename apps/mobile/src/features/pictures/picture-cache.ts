@@ -1,11 +1,9 @@
 import type { MediaStore } from '@hearthroll/client';
-import type { Rendition } from '@hearthroll/contracts';
+import { MIB, type Rendition } from '@hearthroll/contracts';
 import { compact, mapValues, minBy } from 'es-toolkit';
 import type { FileCache, Unsubscribe } from '../../platform/types';
 import { accountFolder } from './cache-folders';
 import { createShelf } from './shelf';
-
-const MIB = 1024 * 1024;
 
 /** Each rendition has a bound of its own, so an evening in the viewer evicts no thumbnail. */
 export const CACHE_LIMIT_BYTES: Record<Rendition, number> = {

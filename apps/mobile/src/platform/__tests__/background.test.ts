@@ -1,7 +1,7 @@
+import { HOUR_MS } from '@hearthroll/contracts';
 import { nativeError } from './support/native-error';
 import { createPhone, launch, SYSTEMS, type Phone } from './support/phone';
 
-const HOUR_MS = 3_600_000;
 const WAKE = 'react-native-background-fetch';
 const notice = { channelName: 'Backup', title: 'Backing up', body: '3 left' };
 const pass = (ms: number) => jest.advanceTimersByTimeAsync(ms);

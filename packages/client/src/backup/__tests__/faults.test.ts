@@ -1,16 +1,6 @@
+import { MIB, MINUTE_MS } from '@hearthroll/contracts';
 import { describe, expect, it, vi } from 'vitest';
-import {
-  createPhone,
-  fault,
-  finish,
-  MIB,
-  MINUTE_MS,
-  never,
-  pass,
-  sleep,
-  until,
-  useFakeClock,
-} from './phone';
+import { createPhone, fault, finish, never, pass, sleep, until, useFakeClock } from './phone';
 
 useFakeClock();
 

@@ -1,12 +1,9 @@
 import { createHash } from 'node:crypto';
-import { HearthrollError } from '@hearthroll/contracts';
+import { HearthrollError, KIB } from '@hearthroll/contracts';
 import { createMemoryMediaStore } from '@hearthroll/dev/stand-ins/memory-media-store';
 import { afterEach, beforeEach, vi } from 'vitest';
 import { createBackupEngine } from '../engine';
 
-export const KIB = 1024;
-export const MIB = 1024 * KIB;
-export const MINUTE_MS = 60_000;
 export const START_MS = Date.UTC(2026, 5, 1);
 
 export const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@hearthroll/contracts';
 import { describe, expect, it, vi } from 'vitest';
 import { newJob } from '../job';
 import { createShards } from '../shards';
@@ -5,7 +6,6 @@ import {
   createPhone,
   fault,
   finish,
-  MINUTE_MS,
   pass,
   sha256,
   sleep,

@@ -1,12 +1,10 @@
-import { UPLOAD_BLOCK_BYTES } from '@hearthroll/contracts';
+import { KIB, MIB, UPLOAD_BLOCK_BYTES } from '@hearthroll/contracts';
 import { describe, expect, it, vi } from 'vitest';
 import {
   createPhone,
   createStorage,
   fault,
   finish,
-  KIB,
-  MIB,
   never,
   pass,
   sha256,

@@ -1,8 +1,7 @@
-import { ERROR_CODE_HEADER } from '@hearthroll/contracts';
+import { ERROR_CODE_HEADER, HOUR_MS } from '@hearthroll/contracts';
 import { describe, expect, test, vi } from 'vitest';
 import { EMPTY_TIMELINE, never, refusal, reply, scriptedSession } from './scripted-session';
 
-const HOUR_MS = 3_600_000;
 const RANGE = { handle: 'video', offset: 0, length: 8 * 1024 * 1024 };
 const codeOf = (work) => work.catch((error) => error.code);
 const noAbort = () => ({ signal: new AbortController().signal });

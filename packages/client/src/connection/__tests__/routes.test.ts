@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { join } from 'node:path';
 import { createNodeFiles, createNodeTransport } from '@hearthroll/cli';
-import { formatAddress, PHONE_KEY_HEADER } from '@hearthroll/contracts';
+import { DAY_MS, formatAddress, MIB, PHONE_KEY_HEADER } from '@hearthroll/contracts';
 import { startTestDevice } from '@hearthroll/dev/testing/device';
 import { startTestRelay } from '@hearthroll/dev/testing/relay';
 import getPort from 'get-port';
@@ -16,13 +16,12 @@ import {
   sha256,
   startWire,
 } from '../../../../../apps/cli/src/__tests__/support';
-import { createStorage, MIB, never } from '../../backup/__tests__/phone';
+import { createStorage, never } from '../../backup/__tests__/phone';
 import { createBackupEngine } from '../../backup/engine';
 import { createSessionStorage } from '../../session/saved-session';
 import { findDevice, reachDevice } from '../find-device';
 import { makeCertificate, startTunnelProxy } from './tunnel-proxy';
 
-const DAY_MS = 24 * 3_600_000;
 const PASSED = { fault: null, isUndone: false };
 
 let relay, device, owner, trusted, tunnelPort;

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@hearthroll/contracts';
 import { compact, range, sumBy } from 'es-toolkit';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import {
@@ -7,7 +8,7 @@ import {
   SAVE_AHEAD_QUIET_MS,
   SAVED_AHEAD_ASSETS,
 } from '../limits';
-import { at, createWorld, DAY_MS, itemsOf, loadAll, NOON_MS, settle, spread } from './world';
+import { at, createWorld, itemsOf, loadAll, NOON_MS, settle, spread } from './world';
 
 let world: ReturnType<typeof createWorld>;
 beforeEach(() => {

@@ -1,9 +1,9 @@
+import { DAY_MS, HOUR_MS } from '@hearthroll/contracts';
 import { range } from 'es-toolkit';
 import { afterEach, beforeEach, describe, expect, test, vi } from 'vitest';
 import type { Library } from '../types';
-import { at, createWorld, DAY_MS, itemsOf, loadAll, NOON_MS, settle, spread } from './world';
+import { at, createWorld, itemsOf, loadAll, NOON_MS, settle, spread } from './world';
 
-const HOUR_MS = 3_600_000;
 const FILE = { contentHash: 'hash-a', fileName: 'a.jpg', byteSize: 100 };
 const ASSET = { ...FILE, takenAt: at(NOON_MS) };
 const SENDING = { state: 'sending', contentHash: 'hash-a' } as const;

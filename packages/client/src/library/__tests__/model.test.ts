@@ -1,9 +1,9 @@
-import { compareTimeline, dayOf, type Asset } from '@hearthroll/contracts';
+import { compareTimeline, DAY_MS, dayOf, type Asset } from '@hearthroll/contracts';
 import { compact, range } from 'es-toolkit';
 import fc from 'fast-check';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import type { Library, TimelineItem } from '../types';
-import { at, createWorld, DAY_MS, itemsOf, loadAll, NOON_MS, settle } from './world';
+import { at, createWorld, itemsOf, loadAll, NOON_MS, settle } from './world';
 
 const PHOTO_COUNT = 5;
 const DAY_COUNT = 3;

@@ -1,4 +1,4 @@
-import type { Asset } from '@hearthroll/contracts';
+import { DAY_MS, type Asset } from '@hearthroll/contracts';
 import { createMemoryMediaStore } from '@hearthroll/dev/stand-ins/memory-media-store';
 import { range } from 'es-toolkit';
 import { vi } from 'vitest';
@@ -9,7 +9,6 @@ import { createLibrary } from '../library';
 import type { Library } from '../types';
 
 export const NOON_MS = Date.parse('2024-06-15T12:00:00Z');
-export const DAY_MS = 86_400_000;
 
 export const at = (timeMs: number) => new Date(timeMs).toISOString();
 

@@ -1,7 +1,6 @@
+import { MIB } from '@hearthroll/contracts';
 import { expect, test } from 'vitest';
 import { whileRoomLasts } from '../append';
-
-const MIB = 2 ** 20;
 
 test.each([
   ['chunks', MIB / 16, (bytes) => bytes],

@@ -1,11 +1,11 @@
 import { randomBytes } from 'node:crypto';
+import { MIB } from '@hearthroll/contracts';
 import { sum } from 'es-toolkit';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { openStage } from '../stage';
 
 const PAGE = 2 ** 16;
-const MIB = 2 ** 20;
 const NOISE = randomBytes(28 * MIB);
 
 /** Mostly at or beside the edge of a page or of the stage. */

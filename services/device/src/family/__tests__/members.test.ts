@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { DAY_MS } from '@hearthroll/contracts';
 import { queryOnce } from '@hearthroll/dev/database';
 import { tracesOnDevice } from '@hearthroll/dev/testing/traces';
 import { decodeJwt } from 'jose';
@@ -6,7 +7,6 @@ import { beforeAll, expect, test } from 'vitest';
 import { outcomeOf, pathOf, useHome } from '../../__tests__/support';
 import { expectErased, useCloud } from './support';
 
-const DAY_MS = 86_400_000;
 const PHOTO = randomBytes(700);
 
 let daysAhead = 0;

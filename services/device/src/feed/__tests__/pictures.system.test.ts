@@ -2,7 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { rm, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:net';
-import { FEED_COPY_LIMITS, GRANT_HEADER } from '@hearthroll/contracts';
+import { FEED_COPY_LIMITS, GRANT_HEADER, MIB } from '@hearthroll/contracts';
 import { queryOnce } from '@hearthroll/dev/database';
 import { makeJpeg, makeVideo } from '@hearthroll/dev/testing/media-files';
 import { startTestRelay } from '@hearthroll/dev/testing/relay';
@@ -11,8 +11,6 @@ import sharp from 'sharp';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { filesUnder, outcomeOf, pathOf, useHome } from '../../__tests__/support';
 import { expectNoPlace } from '../../media/__tests__/places';
-
-const MIB = 2 ** 20;
 
 const relay = await startTestRelay();
 afterAll(() => relay.stop());

@@ -3,7 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { rm, statfs } from 'node:fs/promises';
 import { join } from 'node:path';
 import { PassThrough } from 'node:stream';
-import { MIN_FREE_BYTES } from '@hearthroll/contracts';
+import { MIB, MIN_FREE_BYTES } from '@hearthroll/contracts';
 import { startTestDevice } from '@hearthroll/dev/testing/device';
 import { makeJpeg } from '@hearthroll/dev/testing/media-files';
 import { execa } from 'execa';
@@ -12,7 +12,6 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { apiFor, filesUnder, outcomeOf, pathOf, PATIENTLY, sha256 } from '../../__tests__/support';
 import { startDevice } from '../../device';
 
-const MIB = 1024 * 1024;
 const mounts = [];
 let device, api;
 

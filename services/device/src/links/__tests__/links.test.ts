@@ -4,6 +4,7 @@ import { rm } from 'node:fs/promises';
 import { get } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import {
+  DAY_MS,
   MAX_DEAD_LINK_REQUESTS_PER_MINUTE,
   MAX_LINKS_PER_ALBUM,
   MAX_ZIPS_PER_LINK,
@@ -19,7 +20,7 @@ import sharp from 'sharp';
 import { afterEach, beforeAll, describe, expect, it } from 'vitest';
 import { outcomeOf, sha256, useHome } from '../../__tests__/support';
 import { zipOf } from '../zip';
-import { bytesAt, DAY_MS, itemUrl, share, shownBy } from './support';
+import { bytesAt, itemUrl, share, shownBy } from './support';
 
 const EXPIRED = '410 LINK_EXPIRED';
 let fixedNowMs;

@@ -1,5 +1,3 @@
-export const DAY_MS = 86_400_000;
-
 export async function share(api, assets, { title = 'Summer', days = 7 } = {}) {
   const assetIds = assets.map((asset) => asset.id);
   const album = await (await api.post('/albums', { title, assetIds })).json();

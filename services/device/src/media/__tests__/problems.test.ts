@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { MIB } from '@hearthroll/contracts';
 import * as files from '@hearthroll/dev/testing/media-files';
 import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { withRangeUrl } from '../range-server';
@@ -9,7 +10,6 @@ import { sharedProcessor, sourceOf, startProcessor, written } from './support';
 
 const { analyse, processor } = sharedProcessor();
 
-const MIB = 1024 * 1024;
 const WAIT = { timeout: 60_000 };
 const hints = { filename: 'Our holiday.mp4' };
 const shot = { takenAt: '2023-12-09 20:45:00', make: 'Acme' };

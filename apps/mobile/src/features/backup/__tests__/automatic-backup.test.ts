@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { createClient } from '@hearthroll/client';
+import { DAY_MS } from '@hearthroll/contracts';
 import { createMemoryMediaStore } from '@hearthroll/dev/stand-ins/memory-media-store';
 import { AppState } from 'react-native';
 import { fakePlatform } from '../../../__tests__/support/fake-platform';
@@ -15,7 +16,6 @@ jest.mock('@hearthroll/client', () => ({
 
 const SEND_MS = 2000;
 const ENOUGH_MS = 10_000;
-const DAY_MS = 86_400_000;
 
 const pass = (ms = ENOUGH_MS) => jest.advanceTimersByTimeAsync(ms);
 const announce = (subscribe, value) => subscribe.mock.lastCall.at(-1)(value);

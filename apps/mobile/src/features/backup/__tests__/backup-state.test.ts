@@ -1,10 +1,9 @@
+import { DAY_MS } from '@hearthroll/contracts';
 import { fakeBackup } from '../../../__tests__/support/fake-services';
 import { fractionOf, stateOf } from '../backup-state';
 import { reminderTimeOf } from '../notifications';
 import { STATE_LOOKS } from '../state-looks';
 import { summarize } from '../summary';
-
-const DAY_MS = 86_400_000;
 
 function statusWith({ settings, ...change }) {
   const status = fakeBackup({ doneCount: 8, ...change }).status.getState();
