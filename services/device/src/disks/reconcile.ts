@@ -3,7 +3,7 @@ import { SELF_CHECKED, writeNote } from './checksums';
 import { kindOf } from './kinds';
 import { wentOnAlone } from './labels';
 import { soundestFirst } from './mirror';
-import { type Member, type Pair } from './pair';
+import type { Pair } from './pair';
 import { paths } from './paths';
 import {
   type Copy,

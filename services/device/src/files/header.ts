@@ -1,9 +1,10 @@
-import type { FileHandle } from 'node:fs/promises';
+import type { OpenFile } from './chunks';
 
 const MAX_HEADER_BYTES = 1024;
 
 /** Enough of an original's start to hold its age header. */
-export async function readHeader(file: FileHandle): Promise<Buffer> {
-  const { buffer } = await file.read(Buffer.alloc(MAX_HEADER_BYTES), 0, MAX_HEADER_BYTES, 0);
-  return buffer;
+export async function readHeader(file: OpenFile): Promise<Buffer> {
+  const start = Buffer.alloc(MAX_HEADER_BYTES);
+  await file.read(start, 0, start.length, 0);
+  return start;
 }
