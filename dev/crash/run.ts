@@ -7,8 +7,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { DAY_MS, type HomeDevice, type Replacement } from '@hearthroll/contracts';
 import alea from 'alea';
 import { noop } from 'es-toolkit';
-import getPort from 'get-port';
 import { queryOnce } from '../database';
+import { freePort } from '../free-port';
 import { LOOPBACK } from '../loopback';
 import { mintEmulatorToken } from '../stand-ins/emulator-token-verifier';
 import type { startScratchPostgres } from '../testing/scratch-postgres';
@@ -51,7 +51,7 @@ async function settingsIn(
     diskDirs,
     name: 'Crash test',
     host: LOOPBACK,
-    port: await getPort({ host: LOOPBACK }),
+    port: await freePort(),
     tunnelPort: 0,
     scryptLogN: 10,
     forgetfulDisk: powerCuts && { ...powerCuts, notesDir: join(root, 'flushed') },

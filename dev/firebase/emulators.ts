@@ -6,9 +6,9 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { asyncNoop } from 'es-toolkit';
 import { execa } from 'execa';
-import getPort from 'get-port';
 import firebaseJson from '../../firebase.json' with { type: 'json' };
 import { bundleFunctions } from '../../services/functions/bundle';
+import { freePort } from '../free-port';
 import { LOOPBACK } from '../loopback';
 import { REPO_ROOT } from '../stack-info';
 import { DEMO_PROJECT_ID } from '../stand-ins/emulator-token-verifier';
@@ -48,7 +48,6 @@ async function writeFunctions(dir: string): Promise<void> {
 }
 
 async function writeSettings(dir: string, ports?: Ports) {
-  const freePort = () => getPort({ host: LOOPBACK });
   const at = async (port?: number) => ({ host: LOOPBACK, port: port ?? (await freePort()) });
   const project = {
     firestore: { rules: path.join(REPO_ROOT, firebaseJson.firestore.rules) },

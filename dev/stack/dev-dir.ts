@@ -11,6 +11,7 @@ import writeFileAtomic from 'write-file-atomic';
 import firebaseJson from '../../firebase.json' with { type: 'json' };
 import type { Cleanup } from '../cleanup';
 import { dropDatabase, ensureDatabase } from '../database';
+import { freePort } from '../free-port';
 import { LOOPBACK } from '../loopback';
 import { DEV_DIR } from '../stack-info';
 
@@ -61,7 +62,7 @@ function tryLock(file: string, waitMs: number) {
 
 /** A port is bound long after it is chosen, so a lock keeps stacks that start together apart. */
 async function reservePort(wanted: number | undefined, cleanup: Cleanup): Promise<number> {
-  const port = await getPort({ host: LOOPBACK, port: wanted });
+  const port = await getPort({ host: LOOPBACK, port: wanted ?? (await freePort()) });
   const release = await tryLock(path.join(tmpdir(), `hearthroll-port-${port}`), 0);
   if (!release) return reservePort(undefined, cleanup);
   cleanup.add(release);

@@ -18,9 +18,10 @@ import {
 import { pino } from 'pino';
 import { Agent, fetch, type RequestInit } from 'undici';
 import { dropDatabase, ensureDatabase } from '../database';
+import { freePort } from '../free-port';
+import { LOOPBACK } from '../loopback';
 import { mintEmulatorToken, verifyEmulatorToken } from '../stand-ins/emulator-token-verifier';
 
-const HOST = '127.0.0.1';
 const PASSWORD = 'walnut-lantern-orbit-92';
 /** At its real cost, each account would take two seconds to make. */
 const QUICK_SCRYPT_LOG_N = 10;
@@ -44,8 +45,8 @@ export async function startTestDevice(
     stateDir: join(root, 'state'),
     diskDirs,
     name: 'Living room',
-    host: HOST,
-    port: 0,
+    host: LOOPBACK,
+    port: await freePort(),
     tunnelPort: 0,
     verifyToken: verifyEmulatorToken,
     scryptLogN: QUICK_SCRYPT_LOG_N,
@@ -61,7 +62,7 @@ export async function startTestDevice(
 
   /** `path` follows `/api/v1`. */
   const call = (path: string, init?: RequestInit) =>
-    fetch(`https://${HOST}:${port}${API_PREFIX}${path}`, { ...init, dispatcher });
+    fetch(`https://${LOOPBACK}:${port}${API_PREFIX}${path}`, { ...init, dispatcher });
 
   async function halt(): Promise<void> {
     await dispatcher.destroy();
@@ -72,7 +73,7 @@ export async function startTestDevice(
   return {
     id,
     pin: pinOfDeviceId(id),
-    address: { host: HOST, port },
+    address: { host: LOOPBACK, port },
     diskDirs,
     stateDir: options.stateDir,
     databaseUrl: options.databaseUrl,

@@ -8,6 +8,7 @@ import { pino } from 'pino';
 import { Agent, fetch, type RequestInit } from 'undici';
 import { Folder } from '../../services/device/src/disks/folder';
 import { type DeviceKey, loadDeviceKey } from '../../services/device/src/vault/device-key';
+import { freePort } from '../free-port';
 import { LOOPBACK } from '../loopback';
 
 /** The real relay, on loopback. */
@@ -17,7 +18,7 @@ export async function startTestRelay(
 ) {
   const settings = settingsSchema.parse({
     DOMAIN: LOOPBACK,
-    PORT: 0,
+    PORT: await freePort(),
     ...overrides,
     HOST: LOOPBACK,
   });

@@ -3,8 +3,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { attempt, retry } from 'es-toolkit';
 import { execa } from 'execa';
-import getPort from 'get-port';
 import { queryOnce } from '../database';
+import { freePort } from '../free-port';
 import { LOOPBACK } from '../loopback';
 
 /** PostgreSQL refuses to run as root. */
@@ -23,7 +23,7 @@ export async function startScratchPostgres() {
   const run = execa({ ...user, cwd: dir });
   await run`${join(bin, 'initdb')} --no-sync --auth trust --username scratch --pgdata ${dir}`;
 
-  const port = await getPort({ host: LOOPBACK });
+  const port = await freePort();
   const url = `postgres://scratch@${LOOPBACK}:${port}/postgres`;
   const launch = () =>
     run({

@@ -21,7 +21,7 @@ import {
   updatePassword,
 } from 'firebase/auth';
 import { getFunctions } from 'firebase/functions';
-import getPort from 'get-port';
+import { freePort } from '@hearthroll/dev/free-port';
 import { describe, expect, test } from 'vitest';
 import { loadDeviceKey } from '../../device/src/vault/device-key';
 import { signTicket } from '../../device/src/vault/tickets';
@@ -315,6 +315,6 @@ test("deleting the last owner takes the device's record too", async () => {
 test('a service that does not answer, or lacks the function, is told apart', async () => {
   const request = { code: wrongCode(), attemptId: randomUUID() };
   const at = (url) => outcomeOf(newPhone(url).call('redeemCode', request));
-  expect(await at(`http://127.0.0.1:${await getPort()}`)).toBe('SIGN_IN_UNREACHABLE');
+  expect(await at(`http://127.0.0.1:${await freePort()}`)).toBe('SIGN_IN_UNREACHABLE');
   expect(await at(`${functionsEmulatorUrl()}-elsewhere`)).toBe('SIGN_IN_REFUSED');
 });

@@ -56,7 +56,9 @@ test('the built server takes in a photo, shares it, refuses an unsigned token wh
       NODE_ENV: 'development',
     });
     onTestFinished(() => void server.kill('SIGKILL'));
-    expect(JSON.parse(await once(server.stdout, 'data'))).toMatchObject({ deviceId: id });
+    const firstLine = once(server.stdout, 'data').then(JSON.parse);
+    const failure = server.then(({ stderr }) => stderr);
+    expect(await Promise.race([firstLine, failure])).toMatchObject({ deviceId: id });
 
     // This phone's token was verified before the restart, so it is still good at home.
     const photo = await home.api.add(await makeHeic());

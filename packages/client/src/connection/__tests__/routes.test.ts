@@ -2,9 +2,9 @@ import { randomBytes } from 'node:crypto';
 import { join } from 'node:path';
 import { createNodeFiles, createNodeTransport } from '@hearthroll/cli';
 import { DAY_MS, formatAddress, MIB, PHONE_KEY_HEADER } from '@hearthroll/contracts';
+import { freePort } from '@hearthroll/dev/free-port';
 import { startTestDevice } from '@hearthroll/dev/testing/device';
 import { startTestRelay } from '@hearthroll/dev/testing/relay';
-import getPort from 'get-port';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import {
   folderOf,
@@ -27,7 +27,7 @@ const PASSED = { fault: null, isUndone: false };
 let relay, device, owner, trusted, tunnelPort;
 beforeAll(async () => {
   relay = await startTestRelay();
-  tunnelPort = await getPort({ host: relay.address.host });
+  tunnelPort = await freePort();
   device = await startTestDevice({ relayUrl: relay.url, tunnelPort });
   [owner, trusted] = await Promise.all([device.signUp('ada', 'owner'), makeCertificate()]);
 });

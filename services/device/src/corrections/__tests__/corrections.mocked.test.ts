@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_CAPTION_CHARS } from '@hearthroll/contracts';
 import { dropDatabase, ensureDatabase } from '@hearthroll/dev/database';
+import { freePort } from '@hearthroll/dev/free-port';
 import { makeDng, makeJpeg } from '@hearthroll/dev/testing/media-files';
 import { tracesOnDevice } from '@hearthroll/dev/testing/traces';
-import getPort from 'get-port';
 import { expect, test, vi } from 'vitest';
 import { outcomeOf, pathOf, PATIENTLY, sha256, useHome } from '../../__tests__/support';
 import { share, shownBy } from '../../links/__tests__/support';
@@ -26,7 +26,7 @@ async function beforeReading(work) {
   await work().finally(release);
 }
 
-const home = useHome({ linkPort: await getPort({ host: '127.0.0.1' }) });
+const home = useHome({ linkPort: await freePort() });
 
 const LISBON = { lat: 38.7139, lon: -9.1394 };
 const TOKYO = { lat: 35.6895, lon: 139.6917 };

@@ -1,13 +1,13 @@
 import { rm } from 'node:fs/promises';
+import { freePort } from '@hearthroll/dev/free-port';
 import { makeJpeg, makeVideo } from '@hearthroll/dev/testing/media-files';
 import { readZip } from '@hearthroll/dev/testing/zip';
-import getPort from 'get-port';
 import { expect, test } from 'vitest';
 import { outcomeOf, pathOf, sha256, useHome } from '../../__tests__/support';
 import { bytesAt, itemUrl, share } from '../../links/__tests__/support';
 import { expectNoPlace } from '../../media/__tests__/places';
 
-const home = useHome({ linkPort: await getPort({ host: '127.0.0.1' }) });
+const home = useHome({ linkPort: await freePort() });
 const gps = { lat: 38.7, lon: -9.1 };
 const HALF = { x: 0, y: 0, w: 0.5, h: 1 };
 

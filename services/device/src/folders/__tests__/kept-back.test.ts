@@ -1,10 +1,10 @@
+import { freePort } from '@hearthroll/dev/free-port';
 import { makeDng, makeJpeg, makeLivePair } from '@hearthroll/dev/testing/media-files';
-import getPort from 'get-port';
 import { expect, test } from 'vitest';
 import { sha256, useHome } from '../../__tests__/support';
 import { bytesAt, itemUrl, share, shownBy } from '../../links/__tests__/support';
 
-const home = useHome({ linkPort: await getPort({ host: '127.0.0.1' }) });
+const home = useHome({ linkPort: await freePort() });
 
 const SHOT = { width: 64, height: 48, make: 'Canon', model: 'R6', takenAt: '2024-05-04 10:11:12' };
 const gps = { lat: 38.7, lon: -9.1 };

@@ -2,9 +2,9 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { readFile, rm, stat, truncate } from 'node:fs/promises';
 import { join } from 'node:path';
 import { DISK_CHECK_DAYS } from '@hearthroll/contracts';
+import { freePort } from '@hearthroll/dev/free-port';
 import { makeJpeg } from '@hearthroll/dev/testing/media-files';
 import { pickBy, range } from 'es-toolkit';
-import getPort from 'get-port';
 import { afterEach, expect, onTestFinished, test } from 'vitest';
 import { WebSocket } from 'ws';
 import { BLOCK, filesUnder, flipByte, outcomeOf, pathOf } from '../../__tests__/support';
@@ -15,7 +15,7 @@ const MONTH_MS = DISK_CHECK_DAYS * 86_400_000;
 
 let aheadMs = 0;
 const rig = useDisks({
-  linkPort: await getPort({ host: '127.0.0.1' }),
+  linkPort: await freePort(),
   now: () => Date.now() + aheadMs,
 });
 const { disks, home, until, health, store, contentsOf, untilAlike, untilWhole } = rig;

@@ -10,12 +10,12 @@ import {
   MAX_ZIPS_PER_LINK,
 } from '@hearthroll/contracts';
 import { dropDatabase, ensureDatabase, queryOnce } from '@hearthroll/dev/database';
+import { freePort } from '@hearthroll/dev/free-port';
 import { makeJpeg } from '@hearthroll/dev/testing/media-files';
 import { tracesOnDevice } from '@hearthroll/dev/testing/traces';
 import { readZip } from '@hearthroll/dev/testing/zip';
 import contentDisposition from 'content-disposition';
 import { range } from 'es-toolkit';
-import getPort from 'get-port';
 import sharp from 'sharp';
 import { afterEach, beforeAll, describe, expect, it } from 'vitest';
 import { outcomeOf, sha256, useHome } from '../../__tests__/support';
@@ -25,7 +25,7 @@ import { bytesAt, itemUrl, share, shownBy } from './support';
 const EXPIRED = '410 LINK_EXPIRED';
 let fixedNowMs;
 const home = useHome({
-  linkPort: await getPort({ host: '127.0.0.1' }),
+  linkPort: await freePort(),
   now: () => fixedNowMs ?? Date.now(),
 });
 afterEach(() => void (fixedNowMs = undefined));

@@ -3,20 +3,20 @@ import { get } from 'node:https';
 import { once } from 'node:events';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
+import { freePort } from '@hearthroll/dev/free-port';
 import { makeJpeg } from '@hearthroll/dev/testing/media-files';
 import { startTestRelay } from '@hearthroll/dev/testing/relay';
 import { readZip } from '@hearthroll/dev/testing/zip';
 import { browserName } from '@hearthroll/relay/wire';
 import { execa } from 'execa';
-import getPort from 'get-port';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { sha256, useHome } from '../../__tests__/support';
 import { itemUrl, share, shownBy } from './support';
 
 const host = '127.0.0.1';
 const relay = await startTestRelay({ DOMAIN: 'localhost' });
-const tunnelPort = await getPort({ host });
-const home = useHome({ relayUrl: relay.url, tunnelPort, linkPort: await getPort({ host }) });
+const tunnelPort = await freePort();
+const home = useHome({ relayUrl: relay.url, tunnelPort, linkPort: await freePort() });
 afterAll(() => relay.stop());
 
 let photo, link;

@@ -1,13 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { readFile, rm } from 'node:fs/promises';
+import { freePort } from '@hearthroll/dev/free-port';
 import { makeJpeg, makeVideo } from '@hearthroll/dev/testing/media-files';
-import getPort from 'get-port';
 import { expect, it } from 'vitest';
 import { filesUnder, outcomeOf, pathOf, useHome } from '../../__tests__/support';
 import { bytesAt, itemUrl, share } from '../../links/__tests__/support';
 import { film, inspect } from './support';
 
-const home = useHome({ linkPort: await getPort({ host: '127.0.0.1' }) });
+const home = useHome({ linkPort: await freePort() });
 
 const copiesOn = async (disk) =>
   (await filesUnder(home.pathOn(disk, 'derived'))).filter((path) => path.endsWith('.playback'));

@@ -5,14 +5,14 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { API_PREFIX } from '@hearthroll/contracts';
+import { freePort } from '@hearthroll/dev/free-port';
 import { startTestRelay } from '@hearthroll/dev/testing/relay';
 import { execa } from 'execa';
-import getPort from 'get-port';
 import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 import { PATIENTLY, useHome } from '../../__tests__/support';
 
 const host = '127.0.0.1';
-const freeAddress = async () => `${host}:${await getPort({ host })}`;
+const freeAddress = async () => `${host}:${await freePort()}`;
 const [authority, management, dns] = [
   await freeAddress(),
   await freeAddress(),

@@ -9,9 +9,9 @@ import {
   ROUTE_TRIAL_MS,
   tunnelStatement,
 } from '@hearthroll/contracts';
+import { freePort } from '@hearthroll/dev/free-port';
 import { mintEmulatorToken } from '@hearthroll/dev/stand-ins/emulator-token-verifier';
 import { startTestRelay, throughRelay } from '@hearthroll/dev/testing/relay';
-import getPort from 'get-port';
 import sharp from 'sharp';
 import { afterAll, afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { WebSocket } from 'ws';
@@ -19,7 +19,7 @@ import { apiFor, outcomeOf, pathOf, useHome } from '../../__tests__/support';
 
 const host = '127.0.0.1';
 const relay = await startTestRelay();
-const tunnelPort = await getPort({ host });
+const tunnelPort = await freePort();
 
 /** Stands before the relay, and records all that goes into it and comes out. */
 const recording = [];

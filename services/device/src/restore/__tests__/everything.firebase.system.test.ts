@@ -1,12 +1,12 @@
 import { createNodeTransport } from '@hearthroll/cli';
 import { formatAddress, meetNewDevice } from '@hearthroll/client';
 import { functionsEmulatorUrl } from '@hearthroll/dev/firebase/emulators';
+import { freePort } from '@hearthroll/dev/free-port';
 import { pictureOf, standInModels } from '@hearthroll/dev/stand-ins/models';
 import { openFeedPhone, pairFriends } from '@hearthroll/dev/testing/feed';
 import { makeJpeg } from '@hearthroll/dev/testing/media-files';
 import { startNewTestDevice } from '@hearthroll/dev/testing/new-device';
 import { uniq } from 'es-toolkit';
-import getPort from 'get-port';
 import { expect, onTestFinished, test } from 'vitest';
 import { apiFor, pathOf, sha256, useHome } from '../../__tests__/support';
 import { CATALOGUED_TABLES } from '../../catalog/tables';
@@ -15,7 +15,7 @@ import { sightOf } from '../../vision/__tests__/support';
 import { rowsIn, useUnluckyHome } from './support';
 
 const functionsUrl = functionsEmulatorUrl();
-const linkPort = await getPort({ host: '127.0.0.1' });
+const linkPort = await freePort();
 const options = { functionsUrl, linkPort, createModels: standInModels };
 const home = useUnluckyHome(options);
 const nextDoor = useHome({ functionsUrl });

@@ -1,13 +1,13 @@
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { freePort } from '@hearthroll/dev/free-port';
 import { makeJpeg } from '@hearthroll/dev/testing/media-files';
-import getPort from 'get-port';
 import { expect, test } from 'vitest';
 import { bytesAt, itemUrl, share, shownBy } from '../../links/__tests__/support';
 import { expectNoPlace } from '../../media/__tests__/places';
 import { useUnluckyHome } from './support';
 
-const home = useUnluckyHome({ linkPort: await getPort({ host: '127.0.0.1' }) });
+const home = useUnluckyHome({ linkPort: await freePort() });
 
 const add = async () => home.api.add(await makeJpeg({ gps: { lat: 38.7, lon: -9.1 } }));
 const reread = ({ id }) => home.api.get(`/assets/${id}`);
