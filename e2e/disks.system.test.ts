@@ -69,8 +69,13 @@ test('the owner replaces a failed disk, and their phone sends again what both ha
   await phone.signIn();
   await expect.poll(() => stored(phone)).toMatchObject([{ pictureState: 'ready' }]);
   const before = await stored(phone);
+  const member = await newPhone({ account: await rig.newAccount('member') });
+  await member.signIn();
 
   rig.disks.set({ conditions: ['sound', 'unplugged'] });
+  await see(member, 'Disk 2 is not working');
+  await see(member, 'keep the photos on your phone');
+  await member.kill();
   await see(phone, 'Disk 2 is not working');
   await phone.press('See the disks');
   await see(phone, 'The device cannot find this disk');
