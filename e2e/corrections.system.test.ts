@@ -1,5 +1,6 @@
 import { makeJpeg } from '@hearthroll/dev/testing/media-files';
 import { assetsOf, viewing } from './editing-screen';
+import { setPhoneLanguages } from './screens/in-page';
 import { expect, test, type Phone } from './support';
 import { tileOf, viewerOf } from './viewer-screen';
 
@@ -83,6 +84,21 @@ test('one photo gets a caption, a date and a town, and loses and regains its loc
   await page.getByRole('searchbox').fill('grandma');
   await page.keyboard.press('Enter');
   await page.getByTestId('asset-grid').getByRole('button', { name: 'tram.jpg' }).waitFor();
+});
+
+test('in Chinese, Info and the town picker name countries in Chinese', async ({ phone }) => {
+  const content = await photo('2024-06-13 10:00:07', LISBON);
+  const { info, button } = await viewing(phone, { fileName: 'tram.jpg', content });
+  await button('Info').click();
+  await info.getByText('Lisbon, Portugal').waitFor();
+
+  await phone.page.evaluate(setPhoneLanguages, ['zh-CN']);
+  await says(phone, 'Lisbon, 葡萄牙');
+  await phone.press('更改位置');
+  await field(phone, '城镇').fill('Windsor 英国');
+  await choose(phone, /^Windsor.*英国/);
+  await says(phone, 'England, 英国');
+  expect(phone.requests.filter(({ path }) => path.includes('/countries'))).toHaveLength(1);
 });
 
 test('a selection is shifted, placed and captioned, and each can be undone', async ({ phone }) => {

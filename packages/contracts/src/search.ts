@@ -71,6 +71,10 @@ export const placePageSchema = z.object({
 });
 export type PlacePage = z.infer<typeof placePageSchema>;
 
+export const countryQuerySchema = z.object({ lang });
+/** Each country's name, by the English one that ends a `placeName` or is a town's `country`. */
+export const countryNamesSchema = z.object({ names: z.record(z.string(), z.string()) });
+
 export const townQuerySchema = z.object({ q: searchTextSchema });
 
 /** A town of the bundled list. */

@@ -14,6 +14,8 @@ interface SavedQuery<Answer> {
   queryKey: QueryKey;
   queryFn: () => Promise<Answer>;
   enabled?: boolean;
+  /** For an answer that no change of the library alters, which is asked for once a launch. */
+  staleTime?: 'static';
 }
 
 /** An answer that has not changed stays the same object, and so is not written again. */

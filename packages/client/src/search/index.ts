@@ -1,8 +1,10 @@
 import {
   assetPageSchema,
+  countryNamesSchema,
   type DeviceTask,
   placePageSchema,
   type PlaceQuery,
+  type SearchLanguage,
   type SearchQuery,
   suggestionListSchema,
   type SuggestionQuery,
@@ -33,6 +35,7 @@ export function librarySearch(session: Pick<Session, 'call'>) {
     places: (query: Partial<PlaceQuery>) => read(placePageSchema, '/places', query),
     /** Any town of the bundled list, whether or not a photo was taken there. */
     towns: async (q: string) => (await read(townListSchema, '/towns', { q })).towns,
+    countries: (lang: SearchLanguage) => read(countryNamesSchema, '/countries', { lang }),
     countUnindexed: async () => countUnindexed((await read(taskListSchema, '/tasks')).tasks),
   };
 }

@@ -1,4 +1,5 @@
 /** The bundled list of towns and the borders between countries. Only a worker loads this. */
+import { type SearchLanguage, searchLanguageSchema } from '@hearthroll/contracts';
 import { featuresContaining } from '@rapideditor/country-coder';
 import { clamp, compact, maxBy, memoize, minBy, once, orderBy, uniq } from 'es-toolkit';
 import { plainText } from '../search/words';
@@ -59,6 +60,12 @@ export function placeAt(point: Point): Place | null {
   return { countryCode, town, nearby };
 }
 
+/** By their English names. */
+export const countryNames = (language: SearchLanguage) =>
+  Object.fromEntries(
+    Object.keys(PACKED).map((code) => [countryName(code), countryName(code, language)]),
+  );
+
 /** Each town's names as `|lisbon|lisboa|`, in which a whole name or its start is one look. */
 const namedTowns = once(() =>
   Object.keys(PACKED)
@@ -67,7 +74,8 @@ const namedTowns = once(() =>
 );
 
 function liesIn({ region, countryCode }: ListedTown, words: string[]): boolean {
-  const area = ` ${plainText(`${region ?? ''} ${countryName(countryCode)} ${countryCode}`)}`;
+  const country = searchLanguageSchema.options.map((each) => countryName(countryCode, each));
+  const area = ` ${plainText(`${region ?? ''} ${country.join(' ')} ${countryCode}`)}`;
   return words.every((word) => area.includes(` ${word}`));
 }
 

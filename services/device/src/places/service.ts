@@ -1,5 +1,5 @@
 import { createRequire } from 'node:module';
-import type { Town } from '@hearthroll/contracts';
+import type { SearchLanguage, Town } from '@hearthroll/contracts';
 import zoneAt from '@photostructure/tz-lookup';
 import { pick, uniqBy } from 'es-toolkit';
 import { createSoleWorker } from '../sole-worker';
@@ -56,6 +56,8 @@ export function createPlaces() {
         timeZone: zoneAt(town.lat, town.lon),
       }));
     },
+
+    countryNames: (language: SearchLanguage) => run('countryNames', language),
 
     close: pool.close,
   };

@@ -1,5 +1,7 @@
 import {
   assetPageSchema,
+  countryNamesSchema,
+  countryQuerySchema,
   placePageSchema,
   placeQuerySchema,
   searchQuerySchema,
@@ -59,5 +61,17 @@ export function searchRoutes(api: Api, search: SearchService, places: Places): v
       },
     },
     async ({ query }) => ({ towns: await places.findTowns(query.q) }),
+  );
+
+  api.get(
+    '/countries',
+    {
+      schema: {
+        summary: "Each country's name in a language, by its English one",
+        querystring: countryQuerySchema,
+        response: { 200: countryNamesSchema },
+      },
+    },
+    async ({ query }) => ({ names: await places.countryNames(query.lang) }),
   );
 }

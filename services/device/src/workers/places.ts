@@ -2,6 +2,6 @@
 import { placeAt } from '../places/gazetteer';
 import type { Point } from '../places/place';
 
-export { townsNamed } from '../places/gazetteer';
+export { countryNames, townsNamed } from '../places/gazetteer';
 
 export const placesAt = (points: Point[]) => points.map(placeAt);

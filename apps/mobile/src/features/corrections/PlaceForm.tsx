@@ -20,6 +20,7 @@ import {
 } from '../../components';
 import { useAccountServices } from '../../services';
 import { PlaceMap } from '../map/PlaceMap';
+import { usePlaceNames } from '../map/use-place-names';
 import { describePlace, describeShortfall, sharedBy } from './describe';
 import { Subject } from './Subject';
 import { areaOf, TownSearch } from './TownSearch';
@@ -28,11 +29,13 @@ import { useSaving } from './use-saving';
 export function PlaceForm({ assets }: { assets: Asset[] }) {
   const { t } = useTranslation();
   const places = placeCorrections(useAccountServices().session);
+  const translate = usePlaceNames();
   const [town, setTown] = useState<Town>();
   const [clearsFiles, setClearsFiles] = useState(true);
   const { save, isSaving, question, goBack } = useSaving(town !== undefined);
   const removable = assets.filter((asset) => asset.lat !== null || !isWithoutLocation(asset));
   const corrected = assets.filter(({ uncorrected }) => uncorrected.place !== undefined);
+  const current = sharedBy(assets, describePlace);
   const original = sharedBy(corrected, ({ uncorrected: { place } }) =>
     place ? (place.placeName ?? t('corrections.place.unnamed')) : t('corrections.place.none'),
   );
@@ -69,7 +72,7 @@ export function PlaceForm({ assets }: { assets: Asset[] }) {
     >
       <Subject
         assets={assets}
-        detail={sharedBy(assets, describePlace) ?? t('corrections.place.several')}
+        detail={current ? translate(current) : t('corrections.place.several')}
       />
       {isSaving && <Working />}
       {town ? (
@@ -109,7 +112,7 @@ export function PlaceForm({ assets }: { assets: Asset[] }) {
               <Row
                 icon={Undo2}
                 title={t('corrections.place.restore', { count: corrected.length })}
-                subtitle={original}
+                subtitle={original && translate(original)}
                 trailing={false}
                 disabled={isSaving}
                 onPress={() => send('restored', corrected, places.restore)}
@@ -125,13 +128,14 @@ export function PlaceForm({ assets }: { assets: Asset[] }) {
 
 function ChosenTown({ town, onClear }: { town: Town; onClear: () => void }) {
   const { t } = useTranslation();
+  const translate = usePlaceNames();
   return (
     <>
       <Section>
         <Row
           icon={MapPin}
           title={town.name}
-          subtitle={areaOf(town)}
+          subtitle={translate(areaOf(town))}
           trailing={
             <IconButton
               icon={X}

@@ -7,6 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, NotLoaded, Row, Section, TextField } from '../../components';
 import { useAccountServices } from '../../services';
+import { usePlaceNames } from '../map/use-place-names';
 
 export const areaOf = ({ region, country }: Town) => uniq(compact([region, country])).join(', ');
 
@@ -46,6 +47,7 @@ export function TownSearch({ hint, autoFocus, onChoose, children }: TownSearchPr
 function Towns({ name, onChoose }: Pick<TownSearchProps, 'onChoose'> & { name: string }) {
   const { t } = useTranslation();
   const { session } = useAccountServices();
+  const translate = usePlaceNames();
   const towns = useQuery({
     queryKey: ['towns', name],
     queryFn: () => librarySearch(session).towns(name),
@@ -64,7 +66,7 @@ function Towns({ name, onChoose }: Pick<TownSearchProps, 'onChoose'> & { name: s
           key={town.id}
           icon={MapPin}
           title={town.name}
-          subtitle={areaOf(town)}
+          subtitle={translate(areaOf(town))}
           onPress={() => onChoose(town)}
         />
       ))}

@@ -3,15 +3,13 @@ import type { PlaceQuery, Search } from '@hearthroll/contracts';
 import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import type { Language } from '../../i18n';
+import { useShownLanguage } from '../../i18n/use-shown-language';
 import { FOLLOWS_LIBRARY, useAccountServices } from '../../services';
 import { today } from '../../utils/today';
 import { usePagedAssets } from '../grid';
 
 const useLibrarySearch = () => librarySearch(useAccountServices().session);
-const useLanguage = () => useTranslation().i18n.resolvedLanguage as Language;
 
 export function useResults(search: Search, options: { enabled: boolean }) {
   const { assets } = useLibrarySearch();
@@ -24,7 +22,7 @@ export function useResults(search: Search, options: { enabled: boolean }) {
 
 export function useSuggestions(search: Search, { enabled = true } = {}) {
   const { suggestions } = useLibrarySearch();
-  const lang = useLanguage();
+  const lang = useShownLanguage();
   return useQuery({
     queryKey: ['search', 'suggestions', search, lang] as const,
     queryFn: () => suggestions({ ...search, today: today(), lang }),
@@ -38,7 +36,7 @@ export function useSuggestions(search: Search, { enabled = true } = {}) {
 
 export function usePlaces(query: Partial<PlaceQuery>) {
   const { places } = useLibrarySearch();
-  const lang = useLanguage();
+  const lang = useShownLanguage();
   return useInfiniteQuery({
     queryKey: ['search', 'places', query, lang],
     queryFn: ({ pageParam }) => places({ ...query, lang, cursor: pageParam }),

@@ -17,6 +17,7 @@ import { makeStyles } from '../../theme';
 import { useAssetActions } from '../actions/use-asset-actions';
 import { useCorrections } from '../corrections/use-corrections';
 import { PlaceMap } from '../map/PlaceMap';
+import { usePlaceNames } from '../map/use-place-names';
 import { factsOf, type Fact } from './facts';
 import { pullDirection } from './geometry';
 import type { Stage } from './stage';
@@ -38,6 +39,9 @@ export function InfoPanel({ stage, item, height, isOpen, onOpenChange }: InfoPan
   const { info } = stage;
   const faulted = item?.local?.fault ? item.local : null;
   const isOwn = item?.asset?.accountId === session.account.id;
+  const translate = usePlaceNames();
+  const stored = item?.asset ?? null;
+  const asset = stored?.placeName ? { ...stored, placeName: translate(stored.placeName) } : stored;
 
   const rise = useAnimatedStyle(() => ({
     display: info.get() > 0 ? 'flex' : 'none',
@@ -79,8 +83,8 @@ export function InfoPanel({ stage, item, height, isOpen, onOpenChange }: InfoPan
         contentContainerStyle={[styles.facts, { paddingBottom: bottom + spacing.gutter }]}
       >
         {item &&
-          factsOf(item, isOwn).map((fact, position) => (
-            <FactRow key={position} {...fact} asset={item.asset} isOwn={isOwn} />
+          factsOf({ ...item, asset }, isOwn).map((fact, position) => (
+            <FactRow key={position} {...fact} asset={asset} isOwn={isOwn} />
           ))}
         {faulted && (
           <Button

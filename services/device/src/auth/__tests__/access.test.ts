@@ -19,7 +19,7 @@ const PERSONAL =
 /** Any other route that needs a phone key must refuse a member, so a new one starts as the owner's. */
 const FOR_MEMBERS_TOO = [
   ...['device', 'diagnostics', 'disks', 'openapi.json', 'relatives'].map((name) => `GET /${name}`),
-  ...['GET /route', 'GET /towns', 'GET /update', 'GET /vision'],
+  ...['GET /countries', 'GET /route', 'GET /towns', 'GET /update', 'GET /vision'],
   ...['POST /update/check', 'PUT /vision/faces'],
 ];
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { placeAt, townsNamed } from '../gazetteer';
+import { countryNames, placeAt, townsNamed } from '../gazetteer';
 import { placeName } from '../place';
 
 test.each([
@@ -29,8 +29,16 @@ test.each([
   ['paris', 'Paris', 'FR'],
   ['paris, texas', 'Paris', 'US'],
   ['windsor united k', 'Windsor', 'GB'],
+  ['windsor 英国', 'Windsor', 'GB'],
+  ['paris 美國', 'Paris', 'US'],
 ])('"%s" finds %s in %s first', (typed, name, countryCode) => {
   expect(townsNamed(typed)[0]).toMatchObject({ name, countryCode });
+});
+
+test('a country is translated by the last part of a place’s name', () => {
+  const names = countryNames('zh-Hant');
+  expect(names).toMatchObject({ 'United States': '美國', 'Hong Kong': '香港' });
+  expect(Object.keys(names).filter((name) => name.includes(', '))).toEqual([]);
 });
 
 test('punctuation finds no town', () => {
