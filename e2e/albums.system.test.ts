@@ -1,6 +1,8 @@
 import { createAlbums } from '@hearthroll/client';
 import { makeJpeg, makeVideo } from '@hearthroll/dev/testing/media-files';
+import { keysIn } from './phone-stores';
 import { expect, test } from './support';
+import { pictureWidth } from './viewer-screen';
 
 const PATIENTLY = { timeout: 60_000 };
 
@@ -11,6 +13,10 @@ const openTab = ({ page }, name) => page.getByRole('tab', { name }).click();
 const sees = ({ page }, text) => page.getByText(text).filter({ visible: true }).first().waitFor();
 const answer = ({ page }, question, name) =>
   page.getByRole('dialog', { name: question }).getByRole('button', { name, exact: true }).click();
+const savedPages = async (phone) =>
+  (await keysIn(phone, 'storage')).filter((key) =>
+    key.includes(`accounts/${phone.account.id}/pages/album/`),
+  );
 
 async function signInWith(phone, files) {
   await phone.roll.add(Object.entries(files).map(([fileName, content]) => ({ fileName, content })));
@@ -24,7 +30,9 @@ async function signInWith(phone, files) {
 }
 const photoOn = (day) => makeJpeg({ takenAt: `2024-06-${day} 10:00:00` });
 
-test('an album is made, filled in three ways, renamed and deleted', async ({ phone }) => {
+test('an album is made, filled in three ways, browsed offline, renamed and deleted', async ({
+  phone,
+}) => {
   const { page, press } = phone;
   const [c, b, a] = await signInWith(phone, {
     'a.jpg': await photoOn(11),
@@ -75,6 +83,19 @@ test('an album is made, filled in three ways, renamed and deleted', async ({ pho
   await press('Back');
   await sees(phone, '3 items');
 
+  await expect.poll(() => tiles(phone).count(), PATIENTLY).toBe(3);
+  await expect.poll(() => savedPages(phone), PATIENTLY).toHaveLength(1);
+  await phone.setNetwork('none');
+  await phone.launch();
+  await openTab(phone, 'Albums');
+  await press('Lake <b>, 3 items');
+  await expect.poll(() => tiles(phone).count(), PATIENTLY).toBe(3);
+  await expect.poll(() => pictureWidth(tiles(phone).first()), PATIENTLY).toBeGreaterThan(0);
+  const unreachable = page.getByTestId('asset-grid').getByText('Device unreachable');
+  await unreachable.waitFor();
+  await phone.setNetwork('wifi');
+  await unreachable.waitFor({ state: 'hidden' });
+
   await press('Album options');
   await press('Rename album');
   await page.getByLabel('Title').fill('Summer');
@@ -94,6 +115,7 @@ test('an album is made, filled in three ways, renamed and deleted', async ({ pho
   await answer(phone, 'Delete “Summer”?', 'Delete album');
   await sees(phone, 'Create your first album');
   expect((await phone.account.media.listAssets()).assets).toHaveLength(3);
+  await expect.poll(() => savedPages(phone), PATIENTLY).toEqual([]);
 });
 
 test('two people fill a family album, and one leaves with their photo', async ({ newPhone }) => {
@@ -135,9 +157,11 @@ test('two people fill a family album, and one leaves with their photo', async ({
   await ben.page.waitForFunction(() => document.querySelector('video')?.currentTime > 0);
   await ben.press('Back');
 
+  expect(await savedPages(ben)).toHaveLength(1);
   await ben.press('Album options');
   await ben.press('Leave album');
   await answer(ben, 'Leave “Birthday”?', 'Leave album');
   await sees(ben, 'Create your first album');
+  await expect.poll(() => savedPages(ben), PATIENTLY).toEqual([]);
   await expect.poll(() => tiles(anna).count(), PATIENTLY).toBe(2);
 });

@@ -2,6 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { MIB } from '@hearthroll/contracts';
 import { makeDng, makeJpeg } from '@hearthroll/dev/testing/media-files';
 import { expect, test } from './support';
+import { pictureWidth } from './viewer-screen';
 
 const PATIENTLY = { timeout: 60_000 };
 const SHOT = { make: 'Canon', model: 'EOS R6', takenAt: '2024-05-04 10:11:12' };
@@ -62,6 +63,8 @@ test('a camera import outlives the app, and an earlier version is viewed and res
   await page.getByLabel('2 versions').waitFor();
   await press('Stop');
   await press('Stop import');
+  const rawTile = page.getByTestId('asset-grid').getByRole('button', { name: 'IMG_0001.DNG' });
+  await expect.poll(() => pictureWidth(rawTile), PATIENTLY).toBeGreaterThan(0);
 
   await page.getByRole('button', { name: 'IMG_0007.JPG' }).click();
   await press('More');
@@ -80,4 +83,10 @@ test('a camera import outlives the app, and an earlier version is viewed and res
     { contentHash: sha256(straight), parts: [{ contentHash: sha256(retouched) }] },
     { kind: 'raw' },
   ]);
+
+  await phone.setNetwork('none');
+  await phone.launch();
+  await page.getByRole('tab', { name: 'Albums' }).click();
+  await press('Canon, 2 items');
+  await expect.poll(() => pictureWidth(rawTile), PATIENTLY).toBeGreaterThan(0);
 });

@@ -29,6 +29,8 @@ export const LARGE_PICTURE_PIXELS = 25_000_000;
 export const MAX_JSON_BODY_BYTES = 256 * KIB;
 export const DEFAULT_PAGE_SIZE = 200;
 export const MAX_PAGE_SIZE = 1000;
+/** Of how many albums and folders a phone keeps the first page. */
+export const MAX_SAVED_PAGES = 30;
 /** The most ids or hashes that one request may name. */
 export const MAX_BATCH_SIZE = 1000;
 

@@ -45,7 +45,9 @@ function OpenAlbum({ album }: { album: AlbumSummary }) {
   const pickAssets = usePickAssets();
   const [isLinkOpen, setLinkOpen] = useState(false);
   const { id, members } = album;
-  const paged = usePagedAssets(['album', id], (cursor) => albums.listAssets(id, cursor));
+  const paged = usePagedAssets(['album', id], (cursor) => albums.listAssets(id, cursor), {
+    savedAs: `album/${id}`,
+  });
   const selectionHeader = useSelectionHeader(paged.selection);
   const isMaker = album.accountId === account.id;
 

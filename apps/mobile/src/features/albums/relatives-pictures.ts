@@ -6,6 +6,7 @@ import { createAlbums } from '@hearthroll/client';
 import type { AlbumSummary } from '@hearthroll/contracts';
 import { isEqual, noop } from 'es-toolkit';
 import type { AccountServices } from '../../services/account-services';
+import { keepOnlyPages } from '../../services/saved-pages';
 
 type Services = Pick<AccountServices, 'session' | 'pictures' | 'storage'>;
 
@@ -33,12 +34,17 @@ async function clearWithdrawn(services: Services, albums: AlbumSummary[]): Promi
   if (isEqual(shares, before)) return;
   const hasShrunk = ({ albumId, ownerId, count }: Share) =>
     !shares.some((now) => now.albumId === albumId && now.ownerId === ownerId && now.count >= count);
-  await pictures.forget(before.filter(hasShrunk).map(({ ownerId }) => ownerId));
+  const shrunk = before.filter(hasShrunk);
+  await pictures.forget(shrunk.map(({ ownerId }) => ownerId));
+  // A saved page holds each photo's name and blur.
+  const whole = albums.filter(({ id }) => !shrunk.some(({ albumId }) => albumId === id));
+  await keepOnlyPages(storage, 'album', whole);
   await storage.setMany({ [SHARES_KEY]: JSON.stringify(shares) });
 }
 
 export async function listAlbums(services: Services): Promise<AlbumSummary[]> {
   const albums = await createAlbums(services.session).list();
+  keepOnlyPages(services.storage, 'album', albums).catch(noop);
   clearWithdrawn(services, albums).catch(noop);
   return albums;
 }

@@ -51,7 +51,9 @@ function OpenFolder({ folder }: { folder: CameraFolder }) {
   const folders = useFolders();
   const { importFiles, isPicking } = useImportFiles();
   const { id, name, keepVersions, assetCount } = folder;
-  const paged = usePagedAssets(['folder', id], (cursor) => folders.listAssets(id, cursor));
+  const paged = usePagedAssets(['folder', id], (cursor) => folders.listAssets(id, cursor), {
+    savedAs: `folder/${id}`,
+  });
   const selectionHeader = useSelectionHeader(paged.selection);
 
   const settings = {

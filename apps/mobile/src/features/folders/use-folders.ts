@@ -1,15 +1,23 @@
 import { createFolders } from '@hearthroll/client';
 import { folderListSchema } from '@hearthroll/contracts';
+import { noop } from 'es-toolkit';
 import { useAccountServices } from '../../services';
+import { keepOnlyPages } from '../../services/saved-pages';
 import { useSavedQuery } from '../../services/use-saved-query';
 
 export const useFolders = () => createFolders(useAccountServices().session);
 
 export function useFolderList() {
+  const { storage } = useAccountServices();
+  const { list } = useFolders();
   return useSavedQuery({
     name: 'folders',
     schema: folderListSchema.shape.folders,
     queryKey: ['folders'],
-    queryFn: useFolders().list,
+    async queryFn() {
+      const folders = await list();
+      keepOnlyPages(storage, 'folder', folders).catch(noop);
+      return folders;
+    },
   });
 }

@@ -3,10 +3,18 @@ import { useInfiniteQuery, type InfiniteData, type QueryKey } from '@tanstack/re
 import { uniqBy } from 'es-toolkit';
 import { useCallback, useMemo } from 'react';
 import { FOLLOWS_LIBRARY } from '../../services';
+import type { PageName } from '../../services/saved-pages';
 import { createSelection } from '../library/selection';
 import { useAssetList } from './use-asset-list';
+import { useSavedPage } from './use-saved-page';
 
 export type PagedAssets = ReturnType<typeof usePagedAssets>;
+
+interface Options {
+  enabled?: boolean;
+  /** Keeps the first page on this phone, to be shown with the device out of reach. */
+  savedAs?: PageName;
+}
 
 const NONE: Asset[] = [];
 
@@ -20,7 +28,7 @@ const assetsOf = ({ pages }: InfiniteData<AssetPage>) =>
 export function usePagedAssets(
   queryKey: QueryKey,
   fetchPage: (cursor: string | undefined) => Promise<AssetPage>,
-  { enabled = true } = {},
+  { enabled = true, savedAs }: Options = {},
 ) {
   const query = useInfiniteQuery({
     queryKey,
@@ -32,7 +40,8 @@ export function usePagedAssets(
     meta: FOLLOWS_LIBRARY,
     enabled,
   });
-  const { data: assets = NONE, fetchNextPage } = query;
+  const assets = useSavedPage(savedAs, query) ?? NONE;
+  const { fetchNextPage } = query;
   const canLoadMore = query.hasNextPage && !query.isFetching && !query.isError;
   const loadMore = useCallback(() => {
     if (canLoadMore) void fetchNextPage({ cancelRefetch: false });
