@@ -94,7 +94,8 @@ export function AssetGrid(props: AssetGridProps) {
       void (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch());
     },
   };
-  const trouble = (isOffline || error) && describeTrouble(error, words, isOffline);
+  const offline = assets.length > 0 ? t('library.offline') : undefined;
+  const trouble = (isOffline || error) && describeTrouble(error, { offline, ...words }, isOffline);
   const notice = trouble && <Notice tone="warning" {...trouble} action={tryAgain} />;
 
   return (
