@@ -170,7 +170,8 @@ test('a post to two friends shows once, and each has their own conversation', as
 
 test('a document that was forged or moved is skipped, and the longest texts fit', async () => {
   const post = await sees(ben, 'At the seaside');
-  const { box } = await ben.store.read(feedPaths.post(withBen, post.id));
+  // Not by a phone's read: the emulator can garble a stream that a write reaches as a read ends.
+  const box = (await adminStore().doc(feedPaths.post(withBen, post.id)).get()).get('box');
   const plant = (path, fields) =>
     adminStore()
       .doc(path)
