@@ -31,9 +31,16 @@ export interface AccountServices {
 const storageOf = (platform: Platform, accountId: string) =>
   scopedStorage(platform.storage, `accounts/${accountId}/`);
 
+/** An answer that arrives after the sign-out must not be saved behind the erasure. */
+const erased = new WeakSet<Platform['storage']>();
+
 export function openAccount(platform: Platform, session: Session): AccountServices {
   const { media, account } = session;
-  const storage = storageOf(platform, account.id);
+  const own = storageOf(platform, account.id);
+  const storage: Platform['storage'] = {
+    ...own,
+    setMany: (entries) => (erased.has(storage) ? Promise.resolve() : own.setMany(entries)),
+  };
   const backup = createBackupEngine({
     media,
     files: platform.files,
@@ -79,7 +86,7 @@ async function erase(platform: Platform, accountId: string): Promise<void> {
 /** Stops all the account's work, and then removes what it kept on this phone. */
 export async function closeAccount(
   platform: Platform,
-  { session, backup, imports, feed, library, pictures }: AccountServices,
+  { session, backup, imports, feed, library, pictures, storage }: AccountServices,
 ): Promise<void> {
   await Promise.allSettled([
     platform.storage.setMany({ [LEAVING_KEY]: session.account.id }),
@@ -89,6 +96,7 @@ export async function closeAccount(
     library.close(),
     pictures.clear(),
   ]);
+  erased.add(storage);
   await erase(platform, session.account.id);
 }
 

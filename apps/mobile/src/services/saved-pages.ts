@@ -40,3 +40,13 @@ export const keepOnlyPages = (storage: KeyValueStore, kind: Kind, kept: { id: st
     await storage.removeMany(gone.map(keyOf));
     await storage.setMany({ [NAMES_KEY]: JSON.stringify(difference(names, gone)) });
   });
+
+export const dropFromPages = (storage: KeyValueStore, deleted: { id: string }[]) =>
+  inTurn(async () => {
+    const ids = new Set(deleted.map(({ id }) => id));
+    for (const key of (await readNames(storage)).map(keyOf)) {
+      const page = (await readList(storage, key)) as { id: string }[];
+      const left = page.filter(({ id }) => !ids.has(id));
+      if (left.length < page.length) await storage.setMany({ [key]: JSON.stringify(left) });
+    }
+  });

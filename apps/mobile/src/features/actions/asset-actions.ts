@@ -1,11 +1,12 @@
 import type { LocalItem, TimelineItem } from '@hearthroll/client';
 import { hasErrorCode, HearthrollError, type Asset, type AssetPart } from '@hearthroll/contracts';
-import { sumBy } from 'es-toolkit';
+import { noop, sumBy } from 'es-toolkit';
 import { showError, showToast } from '../../components';
 import { describeError, i18n } from '../../i18n';
 import type { Platform } from '../../platform/types';
 import type { AccountServices } from '../../services/account-services';
 import { assertReachable } from '../../services/assert-reachable';
+import { dropFromPages } from '../../services/saved-pages';
 import { filesToSave, fileToShare, safeFileName } from './outgoing-files';
 import { beginTransfer, transferProgress, type Transfer } from './transfer';
 
@@ -34,7 +35,7 @@ export interface AssetActions {
 
 export function createAssetActions(
   { cache, files, photos, sharing }: Pick<Platform, 'cache' | 'files' | 'photos' | 'sharing'>,
-  { session, library }: Pick<AccountServices, 'session' | 'library'>,
+  { session, library, storage }: Pick<AccountServices, 'session' | 'library' | 'storage'>,
   refresh = () => library.refresh(),
 ): AssetActions {
   const { media } = session;
@@ -155,6 +156,7 @@ export function createAssetActions(
 
   const remove = action(async (assets) => {
     await change(assets, (ids) => media.delete(ids));
+    dropFromPages(storage, assets).catch(noop);
     showToast(i18n.t('actions.removed', { count: assets.length }), {
       action: { label: i18n.t('actions.undo'), onPress: () => void restore(assets) },
     });

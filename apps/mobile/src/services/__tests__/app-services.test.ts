@@ -164,3 +164,12 @@ describe('while the screens are up', () => {
     expect(orderOf(returnedBy(startAutomaticBackup))).toBeLessThan(orderOf(platform.cache.remove));
   });
 });
+
+test('what is saved after a sign-out is not kept', async () => {
+  const { platform, ready, moveTo } = launch();
+  const { storage } = await ready();
+  moveTo({ step: 'signedOut' });
+  await ready();
+  await storage.setMany({ 'pages/album/0': '[]' });
+  expect(await platform.storage.getAllKeys()).toEqual([]);
+});

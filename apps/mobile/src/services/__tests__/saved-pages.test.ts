@@ -1,7 +1,7 @@
 import { MAX_SAVED_PAGES } from '@hearthroll/contracts';
 import { storageOver } from '@hearthroll/dev/testing/memory-storage';
 import { range } from 'es-toolkit';
-import { keepOnlyPages, savePage } from '../saved-pages';
+import { dropFromPages, keepOnlyPages, savePage } from '../saved-pages';
 
 it('keeps the pages that were opened last, of what is still listed', async () => {
   const storage = storageOver(new Map());
@@ -14,4 +14,17 @@ it('keeps the pages that were opened last, of what is still listed', async () =>
 
   await keepOnlyPages(storage, 'album', [{ id: '0' }]);
   expect((await pages()).sort()).toEqual(['pages/album/0', 'pages/folder/0']);
+});
+
+it('takes a deleted photo out of every page', async () => {
+  const saved = new Map();
+  const storage = storageOver(saved);
+  await savePage(storage, 'album/0', '[{"id":"gone"},{"id":"kept"}]');
+  await savePage(storage, 'folder/0', '[{"id":"gone"}]');
+
+  await dropFromPages(storage, [{ id: 'gone' }]);
+  expect([saved.get('pages/album/0'), saved.get('pages/folder/0')]).toEqual([
+    '[{"id":"kept"}]',
+    '[]',
+  ]);
 });
