@@ -44,13 +44,13 @@ export function findOverflow(): string[] {
   });
 }
 
-/** Only a column that is far too narrow breaks a word this short. */
+/** Only a column that is far too narrow breaks a word this short, or a time from its AM or PM. */
 export function findBrokenWords(): string[] {
   const texts = [...document.querySelectorAll('body *:not([aria-hidden="true"] *)')]
     .flatMap((element) => [...element.childNodes])
     .filter((node) => node instanceof Text);
   return texts.flatMap((text) =>
-    [...text.data.matchAll(/(?<=^|\s)[a-z]{2,8}\b/gi)].flatMap(({ 0: word, index }) => {
+    [...text.data.matchAll(/(?<=^|\s)([\d:]+\u00A0)?[a-z]{2,8}\b/gi)].flatMap(({ 0: word, index }) => {
       const range = new Range();
       range.setStart(text, index);
       range.setEnd(text, index + word.length);

@@ -8,7 +8,11 @@ import { inspectorOf, SMALL_PHONE } from './inspector';
 
 type RouteName = keyof RootRoutes | keyof TabRoutes;
 
-export const TOUR_PHONE = { ...SMALL_PHONE, notch: true };
+/** Where it is now between ten and eleven in the morning, which is when a time is at its widest. */
+const hoursBehind = ((new Date().getUTCHours() + 2) % 24) - 12;
+const timeZone = `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`;
+
+export const TOUR_PHONE = { ...SMALL_PHONE, notch: true, timeZone };
 
 /** These concern a web page's outline and its Tab key, which a phone's screen does not have. */
 const WEB_PAGE_RULES = [

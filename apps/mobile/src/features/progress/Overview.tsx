@@ -129,7 +129,8 @@ export function Overview() {
 const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   words: { flex: 1 },
-  figures: { flexDirection: 'row', gap: spacing.gap },
-  figure: { flex: 1, justifyContent: 'space-between', gap: spacing.hair },
+  // Two even columns, or one where a figure needs more than half of the line.
+  figures: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.gap },
+  figure: { minWidth: '50%', maxWidth: '100%', paddingEnd: spacing.snug, gap: spacing.hair },
   digits: { fontVariant: ['tabular-nums'] },
 });
