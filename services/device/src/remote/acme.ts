@@ -3,8 +3,10 @@
  * registry of algorithms, and break each other.
  */
 import { createServer, type Server } from 'node:tls';
+import { AuthorityKeyIdentifierExtension, X509Certificate } from '@peculiar/x509';
 import acme from 'acme-client';
 import { asyncNoop, merge, noop } from 'es-toolkit';
+import { z } from 'zod';
 import type { Folder } from '../disks/folder';
 
 const ACCOUNT_FILE_NAME = 'acme-account.pem';
@@ -12,11 +14,22 @@ const REQUEST_TIMEOUT_MS = 30_000;
 const MAX_REPLY_BYTES = 1_000_000;
 const FIRST_POLL_MS = 1000;
 
+const directorySchema = z.object({ renewalInfo: z.url().optional() });
+const renewalInfoSchema = z.object({ suggestedWindow: z.object({ start: z.coerce.date() }) });
+
 // Its own retries would sleep for as long as an authority asks, and hold up a shutdown.
 merge(acme.axios.defaults, {
   timeout: REQUEST_TIMEOUT_MS,
   maxContentLength: MAX_REPLY_BYTES,
   acmeSettings: { retryMaxAttempts: 0 },
+});
+// It keeps nothing of a refusal but its words.
+acme.axios.interceptors.response.use((reply) => {
+  const wait = reply.headers['retry-after'] as string | undefined;
+  if (reply.status < 400 || !wait) return reply;
+  const { detail = `Status ${reply.status}` } = Object(reply.data) as { detail?: string };
+  const retryAfterMs = Number(wait) * 1000 || Date.parse(wait) - Date.now() || 0;
+  throw Object.assign(new Error(detail), { retryAfterMs });
 });
 // It stumbles over a request that got no answer.
 acme.axios.interceptors.response.use(null, (error: unknown) => {
@@ -64,4 +77,17 @@ export async function orderCertificate(
     challengeRemoveFn: asyncNoop,
   });
   return { key: key.toString(), cert };
+}
+
+/** From when the authority wants the certificate replaced (RFC 9773), if it tells. */
+export async function askRenewalTime(directoryUrl: string, cert: string) {
+  const { renewalInfo } = directorySchema.parse((await acme.axios.get(directoryUrl)).data);
+  const leaf = new X509Certificate(cert);
+  const issuerKeyId = leaf.getExtension(AuthorityKeyIdentifierExtension)?.keyId;
+  if (!renewalInfo || !issuerKeyId) return undefined;
+  // As DER has it, where a zero keeps the number positive.
+  const serial = leaf.serialNumber.replace(/^[89a-f]/, '00$&');
+  const id = [issuerKeyId, serial].map((hex) => Buffer.from(hex, 'hex').toString('base64url'));
+  const reply = await acme.axios.get(`${renewalInfo}/${id.join('.')}`);
+  return renewalInfoSchema.parse(reply.data).suggestedWindow.start.getTime();
 }

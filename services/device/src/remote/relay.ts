@@ -46,7 +46,7 @@ export async function openRelay(
 
   const link = keepOpen((signal, opened) => {
     function onAlive(acmeDirectory: string | undefined): void {
-      certificate.keepFresh(acmeDirectory);
+      void certificate.keepFresh(acmeDirectory);
       opened();
     }
     return holdLink({ address, tls, signal, onAlive, onVisit });
