@@ -11,14 +11,17 @@ let folderCount = 0;
 async function unpack({ tiles, zoom }: Pick<TileMapProps, 'tiles' | 'zoom'>, folder: string) {
   for (const { x, y, png } of tiles) {
     await mkdir(`${folder}/${zoom}/${x}`);
-    await writeFile(`${folder}/${zoom}/${x}/${y}`, png, 'base64');
+    await writeFile(`${folder}/${zoom}/${x}/${y}.png`, png, 'base64');
   }
 }
 
 /**
  * react-native-maps mounts our overlay only once MapKit has begun to draw Apple's map, which it may
  * fetch. So the view starts unseen at MapKit's default region, and learns the photo's place only
- * after the overlay has replaced that map. The offline mode reads the folder and fetches nothing.
+ * after the overlay has replaced that map.
+ *
+ * The tiles are read as file URLs. With `tileCachePath` the library would write each one's number,
+ * and so the photo's place, to the system's log.
  */
 function FolderMap({
   folder,
@@ -40,9 +43,7 @@ function FolderMap({
     >
       <UrlTile
         shouldReplaceMapContent
-        offlineMode
-        urlTemplate={`file://${folder}/{z}/{x}/{y}`}
-        tileCachePath={folder}
+        urlTemplate={`file://${folder}/{z}/{x}/{y}.png`}
         maximumNativeZ={zoom}
         tileSize={tilePixels}
       />

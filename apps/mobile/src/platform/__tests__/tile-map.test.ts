@@ -33,15 +33,18 @@ async function openMap() {
 test("on iOS the map shows the app's tiles from a folder, in place of Apple's", async () => {
   const map = await openMap();
   const overlay = map.overlay();
-  expect(overlay).toMatchObject({
+  // Exactly these: the library logs each tile of a cache, and its offline mode reads only a cache.
+  expect(overlay).toEqual({
+    urlTemplate: expect.stringMatching(/^file:\/\/\//),
     shouldReplaceMapContent: true,
-    offlineMode: true,
     maximumNativeZ: 6,
+    tileSize: 512,
   });
-  expect(readFileSync(`${overlay.tileCachePath}/6/30/24`, 'utf8')).toBe('a tile');
+  const tile = overlay.urlTemplate.replace('file://', '').replace('{z}/{x}/{y}', '6/30/24');
+  expect(readFileSync(tile, 'utf8')).toBe('a tile');
 
   await map.close();
-  expect(existsSync(overlay.tileCachePath)).toBe(false);
+  expect(existsSync(tile)).toBe(false);
 });
 
 test('each MapKit view is hidden and has no place until a frame after its overlay', async () => {
