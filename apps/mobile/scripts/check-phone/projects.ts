@@ -50,6 +50,10 @@ export function checkXcodeProject(): string {
     'com.transistorsoft.fetch',
     ...findAll(adapters(), /'(com\.transistorsoft\.[\w.]+)'/g),
   ]);
+  assert(
+    read('ios/Hearthroll/AppDelegate.swift').includes('sharedInstance().didFinishLaunching()'),
+    'The app must register its background tasks as it launches.',
+  );
   return `builds all ${built.length} sources and resources`;
 }
 
