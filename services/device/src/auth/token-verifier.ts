@@ -7,6 +7,7 @@ import {
   jwtVerify,
   type JWTVerifyGetKey,
 } from 'jose';
+import { LRUCache } from 'lru-cache';
 import { z } from 'zod';
 
 const GOOGLE_KEYS_URL =
@@ -35,13 +36,13 @@ export function createClaimsVerifier(projectId: string, decode: Decode): TokenVe
     clockTolerance: CLOCK_TOLERANCE_SECONDS,
   };
   /** Away from home every call is checked, so a token's claims are kept until it expires. */
-  const kept = new Map<string, z.infer<typeof claimsSchema>>();
+  const kept = new LRUCache<string, z.infer<typeof claimsSchema>>({ max: MAX_KEPT_TOKENS });
 
   async function claimsOf(token: string) {
     const known = kept.get(token);
+    // Not the cache's own expiry, which would not follow a clock that is set right after a start.
     if (known && Date.now() < known.exp * 1000) return known;
     const claims = claimsSchema.parse(await decode(token, expected));
-    if (kept.size >= MAX_KEPT_TOKENS) kept.clear();
     kept.set(token, claims);
     return claims;
   }

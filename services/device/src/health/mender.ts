@@ -2,6 +2,7 @@ import { dirname } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { hasErrorCode, MAX_BATCH_SIZE } from '@hearthroll/contracts';
 import { uniqBy } from 'es-toolkit';
+import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import type { Context } from '../context';
 import { kindOf, placeOf } from '../disks/kinds';
@@ -31,7 +32,7 @@ export function createMender(context: Context, damage: Damage, closing: AbortSig
   const aFewAtOnce = pLimit(FILES_AT_ONCE);
   const oneDoubtAtATime = pLimit(1);
   const postponed = new Set<string>();
-  const beyondHelpAt = new Map<string, number>();
+  const beyondHelpAt = new LRUCache<string, number>({ max: MAX_BATCH_SIZE });
 
   /** The files are one account's. Every one is tried, whatever becomes of the others. */
   async function mend(filePaths: string[], options: MendOptions, limit = aFewAtOnce) {
@@ -82,7 +83,6 @@ export function createMender(context: Context, damage: Damage, closing: AbortSig
         pLimit(1),
       );
       for (const error of errors) log.fault('A bad copy could not be mended', error);
-      if (beyondHelpAt.size >= MAX_BATCH_SIZE) beyondHelpAt.clear();
       if (those('unsettled').length > 0 && (await isStillDamaged(path)))
         beyondHelpAt.set(path, now());
     }

@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import type { KeyHolder } from '../context';
 import type { Vault } from './vault';
 
@@ -7,30 +8,29 @@ export function keptOpen<Value>(
   idleMs: number,
   open: (holder: KeyHolder) => Promise<Value>,
 ) {
-  const kept = new Map<string, { value: Promise<Value>; timer: NodeJS.Timeout }>();
-
-  function drop(accountId: string): void {
-    clearTimeout(kept.get(accountId)?.timer);
-    kept.delete(accountId);
-  }
+  const kept = new LRUCache<string, Promise<Value>>({
+    ttl: idleMs,
+    ttlAutopurge: true,
+    updateAgeOnGet: true,
+  });
+  const drop = (accountId: string) => void kept.delete(accountId);
   vault.onLock(drop);
 
   return {
     get(holder: KeyHolder): Promise<Value> {
       const { accountId } = holder;
-      const entry = kept.get(accountId);
-      entry?.timer.refresh();
-      if (entry) return entry.value;
+      const known = kept.get(accountId);
+      if (known) return known;
 
       const value = open(holder);
       // A request that began before the lock can still get here.
       if (!vault.keyOf(accountId)) return value;
-      kept.set(accountId, { value, timer: setTimeout(() => drop(accountId), idleMs).unref() });
+      kept.set(accountId, value);
       value.catch(() => drop(accountId));
       return value;
     },
-    peek: (accountId: string) => kept.get(accountId)?.value,
+    peek: (accountId: string) => kept.peek(accountId),
     drop,
-    dropAll: () => [...kept.keys()].forEach(drop),
+    dropAll: () => kept.clear(),
   };
 }
