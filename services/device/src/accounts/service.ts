@@ -10,13 +10,12 @@ import {
   type PhoneGrant,
   usernameSchema,
 } from '@hearthroll/contracts';
-import { memoize } from 'es-toolkit';
-import pLimit from 'p-limit';
 import type { AuthService } from '../auth/service';
 import type { Caller, Context, Visitor } from '../context';
 import type { PassphraseKind } from '../disks/paths';
 import { enqueueSnapshot } from '../jobs/queue';
 import { notFound } from '../not-found';
+import { createTurnsByKey } from '../turns-by-key';
 import { recoveryIdOf } from '../vault/vault';
 import { createGuessLimit } from './guesses';
 import {
@@ -38,13 +37,13 @@ const keyAlreadyMade = () =>
 export function createAccountService(context: Context, auth: AuthService) {
   const { db, vault, catalog, profile, log, now } = context;
   /** Whatever reads or writes an account's wraps takes its turn. */
-  const turnsOf = memoize<(accountId: string) => ReturnType<typeof pLimit>>(() => pLimit(1));
+  const inTurnOf = createTurnsByKey();
   const guess = createGuessLimit();
 
   function inTurn<Who extends { accountId: string }, Rest extends unknown[], Result>(
     action: (who: Who, ...rest: Rest) => Promise<Result>,
   ) {
-    return (who: Who, ...rest: Rest) => turnsOf(who.accountId)(() => action(who, ...rest));
+    return (who: Who, ...rest: Rest) => inTurnOf(who.accountId, () => action(who, ...rest));
   }
 
   profile.onChange(async () => {
@@ -143,7 +142,7 @@ export function createAccountService(context: Context, auth: AuthService) {
     async createOwner(login: { username: string; password: string }): Promise<void> {
       const password = newPasswordSchema.parse(login.password);
       const owner = (await findOwner(db)) ?? notFound('owner');
-      await turnsOf(owner.id)(async () => {
+      await inTurnOf(owner.id, async () => {
         if ((await getAccount(db, owner.id)).keyId) return;
         await assertStrong(login.username, password);
         await giveKey(owner, password);
@@ -153,7 +152,7 @@ export function createAccountService(context: Context, auth: AuthService) {
     /** Whoever held that phone may have made a recovery code and left it unconfirmed. */
     signOutPhone: async (caller: Caller, phoneId: string) => {
       await auth.signOut(caller, phoneId);
-      await turnsOf(caller.accountId)(() => vault.dropWaiting(caller.accountId, 'recovery'));
+      await inTurnOf(caller.accountId, () => vault.dropWaiting(caller.accountId, 'recovery'));
     },
 
     offerPassword: inTurn(async (caller: Caller, id: string, change: PasswordChangeRequest) => {

@@ -14,12 +14,12 @@ import type { Caller, Context } from '../context';
 import type { Erasure } from '../family/erasure';
 import { adoptAsOriginal } from '../folders/versions';
 import { notFound } from '../not-found';
+import { createTurnsByKey } from '../turns-by-key';
 import * as queries from './queries';
 import type { OnProgress, Rendered, Renderer } from './render';
 import { explain, renderRequest } from './request';
 import { saveEdit, show } from './save';
 import { forSelection } from './selection';
-import { createTurns } from './turns';
 import { createUnderWay } from './under-way';
 
 export type EditService = ReturnType<typeof createEditService>;
@@ -33,7 +33,7 @@ export function createEditService(
   activity: Erasure['activity'],
 ) {
   const underWay = createUnderWay();
-  const inTurn = createTurns();
+  const inTurn = createTurnsByKey();
 
   const run: typeof underWay.run = (accountId, key, begin) =>
     underWay.run(accountId, key, (onProgress) => activity.track(accountId, begin(onProgress)));
