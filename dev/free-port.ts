@@ -5,10 +5,10 @@ import { LOOPBACK } from './loopback';
 const [FIRST_PORT, LAST_PORT] = [11_000, 32_000];
 
 /**
- * For a port that is bound later, or again after a restart. It lies below those that the system
- * hands out, one of which any other socket could be given in the meantime.
+ * For a port that is bound later, or again after a restart. Unless it is the one wanted, it lies
+ * below those that the system hands out, any of which another socket could be given meanwhile.
  */
-export function freePort(): Promise<number> {
-  const first = randomInt(FIRST_PORT, LAST_PORT);
-  return getPort({ host: LOOPBACK, port: portNumbers(first, LAST_PORT) });
+export function freePort(wanted?: number): Promise<number> {
+  const others = portNumbers(randomInt(FIRST_PORT, LAST_PORT), LAST_PORT);
+  return getPort({ host: LOOPBACK, port: wanted ? [wanted, ...others] : others });
 }

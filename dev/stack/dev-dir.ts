@@ -5,14 +5,12 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { DEFAULT_DEVICE_PORT, DEFAULT_LINK_PORT, DEFAULT_TUNNEL_PORT } from '@hearthroll/contracts';
 import { noop } from 'es-toolkit';
-import getPort from 'get-port';
 import { lock } from 'proper-lockfile';
 import writeFileAtomic from 'write-file-atomic';
 import firebaseJson from '../../firebase.json' with { type: 'json' };
 import type { Cleanup } from '../cleanup';
 import { dropDatabase, ensureDatabase } from '../database';
 import { freePort } from '../free-port';
-import { LOOPBACK } from '../loopback';
 import { DEV_DIR } from '../stack-info';
 
 const CONVENTIONAL_PORTS = {
@@ -62,7 +60,7 @@ function tryLock(file: string, waitMs: number) {
 
 /** A port is bound long after it is chosen, so a lock keeps stacks that start together apart. */
 async function reservePort(wanted: number | undefined, cleanup: Cleanup): Promise<number> {
-  const port = await getPort({ host: LOOPBACK, port: wanted ?? (await freePort()) });
+  const port = await freePort(wanted);
   const release = await tryLock(path.join(tmpdir(), `hearthroll-port-${port}`), 0);
   if (!release) return reservePort(undefined, cleanup);
   cleanup.add(release);
