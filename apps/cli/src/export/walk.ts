@@ -1,6 +1,6 @@
 import type { MediaStore } from '@hearthroll/client';
 import { type Asset, MAX_PAGE_SIZE, type Timeline } from '@hearthroll/contracts';
-import { ridingOutDrops } from '../patience';
+import { assetPages, deltasSince } from '../library-reads';
 
 /** Runs of days that fill about one page, the oldest first. */
 function spansOf({ days }: Timeline) {
@@ -25,19 +25,9 @@ export async function* walkLibrary(media: MediaStore, timeline: Timeline): Async
   }
 
   for (const { from, to } of spansOf(timeline)) {
-    let cursor: string | undefined;
-    do {
-      const query = { from, to, cursor, limit: MAX_PAGE_SIZE };
-      const page = await ridingOutDrops(media, () => media.listAssets(query));
-      yield* unseen(page.assets.reverse());
-      cursor = page.nextCursor ?? undefined;
-    } while (cursor);
+    for await (const page of assetPages(media, { from, to })) yield* unseen(page.reverse());
   }
 
   // A photo whose date changed meanwhile may have moved to a day that was done.
-  for (let { change } = timeline, hasMore = true; hasMore;) {
-    const delta = await ridingOutDrops(media, () => media.changes(change));
-    yield* unseen(delta.assets);
-    ({ change, hasMore } = delta);
-  }
+  for await (const delta of deltasSince(media, timeline.change)) yield* unseen(delta.assets);
 }
