@@ -154,3 +154,10 @@ export class HearthrollError extends Error {
 export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): error is HearthrollError {
   return error instanceof HearthrollError && codes.includes(error.code);
 }
+
+/** For `catch`: gives undefined for an error with this code, and throws any other. */
+export const ignoring =
+  (code: ErrorCode) =>
+  (error: unknown): undefined => {
+    if (!hasErrorCode(error, code)) throw error;
+  };

@@ -1,4 +1,4 @@
-export { assertReachable } from './assert-reachable';
+export { assertReachable } from '@hearthroll/client';
 export type { AccountServices } from './account-services';
 export { useAccountServices, useClient, usePlatform } from './context';
 export { FOLLOWS_LIBRARY } from './query-client';

@@ -9,8 +9,9 @@ import type { User } from 'firebase/auth';
 import pLimit from 'p-limit';
 import { v4 as randomId } from 'uuid';
 import { z } from 'zod';
+import { callsOf } from '../connection/calls';
 import { stopIfAborted, withDeadline } from '../connection/deadline';
-import { parseJson, readReply } from '../connection/replies';
+import { parseJson } from '../connection/replies';
 import type { ClientPorts, SecretStore } from '../ports';
 import { signInDeadline, type FirebaseSignIn, type SignInAgain } from '../session/firebase-sign-in';
 import { readNewPassword, signInSecret } from '../session/sign-in-secret';
@@ -59,6 +60,7 @@ export function createPasswordChanger(
   session: Session,
   { ports, firebase, notes, signInAgain, signal, onChanged }: ChangerOptions,
 ) {
+  const { read, tell } = callsOf(session);
   const inTurn = pLimit(1);
   /** Kept so that Try again succeeds also when the change has finished by itself meanwhile. */
   let interrupted: Change | undefined;
@@ -71,7 +73,7 @@ export function createPasswordChanger(
 
   /** False if the device never got the change, or has had a newer one. */
   async function finish(change: Change, freshUser?: User): Promise<boolean> {
-    const { status } = readReply(changeStatusSchema, await session.call('GET', routeOf(change)));
+    const { status } = await read(changeStatusSchema, routeOf(change));
     if (status === 'unknown') {
       await noteUnfinished(undefined);
       return false;
@@ -81,7 +83,7 @@ export function createPasswordChanger(
       await withDeadline(signInDeadline(signal), (step) =>
         firebase.changeSecret(user, change.secret, signInAgain, step),
       );
-      await session.call('POST', `${routeOf(change)}/keep`);
+      await tell('POST', `${routeOf(change)}/keep`);
     }
     stopIfAborted(signal);
     await notes.clear();
@@ -102,7 +104,7 @@ export function createPasswordChanger(
     const user = await signInAgain(signal);
     const next = { id: randomId(), secret };
     await noteUnfinished(next);
-    await session.call('PUT', routeOf(next), { password, currentPassword }).catch(async (error) => {
+    await tell('PUT', routeOf(next), { password, currentPassword }).catch(async (error) => {
       await noteUnfinished(undefined);
       throw error;
     });

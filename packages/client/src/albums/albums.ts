@@ -3,14 +3,14 @@ import {
   albumFull,
   albumListSchema,
   albumSchema,
+  assetPageSchema,
   MAX_ALBUM_ASSETS,
   MAX_BATCH_SIZE,
   relativeListSchema,
   type AlbumChange,
 } from '@hearthroll/contracts';
 import { chunk } from 'es-toolkit';
-import { readReply } from '../connection/replies';
-import { change, readPage, type Caller } from './calls';
+import { type Caller, callsOf } from '../connection/calls';
 
 function fitting(assetIds: string[]): string[] {
   if (assetIds.length > MAX_ALBUM_ASSETS) throw albumFull();
@@ -19,39 +19,36 @@ function fitting(assetIds: string[]): string[] {
 
 /** An account's own albums, and the family albums that it is in. */
 export function createAlbums(session: Caller) {
+  const { ask, read, tell } = callsOf(session);
   return {
-    list: async () => readReply(albumListSchema, await session.call('GET', '/albums')).albums,
-    get: async (id: string) => readReply(albumSchema, await session.call('GET', `/albums/${id}`)),
-    listAssets: (id: string, cursor?: string) => readPage(session, `/albums/${id}/assets`, cursor),
+    list: async () => (await read(albumListSchema, '/albums')).albums,
+    get: (id: string) => read(albumSchema, `/albums/${id}`),
+    listAssets: (id: string, cursor?: string) =>
+      read(assetPageSchema, `/albums/${id}/assets`, { cursor }),
 
-    async create(title: string, assetIds: string[] = []) {
-      const reply = await session.call('POST', '/albums', { title, assetIds: fitting(assetIds) });
-      return readReply(albumSchema, reply);
-    },
-    change: (id: string, fields: AlbumChange) => change(session, 'PATCH', `/albums/${id}`, fields),
-    delete: (id: string) => change(session, 'DELETE', `/albums/${id}`),
+    create: async (title: string, assetIds: string[] = []) =>
+      ask(albumSchema, 'POST', '/albums', { title, assetIds: fitting(assetIds) }),
+    change: (id: string, fields: AlbumChange) => tell('PATCH', `/albums/${id}`, fields),
+    delete: (id: string) => tell('DELETE', `/albums/${id}`),
 
     /** Resolves to how many were new to the album. */
     async add(id: string, assetIds: string[]): Promise<number> {
-      const reply = await session.call('POST', `/albums/${id}/assets`, {
-        assetIds: fitting(assetIds),
-      });
-      return readReply(albumAdditionSchema, reply).addedCount;
+      const body = { assetIds: fitting(assetIds) };
+      return (await ask(albumAdditionSchema, 'POST', `/albums/${id}/assets`, body)).addedCount;
     },
     /** Puts each file under that title only once, so a repeat undoes nothing that was done since. */
     async import(title: string, hashes: string[]): Promise<void> {
       for (const contentHashes of chunk(hashes, MAX_BATCH_SIZE)) {
-        await change(session, 'POST', '/albums/imports', { title, contentHashes });
+        await tell('POST', '/albums/imports', { title, contentHashes });
       }
     },
     remove: (id: string, assetIds: string[]) =>
-      change(session, 'POST', `/albums/${id}/assets/remove`, { assetIds }),
+      tell('POST', `/albums/${id}/assets/remove`, { assetIds }),
 
-    listRelatives: async () =>
-      readReply(relativeListSchema, await session.call('GET', '/relatives')).relatives,
+    listRelatives: async () => (await read(relativeListSchema, '/relatives')).relatives,
     /** Whoever is left out is taken off the album, and their photos with them. */
     setMembers: (id: string, accountIds: string[]) =>
-      change(session, 'PUT', `/albums/${id}/members`, { accountIds }),
-    leave: (id: string) => change(session, 'POST', `/albums/${id}/leave`),
+      tell('PUT', `/albums/${id}/members`, { accountIds }),
+    leave: (id: string) => tell('POST', `/albums/${id}/leave`),
   };
 }

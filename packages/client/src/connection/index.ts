@@ -1,4 +1,5 @@
 export { formatAddress } from './address';
+export { assertReachable } from './assert-reachable';
 export { cancelled } from './deadline';
 export { errorOfReply, expectSuccess, isSuccess } from './replies';
 export { addressOf } from './request';

@@ -1,5 +1,6 @@
 import {
   hasErrorCode,
+  ignoring,
   ROUTE_TRIAL_MS,
   routeStatusSchema,
   type RouteChoice,
@@ -53,9 +54,7 @@ export function createRoutes(transport: Transport, router: Router, link: DeviceL
   /** Has the device try a route out. Its answer may be cut off with the old route. */
   async function tryOut(device: PinnedDevice, choice: RouteChoice, away: AwayRoute) {
     const giveUpAtMs = Date.now() + ROUTE_TRIAL_MS / 3;
-    const status = await ask('PUT', choice).catch((error: unknown) => {
-      if (!hasErrorCode(error, 'DEVICE_UNREACHABLE')) throw error;
-    });
+    const status = await ask('PUT', choice).catch(ignoring('DEVICE_UNREACHABLE'));
     let fault = status?.reason ?? (await tryFromHere(device, away));
     while (fault && !status && Date.now() < giveUpAtMs) {
       await delay(RETRY_AFTER_MS);

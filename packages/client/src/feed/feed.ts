@@ -1,7 +1,6 @@
 import {
   commentContentSchema,
   feedPaths,
-  HearthrollError,
   postDraftSchema,
   type PostDraft,
 } from '@hearthroll/contracts';
@@ -9,6 +8,7 @@ import { noop, once, throttle, uniq } from 'es-toolkit';
 import { createNanoEvents } from 'nanoevents';
 import { v4 as uuid } from 'uuid';
 import { createStore } from 'zustand/vanilla';
+import { assertReachable } from '../connection/assert-reachable';
 import { withDeadline } from '../connection/deadline';
 import type { Observable } from '../observable';
 import type { KeyValueStore } from '../ports';
@@ -64,10 +64,7 @@ export function createFeed(ports: FeedPorts, session: Session, storage: KeyValue
   }
 
   async function assertInReach(): Promise<void> {
-    if (session.live.getState().connection === 'offline') {
-      session.reconnect();
-      throw new HearthrollError('DEVICE_UNREACHABLE', 'Device unreachable');
-    }
+    assertReachable(session);
     const askFirestore = () => store().hasPair(accountId, uuid());
     await withDeadline({ timeoutMs: REACH_TIMEOUT_MS }, () =>
       Promise.all([friends.reload(), ensureSignedIn().then(askFirestore)]),

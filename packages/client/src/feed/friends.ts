@@ -49,18 +49,23 @@ export function createFriends(context: FeedContext, onLoaded: () => void) {
     return !(await store().hasPair(accountId, id));
   }
 
-  /** Resolves to the device's answer, if it had to be told anything. */
-  async function catchUp(friend: KeyedFriend, pair: StoredPair | undefined) {
-    if (friend.state === 'removed') return undefined;
+  /** Resolves to whether the device had to be told anything. */
+  async function catchUp(friend: KeyedFriend, pair: StoredPair | undefined): Promise<boolean> {
+    if (friend.state === 'removed') return false;
     const isOver = pair ? pair.sides.length === 0 : await hasEnded(friend);
-    if (isOver) return device.remove(friend.id, true);
+    if (isOver) {
+      await device.remove(friend.id, true);
+      return true;
+    }
+
     const side = pair?.sides.find((each) => each.accountId !== accountId);
-    if (!side || (friend.state === 'paired' && side.card === friend.card)) return undefined;
-    return device.meet(friend.id, side).catch((error: unknown) => {
+    if (!side || (friend.state === 'paired' && side.card === friend.card)) return false;
+    await device.meet(friend.id, side).catch((error: unknown) => {
       // Whoever joined did not have the whole code.
       if (hasErrorCode(error, 'FRIEND_CODE_INVALID')) return device.remove(friend.id);
       throw error;
     });
+    return true;
   }
 
   async function change(work: Promise<unknown>): Promise<void> {

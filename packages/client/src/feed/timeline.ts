@@ -49,7 +49,10 @@ export function createTimeline(context: FeedContext, onStored: (ids: string[]) =
     void inTurn(async () => {
       for (const [friendId, entry] of toKeep) {
         if (entry.isTold || !pairKeys.has(friendId)) continue;
-        entry.isTold = await device.follow(friendId, entry.posts).then(Boolean, () => false);
+        entry.isTold = await device.follow(friendId, entry.posts).then(
+          () => true,
+          () => false,
+        );
       }
     });
 

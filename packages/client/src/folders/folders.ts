@@ -1,4 +1,5 @@
 import {
+  assetPageSchema,
   cameraFolderSchema,
   folderListSchema,
   hasErrorCode,
@@ -6,20 +7,20 @@ import {
   type CameraFolder,
   type FolderChange,
 } from '@hearthroll/contracts';
-import { change, readPage, type Caller } from '../albums/calls';
-import { readReply } from '../connection/replies';
+import { type Caller, callsOf } from '../connection/calls';
 
 /** An account's camera folders. Files enter one by an upload that names it. */
 export function createFolders(session: Caller) {
-  const list = async () =>
-    readReply(folderListSchema, await session.call('GET', '/folders')).folders;
-  const create = async (name: string, keepVersions?: number) =>
-    readReply(cameraFolderSchema, await session.call('POST', '/folders', { name, keepVersions }));
+  const { ask, read, tell } = callsOf(session);
+  const list = async () => (await read(folderListSchema, '/folders')).folders;
+  const create = (name: string, keepVersions?: number) =>
+    ask(cameraFolderSchema, 'POST', '/folders', { name, keepVersions });
 
   return {
     list,
     create,
-    listAssets: (id: string, cursor?: string) => readPage(session, `/folders/${id}/assets`, cursor),
+    listAssets: (id: string, cursor?: string) =>
+      read(assetPageSchema, `/folders/${id}/assets`, { cursor }),
 
     /** It tries to make the folder first, so that two imports that start together agree on one. */
     findOrCreate: (name: string): Promise<CameraFolder> =>
@@ -30,8 +31,8 @@ export function createFolders(session: Caller) {
         return folder;
       }),
 
-    change: async (id: string, fields: FolderChange) =>
-      readReply(cameraFolderSchema, await session.call('PATCH', `/folders/${id}`, fields)),
-    delete: (id: string) => change(session, 'DELETE', `/folders/${id}`),
+    change: (id: string, fields: FolderChange) =>
+      ask(cameraFolderSchema, 'PATCH', `/folders/${id}`, fields),
+    delete: (id: string) => tell('DELETE', `/folders/${id}`),
   };
 }

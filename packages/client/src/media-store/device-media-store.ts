@@ -14,10 +14,8 @@ import {
   type KnownFile,
 } from '@hearthroll/contracts';
 import { chunk, uniq } from 'es-toolkit';
-import type { z } from 'zod';
+import { callsOf } from '../connection/calls';
 import type { DeviceLink } from '../connection/link';
-import { type Query, withQuery } from '../connection/query-string';
-import { readReply, unexpectedReply } from '../connection/replies';
 import type { FileAccess } from '../ports';
 import { createEdits } from './edits';
 import type { MediaStore } from './types';
@@ -25,9 +23,7 @@ import { createUploads } from './uploads';
 
 /** The real store: the home device. */
 export function createDeviceMediaStore(link: DeviceLink, files: FileAccess): MediaStore {
-  async function read<Value>(schema: z.ZodType<Value>, route: string, query: Query = {}) {
-    return readReply(schema, await link.call('GET', withQuery(route, query)));
-  }
+  const { ask, read, tell } = callsOf(link);
 
   /** Like the device, refuses a selection only when none of it is left. */
   async function change(action: string, allIds: string[], fields?: object): Promise<void> {
@@ -35,9 +31,7 @@ export function createDeviceMediaStore(link: DeviceLink, files: FileAccess): Med
     let goneCount = 0;
     for (const assetIds of batches) {
       try {
-        const reply = await link.call('POST', `/assets/${action}`, { assetIds, ...fields });
-        // A proxy's own page, sent with a 200, must not pass for a change that was made.
-        if (reply.status !== 204) throw unexpectedReply(reply);
+        await tell('POST', `/assets/${action}`, { assetIds, ...fields });
       } catch (error) {
         if (!hasErrorCode(error, 'NOT_FOUND') || ++goneCount === batches.length) throw error;
       }
@@ -54,8 +48,8 @@ export function createDeviceMediaStore(link: DeviceLink, files: FileAccess): Med
     async lookUp(allHashes) {
       const known: KnownFile[] = [];
       for (const contentHashes of chunk(uniq(allHashes), MAX_BATCH_SIZE)) {
-        const reply = await link.call('POST', '/files/lookup', { contentHashes });
-        known.push(...readReply(lookupReplySchema, reply).files);
+        const reply = await ask(lookupReplySchema, 'POST', '/files/lookup', { contentHashes });
+        known.push(...reply.files);
       }
       return known;
     },

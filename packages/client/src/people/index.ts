@@ -7,22 +7,18 @@ import {
   type PersonChange,
   personSchema,
 } from '@hearthroll/contracts';
-import type { z } from 'zod';
-import { withQuery } from '../connection/query-string';
-import { readReply } from '../connection/replies';
-import type { Session } from '../session/types';
+import { type Caller, callsOf } from '../connection/calls';
 
 /** The people in the account's own photos. Each change resolves to the person that it leaves. */
-export function libraryPeople(session: Pick<Session, 'call'>) {
-  const ask = async <Value>(schema: z.ZodType<Value>, ...call: Parameters<Session['call']>) =>
-    readReply(schema, await session.call(...call));
+export function libraryPeople(session: Caller) {
+  const { ask, read } = callsOf(session);
   return {
     list: (query: { shelf?: PeopleShelf; cursor?: string; limit?: number } = {}) =>
-      ask(peoplePageSchema, 'GET', withQuery('/people', query)),
-    get: (id: string) => ask(personSchema, 'GET', `/people/${id}`),
+      read(peoplePageSchema, '/people', query),
+    get: (id: string) => read(personSchema, `/people/${id}`),
     listFaces: (id: string, cursor?: string) =>
-      ask(facePageSchema, 'GET', withQuery(`/people/${id}/faces`, { cursor })),
-    pictureOf: (faceId: string) => ask(facePictureSchema, 'GET', `/faces/${faceId}/picture`),
+      read(facePageSchema, `/people/${id}/faces`, { cursor }),
+    pictureOf: (faceId: string) => read(facePictureSchema, `/faces/${faceId}/picture`),
 
     change: (id: string, change: PersonChange) =>
       ask(personSchema, 'PATCH', `/people/${id}`, change),

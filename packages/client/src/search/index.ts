@@ -11,10 +11,7 @@ import {
   taskListSchema,
   townListSchema,
 } from '@hearthroll/contracts';
-import type { z } from 'zod';
-import { type Query, withQuery } from '../connection/query-string';
-import { readReply } from '../connection/replies';
-import type { Session } from '../session/types';
+import { type Caller, callsOf } from '../connection/calls';
 
 /** How many assets cannot yet be found by everything that is in them. */
 export function countUnindexed(tasks: DeviceTask[]): number {
@@ -25,9 +22,8 @@ export function countUnindexed(tasks: DeviceTask[]): number {
 }
 
 /** Search in the account's own library, all of it on the home device. */
-export function librarySearch(session: Pick<Session, 'call'>) {
-  const read = async <Value>(schema: z.ZodType<Value>, route: string, query: Query = {}) =>
-    readReply(schema, await session.call('GET', withQuery(route, query)));
+export function librarySearch(session: Caller) {
+  const { read } = callsOf(session);
   return {
     assets: (query: Partial<SearchQuery>) => read(assetPageSchema, '/search', query),
     suggestions: async (query: Partial<SuggestionQuery>) =>

@@ -1,6 +1,7 @@
 import {
   hasErrorCode,
   HearthrollError,
+  ignoring,
   newKeyReplySchema,
   phoneGrantSchema,
   signInEmail,
@@ -43,10 +44,6 @@ function assertOwnChoice(password: string, handedOut: string | undefined): void 
   if (password.trim() !== handedOut?.trim()) return;
   const message = 'Choose a password of your own, not the one that you were given.';
   throw new HearthrollError('WEAK_PASSWORD', message, { reason: 'reused' });
-}
-
-function unlessWrongPassword(error: unknown): undefined {
-  if (!hasErrorCode(error, 'WRONG_PASSWORD')) throw error;
 }
 
 const earlierChoiceHolds = () =>
@@ -123,7 +120,7 @@ export async function beginEnrolment(
   async function joinEarlierKey(password: string, signal: AbortSignal): Promise<Enrolled> {
     for (const candidate of uniq([password, ...offered])) {
       const grant = await addPhone({ proof: 'password', secret: candidate }, signal).catch(
-        unlessWrongPassword,
+        ignoring('WRONG_PASSWORD'),
       );
       if (!grant) continue;
       await giveToFirebase(candidate, signal);
@@ -142,7 +139,7 @@ export async function beginEnrolment(
       if (proof?.proof === 'recovery') return openLibrary(proof.secret, signal);
       if (await hasKey(signal)) {
         // After a reset, Firebase may take a password that the library's key knows nothing of.
-        const grant = proof && (await addPhone(proof, signal).catch(unlessWrongPassword));
+        const grant = proof && (await addPhone(proof, signal).catch(ignoring('WRONG_PASSWORD')));
         return grant ? enrolledBy(grant) : 'openLibrary';
       }
       const isOwnChoice = proof && (await secrets.getItem(CHOSEN_SECRET_NAME)) === loginSecret;

@@ -1,16 +1,14 @@
 import { updateStatusSchema } from '@hearthroll/contracts';
-import { readReply } from '../connection/replies';
-import type { Session } from '../session/types';
+import { type Caller, callsOf } from '../connection/calls';
 
 /** The device's software updates. Each call resolves to how things then stand. */
-export function deviceUpdates(session: Pick<Session, 'call'>) {
-  const ask = async (...request: Parameters<Session['call']>) =>
-    readReply(updateStatusSchema, await session.call(...request));
+export function deviceUpdates(session: Caller) {
+  const { ask, read } = callsOf(session);
   return {
     /** From the device's last check, if that is recent. */
-    status: () => ask('GET', '/update'),
-    check: () => ask('POST', '/update/check', {}),
+    status: () => read(updateStatusSchema, '/update'),
+    check: () => ask(updateStatusSchema, 'POST', '/update/check', {}),
     /** For the owner. The device carries on by itself. */
-    start: (version: string) => ask('POST', '/update', { version }),
+    start: (version: string) => ask(updateStatusSchema, 'POST', '/update', { version }),
   };
 }

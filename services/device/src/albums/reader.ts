@@ -2,7 +2,7 @@ import {
   type Album,
   type AlbumSummary,
   type AssetPage,
-  hasErrorCode,
+  ignoring,
   type PageQuery,
 } from '@hearthroll/contracts';
 import { compact, keyBy, sumBy } from 'es-toolkit';
@@ -20,10 +20,6 @@ import { type AlbumView, viewAlbum, viewAlbums } from './view';
 export type AlbumReader = ReturnType<typeof createAlbumReader>;
 
 const assetOf = ({ item, grant }: GrantedItem) => toSharedAsset(item, grant.accountId);
-
-function unlessGone(error: unknown): undefined {
-  if (!hasErrorCode(error, 'NOT_FOUND')) throw error;
-}
 
 /** Reads albums. What is another person's comes through their grant, so they may be locked. */
 export function createAlbumReader(context: Context, grants: Grants) {
@@ -47,7 +43,9 @@ export function createAlbumReader(context: Context, grants: Grants) {
     const way = await findWayTo(db, holder.accountId, assetId);
     if (!way) return undefined;
     const key = await AlbumKey.unwrap(holder.key, way.wrapped_key);
-    return grants.find(await openGrants(key, [way]), assetId, versionId).catch(unlessGone);
+    return grants
+      .find(await openGrants(key, [way]), assetId, versionId)
+      .catch(ignoring('NOT_FOUND'));
   }
 
   async function coversOf(holder: KeyHolder, albums: AlbumView[]) {

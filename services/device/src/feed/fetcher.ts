@@ -1,5 +1,10 @@
 import { buffer } from 'node:stream/consumers';
-import { hasErrorCode, MAX_PEER_LISTINGS, type PeerRendition } from '@hearthroll/contracts';
+import {
+  hasErrorCode,
+  ignoring,
+  MAX_PEER_LISTINGS,
+  type PeerRendition,
+} from '@hearthroll/contracts';
 import { memoize } from 'es-toolkit';
 import pLimit, { type LimitFunction } from 'p-limit';
 import type { Context, KeyHolder } from '../context';
@@ -98,10 +103,10 @@ export function createFetcher({ db }: Context, { background, copies, listings, p
 
     const row = await queries.findNextToFetch(db, friend.id, step);
     if (!row) return unlisted.length > 0;
-    await (step === 'pictures' ? keepPictures : keepOriginal)(holder, row).catch((error) => {
-      // What the device will not give is passed over. A phone may still ask for it.
-      if (!hasErrorCode(error, 'NOT_FOUND')) throw error;
-    });
+    // What the device will not give is passed over. A phone may still ask for it.
+    await (step === 'pictures' ? keepPictures : keepOriginal)(holder, row).catch(
+      ignoring('NOT_FOUND'),
+    );
     await queries.updateItem(db, row.id, { to_fetch: step === 'pictures' ? 'file' : null });
     if (step === 'pictures') drain(friend, 'file');
     return true;

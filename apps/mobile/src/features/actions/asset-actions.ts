@@ -1,11 +1,10 @@
-import type { LocalItem, TimelineItem } from '@hearthroll/client';
+import { assertReachable, type LocalItem, type TimelineItem } from '@hearthroll/client';
 import { hasErrorCode, HearthrollError, type Asset, type AssetPart } from '@hearthroll/contracts';
 import { noop, sumBy } from 'es-toolkit';
 import { showError, showToast } from '../../components';
 import { describeError, i18n } from '../../i18n';
 import type { Platform } from '../../platform/types';
 import type { AccountServices } from '../../services/account-services';
-import { assertReachable } from '../../services/assert-reachable';
 import { dropFromPages } from '../../services/saved-pages';
 import { filesToSave, fileToShare, safeFileName } from './outgoing-files';
 import { beginTransfer, transferProgress, type Transfer } from './transfer';
