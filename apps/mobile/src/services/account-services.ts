@@ -12,7 +12,8 @@ import {
 import { accountFolder } from '../features/pictures/cache-folders';
 import { createPictureCache, type PictureCache } from '../features/pictures/picture-cache';
 import type { Platform } from '../platform/types';
-import { scopedStorage } from './scoped-storage';
+import { createSavedPages, type SavedPages } from './saved-pages';
+import { scopedStorage, type ScopedStorage } from './scoped-storage';
 
 /** Names an account from its sign-out until nothing of it is left, in case the app is killed. */
 const LEAVING_KEY = 'app/leaving-account';
@@ -23,24 +24,19 @@ export interface AccountServices {
   imports: CameraImports;
   feed: Feed;
   library: Library;
+  pages: SavedPages;
   pictures: PictureCache;
   /** The account's own part of the phone's storage, which goes when it signs out. */
-  storage: Platform['storage'];
+  storage: ScopedStorage;
 }
 
 const storageOf = (platform: Platform, accountId: string) =>
   scopedStorage(platform.storage, `accounts/${accountId}/`);
 
-/** An answer that arrives after the sign-out must not be saved behind the erasure. */
-const erased = new WeakSet<Platform['storage']>();
-
 export function openAccount(platform: Platform, session: Session): AccountServices {
   const { media, account } = session;
-  const own = storageOf(platform, account.id);
-  const storage: Platform['storage'] = {
-    ...own,
-    setMany: (entries) => (erased.has(storage) ? Promise.resolve() : own.setMany(entries)),
-  };
+  const storage = storageOf(platform, account.id);
+  const pages = createSavedPages(storage, session);
   const backup = createBackupEngine({
     media,
     files: platform.files,
@@ -61,7 +57,8 @@ export function openAccount(platform: Platform, session: Session): AccountServic
       timeZone: () => platform.locale.timeZone(),
     }),
     storage,
-    library: createLibrary({ media, backup, storage }),
+    library: createLibrary({ media, backup, storage, onDeltas: pages.follow }),
+    pages,
     pictures: createPictureCache({ cache: platform.cache, media, accountId: account.id }),
   };
 }
@@ -96,7 +93,8 @@ export async function closeAccount(
     library.close(),
     pictures.clear(),
   ]);
-  erased.add(storage);
+  // An answer that arrives later must not be saved behind the erasure.
+  storage.close();
   await erase(platform, session.account.id);
 }
 

@@ -2,7 +2,7 @@ import { focusManager } from '@tanstack/react-query';
 import { isEqual, noop } from 'es-toolkit';
 import { AppState } from 'react-native';
 import { showError } from '../components/Toasts';
-import { checkRelativesPictures } from '../features/albums/relatives-pictures';
+import { clearWithdrawnPictures } from '../features/albums/relatives-pictures';
 import { startAutomaticBackup } from '../features/backup/automatic-backup';
 import { clearGonePictures } from '../features/feed/clear-gone-pictures';
 import { keepImporting } from '../features/folders/attend-imports';
@@ -23,12 +23,10 @@ function goLive(platform: Platform, account: AccountServices | null): Unsubscrib
     platform.network.onChange(() => session.reconnect()),
     session.live.subscribe((live, before) => {
       const isBack = live.connection === 'online' && before.connection !== 'online';
-      if (isBack) {
-        pictures.retry();
-        checkRelativesPictures(account).catch(noop);
-      }
+      if (isBack) pictures.retry();
       if (isBack || !isEqual(live.mark, before.mark)) void library.refresh();
     }),
+    clearWithdrawnPictures(account),
     session.listen(),
     clearGonePictures(account),
     account.feed.follow(),

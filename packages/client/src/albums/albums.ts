@@ -7,6 +7,7 @@ import {
   MAX_ALBUM_ASSETS,
   MAX_BATCH_SIZE,
   relativeListSchema,
+  sharedVersionsSchema,
   type AlbumChange,
 } from '@hearthroll/contracts';
 import { chunk } from 'es-toolkit';
@@ -46,6 +47,8 @@ export function createAlbums(session: Caller) {
       tell('POST', `/albums/${id}/assets/remove`, { assetIds }),
 
     listRelatives: async () => (await read(relativeListSchema, '/relatives')).relatives,
+    sharedVersions: (known?: string) =>
+      read(sharedVersionsSchema, '/relatives/versions', { known }),
     /** Whoever is left out is taken off the album, and their photos with them. */
     setMembers: (id: string, accountIds: string[]) =>
       tell('PUT', `/albums/${id}/members`, { accountIds }),

@@ -1,7 +1,6 @@
 import { dayOf, type Delta } from '@hearthroll/contracts';
 import { debounce, delay, isEqual, noop } from 'es-toolkit';
 import pLimit from 'p-limit';
-import type { MediaStore } from '../media-store/types';
 import { readDeltas, readRun, runsOf } from './device-reads';
 import type { HeldDays } from './held-days';
 import {
@@ -15,9 +14,9 @@ import {
 import { byDay, newestDays, sameStamp, type DayStamp, type Outline } from './outline';
 import type { PhonePhotos } from './phone-photos';
 import type { DayCopy, SavedCopy } from './saved-copy';
+import type { LibraryOptions } from './types';
 
-interface Parts {
-  media: MediaStore;
+interface Parts extends Pick<LibraryOptions, 'media' | 'onDeltas'> {
   saved: SavedCopy;
   held: HeldDays;
   phone: PhonePhotos;
@@ -166,6 +165,7 @@ export class DeviceDays {
     const timeline = await media.timeline();
     const outline: Outline = { ...timeline, askedAtMs, days: byDay(timeline.days) };
     const deltas = await readDeltas(media, earlier, outline);
+    await this.parts.onDeltas?.(deltas);
 
     const staysCurrent = (day: string) => {
       const copy = held.get(day);
@@ -233,15 +233,20 @@ export class DeviceDays {
     });
   }
 
-  /** Stops if the library changes or the phone is full; the next quiet moment takes it up. */
+  /**
+   * Saves the newest days, and renews older saved ones, which may hold a deleted photo. It stops
+   * if the library changes or the phone is full; the next quiet moment takes it up.
+   */
   private async saveAhead(): Promise<void> {
     const { media, saved } = this.parts;
     const { outline } = this;
     if (!outline) return;
     const newest = byDay(newestDays(outline));
     const goOn = () => !this.closed && this.outline === outline;
+    const isDue = (stamp: DayStamp) =>
+      newest.has(stamp.day) ? !saved.has(stamp) : saved.isBehind(stamp);
 
-    for (const run of runsOf(outline, (stamp) => newest.has(stamp.day) && !saved.has(stamp))) {
+    for (const run of runsOf(outline, isDue)) {
       const copies = await readRun(media, run, goOn);
       if (!goOn()) return;
       await saved.save(outline, copies);

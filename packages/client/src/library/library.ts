@@ -14,7 +14,7 @@ import type { Library, LibraryOptions, LibraryState, TimelineDay } from './types
  * Opens the saved timeline. It neither calls the device nor follows the backup's jobs before the
  * first `refresh` or `load`, so it costs a background run next to nothing.
  */
-export function createLibrary({ media, backup, storage }: LibraryOptions): Library {
+export function createLibrary({ media, backup, storage, onDeltas }: LibraryOptions): Library {
   const state = createStore<LibraryState>(() => ({
     phase: 'loading',
     days: [],
@@ -27,7 +27,8 @@ export function createLibrary({ media, backup, storage }: LibraryOptions): Libra
   const jobOf = (localId: string) => backup.jobs().get(localId);
   const phone = new PhonePhotos(jobOf, held, (day) => changedDays.add(day));
   const items = new DayItems(held, phone);
-  const device = new DeviceDays({ media, saved: new SavedCopy(storage), held, phone, commit });
+  const saved = new SavedCopy(storage);
+  const device = new DeviceDays({ media, saved, held, phone, commit, onDeltas });
 
   const changedJobs = new Set<string>();
   let sliceTimer: ReturnType<typeof setTimeout> | undefined;

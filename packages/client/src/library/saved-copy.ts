@@ -80,6 +80,10 @@ export class SavedCopy {
     return sameStamp(this.days.get(stamp.day), stamp);
   }
 
+  isBehind(stamp: DayStamp): boolean {
+    return this.days.has(stamp.day) && !this.has(stamp);
+  }
+
   read(names: string[]): Promise<DayCopy[]> {
     return this.inTurn(async () => {
       const days = names.flatMap((name) => this.days.get(name) ?? []);

@@ -1,4 +1,4 @@
-import type { Asset, UploadState } from '@hearthroll/contracts';
+import type { Asset, Delta, UploadState } from '@hearthroll/contracts';
 import type { BackupEngine, UploadJob } from '../backup/types';
 import type { MediaStore } from '../media-store/types';
 import type { Observable } from '../observable';
@@ -37,6 +37,11 @@ export interface LibraryOptions {
   backup: Pick<BackupEngine, 'jobs' | 'onJobsChanged'>;
   /** Belongs to one account. The library's keys start with `library/`. */
   storage: KeyValueStore;
+  /**
+   * For other copies of assets: gets every change before the library counts it as seen, or null
+   * where it caught up without them. It must not reject.
+   */
+  onDeltas?: (deltas: Delta[] | null) => Promise<void>;
 }
 
 /** Phone and device photos as one list, newest first, loaded only where someone looks. */

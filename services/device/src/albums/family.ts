@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
-import { HearthrollError, type Relative } from '@hearthroll/contracts';
+import { hash, randomUUID } from 'node:crypto';
+import { HearthrollError, type Relative, type SharedVersions } from '@hearthroll/contracts';
 import { uniq } from 'es-toolkit';
 import type { Context, KeyHolder } from '../context';
 import type { Database } from '../database/tables';
@@ -90,6 +90,16 @@ export function createFamilyAlbums({ db, catalog, now }: Context, grants: Grants
     async listRelatives({ accountId }: KeyHolder): Promise<Relative[]> {
       const relatives = await places.findRelatives(db, accountId);
       return relatives.map(({ id, username }) => ({ id, username }));
+    },
+
+    /** The stamp is read first, so that a change between the two reads shows the next time. */
+    async sharedVersions({ accountId }: KeyHolder, known?: string): Promise<SharedVersions> {
+      const stamp = hash(
+        'sha256',
+        JSON.stringify(await places.findRelativesChanges(db, accountId)),
+      );
+      const shares = stamp === known ? null : await places.findRelativesVersions(db, accountId);
+      return { stamp, shares };
     },
 
     async setMembers(maker: KeyHolder, albumId: string, accountIds: string[]): Promise<void> {

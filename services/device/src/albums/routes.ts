@@ -13,6 +13,8 @@ import {
   newAlbumSchema,
   pageQuerySchema,
   relativeListSchema,
+  sharedVersionsQuerySchema,
+  sharedVersionsSchema,
 } from '@hearthroll/contracts';
 import { z } from 'zod';
 import { type Api, NO_CONTENT, noContent } from '../http/api';
@@ -144,6 +146,18 @@ export function familyAlbumRoutes(api: Api, family: FamilyAlbums): void {
       },
     },
     async ({ caller }) => ({ relatives: await family.listRelatives(caller) }),
+  );
+
+  api.get(
+    '/relatives/versions',
+    {
+      schema: {
+        summary: 'The versions that relatives show you in family albums',
+        querystring: sharedVersionsQuerySchema,
+        response: { 200: sharedVersionsSchema },
+      },
+    },
+    ({ caller, query }) => family.sharedVersions(caller, query.known),
   );
 
   api.put(

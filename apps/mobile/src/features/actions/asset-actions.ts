@@ -1,11 +1,10 @@
 import { assertReachable, type LocalItem, type TimelineItem } from '@hearthroll/client';
 import { hasErrorCode, HearthrollError, type Asset, type AssetPart } from '@hearthroll/contracts';
-import { noop, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import { showError, showToast } from '../../components';
 import { describeError, i18n } from '../../i18n';
 import type { Platform } from '../../platform/types';
 import type { AccountServices } from '../../services/account-services';
-import { dropFromPages } from '../../services/saved-pages';
 import { filesToSave, fileToShare, safeFileName } from './outgoing-files';
 import { beginTransfer, transferProgress, type Transfer } from './transfer';
 
@@ -34,7 +33,7 @@ export interface AssetActions {
 
 export function createAssetActions(
   { cache, files, photos, sharing }: Pick<Platform, 'cache' | 'files' | 'photos' | 'sharing'>,
-  { session, library, storage }: Pick<AccountServices, 'session' | 'library' | 'storage'>,
+  { session, library }: Pick<AccountServices, 'session' | 'library'>,
   refresh = () => library.refresh(),
 ): AssetActions {
   const { media } = session;
@@ -155,7 +154,6 @@ export function createAssetActions(
 
   const remove = action(async (assets) => {
     await change(assets, (ids) => media.delete(ids));
-    dropFromPages(storage, assets).catch(noop);
     showToast(i18n.t('actions.removed', { count: assets.length }), {
       action: { label: i18n.t('actions.undo'), onPress: () => void restore(assets) },
     });

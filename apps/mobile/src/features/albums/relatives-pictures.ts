@@ -1,55 +1,59 @@
-/**
- * The phone keeps a relative's pictures only while they are in a family album. It does not track
- * which album brought which, so when any of theirs go, all do, and the rest are fetched again.
- */
 import { createAlbums } from '@hearthroll/client';
-import type { AlbumSummary } from '@hearthroll/contracts';
-import { isEqual, noop } from 'es-toolkit';
+import { isEqual, noop, throttle } from 'es-toolkit';
+import pLimit from 'p-limit';
+import type { Unsubscribe } from '../../platform/types';
 import type { AccountServices } from '../../services/account-services';
-import { keepOnlyPages } from '../../services/saved-pages';
+import { friendsVersionsIn } from '../feed/clear-gone-pictures';
 
-type Services = Pick<AccountServices, 'session' | 'pictures' | 'storage'>;
+type Services = Pick<AccountServices, 'session' | 'feed' | 'pages' | 'pictures' | 'storage'>;
 
-/** How many photos one relative has in one album. */
-interface Share {
-  albumId: string;
-  ownerId: string;
-  count: number;
+/** A running backup changes the library many times a second. */
+export const CHECK_EVERY_MS = 5000;
+
+/** Saved, since someone can also leave an album while the app is closed. */
+const CHECKED_KEY = 'albums/checked';
+interface Checked {
+  stamp?: string;
+  relativeIds?: string[];
 }
 
-/** Saved, since someone can also be taken off an album while the app is closed. */
-const SHARES_KEY = 'albums/shares';
+async function clearWithdrawn({ session, feed, pages, pictures, storage }: Services) {
+  const last = JSON.parse((await storage.getMany([CHECKED_KEY]))[CHECKED_KEY] ?? '{}') as Checked;
+  const { stamp, shares } = await createAlbums(session).sharedVersions(last.stamp);
+  if (!shares) return;
 
-const readShares = async ({ storage }: Services) =>
-  JSON.parse((await storage.getMany([SHARES_KEY]))[SHARES_KEY] ?? '[]') as Share[];
-
-async function clearWithdrawn(services: Services, albums: AlbumSummary[]): Promise<void> {
-  const { session, pictures, storage } = services;
-  const before = await readShares(services);
-  const shares = albums.flatMap(({ id: albumId, members }) =>
-    members
-      .filter(({ id, assetCount }) => id !== session.account.id && assetCount > 0)
-      .map(({ id, assetCount }) => ({ albumId, ownerId: id, count: assetCount })),
-  );
-  if (isEqual(shares, before)) return;
-  const hasShrunk = ({ albumId, ownerId, count }: Share) =>
-    !shares.some((now) => now.albumId === albumId && now.ownerId === ownerId && now.count >= count);
-  const shrunk = before.filter(hasShrunk);
-  await pictures.forget(shrunk.map(({ ownerId }) => ownerId));
-  // A saved page holds each photo's name and blur.
-  const whole = albums.filter(({ id }) => !shrunk.some(({ albumId }) => albumId === id));
-  await keepOnlyPages(storage, 'album', whole);
-  await storage.setMany({ [SHARES_KEY]: JSON.stringify(shares) });
+  const relativeIds = shares.map(({ accountId }) => accountId);
+  const owners = new Set([...relativeIds, ...(last.relativeIds ?? [])]);
+  // A relative can be a friend in the feed too.
+  const posted = friendsVersionsIn(feed.state.getState());
+  const shown = new Set(shares.flatMap(({ versionIds }) => versionIds).concat(posted));
+  const isGone = (versionId: string, ownerId = '') => owners.has(ownerId) && !shown.has(versionId);
+  if (owners.size > 0) {
+    await pictures.forget(isGone);
+    // A saved page holds each photo's name and blur.
+    await pages.dropAssets((asset) => isGone(asset.currentVersionId, asset.accountId));
+  }
+  await storage.setMany({ [CHECKED_KEY]: JSON.stringify({ stamp, relativeIds }) });
 }
 
-export async function listAlbums(services: Services): Promise<AlbumSummary[]> {
-  const albums = await createAlbums(services.session).list();
-  keepOnlyPages(services.storage, 'album', albums).catch(noop);
-  clearWithdrawn(services, albums).catch(noop);
-  return albums;
-}
+/**
+ * The phone keeps a relative's picture only while a family album shows that version. Whatever
+ * changes such an album also moves the library's mark of everyone in it.
+ */
+export function clearWithdrawnPictures(services: Services): Unsubscribe {
+  const { live } = services.session;
+  const inTurn = pLimit(1);
+  const checkSoon = throttle(() => {
+    if (live.getState().connection !== 'online' || inTurn.pendingCount > 0) return;
+    inTurn(clearWithdrawn, services).catch(noop);
+  }, CHECK_EVERY_MS);
 
-/** For when no screen lists the albums. */
-export async function checkRelativesPictures(services: Services): Promise<void> {
-  if ((await readShares(services)).length > 0) await listAlbums(services);
+  const stop = live.subscribe(({ connection, mark }, before) => {
+    if (connection !== 'online') return;
+    if (before.connection !== 'online' || !isEqual(mark, before.mark)) checkSoon();
+  });
+  return () => {
+    stop();
+    checkSoon.cancel();
+  };
 }

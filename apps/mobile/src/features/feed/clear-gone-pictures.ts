@@ -7,7 +7,7 @@ import type { AccountServices } from '../../services/account-services';
 /** Saved, since a post can also be deleted while the app is closed. */
 const HELD_KEY = 'feed/held-versions';
 
-const friendsVersionsIn = ({ posts, pictures }: FeedState) =>
+export const friendsVersionsIn = ({ posts, pictures }: FeedState) =>
   posts
     .flatMap(({ key, isOwn }) => (isOwn ? [] : (pictures[key]?.assets ?? [])))
     .map((asset) => asset.currentVersionId);
@@ -25,7 +25,8 @@ export function clearGonePictures({
     const saved = (await storage.getMany([HELD_KEY]))[HELD_KEY];
     const held = saved ? saved.split(' ') : [];
     const shown = friendsVersionsIn(feed.state.getState());
-    await pictures.forget(difference(held, shown));
+    const gone = new Set(difference(held, shown));
+    if (gone.size > 0) await pictures.forget((versionId) => gone.has(versionId));
     if (!isStopped && !isEqual(held, shown)) await storage.setMany({ [HELD_KEY]: shown.join(' ') });
   }
 

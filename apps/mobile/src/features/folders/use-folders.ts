@@ -2,13 +2,12 @@ import { createFolders } from '@hearthroll/client';
 import { folderListSchema } from '@hearthroll/contracts';
 import { noop } from 'es-toolkit';
 import { useAccountServices } from '../../services';
-import { keepOnlyPages } from '../../services/saved-pages';
 import { useSavedQuery } from '../../services/use-saved-query';
 
 export const useFolders = () => createFolders(useAccountServices().session);
 
 export function useFolderList() {
-  const { storage } = useAccountServices();
+  const { pages } = useAccountServices();
   const { list } = useFolders();
   return useSavedQuery({
     name: 'folders',
@@ -16,7 +15,7 @@ export function useFolderList() {
     queryKey: ['folders'],
     async queryFn() {
       const folders = await list();
-      keepOnlyPages(storage, 'folder', folders).catch(noop);
+      pages.keepOnly('folder', folders).catch(noop);
       return folders;
     },
   });

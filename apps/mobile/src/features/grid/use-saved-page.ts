@@ -4,7 +4,7 @@ import { noop } from 'es-toolkit';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useAccountServices } from '../../services';
-import { readSavedPage, savePage, type PageName } from '../../services/saved-pages';
+import type { PageName } from '../../services/saved-pages';
 
 /**
  * Gives the query's assets, and saves their first page. That stands in only once the device has
@@ -14,7 +14,7 @@ export function useSavedPage(
   name: PageName | undefined,
   { data, isError }: { data: Asset[] | undefined; isError: boolean },
 ): Asset[] | undefined {
-  const { session, storage } = useAccountServices();
+  const { session, pages } = useAccountServices();
   const isOffline = useStore(session.live, ({ connection }) => connection === 'offline');
 
   // As text, so that a later page's arrival writes nothing.
@@ -23,12 +23,12 @@ export function useSavedPage(
     [name, data],
   );
   useEffect(() => {
-    if (name && json) savePage(storage, name, json).catch(noop);
-  }, [storage, name, json]);
+    if (name && json) pages.save(name, json).catch(noop);
+  }, [pages, name, json]);
 
   const { data: saved } = useQuery({
     queryKey: ['saved-page', name],
-    queryFn: name ? () => readSavedPage(storage, name) : skipToken,
+    queryFn: name ? () => pages.read(name) : skipToken,
     enabled: !data && (isOffline || isError),
     gcTime: 0,
   });

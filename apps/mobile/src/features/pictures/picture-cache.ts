@@ -41,8 +41,8 @@ export interface PictureCache {
   stepOf(picture: Picture): PictureStep;
   /** For a file that would not show, as when the system has emptied the cache. */
   replace(picture: Picture): Promise<void>;
-  /** Removes every picture of these versions or owners, as no longer this person's to see. */
-  forget(ids: string[]): Promise<void>;
+  /** Removes what is no longer this person's to see. It lists the whole cache, which is slow. */
+  forget(isGone: (versionId: string, ownerId?: string) => boolean): Promise<void>;
   /** Tries what has failed again now: the device is back. */
   retry(): void;
   /** Stops every download and removes all of the account's cached files. */
@@ -68,6 +68,8 @@ const keyOf = ({ rendition, versionId }: Picture) => `${rendition}/${versionId}`
 // iOS appends ".png" to a name with no extension. Both systems tell the format by content.
 const fileNameOf = ({ versionId, ownerId }: Picture) =>
   compact([versionId, ownerId, 'picture']).map(encodeURIComponent).join('.');
+const idsIn = (fileName: string) =>
+  fileName.split('.').slice(0, -1).map(decodeURIComponent) as [string, string?];
 const rankOf = ({ watchers }: Want) =>
   Math.min(...[...watchers].map(({ urgency }) => URGENCIES.indexOf(urgency)));
 
@@ -190,14 +192,14 @@ export function createPictureCache({ cache, media, accountId }: PictureCacheOpti
       if (want) fail(want);
     },
 
-    async forget(ids) {
-      if (ids.length === 0) return;
-      const gone = new Set(ids.map(encodeURIComponent));
-      const isGone = (fileName: string) => fileName.split('.').some((id) => gone.has(id));
-      const wanted = [...wants.values()].filter(({ picture }) => isGone(fileNameOf(picture)));
+    async forget(isGone) {
+      const wanted = [...wants.values()].filter(({ picture }) =>
+        isGone(picture.versionId, picture.ownerId),
+      );
       for (const want of wanted) await downloads.get(want);
       for (const shelf of Object.values(shelves)) {
-        for (const name of (await shelf.names()).filter(isGone)) await shelf.remove(name);
+        for (const name of await shelf.names())
+          if (isGone(...idsIn(name))) await shelf.remove(name);
       }
       wanted.forEach(fail);
     },

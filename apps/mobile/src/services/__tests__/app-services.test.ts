@@ -68,6 +68,13 @@ test('an account sees only its own keys', async () => {
   });
 });
 
+test('a saved page loses a photo that the library finds deleted', async () => {
+  const { pages } = await launch().ready();
+  await pages.save('album/0', '[{"id":"gone"}]');
+  await createLibrary.mock.lastCall[0].onDeltas([{ assets: [], removedIds: ['gone'] }]);
+  expect(await pages.read('album/0')).toEqual([]);
+});
+
 test('signing out removes even what the engine saves as it stops', async () => {
   const { platform, ready, moveTo } = launch();
   await platform.storage.setMany({ 'app/language': 'en' });

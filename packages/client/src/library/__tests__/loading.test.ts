@@ -112,6 +112,19 @@ describe('catching up', () => {
     expect(changes).not.toHaveBeenCalled();
   });
 
+  test('passes every change on, and says when it cannot', async () => {
+    const [deleted] = world.media.seed(spread(2, 2));
+    await (await world.open()).close();
+    await world.media.delete([deleted.id]);
+
+    const onDeltas = vi.fn(async () => {});
+    const library = world.start(world.media, { onDeltas });
+    await settle(library.refresh());
+    world.media.startNewEpoch();
+    await settle(library.refresh());
+    expect(onDeltas.mock.calls).toMatchObject([[[{ assets: [{ id: deleted.id }] }]], [null]]);
+  });
+
   test('a new epoch drops the saved copy', async () => {
     world.media.seed(spread(20, 10));
     const library = await world.open();
@@ -148,6 +161,23 @@ describe('out of reach', () => {
     await vi.advanceTimersByTimeAsync(RETRY_REFRESH_MS);
     expect(library.itemAt(SAVED_AHEAD_ASSETS)?.asset).toEqual(assets[SAVED_AHEAD_ASSETS]);
     expect(library.state.getState().outOfReach).toBe(false);
+  });
+
+  test('an old saved day loses a photo that was deleted elsewhere', async () => {
+    const assets = world.media.seed(spread(SAVED_AHEAD_ASSETS + 1000, 500));
+    const last = assets.length - 1;
+    const first = await world.open();
+    await first.load(last, last);
+    await first.close();
+    await world.media.delete([assets[last].id]);
+    const second = await world.open();
+    await vi.advanceTimersByTimeAsync(SAVE_AHEAD_QUIET_MS);
+    await second.close();
+
+    world.media.timeOut();
+    const library = world.start();
+    await settle(library.load(last - 1, last - 1));
+    expect(itemsOf(library).at(-1)?.asset).toEqual(assets[last - 1]);
   });
 
   test("with nothing saved it is unavailable, and still shows the phone's photos", async () => {

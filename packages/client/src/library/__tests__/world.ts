@@ -6,7 +6,7 @@ import type { UploadJob } from '../../backup/types';
 import type { MediaStore } from '../../media-store/types';
 import type { KeyValueStore } from '../../ports';
 import { createLibrary } from '../library';
-import type { Library } from '../types';
+import type { Library, LibraryOptions } from '../types';
 
 export const NOON_MS = Date.parse('2024-06-15T12:00:00Z');
 
@@ -87,12 +87,13 @@ export function createWorld() {
     });
   }
 
-  function start(through: MediaStore = media): Library {
+  function start(through: MediaStore = media, options: Partial<LibraryOptions> = {}): Library {
     const onJobsChanged = (listener: (localIds: string[]) => void) => {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     };
-    return createLibrary({ media: through, storage, backup: { jobs: () => jobs, onJobsChanged } });
+    const backup = { jobs: () => jobs, onJobsChanged };
+    return createLibrary({ media: through, storage, backup, ...options });
   }
 
   return {
