@@ -19,6 +19,7 @@ const BUNDLED_LIBRARIES = [
   'file-type',
   'jose',
   'kysely',
+  'lru-cache',
   'zod',
 ];
 const isBundled = (name: string) =>
