@@ -20,7 +20,7 @@ const PERSONAL =
 const FOR_MEMBERS_TOO = [
   ...['device', 'diagnostics', 'disks', 'openapi.json', 'relatives'].map((name) => `GET /${name}`),
   ...['GET /countries', 'GET /route', 'GET /towns', 'GET /update', 'GET /vision'],
-  ...['POST /update/check', 'PUT /vision/faces'],
+  ...['GET /relatives/versions', 'POST /update/check', 'PUT /vision/faces'],
 ];
 
 /** Ids that only filter, or that the caller chooses. Another's must count as an unknown one. */
