@@ -7,7 +7,7 @@ import { OBJECT_GROUPS, OBJECT_NAMES } from './things';
 import { type Topic, withNames } from './topic';
 
 const TYPE_NAMES = {
-  favourite: 'favourites, favorite, fav, fave, starred | 收藏 | 最愛, 喜好項目',
+  favourite: 'favourites, favorite, fav, fave, starred | 收藏 | 收藏, 最愛, 喜好項目',
   video: 'videos, movie, film, clip | 视频, 录像 | 影片, 視頻, 錄影',
   selfie: 'selfies | 自拍 | 自拍',
   live: 'live photos, live, motion photo | 实况照片, 动态照片 | 原況照片, 動態相片',
