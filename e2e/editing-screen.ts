@@ -35,12 +35,16 @@ export async function editorOf(phone: Phone) {
     closed,
     chooseSave,
     says: (text: string) => page.getByText(text, { exact: true }).first().waitFor(),
+    /** Its last move outruns the handle, as any move does on a busy machine. */
     async drag(name: string, right: number, down = 0) {
       const [x, y] = await middleOf(handle(name));
-      await fingers.drag([
+      await fingers.press([x, y]);
+      await fingers.slide([
         [x, y],
-        [x + right, y + down],
+        [x + right / 2, y + down / 2],
       ]);
+      await fingers.leap([x + right, y + down]);
+      await fingers.lift();
     },
     async save(choice: string) {
       await chooseSave(choice);

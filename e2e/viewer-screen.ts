@@ -64,6 +64,8 @@ export async function fingersOn({ page }: Phone) {
     press,
     slide,
     lift,
+    /** Takes one finger there in a single move. */
+    leap: (to: Point) => send('touchMove', [to], (clockMs += FRAME_MS)),
 
     async drag(...paths: Path[]) {
       await press(...paths.map(([from]) => from));

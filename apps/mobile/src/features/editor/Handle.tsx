@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, State } from 'react-native-gesture-handler';
 import { createStore } from 'zustand';
 
 interface HandleProps<Value> {
@@ -34,7 +34,10 @@ export function Handle<Value>({ value, onDrag, onHold, onStep, ...look }: Handle
       onHold(true);
     })
     .onUpdate(follow)
-    .onEnd((event, isComplete) => isComplete && follow(event))
+    // Not the pan's own end, which in a browser lacks any move that crossed the handle's edge.
+    .onTouchesUp(({ state, changedTouches: [finger] }) => {
+      if (finger && state === State.ACTIVE) follow(finger);
+    })
     .onFinalize(() => onHold(false));
 
   return (

@@ -31,6 +31,8 @@ export function Trimmer({ subject, footage }: { subject: Subject; footage: Foota
   const [isPlaying, setPlaying] = useState(false);
   const [isReady, setReady] = useState(false);
   const player = useRef<VideoControls>(null);
+  // A finger can go and come back between two renders.
+  const newest = useRef(trim);
 
   function pauseAt(ms: number) {
     setPlaying(false);
@@ -40,7 +42,8 @@ export function Trimmer({ subject, footage }: { subject: Subject; footage: Foota
   const rewind = () => pauseAt(trim.trimStartMs + INSIDE_MS);
 
   function change(changed: Trim, moved: End) {
-    if (isEqual(changed, trim)) return;
+    if (isEqual(changed, newest.current)) return;
+    newest.current = changed;
     setTrim(changed);
     pauseAt(changed[moved] + (moved === 'trimStartMs' ? INSIDE_MS : -INSIDE_MS));
   }
