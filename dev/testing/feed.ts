@@ -1,22 +1,23 @@
-import { randomUUID } from 'node:crypto';
 import { createNodeFiles, createNodeTransport } from '@hearthroll/cli';
 import { createFeed, type DeviceAddress, type FeedState, type FeedStore } from '@hearthroll/client';
-import { createFeedStore } from '@hearthroll/client/firestore';
 import { findFriendCode, type PhoneGrant } from '@hearthroll/contracts';
 import { invariant, once } from 'es-toolkit';
-import { deleteApp, initializeApp } from 'firebase/app';
-import { connectAuthEmulator, initializeAuth, signInWithCustomToken } from 'firebase/auth';
+import { deleteApp } from 'firebase/app';
 import { getFunctions } from 'firebase/functions';
+import type { Browser } from 'playwright-core';
 import { adminAuth, hasLogin } from '../firebase/admin';
 import { authEmulatorUrl, firestoreEmulatorUrl, functionsEmulatorUrl } from '../firebase/emulators';
-import { emulatedFirestore } from '../firebase/firestore';
 import { DEMO_PROJECT_ID, mintEmulatorToken } from '../stand-ins/emulator-token-verifier';
+import { openStoreIn } from './feed-in-browser';
+import { signInToFeed } from './feed-sign-in';
 import { storageOver } from './memory-storage';
 import { openTestSession, savedSessionOf } from './session';
 
 const PATIENCE_MS = 90_000;
 
 interface FeedPhoneOptions {
+  /** Where Firestore's SDK runs. Tests give one: in Node a listener can fall silent for a minute. */
+  browser?: Browser;
   /** An earlier phone's, for the same app started again. */
   saved?: Map<string, string>;
   /** Stands between the feed and Firestore, to count or to hold what passes. */
@@ -29,19 +30,22 @@ export type FeedPhone = Awaited<ReturnType<typeof openFeedPhone>>;
 export async function openFeedPhone(
   device: { id: string; address: DeviceAddress },
   { account, phoneKey }: PhoneGrant,
-  { saved = new Map<string, string>(), through = (store) => store }: FeedPhoneOptions = {},
+  { browser, saved = new Map<string, string>(), through = (store) => store }: FeedPhoneOptions = {},
 ) {
   const uid = account.id;
   if (!(await hasLogin(uid))) {
     await adminAuth().createUser({ uid });
     await adminAuth().setCustomUserClaims(uid, { deviceId: device.id, role: account.role });
   }
-  const app = initializeApp({ projectId: DEMO_PROJECT_ID, apiKey: 'emulator' }, randomUUID());
-  const auth = initializeAuth(app);
-  connectAuthEmulator(auth, authEmulatorUrl(), { disableWarnings: true });
-  await signInWithCustomToken(auth, await adminAuth().createCustomToken(uid));
-  const functions = getFunctions(app, functionsEmulatorUrl());
-  const store = createFeedStore(emulatedFirestore(app, firestoreEmulatorUrl()));
+  const login = {
+    projectId: DEMO_PROJECT_ID,
+    authUrl: authEmulatorUrl(),
+    firestoreUrl: firestoreEmulatorUrl(),
+    customToken: await adminAuth().createCustomToken(uid),
+  };
+  const { auth, store } = await signInToFeed(login);
+  const inPage = browser && (await openStoreIn(browser, login));
+  const functions = getFunctions(auth.app, functionsEmulatorUrl());
 
   const transport = createNodeTransport();
   const files = createNodeFiles(transport);
@@ -51,12 +55,12 @@ export async function openFeedPhone(
     savedSessionOf(device, { account, phoneKey, token }),
   );
   const { session } = opened;
-  const ports = { auth, functions, openFeedStore: () => through(store) };
+  const ports = { auth, functions, openFeedStore: () => through(inPage?.store ?? store) };
   const feed = createFeed(ports, session, storageOver(saved));
   const stops = [session.listen(), feed.follow(), () => opened.close()];
 
   return {
-    ...{ feed, session, files, store, functions, saved },
+    ...{ feed, session, files, functions, saved },
 
     /** Resolves to what `find` first finds in the feed's state. */
     until: <Found>(find: (state: FeedState) => Found | false | undefined) =>
@@ -76,7 +80,7 @@ export async function openFeedPhone(
 
     close: once(async () => {
       for (const stop of stops) stop();
-      await Promise.all([transport.close(), deleteApp(app)]);
+      await Promise.all([transport.close(), deleteApp(auth.app), inPage?.close()]);
     }),
   };
 }

@@ -34,6 +34,7 @@ export async function startRig(deviceOptions?: Parameters<typeof startTestDevice
     return {
       device,
       disks,
+      browser,
       newAccount,
       /** A login whose account has no key yet, for a first sign-in. */
       inviteMember: () => inviteMember(device),

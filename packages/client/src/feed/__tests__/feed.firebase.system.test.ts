@@ -9,6 +9,7 @@ import {
 import { createCleanup } from '@hearthroll/dev/cleanup';
 import { functionsEmulatorUrl } from '@hearthroll/dev/firebase/emulators';
 import { adminStore } from '@hearthroll/dev/firebase/traces';
+import { launchChromium } from '@hearthroll/dev/preview/chromium';
 import { startTestDevice } from '@hearthroll/dev/testing/device';
 import { inviteFriend, openFeedPhone, pairFriends } from '@hearthroll/dev/testing/feed';
 import { makeJpeg } from '@hearthroll/dev/testing/media-files';
@@ -21,13 +22,14 @@ import { countNews, outgoingPosts } from '../views';
 
 const cleanup = createCleanup();
 const kept = (thing, stop = 'stop') => (cleanup.add(() => thing[stop]()), thing);
+const browser = kept(await launchChromium(), 'close');
 const refusal = (code) => expect.objectContaining({ code });
 const stateOf = (person) => person.feed.state.getState();
 const sees = (person, text) => person.until(({ posts }) => posts.find((p) => p.text === text));
 const standing = (person, id) => stateOf(person).friends.find((f) => f.id === id)?.state;
 
 async function open(device, login, options) {
-  const phone = kept(await openFeedPhone(device, login, options), 'close');
+  const phone = kept(await openFeedPhone(device, login, { browser, ...options }), 'close');
   const again = (more) => open(device, login, more);
   return {
     ...phone,
@@ -170,7 +172,6 @@ test('a post to two friends shows once, and each has their own conversation', as
 
 test('a document that was forged or moved is skipped, and the longest texts fit', async () => {
   const post = await sees(ben, 'At the seaside');
-  // Not by a phone's read: the emulator can garble a stream that a write reaches as a read ends.
   const box = (await adminStore().doc(feedPaths.post(withBen, post.id)).get()).get('box');
   const plant = (path, fields) =>
     adminStore()
@@ -332,7 +333,7 @@ test('Delete my data takes posts, comments, likes and pairs, also where the acco
     [ada, ben, withBen],
   ]) {
     // With a member left, the owner's empty account stays.
-    await ada.device.signUp(`stays${pairId.slice(0, 4)}`);
+    await ada.device.signUp(`stays${pairId.slice(0, 8)}`);
     await friend.feed.post({ text: pairId, friendIds: [pairId], assetIds: [] });
     const post = await sees(person, pairId);
     await person.feed.setLiked(post, true);

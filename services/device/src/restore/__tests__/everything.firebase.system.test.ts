@@ -2,6 +2,7 @@ import { createNodeTransport } from '@hearthroll/cli';
 import { formatAddress, meetNewDevice } from '@hearthroll/client';
 import { functionsEmulatorUrl } from '@hearthroll/dev/firebase/emulators';
 import { freePort } from '@hearthroll/dev/free-port';
+import { launchChromium } from '@hearthroll/dev/preview/chromium';
 import { pictureOf, standInModels } from '@hearthroll/dev/stand-ins/models';
 import { openFeedPhone, pairFriends } from '@hearthroll/dev/testing/feed';
 import { makeJpeg } from '@hearthroll/dev/testing/media-files';
@@ -40,9 +41,11 @@ test('all that a family has made comes back from one disk on a new board, with i
   await api.call('PUT', `/albums/${album.id}/members`, { json: { accountIds: [kit.account.id] } });
   await send('POST', `/albums/${album.id}/links`, { days: 7 });
 
+  const browser = await launchChromium();
+  onTestFinished(() => browser.close());
   const phones = [
-    await openFeedPhone(device, api),
-    await openFeedPhone(nextDoor.device, nextDoor.api),
+    await openFeedPhone(device, api, { browser }),
+    await openFeedPhone(nextDoor.device, nextDoor.api, { browser }),
   ];
   const closePhones = async () => void (await Promise.all(phones.map((phone) => phone.close())));
   onTestFinished(closePhones);
