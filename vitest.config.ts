@@ -26,7 +26,13 @@ export function configFor(suffix: string, { leftOut = [] as string[], plain = {}
   const projects = [
     { name: 'unit', include: [named()], exclude: [...exclude, mocked, withFirebase], ...plain },
     { name: 'mocked', include: [mocked], isolate: true },
-    { name: 'firebase', include: [withFirebase], isolate: true, globalSetup: [EMULATORS] },
+    {
+      name: 'firebase',
+      include: [withFirebase],
+      isolate: true,
+      globalSetup: [EMULATORS],
+      setupFiles: [...shared.setupFiles, 'dev/testing/patient-cloud.ts'],
+    },
     {
       name: 'e2e',
       include: [`e2e/**/*${suffix}`],

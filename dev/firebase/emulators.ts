@@ -139,13 +139,14 @@ export async function startEmulators(dir: string, ports?: Ports): Promise<Emulat
 }
 
 /** For tests and benchmarks: the emulators that the environment names, or else throwaway ones. */
-export async function ensureEmulators(): Promise<Pick<Emulators, 'stop'>> {
+export async function ensureEmulators(): Promise<Pick<Emulators, 'stop'> & { areNew: boolean }> {
   if (process.env[HOST_VARIABLES.auth]) {
-    return { stop: asyncNoop };
+    return { areNew: false, stop: asyncNoop };
   }
   const dir = await mkdtemp(path.join(tmpdir(), 'hearthroll-firebase-'));
   const emulators = await startEmulators(dir);
   return {
+    areNew: true,
     async stop() {
       await emulators.stop();
       for (const name of NAMES) delete process.env[HOST_VARIABLES[name]];

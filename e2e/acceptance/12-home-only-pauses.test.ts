@@ -23,12 +23,12 @@ test('home only, away from home: backup pauses under a banner, and goes on at ho
 
   await phone.setNetwork('cellular');
   await says(phone, 'Waiting for Wi-Fi');
-  expect(await text(phone, BANNER).count()).toBe(0);
+  await expect.poll(() => text(phone, BANNER).count()).toBe(0);
   await phone.setNetwork('wifi');
   await says(phone, BANNER);
 
   await phone.setConditions({ awayFromHome: false });
   await says(phone, 'All backed up');
-  expect(await text(phone, BANNER).count()).toBe(0);
+  await expect.poll(() => text(phone, BANNER).count()).toBe(0);
   expect((await phone.account.media.listAssets()).assets).toHaveLength(1);
 });

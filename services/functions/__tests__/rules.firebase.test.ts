@@ -1,4 +1,3 @@
-import { readFile } from 'node:fs/promises';
 import { assertFails, initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import {
   collection,
@@ -24,10 +23,8 @@ const PATHS = [
 ];
 const STORED = { deviceId: 'home', uid: 'ada', role: 'member' };
 
-const environment = await initializeTestEnvironment({
-  projectId: 'demo-hearthroll',
-  firestore: { rules: await readFile(new URL('../firestore.rules', import.meta.url), 'utf8') },
-});
+// The emulator has loaded `firestore.rules`, and other tests are using them.
+const environment = await initializeTestEnvironment({ projectId: 'demo-hearthroll' });
 const asServer = (work) =>
   environment.withSecurityRulesDisabled((server) => work(server.firestore()));
 

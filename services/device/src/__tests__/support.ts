@@ -30,7 +30,11 @@ export function apiFor(device, credentials) {
     call,
     tus,
     get: async (path) => (await ok(call('GET', path))).json(),
-    post: (path, json) => ok(call('POST', path, { json })),
+    /** Asks again for as long as the device says that it is still working, as a phone does. */
+    async post(path, json) {
+      const reply = await ok(call('POST', path, { json }));
+      return reply.status === 202 ? api.post(path, json) : reply;
+    },
     bytes: async (path) => Buffer.from(await (await ok(call('GET', path))).arrayBuffer()),
     list: async () => (await api.get('/assets')).assets,
     create(bytes, metadata = {}, size = bytes.length) {

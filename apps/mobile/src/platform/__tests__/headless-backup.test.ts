@@ -90,6 +90,14 @@ const geotaggedJpeg = (red: number) =>
 const hashesOf = (assets: { contentHash: string }[]) =>
   assets.map(({ contentHash }) => contentHash).sort();
 
+// Jest compiles a module at its first use, which on a busy machine takes all of a wake's time.
+beforeAll(async () => {
+  const phone = createPhone('android');
+  addItem(phone, 'PXL_0.jpg');
+  await signIn(phone);
+  await loadApp(phone).runHeadless('BackgroundFetch', WAKE);
+});
+
 test('a wake with no screen backs up three new photos, and the next reads nothing', async () => {
   const phone = createPhone('android');
   const photos = await Promise.all([10, 120, 230].map(geotaggedJpeg));

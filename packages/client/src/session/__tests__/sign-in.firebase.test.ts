@@ -19,12 +19,6 @@ import { formatAddress } from '../../connection';
 import { createSessionStorage } from '../saved-session';
 import { signInSecret } from '../sign-in-secret';
 
-// Making a key is slow by design, and a busy machine must not run these tests out of time.
-vi.mock('@hearthroll/contracts', async (importOriginal) => ({
-  ...(await importOriginal()),
-  SIGN_IN_TIMEOUT_MS: 100_000,
-}));
-
 const HANDED_OUT = 'paper-kite-doorstep';
 const CHOSEN = 'crème brûlée on the jetty';
 const RECOVERY_CODE = /^([0-9A-Z]{4}-){7}[0-9A-Z]{4}$/m;

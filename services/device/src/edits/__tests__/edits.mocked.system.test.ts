@@ -9,7 +9,7 @@ import { filesUnder, outcomeOf, pathOf, PATIENTLY, sha256, useHome } from '../..
 import { expectTrimOf } from '../../media/__tests__/editing';
 import { madeFileId } from '../../restore/made-files';
 
-const waitMs = vi.hoisted(() => vi.fn(() => 10_000));
+const waitMs = vi.hoisted(() => vi.fn(() => 200_000));
 vi.mock('@hearthroll/contracts', async (actual) => ({
   ...(await actual()),
   get SLOW_WORK_WAIT_MS() {

@@ -11,10 +11,7 @@ const home = useHome({ linkPort: await freePort() });
 const gps = { lat: 38.7, lon: -9.1 };
 const HALF = { x: 0, y: 0, w: 0.5, h: 1 };
 
-async function post(path, json) {
-  const reply = await home.api.post(path, json);
-  return reply.status === 202 ? post(path, json) : reply.json();
-}
+const post = async (path, json) => (await home.api.post(path, json)).json();
 const hide = (assets, withoutLocation = true) =>
   post('/assets/location', { assetIds: assets.map(({ id }) => id), withoutLocation });
 const save = ({ id }, edit, mode = 'replaceThis') => post(`/assets/${id}/edits`, { edit, mode });

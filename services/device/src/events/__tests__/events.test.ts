@@ -14,7 +14,10 @@ function listen(headers) {
     rejectUnauthorized: false,
   });
   const events = [];
-  socket.on('message', (text) => events.push(deviceEventSchema.parse(JSON.parse(text))));
+  socket.on('message', (text) => {
+    const event = deviceEventSchema.parse(JSON.parse(text));
+    if (event.type !== 'connection.alive') events.push(event);
+  });
   return { socket, events };
 }
 
