@@ -1,13 +1,13 @@
 import { tracesInFirebase } from '@hearthroll/dev/firebase/traces';
 import { makeJpeg } from '@hearthroll/dev/testing/media-files';
 import { tracesOnDevice } from '@hearthroll/dev/testing/traces';
-import { once } from 'es-toolkit';
+import { memoize } from 'es-toolkit';
 import { expect, test } from './support';
 
 const PASSWORD = 'thimble-orchard-comet-41';
 const TWO_PHONES_TIMEOUT_MS = 300_000;
 
-const ownerOf = once((rig) => rig.newAccount('owner'));
+const ownerOf = memoize((rig) => rig.newAccount('owner'));
 const text = (phone, words) => phone.page.getByText(words).filter({ visible: true });
 const field = (phone, name) => phone.page.getByRole('textbox', { name, exact: true });
 const openTab = (phone, name) => phone.page.getByRole('tab', { name }).click();

@@ -19,6 +19,7 @@ async function download(page, name) {
 test('a link for 1 day gives a browser the originals, and then the expired page', async ({
   phone,
 }) => {
+  daysAhead = 0;
   const content = await makeJpeg();
   const { asset, url, guest, expired } = await shareForADay(phone, {
     fileName: 'lake.jpg',

@@ -9,6 +9,7 @@ export { expect } from 'vitest';
 export type { Phone } from './phone';
 
 interface Fixtures {
+  shared: { rig: Rig };
   /** One device and one browser. */
   rig: Rig;
   /** Opens phones, which close with the test. */
@@ -23,15 +24,24 @@ export const testOnDevice = (
   scope: 'file' | 'worker' = 'file',
 ) =>
   base.extend<Fixtures>({
-    rig: [
+    shared: [
       // eslint-disable-next-line no-empty-pattern -- Vitest reads what a fixture needs from this.
       async ({}, use) => {
-        const rig = await startRig(options);
-        await use(rig);
-        await rig.stop();
+        const shared = { rig: await startRig(options) };
+        await use(shared);
+        await shared.rig.stop();
       },
       { scope },
     ],
+
+    // A first try leaves its owner, its failed disks or its frozen browser behind.
+    async rig({ shared, task }, use) {
+      if (task.result?.retryCount) {
+        await shared.rig.stop();
+        shared.rig = await startRig(options);
+      }
+      await use(shared.rig);
+    },
 
     async newPhone({ rig, task }, use) {
       const cleanup = createCleanup();
