@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import { Readable } from 'node:stream';
 import { convertWithFfmpeg, makePng, makeVideo } from '@hearthroll/dev/testing/media-files';
 import { expect, test, type Phone } from './support';
@@ -173,7 +172,7 @@ test('plays video, Live Photos and GIFs from the device, and explains what it ca
   const live = { ...(await photo(1)), parts: [clip] };
   const broken = {
     fileName: 'broken.jpg',
-    content: Buffer.concat([live.content.subarray(0, 4), randomBytes(4000)]),
+    content: Buffer.concat([live.content.subarray(0, 4), Buffer.alloc(4000, 7)]),
   };
   const gif = await convertWithFfmpeg(await makePng(), ['-vf', 'loop=9:1,hue=b=n-5'], 'gif');
   const phone = await storedElsewhere(newPhone, [

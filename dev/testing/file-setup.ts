@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { afterAll, expect } from 'vitest';
+import { restartColours } from './colours';
 import { restoreGlobals } from './restore-globals';
 
 /** Vitest would go through them byte by byte, at seconds for a megabyte. */
@@ -7,6 +8,7 @@ const sameBytes = (one: unknown, other: unknown) =>
   Buffer.isBuffer(one) && Buffer.isBuffer(other) ? one.equals(other) : undefined;
 
 expect.addEqualityTesters([sameBytes]);
+restartColours();
 
 // Files share a process, so each leaves the clock and the environment as it found them.
 afterAll(() => {

@@ -1,18 +1,17 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { execa } from 'execa';
 import sharp, { type Sharp } from 'sharp';
+import { nextColour, type Rgb } from './colours';
 import { heifOf, tiffOf, type TiffFields } from './media-containers';
-
-export type Rgb = [red: number, green: number, blue: number];
 
 interface Canvas {
   /** As stored, before orientation. 400 by 300 unless given. */
   width?: number;
   height?: number;
-  /** Random unless given. The stored top left quarter is white, to show which way is up. */
+  /** A new one unless given. The stored top left quarter is white, to show which way is up. */
   colour?: Rgb;
   /** The path of a picture to show instead. */
   picture?: string;
@@ -40,7 +39,7 @@ export interface PhotoOptions extends Canvas {
 
 function paint({ width = 400, height = 300, colour, picture }: Canvas): Sharp {
   if (picture) return sharp(picture).resize(width, height);
-  const fill = colour ?? [randomInt(200), randomInt(200), randomInt(200)];
+  const fill = colour ?? nextColour();
   const data = Buffer.alloc(width * height * 3, Buffer.from(fill));
   for (let row = 0; row < height >> 1; row++) {
     data.fill(255, row * width * 3, (row * width + (width >> 1)) * 3);

@@ -20,7 +20,7 @@ test('import --folder keeps versions in the order of their saving, and a second 
   };
   const card = await folderOf(files);
   for (const [index, name] of Object.keys(files).entries())
-    await utimes(join(card, name), 1.8e9, 1.8e9 + index);
+    await utimes(join(card, name), 1.7e9, 1.7e9 + index);
 
   expect(await run('import', card, '--folder', ' ')).toMatchObject({
     exitCode: 1,

@@ -8,7 +8,8 @@ import { BLOCK, flipByte, outcomeOf, pathOf, sha256, useHome } from '../../__tes
 const home = useHome();
 
 async function stored(size, metadata) {
-  const bytes = randomBytes(size);
+  // No format begins like this.
+  const bytes = randomBytes(size).fill(7, 0, 16);
   const { uploadId, assetId } = await home.api.upload(bytes, metadata);
   const path = pathOf(await home.api.get(`/assets/${assetId}`));
   const ask = (range, method = 'GET') =>

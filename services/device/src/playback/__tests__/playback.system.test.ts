@@ -129,7 +129,7 @@ it('brings HDR down to what a plain screen shows, at no more than 720p', async (
 });
 
 it('says so where no copy can be made', async () => {
-  const { asset, url } = await shared(randomBytes(5000), 'broken.mp4');
+  const { asset, url } = await shared(randomBytes(5000).fill(7, 0, 16), 'broken.mp4');
   expect((await statusOf(url)).state).toBe('impossible');
   const photo = await home.api.add(await makeJpeg(), { filename: 'still.jpg' });
   for (const each of [asset, photo]) {

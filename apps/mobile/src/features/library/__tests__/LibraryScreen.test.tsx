@@ -1,8 +1,6 @@
-import { rememberedDays } from '@hearthroll/contracts';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fakeSession } from '../../../__tests__/support/fake-services';
 import { press, renderScreen } from '../../../__tests__/support/render-screen';
-import { today } from '../../../utils/today';
 import { LibraryScreen } from '../LibraryScreen';
 import { itemOn, itemsBy, listedLibrary } from './listed-library';
 
@@ -14,6 +12,8 @@ const FAILED = {
   asset: null,
   local: { localId: 'phone', kind: 'photo', fileName: 'phone.dng' },
 };
+
+afterEach(() => jest.useRealTimers());
 
 test('with no photos it is loading, out of reach or empty, and says which', async () => {
   const library = listedLibrary([]);
@@ -74,6 +74,7 @@ test('a screen reader steps the scrubber by months, or picks one from its list',
 });
 
 test('On this day asks nothing on a day with no photos, and otherwise holds its place meanwhile', async () => {
+  jest.useFakeTimers({ now: new Date(2026, 5, 2, 9) });
   const library = listedLibrary([itemOn(DAY, 'safe')]);
   let fail;
   const session = fakeSession({ call: jest.fn(() => new Promise((_, reject) => (fail = reject))) });
@@ -81,11 +82,11 @@ test('On this day asks nothing on a day with no photos, and otherwise holds its 
   expect(screen.queryByText('On this day')).toBeNull();
   expect(session.call).not.toHaveBeenCalledWith('GET', expect.stringContaining('/memories'));
 
-  const [lastYear] = rememberedDays(today());
+  const lastYear = '2025-06-02';
   library.countOnDevice = (day) => Number(day === lastYear);
   await act(async () => library.show([itemOn(lastYear, 'old')]));
   expect(screen.getByText('On this day')).toBeOnTheScreen();
-  expect(session.call).toHaveBeenLastCalledWith('GET', `/memories?today=${today()}`);
+  expect(session.call).toHaveBeenLastCalledWith('GET', '/memories?today=2026-06-02');
 
   fail(new Error('refused'));
   await waitFor(() => expect(screen.queryByText('On this day')).not.toBeOnTheScreen());
