@@ -51,6 +51,7 @@ export async function startTestDevice(
     verifyToken: verifyEmulatorToken,
     scryptLogN: QUICK_SCRYPT_LOG_N,
     now: () => Date.now(),
+    crontab: '# A test asks for the tidying itself, whatever the hour.',
     logger: pino({ level: 'error' }, process.stderr),
     ...overrides,
   };

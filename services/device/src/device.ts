@@ -50,6 +50,8 @@ export interface DeviceOptions
   verifyToken: TokenVerifier;
   /** Straight after setup. Their account is made before the device answers anyone. */
   newOwner?: NewOwner;
+  /** In place of tidying every night. */
+  crontab?: string;
 }
 
 export interface RunningDevice {
@@ -101,7 +103,7 @@ async function assemble(options: DeviceOptions, onClose: OnClose) {
       }
     },
   });
-  const jobs = await startJobs(pool, log, BACKGROUND_JOBS, handlers);
+  const jobs = await startJobs(pool, log, BACKGROUND_JOBS, handlers, options.crontab);
   // Closing the decoders cuts short the jobs that the queue waits for.
   onClose(() =>
     Promise.all([

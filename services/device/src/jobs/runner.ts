@@ -24,6 +24,7 @@ export async function startJobs(
   log: Log,
   concurrency: number,
   handlers: JobHandlers,
+  crontab = CRONTAB,
 ) {
   const stopping = new AbortController();
   const { signal } = stopping;
@@ -47,7 +48,7 @@ export async function startJobs(
       ...options,
       concurrency,
       taskList,
-      crontab: CRONTAB,
+      crontab,
       preset: PRESET,
     });
     await Promise.race([runner.promise, stopped]);
