@@ -2,12 +2,17 @@ import { i18n } from '../../i18n';
 import { formatDayTitle, formatTime } from '../../utils/format';
 
 const NO_BREAK_SPACE = '\u00A0';
+const WORD_JOINER = '\u2060';
+
+/** A line may end at a space, and after any Chinese character. */
+const onOneLine = (words: string) =>
+  words.replace(' ', NO_BREAK_SPACE).replace(/[\u4E00-\u9FFF]/g, `$&${WORD_JOINER}`);
 
 /** By this phone's clock: `8:45 PM`, or `Yesterday, 8:45 PM` on any day but today. */
 export function formatMoment(timeMs: number): string {
   const moment = new Date(timeMs);
   const wallClock = new Date(timeMs - moment.getTimezoneOffset() * 60_000).toISOString();
-  const time = formatTime(wallClock).replace(' ', NO_BREAK_SPACE);
+  const time = onOneLine(formatTime(wallClock));
   if (moment.toDateString() === new Date().toDateString()) return time;
   return i18n.t('progress.dayAndTime', { day: formatDayTitle(wallClock), time });
 }
