@@ -29,7 +29,7 @@ export function EmptyState({ icon, tone, title, message, action }: EmptyStatePro
           </Text>
         )}
       </View>
-      {action && <Button {...action} compact />}
+      {action && <Button {...action} compact style={styles.action} />}
     </View>
   );
 }
@@ -43,4 +43,5 @@ const styles = StyleSheet.create({
     padding: spacing.section,
   },
   words: { gap: spacing.snug, width: '100%', maxWidth: 320 },
+  action: { minWidth: 128 },
 });

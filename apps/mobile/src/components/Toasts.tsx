@@ -36,13 +36,13 @@ export function showError(error: unknown): void {
 }
 
 function ToastCard({ message, tone = 'success', action }: ToastContent) {
-  const { tones } = useTheme();
+  const { ink } = useTheme().tones[tone];
   const styles = useStyles();
   const Icon = TONE_ICONS[tone];
   useAnnouncement(message);
   return (
-    <View style={styles.card}>
-      <Icon size={20} color={tones[tone].ink} />
+    <View style={[styles.card, { borderColor: ink }]}>
+      <Icon size={20} color={ink} />
       <Text
         role="alert"
         variant="row"
@@ -110,7 +110,6 @@ const useStyles = makeStyles(({ colors, shadows }) => ({
     paddingLeft: spacing.card,
     borderRadius: radii.card,
     borderWidth: 1,
-    borderColor: colors.divider,
     backgroundColor: colors.card,
     boxShadow: shadows.tabBar,
   },

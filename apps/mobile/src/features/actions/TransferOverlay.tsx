@@ -86,6 +86,8 @@ const useStyles = makeStyles(({ colors }) => ({
     gap: spacing.card,
     padding: spacing.gutter,
     borderRadius: radii.dialog,
+    borderWidth: 1,
+    borderColor: colors.glassBorder,
     backgroundColor: colors.card,
   },
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },

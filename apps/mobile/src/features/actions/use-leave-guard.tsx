@@ -1,4 +1,5 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import Eraser from 'lucide-react-native/icons/eraser';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from '../../components';
@@ -26,6 +27,7 @@ export function useLeaveGuard(isDirty: boolean) {
     <Dialog
       visible={held !== undefined}
       destructive
+      icon={Eraser}
       title={t('albums.discard.title')}
       message={t('albums.discard.message')}
       confirm={{ label: t('albums.discard.confirm'), onPress: discard }}

@@ -165,5 +165,5 @@ function OpenAlbum({ album }: { album: AlbumSummary }) {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', gap: spacing.snug },
-  line: { paddingHorizontal: spacing.tight, paddingTop: spacing.tight },
+  line: { paddingTop: spacing.tight },
 });

@@ -61,6 +61,7 @@ export function CommentThread({
       <Dialog
         visible={doomed !== undefined}
         destructive
+        icon={Trash2}
         title={t('feed.comments.deleteTitle')}
         message={t('feed.comments.deleteMessage', { name })}
         confirm={{ label: t('feed.delete'), onPress: confirm }}

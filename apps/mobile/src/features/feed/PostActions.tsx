@@ -102,5 +102,5 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: sizes.touchTarget,
   },
-  shrinking: { flexShrink: 1 },
+  shrinking: { flexShrink: 1, paddingVertical: spacing.gap },
 });

@@ -134,5 +134,5 @@ function OpenFolder({ folder }: { folder: CameraFolder }) {
 }
 
 const styles = StyleSheet.create({
-  line: { paddingHorizontal: spacing.tight, paddingTop: spacing.tight },
+  line: { paddingTop: spacing.tight },
 });

@@ -1,6 +1,7 @@
 import type { FolderImport, PauseReason } from '@hearthroll/client';
 import { spacing } from '@hearthroll/design-tokens';
 import { compact } from 'es-toolkit';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -127,6 +128,7 @@ export function ImportCard({ work, name }: { work: FolderImport; name?: string }
       <Dialog
         visible={isAsking}
         destructive
+        icon={CircleStop}
         title={t('folders.stop.title')}
         message={t('folders.stop.message', { count: remainingCount })}
         confirm={{ label: t('folders.stop.confirm'), onPress: dismiss }}

@@ -94,7 +94,7 @@ export function AssetGrid(props: AssetGridProps) {
       void (query.isFetchNextPageError ? query.fetchNextPage() : query.refetch());
     },
   };
-  const offline = assets.length > 0 ? t('library.offline') : undefined;
+  const offline = assets.length > 0 ? t('library.savedOnly') : undefined;
   const trouble = (isOffline || error) && describeTrouble(error, { offline, ...words }, isOffline);
   const notice = trouble && <Notice tone="warning" {...trouble} action={tryAgain} />;
 

@@ -36,6 +36,11 @@ export function PortraitGrid<Item extends { id: string }>(props: PortraitGridPro
   const columns = Math.max(LEAST_COLUMNS, Math.floor(width / COLUMN_POINTS));
   const items = list.data?.filter(({ id }) => id !== without);
   const header = <View style={styles.header}>{props.header}</View>;
+  const notLoaded = (
+    <View style={styles.notLoaded}>
+      <PeopleNotLoaded query={list} />
+    </View>
+  );
 
   // The list tells of its end only once, which may be while earlier pages are being fetched again.
   const [countAtEnd, setCountAtEnd] = useState(-1);
@@ -63,13 +68,13 @@ export function PortraitGrid<Item extends { id: string }>(props: PortraitGridPro
             contentContainerStyle={{ paddingBottom }}
             onEndReached={() => setCountAtEnd(items.length)}
             ListHeaderComponent={header}
-            ListFooterComponent={list.hasNextPage ? <PeopleNotLoaded query={list} /> : null}
+            ListFooterComponent={list.hasNextPage ? notLoaded : null}
           />
         )
       ) : (
         <ScrollView contentContainerStyle={[styles.blank, { paddingBottom }]}>
           {header}
-          {items ? empty : <PeopleNotLoaded query={list} />}
+          {items ? empty : notLoaded}
         </ScrollView>
       )}
     </View>
@@ -83,4 +88,5 @@ const styles = StyleSheet.create({
   header: { paddingHorizontal: EDGE, paddingBottom: spacing.card },
   cell: { alignItems: 'center', paddingBottom: spacing.card },
   blank: { flexGrow: 1 },
+  notLoaded: { flexGrow: 1, paddingHorizontal: EDGE },
 });

@@ -41,4 +41,4 @@ export function GridScreen({ title, summary, paged, empty }: GridScreenProps) {
   );
 }
 
-const styles = StyleSheet.create({ summary: { padding: spacing.tight, paddingBottom: 0 } });
+const styles = StyleSheet.create({ summary: { paddingTop: spacing.tight } });

@@ -37,18 +37,24 @@ export function UsedDisksStep({ device, onRestore, onSetUpNew }: UsedDisksStepPr
   return (
     <>
       <Intro title={t(`setup.used.${found}.title`)} message={t(`setup.used.${found}.message`)} />
-      {disks.length > 0 && (
-        <Section>
-          {disks.map(({ id, name, sizeBytes }) => (
-            <Row
-              key={id}
-              icon={HardDrive}
-              title={t('setup.used.disk', { name, size: formatBytes(sizeBytes) })}
-              subtitle={t('setup.erase.hearthroll')}
-            />
-          ))}
-        </Section>
-      )}
+      <Section>
+        {disks.length === 0 && (
+          <Row
+            icon={HardDrive}
+            tone="neutral"
+            title={t('setup.used.none.row')}
+            subtitle={t('setup.used.none.rowDetail')}
+          />
+        )}
+        {disks.map(({ id, name, sizeBytes }) => (
+          <Row
+            key={id}
+            icon={HardDrive}
+            title={t('setup.used.disk', { name, size: formatBytes(sizeBytes) })}
+            subtitle={t('setup.erase.hearthroll')}
+          />
+        ))}
+      </Section>
       {disks.length === 1 && <Notice message={t('setup.used.one')} />}
       {problem && <Notice tone="danger" message={problem} />}
       {disks.length > 0 && <Button label={t('setup.restore.action')} onPress={onRestore} />}
