@@ -1,6 +1,8 @@
+import { createAlbums } from '@hearthroll/client';
+import { noop } from 'es-toolkit';
 import { test } from '../support';
-import { LONG, scene, whenBackedUp } from './samples';
-import { TOUR_PHONE, tourOf } from './tour';
+import { LONG, nextLongUsername, scene, whenBackedUp } from './samples';
+import { addressOf, TOUR_PHONE, tourOf } from './tour';
 
 const SHOT = { make: 'Canon', model: 'EOS R6', takenAt: '2024-05-04 10:11:12' };
 
@@ -19,7 +21,7 @@ test('an album, its family and its links', async ({ rig, newPhone }) => {
     fill,
     leave,
   } = await tourOf(phone);
-  await rig.device.signUp(LONG.username);
+  const relative = await rig.device.signUp(nextLongUsername());
   for (const number of [15, 16, 17]) {
     await phone.roll.add([{ fileName: `IMG_${number}.jpg`, content: await scene(number) }]);
   }
@@ -35,7 +37,7 @@ test('an album, its family and its links', async ({ rig, newPhone }) => {
   await press('Create album');
   await stop('Album', 'empty', 'This album is empty');
   await press('Family');
-  await tick('checkbox', LONG.username);
+  await tick('checkbox', relative.account.username);
   await stop('AlbumPeople', 'full', 'Choose who can see');
   await press('Save');
   await press('Add photos');
@@ -63,7 +65,26 @@ test('an album, its family and its links', async ({ rig, newPhone }) => {
   await press('Add to album');
   await stop('AddToAlbum', 'full', LONG.album);
   await leave('AddToAlbum', 'Album');
-  await stop('Albums', 'full', 'Your albums');
+
+  const theirs = createAlbums((await rig.newAccount()).session);
+  await theirs.create('Birthday');
+  await theirs.setMembers((await theirs.list())[0].id, [phone.account.id]);
+  await stop('Albums', 'full', button('Birthday'));
+  await choose('Birthday');
+  await press('Family');
+  await stop('AlbumPeople', 'as a member', 'Everyone here can see');
+  await leave('AlbumPeople');
+  await press('Album options');
+  await press('Leave album');
+  await stopAtDialog('Album', 'Leave');
+  await leave('Album');
+
+  await choose(LONG.album);
+  await button('IMG_15').waitFor();
+  await phone.setNetwork('none');
+  await stop('Album', 'offline', 'Showing what is saved');
+  await leave('Album');
+  await stop('Albums', 'offline', 'Showing what is saved');
 });
 
 test('a camera folder and its versions', async ({ newPhone }) => {
@@ -103,9 +124,19 @@ test('a camera folder and its versions', async ({ newPhone }) => {
   await press('More');
   await stopWhileLoading('Versions', '/assets/*/versions', () => press('Version history'));
   await stop('Versions', 'full', 'Current');
-  await leave('Versions', 'Viewer');
+  await leave('Versions');
+  await page.route(addressOf('/assets/*/versions/*/file'), noop);
+  await press('Share');
+  await stopAtDialog('Viewer', 'Getting ready to share');
+  await press('More');
+  await press('Save to phone');
+  await stopAtDialog('Viewer', 'Saving to this phone');
+  await leave('Viewer');
   await press('Folder options');
-  await stopAtDialog('Folder', 'Folder options', 'Name and versions');
+  await stopAtDialog('Folder', 'Folder options', 'Delete folder');
+  await stopAtDialog('Folder', 'Delete');
+  await press('Folder options');
+  await press('Name and versions');
   await fill({ 'Earlier versions to keep': '1' });
   await press('Save');
   await stopAtDialog('FolderSettings', 'Keep fewer');

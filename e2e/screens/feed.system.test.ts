@@ -1,15 +1,19 @@
-import { inviteFriend, openFeedPhone } from '@hearthroll/dev/testing/feed';
+import { inviteFriend, openFeedPhone, type FeedPhone } from '@hearthroll/dev/testing/feed';
 import { test } from '../support';
-import { LONG, scene, whenBackedUp } from './samples';
+import { LONG, nextLongUsername, scene, whenBackedUp } from './samples';
 import { TOUR_PHONE, tourOf } from './tour';
 
 const SCENES = [12, 13, 14];
 
+const codeOf = ({ feed }: FeedPhone) => feed.state.getState().friends[0].invitation.code;
+
 test('pairing, posting and commenting', async ({ rig, newPhone, onTestFinished }) => {
   const phone = await newPhone(TOUR_PHONE);
   const { stop, stopAtDialog, button, press, choose, openTab, fill, leave } = await tourOf(phone);
-  const friend = await openFeedPhone(rig.device, await rig.device.signUp('friend'));
+  const friend = await openFeedPhone(rig.device, await rig.device.signUp(nextLongUsername()));
+  const cousin = await openFeedPhone(rig.device, await rig.device.signUp(nextLongUsername()));
   onTestFinished(friend.close);
+  onTestFinished(cousin.close);
   for (const number of SCENES) {
     await phone.roll.add([{ fileName: `IMG_${number}.jpg`, content: await scene(number) }]);
   }
@@ -27,9 +31,14 @@ test('pairing, posting and commenting', async ({ rig, newPhone, onTestFinished }
   await press('Pair');
   await stop('PairFriend', 'invalid', 'There is no friend code');
   const { id } = await inviteFriend(friend, LONG.person);
-  await fill({ 'Friend code': friend.feed.state.getState().friends[0].invitation.code });
+  await fill({ 'Friend code': codeOf(friend) });
   await press('Pair');
-  await stop('Friends', 'full', LONG.person);
+  await button(LONG.person).waitFor();
+  await press('Pair a friend');
+  await inviteFriend(cousin, 'Noor');
+  await fill({ 'Friend code': codeOf(cousin) });
+  await press('Pair');
+  await stop('Friends', 'full', 'Noor');
   await choose(LONG.person);
   await stop('Friend', 'paired', 'Save name');
   await press('Remove friend');
@@ -56,7 +65,13 @@ test('pairing, posting and commenting', async ({ rig, newPhone, onTestFinished }
   await button('What a morning').waitFor();
   await stop('Feed', 'full', 'Read all');
   await choose('What a morning');
-  await stop('FeedPost', 'full', 'What a morning');
+  await press('Choose whom to answer');
+  await stopAtDialog('FeedPost', 'Choose whom to answer');
+  await fill({ [`Comment to ${LONG.person}`]: 'We will!' });
+  await press('Send comment');
+  await stop('FeedPost', 'full', button('Delete comment'));
+  await press('Delete comment');
+  await stopAtDialog('FeedPost', 'Delete this comment');
   await press('Delete post');
   await stopAtDialog('FeedPost', 'Delete this post', 'Delete');
   await stop('FeedPost', 'gone', 'This post is no longer here');

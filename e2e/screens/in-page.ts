@@ -44,13 +44,14 @@ export function findOverflow(): string[] {
   });
 }
 
-/** Only a column that is far too narrow breaks a word this short, or a time from its AM or PM. */
+/** Only a far too narrow column breaks a word this short, a code's group, or a time from its AM. */
 export function findBrokenWords(): string[] {
   const texts = [...document.querySelectorAll('body *:not([aria-hidden="true"] *)')]
     .flatMap((element) => [...element.childNodes])
     .filter((node) => node instanceof Text);
+  const words = /(?<=^|\s)(([\d:]+\u00A0)?[a-z]{2,8}|\w{4})\b/gi;
   return texts.flatMap((text) =>
-    [...text.data.matchAll(/(?<=^|\s)([\d:]+\u00A0)?[a-z]{2,8}\b/gi)].flatMap(({ 0: word, index }) => {
+    [...text.data.matchAll(words)].flatMap(({ 0: word, index }) => {
       const range = new Range();
       range.setStart(text, index);
       range.setEnd(text, index + word.length);
@@ -80,6 +81,20 @@ export async function findViolations({ context, options }): Promise<string[]> {
 export function hasBackground([selector, colour]: string[]): boolean {
   const wanted = Object.assign(document.createElement('i').style, { color: colour }).color;
   return getComputedStyle(document.querySelector(selector)).backgroundColor === wanted;
+}
+
+/** What measures itself takes a new size only after a frame and the tasks that follow from it. */
+export async function whenLaidOut() {
+  const widths = () => [...document.querySelectorAll('div')].map((box) => box.offsetWidth).join();
+  for (let before; before !== widths();) {
+    before = widths();
+    // Unlike an animation frame, this keeps its place when a test sets the page's clock.
+    await new Promise((resolve) =>
+      new ResizeObserver((_, observer) => resolve(observer.disconnect())).observe(document.body),
+    );
+    await new Promise((resolve) => setTimeout(resolve));
+    await scheduler.postTask(() => {}, { priority: 'background' });
+  }
 }
 
 /** How much taller the window would have to be for nothing to scroll. A dialog is left as it is. */

@@ -42,6 +42,11 @@ export function inspectorOf(page: Page, subject: Subject) {
     await page.waitForFunction(inPage.hasBackground, [subject.ground, palettes[scheme].page]);
   }
 
+  async function setWidth(width: number) {
+    await page.setViewportSize({ ...SMALL_PHONE, width });
+    await page.evaluate(inPage.whenLaidOut);
+  }
+
   async function inLargeText<Result>(look: () => Promise<Result>) {
     const undo = await page.evaluateHandle(subject.enlarge, LARGE_TEXT);
     return look().finally(() => undo.evaluate((shrink) => shrink()));
@@ -68,6 +73,7 @@ export function inspectorOf(page: Page, subject: Subject) {
   }
 
   async function savePicture(path: string, { size, isWhole }) {
+    await page.evaluate(inPage.whenLaidOut);
     await page.waitForTimeout(REDRAW_MS);
     const more = isWhole ? await page.evaluate(inPage.heightOutOfView) : 0;
     if (more > 0) {
@@ -80,12 +86,12 @@ export function inspectorOf(page: Page, subject: Subject) {
     await page.screenshot({ path, quality: 90, style: subject.pictureStyle });
   }
 
-  async function savePictures(name: string) {
+  async function savePictures(name: string, setLanguage: Subject['speak']) {
     const countWaits = () => page.getByRole('progressbar').count();
     const waitCount = await countWaits();
     /** Some lists are fetched again for each language. */
     async function speak(language: string) {
-      await subject.speak(language);
+      await setLanguage(language);
       await page.waitForTimeout(REDRAW_MS);
       await expect.poll(countWaits).toBeLessThanOrEqual(waitCount);
     }
@@ -101,9 +107,13 @@ export function inspectorOf(page: Page, subject: Subject) {
     await speak('en');
   }
 
-  return async function inspect(name: string) {
+  return async function inspect(name: string, speak = subject.speak) {
     // What is still fading in has too little contrast, so a fault counts only if it lasts.
     await expect.poll(findFaults, { message: name }).toEqual([]);
-    if (SCREENS_DIR) await savePictures(name);
+    await setWidth(LARGE_PHONE.width);
+    const findOverflow = () => page.evaluate(inPage.findOverflow);
+    await expect.poll(findOverflow, { message: `${name}, on a large phone` }).toEqual([]);
+    await setWidth(SMALL_PHONE.width);
+    if (SCREENS_DIR) await savePictures(name, speak);
   };
 }

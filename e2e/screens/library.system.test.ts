@@ -1,8 +1,9 @@
+import { FILMSTRIP_FRAMES } from '@hearthroll/contracts';
 import { drawScreenshot } from '@hearthroll/dev/samples/screenshot';
 import { range } from 'es-toolkit';
 import { expect, test } from '../support';
 import { clip, LONG, scene, whenBackedUp } from './samples';
-import { TOUR_PHONE, tourOf } from './tour';
+import { TOUR_PHONE_IN_UTC, tourOf } from './tour';
 
 const CAMERA = {
   make: 'Apple',
@@ -14,7 +15,7 @@ const LLANFAIRPWLL = { lat: 53.2214, lon: -4.2033 };
 const TOWN_COUNT = 12;
 
 test('a library with nothing in it', async ({ newPhone }) => {
-  const phone = await newPhone(TOUR_PHONE);
+  const phone = await newPhone(TOUR_PHONE_IN_UTC);
   const { stop, stopWhileLoading, choose, openTab, leave } = await tourOf(phone);
   await stopWhileLoading('Library', '/timeline', () => phone.signIn());
   await stop('Library', 'empty', 'No photos backed up yet');
@@ -34,8 +35,8 @@ test('a library with nothing in it', async ({ newPhone }) => {
 });
 
 test('browsing and searching a full library', async ({ newPhone }) => {
-  const phone = await newPhone(TOUR_PHONE);
-  await phone.page.clock.setSystemTime('2025-12-09T12:00:00Z');
+  const phone = await newPhone(TOUR_PHONE_IN_UTC);
+  await phone.page.clock.setSystemTime('2025-12-09T10:45:00Z');
   const { page, stop, stopAtDialog, button, press, choose, tick, openTab, leave } =
     await tourOf(phone);
   const photos = range(TOWN_COUNT).map(async (number) => ({
@@ -106,10 +107,22 @@ test('browsing and searching a full library', async ({ newPhone }) => {
   await stop('RecentlyDeleted', 'full', '1 selected');
   await press('Delete now');
   await stopAtDialog('RecentlyDeleted', 'for good');
+
+  for (const [now, lastBackup] of [
+    ['2025-12-10', 'Yesterday'],
+    ['2026-01-01', 'Dec 9, 2025'],
+  ]) {
+    await phone.kill();
+    await page.clock.setSystemTime(now);
+    await phone.launch();
+    await openTab('Settings');
+    await choose(/^In progress/);
+    await stop('InProgress', lastBackup, lastBackup);
+  }
 });
 
 test('viewing, correcting and editing', async ({ newPhone }) => {
-  const phone = await newPhone(TOUR_PHONE);
+  const phone = await newPhone(TOUR_PHONE_IN_UTC);
   const { page, stop, stopAtDialog, stopWhileLoading, button, press, choose, tick, fill, leave } =
     await tourOf(phone);
   const content = await scene(12, { ...CAMERA, takenAt: '2024-09-25 10:00:00', gps: LLANFAIRPWLL });
@@ -171,5 +184,6 @@ test('viewing, correcting and editing', async ({ newPhone }) => {
   await stop('Viewer', 'video', page.locator('video'));
   await press('Edit');
   await press('Start later');
-  await stop('Edit', 'trim', 'Keeps');
+  const frames = page.getByTestId('screen-Edit').locator('img');
+  await stop('Edit', 'trim', frames.nth(FILMSTRIP_FRAMES - 1));
 });

@@ -1,14 +1,18 @@
 import { deviceVision, libraryPeople } from '@hearthroll/client';
 import { groupPhoto } from '@hearthroll/dev/testing/portraits';
+import { serveTinySiglip } from '@hearthroll/dev/testing/tiny-siglip';
 import { createModels } from '@hearthroll/device';
+import { afterAll } from 'vitest';
 import { expect, testOnDevice } from '../support';
 import { LONG, WHILE_THE_DEVICE_WORKS } from './samples';
 import { TOUR_PHONE, tourOf } from './tour';
 
-const test = testOnDevice({ createModels });
+const source = await serveTinySiglip();
+afterAll(() => source.stop());
+const test = testOnDevice({ createModels, freeTextSource: { url: source.url } });
 
-test('naming, merging and correcting people', async ({ newPhone }) => {
-  const phone = await newPhone(TOUR_PHONE);
+test('naming, merging and correcting people', async ({ rig, newPhone }) => {
+  const phone = await newPhone({ ...TOUR_PHONE, account: await rig.newAccount('owner') });
   const {
     stop,
     stopAtDialog,
@@ -33,6 +37,8 @@ test('naming, merging and correcting people', async ({ newPhone }) => {
   await expect.poll(faceCounts, WHILE_THE_DEVICE_WORKS).toEqual([2, 2, 2]);
 
   await openTab('Settings');
+  await tick('switch', 'Search by description');
+  await stopAtDialog('Settings', 'Download the search model');
   await tick('switch', 'Face recognition');
   await stopAtDialog('Settings', 'Turn off face recognition');
   await stopWhileLoading('People', '/people', () => choose(/^People/));

@@ -1,20 +1,15 @@
 import { readdir, truncate } from 'node:fs/promises';
 import { join } from 'node:path';
-import { startUpdateSource } from '@hearthroll/dev/testing/update-source';
-import { afterAll } from 'vitest';
 import { testOnDevice } from '../support';
 import { LONG, scene, whenBackedUp } from './samples';
-import { TOUR_PHONE, tourOf } from './tour';
+import { tenOClockOn, TOUR_PHONE, tourOf } from './tour';
 
-const source = await startUpdateSource();
-await source.publish({ version: '99.10.0', notes: LONG.text });
-afterAll(() => source.stop());
-const test = testOnDevice({ name: LONG.device, updateSource: source.setting });
+const test = testOnDevice({ name: LONG.device });
 
 test('backup, its progress, and freeing space', async ({ newPhone }) => {
   const phone = await newPhone(TOUR_PHONE);
   const { stop, stopAtDialog, press, choose, tick, openTab, leave } = await tourOf(phone);
-  const old = { libraryTimeMs: Date.UTC(2020, 1, 29), album: LONG.album };
+  const old = { libraryTimeMs: tenOClockOn('2020-02-29'), album: LONG.album };
   await phone.roll.add([{ ...old, fileName: LONG.file, content: await scene(1) }]);
   await phone.setAccess('denied');
   await phone.signIn();
@@ -94,7 +89,7 @@ test('the account and the device', async ({ rig, newPhone }) => {
   await press('Back');
   await leave('RestoreDevice');
   await choose('Device update');
-  await stop('DeviceUpdate', 'available', 'is available');
+  await stop('DeviceUpdate', 'no source', 'No update source');
   await leave('DeviceUpdate');
   await choose('Export diagnostics');
   await stop('Diagnostics', 'full', 'The whole report');

@@ -12,10 +12,12 @@ const home = useHome();
 
 test('the share page', async () => {
   const { api } = home;
-  await api.upload(await clip(), { filename: 'Clip.mp4' });
-  await api.upload(Buffer.from('Not a picture'), { filename: 'Broken.jpg' });
+  const upload = (bytes: Buffer, filename: string) =>
+    api.upload(bytes, { filename, libraryTimeMs: Date.parse('2024-11-28T10:45Z') });
+  await upload(await clip(), 'Clip.mp4');
+  await upload(Buffer.from('Not a picture'), 'Broken.jpg');
   for (const number of range(5)) {
-    await api.upload(await scene(3 * number), { filename: `${number}_${LONG.file}` });
+    await upload(await scene(3 * number), `${number}_${LONG.file}`);
   }
   const states = async () => (await api.list()).map(({ pictureState }) => pictureState);
   await expect.poll(states, WHILE_THE_DEVICE_WORKS).not.toContain('pending');

@@ -1,4 +1,4 @@
-import { API_PREFIX } from '@hearthroll/contracts';
+import { API_PREFIX, HOUR_MS } from '@hearthroll/contracts';
 import type { RootRoutes, TabRoutes } from '@hearthroll/mobile/src/navigation/routes';
 import { kebabCase } from 'es-toolkit';
 import type { Locator, Route } from 'playwright-core';
@@ -13,6 +13,10 @@ const hoursBehind = ((new Date().getUTCHours() + 2) % 24) - 12;
 const timeZone = `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`;
 
 export const TOUR_PHONE = { ...SMALL_PHONE, notch: true, timeZone };
+/** For a walk that shows only fixed dates, which that zone would move from run to run. */
+export const TOUR_PHONE_IN_UTC = { ...TOUR_PHONE, timeZone: 'UTC' };
+/** By the clock of `TOUR_PHONE`. */
+export const tenOClockOn = (day: string) => Date.parse(day) + (10 + hoursBehind) * HOUR_MS;
 
 /** These concern a web page's outline and its Tab key, which a phone's screen does not have. */
 const WEB_PAGE_RULES = [
@@ -32,6 +36,16 @@ const PLAIN_PAGE = '[data-testid="backdrop"] { display: var(--backdrop, none) !i
 
 /** A connection that ends early is opened again, but the browser and Firestore both warn of it. */
 const DROPPED_STREAM = /WebChannelConnection|^WebSocket connection to/;
+
+/** Keeps whatever awaits `passed` waiting until it is opened. */
+export function createGate() {
+  let open: () => void;
+  const passed = new Promise<void>((resolve) => (open = resolve));
+  return { passed, open };
+}
+
+export const addressOf = (path: string) =>
+  new RegExp(`${API_PREFIX}${path.replaceAll('*', '[^/]+')}(\\?|$)`);
 
 /** Opens the app, and gives the steps of a walk through its screens. */
 export async function tourOf(phone: Phone) {
@@ -73,8 +87,9 @@ export async function tourOf(phone: Phone) {
   /** Checks a sheet or a dialog, and gives the answer or closes it. */
   async function stopAtDialog(route: RouteName, title: string, answer?: string | RegExp) {
     const dialog = page.getByRole('dialog', { name: title });
-    await stop(route, title, dialog);
     const shown = await dialog.elementHandle();
+    await page.waitForFunction((element) => getComputedStyle(element).opacity === '1', shown);
+    await stop(route, title, dialog);
     const name = answer ?? /^(Close|Cancel)$/;
     await dialog.getByRole('button', { name, exact: true }).first().click();
     await page.waitForFunction((element) => !element.isConnected, shown);
@@ -82,20 +97,18 @@ export async function tourOf(phone: Phone) {
 
   /** Checks what `open` shows while the device is slow to answer at `path`, and when it fails to. */
   async function stopWhileLoading(route: RouteName, path: string, open: () => Promise<unknown>) {
-    const address = new RegExp(`${API_PREFIX}${path.replace('*', '[^/]+')}(\\?|$)`);
     const tryAgain = page.getByRole('button', { name: 'Try again' });
-    let fail: () => void;
-    const failing = new Promise<void>((resolve) => (fail = resolve));
+    const failure = createGate();
     let isMended = false;
-    await page.route(address, async (request: Route) => {
-      await failing;
+    await page.route(addressOf(path), async (request: Route) => {
+      await failure.passed;
       const json = { code: 'INTERNAL', message: 'A fault for the tour', params: {} };
       await (isMended ? request.fallback() : request.fulfill({ status: 500, json }));
     });
 
     await open();
     await stop(route, `${path} loading`, loading);
-    fail();
+    failure.open();
     await stop(route, `${path} failed`, tryAgain);
     isMended = true;
     // The app may also ask again by itself, so the button can go at any moment.

@@ -1,21 +1,23 @@
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { functionsEmulatorUrl } from '@hearthroll/dev/firebase/emulators';
 import { WIFI_NETWORKS } from '@hearthroll/dev/stand-ins/board';
 import { startNewTestDevice } from '@hearthroll/dev/testing/new-device';
 import { remove } from 'es-toolkit';
 import { testOnDevice } from '../support';
 import { setPhoneLanguages } from './in-page';
-import { LONG } from './samples';
+import { LONG, nextLongUsername } from './samples';
 import { TOUR_PHONE, tourOf } from './tour';
 
 const test = testOnDevice({ name: LONG.device });
 const PASSWORD = 'violet-anchor-meadow-7';
-const [wifi] = WIFI_NETWORKS;
+const [wifi, newWifi] = WIFI_NETWORKS;
+const SET_UP = { en: 'Set up a new device', 'zh-CN': '设置新设备', 'zh-TW': '設定新裝置' };
 
 test('setting up a new device', async ({ newPhone, onTestFinished }) => {
   const phone = await newPhone(TOUR_PHONE);
-  const { stop, press, choose, tick, fill } = await tourOf(phone);
-  const box = await startNewTestDevice();
+  const { page, stop, press, choose, tick, openTab, fill } = await tourOf(phone);
+  const box = await startNewTestDevice({ functionsUrl: functionsEmulatorUrl() });
   onTestFinished(box.stop);
   await writeFile(join(box.diskDir('first'), 'taxes.txt'), '');
 
@@ -45,19 +47,38 @@ test('setting up a new device', async ({ newPhone, onTestFinished }) => {
   await press('Set up the device');
   await stop('Setup', 'erase', 'A disk is not empty');
   await tick('checkbox', 'Erase');
+  await page.route('**/claimDevice', (route) => route.abort(), { times: 1 });
   await press('Erase and continue');
+  await stop('Setup', 'failed', 'Check your internet connection');
+  await press('Try again');
   await stop('Setup', 'ready', 'is ready');
   await press('Continue');
   await stop('RecoveryCode', 'new', 'Save your recovery code');
   await tick('checkbox', 'I have saved');
   await press('Continue');
   await stop('ConnectionRoute', 'first run', 'Home only');
+  await press('Open my library');
+
+  await openTab('Settings');
+  await choose('Change Wi-Fi');
+  await choose(box.label.name);
+  await fill({ 'Setup code': box.label.code });
+  await press('Continue');
+  await fill({ 'Wi-Fi name': newWifi.ssid, 'Wi-Fi password': wifi.password });
+  await press('Join this network');
+  await stop('ChangeWifi', 'refused', 'refused that password');
+  await fill({ 'Wi-Fi password': newWifi.password });
+  await press('Join this network');
+  await stop('ChangeWifi', 'joined', 'has joined');
+  await press('Done');
+  await press('Delete my data');
+  await stop('DeleteData', 'last owner', 'Your library is erased');
   await phone.kill();
 });
 
 test('connecting to a device', async ({ rig, newPhone }) => {
   const phone = await newPhone(TOUR_PHONE);
-  const { page, inspect, stop, press, choose, fill, leave } = await tourOf(phone);
+  const { page, inspect, stop, button, press, choose, fill, leave } = await tourOf(phone);
   const { id, address } = rig.device;
 
   await phone.setConditions({
@@ -78,13 +99,20 @@ test('connecting to a device', async ({ rig, newPhone }) => {
   await stop('ForgotPassword', 'new', 'Enter your recovery code');
 
   // The app cannot start without the phone's languages.
-  await page.evaluate(setPhoneLanguages, null);
+  async function crash() {
+    await page.evaluate(setPhoneLanguages, null);
+    await page.getByTestId('screen-Welcome').waitFor({ state: 'detached' });
+  }
+  async function startAgainIn(language: string) {
+    await page.evaluate(setPhoneLanguages, [language]);
+    await page.getByRole('button').click();
+    await button(SET_UP[language]).waitFor();
+  }
+  await crash();
   await page.getByText('Hearthroll ran into a problem').waitFor();
-  await inspect('Crash');
-  await page.evaluate(setPhoneLanguages, ['en']);
+  await inspect('Crash', (language) => startAgainIn(language).then(crash));
+  await startAgainIn('en');
   remove(phone.problems, (problem) => problem.includes('navigator.languages'));
-  await press('Try again');
-  await press('Connect to an existing device');
 });
 
 test('a member is added, joins, is reset and is removed', async ({ rig, newPhone }) => {
@@ -96,6 +124,7 @@ test('a member is added, joins, is reset and is removed', async ({ rig, newPhone
   const { page, stop, stopAtDialog, stopWhileLoading, press, choose, openTab, fill, leave } =
     await tourOf(phone);
   const member = await tourOf(theirs);
+  const username = nextLongUsername();
   async function handOverCode() {
     const code = await page.getByText(/^(\w{4}-){3}\w{4}$/).textContent();
     await leave('MemberCode');
@@ -110,7 +139,7 @@ test('a member is added, joins, is reset and is removed', async ({ rig, newPhone
   await press('Add a member');
   await press('Add and get code');
   await stop('AddMember', 'invalid', 'Use up to 32');
-  await fill({ 'Their username': LONG.username });
+  await fill({ 'Their username': username });
   await press('Add and get code');
   await stop('MemberCode', 'new', 'Give this code');
   await handOverCode();
@@ -127,7 +156,7 @@ test('a member is added, joins, is reset and is removed', async ({ rig, newPhone
 
   await leave('Family');
   await choose('Family accounts');
-  await choose(/^wilhelmina(?!.*not joined)/s);
+  await choose(new RegExp(`^${username}(?!.*not joined)`, 's'));
   await stop('Member', 'joined', 'Reset password');
   await press('Reset password');
   await stopAtDialog('Member', 'Reset', 'Reset');
