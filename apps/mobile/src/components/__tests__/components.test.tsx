@@ -1,6 +1,7 @@
 import { HearthrollError } from '@hearthroll/contracts';
+import { FlashList } from '@shopify/flash-list';
 import { act, render, screen } from '@testing-library/react-native';
-import { ProgressBar, showError, showToast, SwitchRow, Toasts } from '..';
+import { ListCell, ProgressBar, showError, showToast, SwitchRow, Text, Toasts } from '..';
 import { press } from '../../__tests__/support/render-screen';
 
 test('a toast’s action runs, and then cannot be reached again', async () => {
@@ -35,4 +36,26 @@ test.each([
 ])('a bar at %d reads %d percent', (fraction, now) => {
   render(<ProgressBar label="Backup" fraction={fraction} />);
   expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now });
+});
+
+test.each([
+  ['moved', 'second'],
+  ['gone', 'first'],
+])('a list that has shrunk bears a late measurement of a cell that has %s', async (_, kept) => {
+  const list = (data: string[]) => (
+    <FlashList
+      CellRendererComponent={ListCell}
+      data={data}
+      keyExtractor={String}
+      renderItem={({ item }) => <Text>{item}</Text>}
+    />
+  );
+  render(list(['first', 'second']));
+  let cell = await screen.findByText('second');
+  while (!cell.props.onLayout && cell.parent) cell = cell.parent;
+  const { onLayout } = cell.props;
+
+  screen.rerender(list([kept]));
+  const measured = { nativeEvent: { layout: { width: 1, height: 1 } } };
+  expect(() => act(() => onLayout(measured))).not.toThrow();
 });

@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState, useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Blank, Card, NotLoaded, Screen, useTabBarInset } from '../../components';
+import { Blank, Card, ListCell, NotLoaded, Screen, useTabBarInset } from '../../components';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAccountServices } from '../../services';
 import { useChange } from '../actions/use-change';
@@ -56,6 +56,7 @@ export function AddToAlbumScreen({ route, navigation }: RootScreenProps<'AddToAl
     <Screen title={t('albums.add.title')} onBack={navigation.goBack} scroll={false}>
       {list.data ? (
         <FlashList
+          CellRendererComponent={ListCell}
           data={list.data}
           keyExtractor={(album) => album.id}
           maintainVisibleContentPosition={{ disabled: true }}

@@ -14,6 +14,7 @@ import {
   Blank,
   EmptyState,
   IconButton,
+  ListCell,
   Menu,
   NotLoaded,
   Row,
@@ -120,6 +121,7 @@ export function AlbumsScreen({ navigation }: TabScreenProps<'Albums'>) {
     >
       {albumCards && folderCards ? (
         <FlashList<Line>
+          CellRendererComponent={ListCell}
           data={[
             ...(albumCards.length > 0 ? chunk(albumCards, columns) : (['noAlbums'] as const)),
             'foldersHeading',

@@ -6,7 +6,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, useTabBarInset } from '../../components';
+import { Button, ListCell, useTabBarInset } from '../../components';
 import { COLUMN_WIDTH } from '../../components/Screen';
 import { useAccountServices } from '../../services';
 import { PostCard } from './PostCard';
@@ -68,6 +68,7 @@ export function PostList({ posts, header, footer, isRefreshing, ...handlers }: P
   return (
     <>
       <FlashList
+        CellRendererComponent={ListCell}
         ref={list}
         testID="feed"
         data={shown}

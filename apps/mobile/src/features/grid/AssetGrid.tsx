@@ -9,6 +9,7 @@ import { useStore } from 'zustand';
 import {
   describeTrouble,
   EmptyState,
+  ListCell,
   Loading,
   Notice,
   Skeleton,
@@ -122,6 +123,7 @@ export function AssetGrid(props: AssetGridProps) {
         ) : (
           width > 0 && (
             <FlashList
+              CellRendererComponent={ListCell}
               testID="asset-grid"
               data={assets}
               numColumns={columns}

@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { NotLoaded, useTabBarInset, type AwaitedQuery } from '../../components';
+import { ListCell, NotLoaded, useTabBarInset, type AwaitedQuery } from '../../components';
 import type { PagedList } from './queries';
 
 const LEAST_COLUMNS = 3;
@@ -57,6 +57,7 @@ export function PortraitGrid<Item extends { id: string }>(props: PortraitGridPro
       {items?.length ? (
         width > 0 && (
           <FlashList
+            CellRendererComponent={ListCell}
             data={items}
             numColumns={columns}
             keyExtractor={({ id }) => id}

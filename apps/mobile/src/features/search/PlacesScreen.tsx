@@ -5,7 +5,7 @@ import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, NotLoaded, Screen, useTabBarInset } from '../../components';
+import { EmptyState, ListCell, NotLoaded, Screen, useTabBarInset } from '../../components';
 import type { RootScreenProps } from '../../navigation/routes';
 import { Chip } from './Chip';
 import { PlaceTile } from './CoverTile';
@@ -56,6 +56,7 @@ export function PlacesScreen({ route, navigation }: RootScreenProps<'Places'>) {
         ) : (
           width > 0 && (
             <FlashList
+              CellRendererComponent={ListCell}
               key={within}
               data={shown}
               numColumns={columns}
