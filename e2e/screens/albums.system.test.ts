@@ -1,7 +1,7 @@
 import { createAlbums } from '@hearthroll/client';
 import { noop } from 'es-toolkit';
 import { test } from '../support';
-import { LONG, nextLongUsername, scene, whenBackedUp } from './samples';
+import { LONG, scene, whenBackedUp } from './samples';
 import { addressOf, TOUR_PHONE, tourOf } from './tour';
 
 const SHOT = { make: 'Canon', model: 'EOS R6', takenAt: '2024-05-04 10:11:12' };
@@ -21,7 +21,7 @@ test('an album, its family and its links', async ({ rig, newPhone }) => {
     fill,
     leave,
   } = await tourOf(phone);
-  const relative = await rig.device.signUp(nextLongUsername());
+  await rig.device.signUp(LONG.username);
   for (const number of [15, 16, 17]) {
     await phone.roll.add([{ fileName: `IMG_${number}.jpg`, content: await scene(number) }]);
   }
@@ -37,7 +37,7 @@ test('an album, its family and its links', async ({ rig, newPhone }) => {
   await press('Create album');
   await stop('Album', 'empty', 'This album is empty');
   await press('Family');
-  await tick('checkbox', relative.account.username);
+  await tick('checkbox', LONG.username);
   await stop('AlbumPeople', 'full', 'Choose who can see');
   await press('Save');
   await press('Add photos');

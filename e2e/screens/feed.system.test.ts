@@ -1,6 +1,6 @@
 import { inviteFriend, openFeedPhone, type FeedPhone } from '@hearthroll/dev/testing/feed';
 import { test } from '../support';
-import { LONG, nextLongUsername, scene, whenBackedUp } from './samples';
+import { LONG, scene, whenBackedUp } from './samples';
 import { TOUR_PHONE, tourOf } from './tour';
 
 const SCENES = [12, 13, 14];
@@ -10,8 +10,9 @@ const codeOf = ({ feed }: FeedPhone) => feed.state.getState().friends[0].invitat
 test('pairing, posting and commenting', async ({ rig, newPhone, onTestFinished }) => {
   const phone = await newPhone(TOUR_PHONE);
   const { stop, stopAtDialog, button, press, choose, openTab, fill, leave } = await tourOf(phone);
-  const friend = await openFeedPhone(rig.device, await rig.device.signUp(nextLongUsername()));
-  const cousin = await openFeedPhone(rig.device, await rig.device.signUp(nextLongUsername()));
+  const { device, browser } = rig;
+  const friend = await openFeedPhone(device, await device.signUp('friend'), { browser });
+  const cousin = await openFeedPhone(device, await device.signUp('cousin'), { browser });
   onTestFinished(friend.close);
   onTestFinished(cousin.close);
   for (const number of SCENES) {

@@ -21,10 +21,6 @@ export const LONG = {
   username: 'wilhelmina.featherstonehaugh1952',
 };
 
-let birthYear = 1930;
-/** For a new account: a test that is tried again meets the device of its first try. */
-export const nextLongUsername = () => LONG.username.replace(/\d+/, String(++birthYear));
-
 /** One of the dev stack's painted scenes, small. */
 export async function scene(number: number, options?: PhotoOptions) {
   const pixels = film(planShots(0)[number], [SIZE.width, SIZE.height])(0);

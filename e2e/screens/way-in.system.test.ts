@@ -6,7 +6,7 @@ import { startNewTestDevice } from '@hearthroll/dev/testing/new-device';
 import { remove } from 'es-toolkit';
 import { testOnDevice } from '../support';
 import { setPhoneLanguages } from './in-page';
-import { LONG, nextLongUsername } from './samples';
+import { LONG } from './samples';
 import { TOUR_PHONE, tourOf } from './tour';
 
 const test = testOnDevice({ name: LONG.device });
@@ -124,7 +124,6 @@ test('a member is added, joins, is reset and is removed', async ({ rig, newPhone
   const { page, stop, stopAtDialog, stopWhileLoading, press, choose, openTab, fill, leave } =
     await tourOf(phone);
   const member = await tourOf(theirs);
-  const username = nextLongUsername();
   async function handOverCode() {
     const code = await page.getByText(/^(\w{4}-){3}\w{4}$/).textContent();
     await leave('MemberCode');
@@ -139,7 +138,7 @@ test('a member is added, joins, is reset and is removed', async ({ rig, newPhone
   await press('Add a member');
   await press('Add and get code');
   await stop('AddMember', 'invalid', 'Use up to 32');
-  await fill({ 'Their username': username });
+  await fill({ 'Their username': LONG.username });
   await press('Add and get code');
   await stop('MemberCode', 'new', 'Give this code');
   await handOverCode();
@@ -156,7 +155,7 @@ test('a member is added, joins, is reset and is removed', async ({ rig, newPhone
 
   await leave('Family');
   await choose('Family accounts');
-  await choose(new RegExp(`^${username}(?!.*not joined)`, 's'));
+  await choose(/^wilhelmina(?!.*not joined)/s);
   await stop('Member', 'joined', 'Reset password');
   await press('Reset password');
   await stopAtDialog('Member', 'Reset', 'Reset');
