@@ -1,4 +1,4 @@
-import { hash, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { HearthrollError, type Relative, type SharedVersions } from '@hearthroll/contracts';
 import { uniq } from 'es-toolkit';
 import type { Context, KeyHolder } from '../context';
@@ -92,12 +92,13 @@ export function createFamilyAlbums({ db, catalog, now }: Context, grants: Grants
       return relatives.map(({ id, username }) => ({ id, username }));
     },
 
-    /** The stamp is read first, so that a change between the two reads shows the next time. */
-    async sharedVersions({ accountId }: KeyHolder, known?: string): Promise<SharedVersions> {
-      const stamp = hash(
-        'sha256',
-        JSON.stringify(await places.findRelativesChanges(db, accountId)),
-      );
+    /**
+     * The stamp is read first, so that a change between the two reads shows the next time. It is
+     * keyed, since relatives' change numbers could be guessed from a plain hash.
+     */
+    async sharedVersions({ accountId, key }: KeyHolder, known?: string): Promise<SharedVersions> {
+      const changes = await places.findRelativesChanges(db, accountId);
+      const stamp = key.keyedHash('stamp', JSON.stringify(changes)).toString('hex');
       const shares = stamp === known ? null : await places.findRelativesVersions(db, accountId);
       return { stamp, shares };
     },

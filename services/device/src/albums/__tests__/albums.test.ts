@@ -242,6 +242,14 @@ describe('a family album', () => {
     expect(await news()).toEqual([]);
   });
 
+  test("keys that list's stamp, so that it gives away no relative's change numbers", async () => {
+    const [one, other] = await Promise.all(
+      [ben, cleo].map((who) => who.get('/relatives/versions')),
+    );
+    expect([one.shares, other.shares]).toEqual([[], []]);
+    expect(one.stamp).not.toBe(other.stamp);
+  });
+
   test("has a link that gives only its maker's photos", async () => {
     const album = await together();
     const { token } = await (await anna.post(`/albums/${album.id}/links`, { days: 1 })).json();
