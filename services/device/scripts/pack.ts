@@ -19,6 +19,9 @@ const DEPLOY_FOLDER = 'services/device/deploy';
 const NOTICES = ['LICENSE', 'THIRD-PARTY-NOTICES.md'];
 const LICENCES = 'THIRD-PARTY-LICENCES.txt';
 
+/** The server reads none, and they name the folder in which it was built. */
+const isOwnSourceMap = (path: string) => path.startsWith(SERVER_FOLDER) && path.endsWith('.map');
+
 /** Writes `paths` of `folder` to `file`, and describes it for the manifest. */
 export async function pack(
   folder: string,
@@ -70,7 +73,7 @@ export async function packServer(cpu: string, file: string): Promise<Archive> {
       stage,
       [...NOTICES, LICENCES, DEPLOY_FOLDER, SERVER_FOLDER, ...libraries],
       file,
-      (path) => isUnusedModelFile(path, cpu),
+      (path) => isOwnSourceMap(path) || isUnusedModelFile(path, cpu),
     );
   } finally {
     await rm(stage, { recursive: true, force: true });

@@ -48,6 +48,12 @@ test(
       const bytes = await readFile(file);
       expect(archive).toMatchObject({ byteSize: bytes.length, sha256: sha256(bytes) });
       await unpackRelease(file, unpacked, SERVER_VERSION, archive.unpackedBytes);
+      const own = await readdir(join(unpacked, 'services/device/dist'), { recursive: true });
+      expect(own.filter((name) => name.endsWith('.map'))).toEqual([]);
+      const licences = await readFile(join(unpacked, 'THIRD-PARTY-LICENCES.txt'), 'utf8');
+      expect(
+        ['kysely', 'NanoDet', 'GNU LESSER'].filter((name) => !licences.includes(name)),
+      ).toEqual([]);
 
       const native = (await readdir(join(unpacked, 'node_modules/@img'))).filter((name) =>
         name.includes('linux'),
