@@ -19,7 +19,7 @@ import { formatAddress } from '../../connection';
 import { createSessionStorage } from '../saved-session';
 import { signInSecret } from '../sign-in-secret';
 
-const HANDED_OUT = 'paper-kite-doorstep';
+const HANDED_OUT = 'wicker-bicycle-thistle';
 const CHOSEN = 'crème brûlée on the jetty';
 const RECOVERY_CODE = /^([0-9A-Z]{4}-){7}[0-9A-Z]{4}$/m;
 
