@@ -1,3 +1,4 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Images from 'lucide-react-native/icons/images';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTransition } from 'react';
@@ -12,6 +13,7 @@ export function NoPhotos() {
   const { t } = useTranslation();
   const { library, session } = useAccountServices();
   const phase = useStore(library.state, (state) => state.phase);
+  const isInReach = useStore(session.live, (live) => live.connection === 'online');
   const [isRetrying, startRetry] = useTransition();
 
   if (phase === 'loading' || isRetrying) {
@@ -30,10 +32,10 @@ export function NoPhotos() {
   };
   return (
     <EmptyState
-      icon={WifiOff}
+      icon={isInReach ? CircleAlert : WifiOff}
       tone="warning"
       title={t('library.unavailable')}
-      message={t('library.unavailableHint')}
+      message={t(isInReach ? 'errors.INTERNAL' : 'library.unavailableHint')}
       action={{ label: t('common.tryAgain'), onPress: retry }}
     />
   );

@@ -28,6 +28,17 @@ test('with no photos it is loading, out of reach or empty, and says which', asyn
   expect(screen.getByText('No photos backed up yet')).toBeOnTheScreen();
 });
 
+test.each([
+  ['offline', /on the same Wi-Fi/],
+  ['online', /The home device ran into a problem/],
+])('a library that does not load while %s names the likely cause', async (connection, advice) => {
+  const [library, session] = [listedLibrary([]), fakeSession()];
+  library.state.setState({ phase: 'unavailable' });
+  session.live.setState({ connection });
+  await renderScreen(LibraryScreen, { library, session });
+  expect(screen.getByText(advice)).toBeOnTheScreen();
+});
+
 test('a tile says what it is, when it was taken and whether it is safe, and opens the viewer', async () => {
   const library = listedLibrary([
     itemOn(DAY, 'clip', { kind: 'video', fileName: 'clip.mov', durationMs: 7000 }),
