@@ -10,6 +10,8 @@ import { hourCycle, i18n } from '../i18n';
 const MINUTE_S = 60;
 const HOUR_MIN = 60;
 const DAY_MIN = 24 * HOUR_MIN;
+const NO_BREAK_SPACE = '\u00A0';
+const WORD_JOINER = '\u2060';
 
 const numberFormat = memoize((language: string) => new Intl.NumberFormat(language));
 
@@ -106,3 +108,7 @@ export function formatOffset(takenAt: string): string {
 export function formatTime(takenAt: string): string {
   return timeOfDay[hourCycle.getState()](dayOf(takenAt), takenAt.slice(11, 19));
 }
+
+/** Keeps a time together: a line may end at a space, and after any Chinese character. */
+export const onOneLine = (words: string) =>
+  words.replace(' ', NO_BREAK_SPACE).replace(/[\u4E00-\u9FFF]/g, `$&${WORD_JOINER}`);

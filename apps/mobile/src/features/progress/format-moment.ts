@@ -1,12 +1,5 @@
 import { i18n } from '../../i18n';
-import { formatDayTitle, formatTime } from '../../utils/format';
-
-const NO_BREAK_SPACE = '\u00A0';
-const WORD_JOINER = '\u2060';
-
-/** A line may end at a space, and after any Chinese character. */
-const onOneLine = (words: string) =>
-  words.replace(' ', NO_BREAK_SPACE).replace(/[\u4E00-\u9FFF]/g, `$&${WORD_JOINER}`);
+import { formatDayTitle, formatTime, onOneLine } from '../../utils/format';
 
 /** By this phone's clock: `8:45 PM`, or `Yesterday, 8:45 PM` on any day but today. */
 export function formatMoment(timeMs: number): string {
