@@ -2,9 +2,18 @@
 import { createHash } from 'node:crypto';
 import { addAsset } from '../assets/intake';
 import type { Context, KeyHolder } from '../context';
+import type { Database } from '../database/tables';
 import { daysBefore } from '../days';
 import { paths } from '../disks/paths';
-import { findFileByHash, findPartFiles, findPurgedHashes, insertFile } from '../files/queries';
+import { writeAnew } from '../files/mend';
+import {
+  findFileByHash,
+  findFileById,
+  findPartFiles,
+  findPurgedHashes,
+  type HeldFile,
+  insertFile,
+} from '../files/queries';
 import { openFile, openStoredFile, type StoredFile } from '../files/stored-file';
 import { enqueue } from '../jobs/queue';
 import { guessType } from '../media';
@@ -13,6 +22,12 @@ import { buryFile, findUnnamed } from './queries';
 import { inspectOriginal, listOriginals, recoveredName } from './unnamed';
 
 type Found = Awaited<ReturnType<typeof inspectOriginal>>;
+
+/** Whether no row and no tombstone names the file. */
+async function isStray(db: Database, fileId: string): Promise<boolean> {
+  const [unnamed] = await findUnnamed(db, [fileId]);
+  return unnamed?.is_purged === false;
+}
 
 export function createSweep(context: Context, signal: AbortSignal) {
   const { db, mirror, vault, catalog, log, now } = context;
@@ -30,44 +45,52 @@ export function createSweep(context: Context, signal: AbortSignal) {
     return { contentHash: hash.digest('hex'), firstBytes: firstBytes as Buffer };
   }
 
+  /** A phone has sent it again. This copy goes only if that one can be read. */
+  async function dropInFavourOf(twin: HeldFile, holder: KeyHolder, fileId: string): Promise<void> {
+    const { accountId } = holder;
+    for (const file of await findPartFiles(db, holder, twin.asset_id)) {
+      if (file.id === twin.id) await readWhole(openStoredFile(context, holder, file));
+    }
+    await catalog.commit(accountId, async (tx) => {
+      if (!(await isStray(tx, fileId)) || !(await findFileById(tx, accountId, twin.id))) return;
+      await buryFile(tx, accountId, fileId);
+      await enqueue(tx, 'erase', { accountId, fileIds: [fileId] });
+    });
+  }
+
   async function adopt(holder: KeyHolder, fileId: string, found: Found): Promise<void> {
     const { accountId, key } = holder;
     const access = await found.open(key);
-    const { contentHash, firstBytes } = await readWhole(openFile(context, access));
+    const file = openFile(context, access);
+    const { contentHash, firstBytes } = await readWhole(file);
     const hashKey = key.keyedHash('content', contentHash);
+    const wasPurged = async (from: Database) =>
+      (await findPurgedHashes(from, accountId, [hashKey])).length > 0;
+
+    const twin = await findFileByHash(db, accountId, hashKey);
+    if (twin) return dropInFavourOf(twin, holder, fileId);
+    if (await wasPurged(db)) return void passedOver.add(fileId);
+
     const fileName = await recoveredName(fileId, firstBytes);
     const { kind, mimeType } = await guessType(firstBytes, fileName);
-
-    // A phone may have sent it again. This copy goes only if that one can be read.
-    const twin = await findFileByHash(db, accountId, hashKey);
-    for (const file of twin ? await findPartFiles(db, holder, twin.asset_id) : []) {
-      if (file.id === twin?.id) await readWhole(openStoredFile(context, holder, file));
-    }
-
-    await catalog.commit(accountId, async (tx) => {
-      const [unnamed] = await findUnnamed(tx, [fileId]);
-      if (!unnamed || unnamed.is_purged) return;
-      if ((await findFileByHash(tx, accountId, hashKey))?.id !== twin?.id) return;
-      if (twin) {
-        await buryFile(tx, accountId, fileId);
-        return enqueue(tx, 'erase', { accountId, fileIds: [fileId] });
-      }
-      if ((await findPurgedHashes(tx, accountId, [hashKey])).length > 0) {
-        return void passedOver.add(fileId);
-      }
+    // Its row tells phones that it is safe, yet a crash may have left it on one disk, or unflushed.
+    const original = { ...access, plain: file.read(0, file.size, { doubts: false }) };
+    await writeAnew(context, holder, original, async (tx, putInPlace) => {
+      if (!(await isStray(tx, fileId)) || (await wasPurged(tx))) return;
+      if (await findFileByHash(tx, accountId, hashKey)) return;
       await insertFile(tx, {
         id: fileId,
         account_id: accountId,
         hash_key: hashKey,
         byte_size: access.size,
         sealed: key.sealFileKey(fileId, access.key),
+        checksum: await putInPlace(),
       });
       // The digits of an id could pass for a date, so the hints leave it out.
       const hints = { filename: fileName.replace(fileId, ''), fileTimeMs: found.writtenAtMs };
       const details = { contentHash, fileName, mimeType, byteSize: access.size };
       await addAsset(tx, holder, { fileId, kind, hints, now: new Date(now()) }, details);
     });
-    mirror.doubt(paths.original(accountId, fileId));
   }
 
   async function settle(accountId: string, fileId: string): Promise<void> {
