@@ -44,7 +44,9 @@ export class Mirror {
 
   async states(): Promise<DiskState[]> {
     await this.pair.checkLabels();
-    return this.pair.disks.map((disk) => this.stateOf(disk));
+    const states = this.pair.disks.map((disk) => this.stateOf(disk));
+    await this.pair.noted();
+    return states;
   }
 
   /**

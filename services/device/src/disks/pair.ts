@@ -1,4 +1,5 @@
 import { HearthrollError } from '@hearthroll/contracts';
+import { noop } from 'es-toolkit';
 import pLimit from 'p-limit';
 import type { Log } from '../log';
 import { Backlog } from './backlog';
@@ -149,6 +150,11 @@ export class Pair {
       this.#recordAbsence() ??
       this.#oneNoteAtATime(recordEqualDisks, this.#bootMedium, [...this.#disks]);
     await recorded.finally(() => this.#announce());
+  }
+
+  /** Resolves once a restart would find each disk as sound as it is now. */
+  noted(): Promise<void> {
+    return this.#oneNoteAtATime(noop);
   }
 
   #enlist(disk: Disk): Member {
