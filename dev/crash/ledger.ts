@@ -68,11 +68,23 @@ export function createLedger(phone: Phone, accountId: string) {
   /** Reading through the device would hide a copy that is missing from one disk. */
   async function checkCopies({ fileId = '' }: Photo, soundDirs: string[]): Promise<void> {
     const path = paths.original(accountId, fileId);
-    const [first, ...others] = await Promise.all(
+    const copies = await Promise.all(
       soundDirs.map((dir) => readFile(join(dir, path)).catch(() => undefined)),
     );
-    const isOnEach = first?.length && others.every((copy) => copy?.equals(first));
-    assert(isOnEach, 'An acknowledged file is not on every sound disk');
+    const [first] = copies;
+    assert(
+      first?.length && copies.every((copy) => copy?.equals(first)),
+      `An acknowledged file is not on every sound disk. Sizes: ${copies.map((copy) => copy?.length ?? 'none').join(', ')}`,
+    );
+  }
+
+  /** If the device adopts what the first try left meanwhile, the file has that try's id. */
+  async function uploadAgain(photo: Photo): Promise<void> {
+    await upload(photo);
+    await phone.upload(photo.bytes, (offset, fileId) => {
+      assert.equal(offset, photo.bytes.length, 'An acknowledged change is lost');
+      photo.fileId = fileId;
+    });
   }
 
   return {
@@ -87,6 +99,7 @@ export function createLedger(phone: Phone, accountId: string) {
 
     /** For after each restart. It also finishes the uploads that were cut off, as a phone would. */
     async check(soundDirs: string[]): Promise<void> {
+      assert(soundDirs.length > 0, 'No disk counts as sound');
       const assets = new Map<string, Asset>();
       for (const asset of await allAssets()) {
         assert(!assets.has(asset.contentHash), 'A photo shows twice');
@@ -102,7 +115,7 @@ export function createLedger(phone: Phone, accountId: string) {
           assert.deepEqual(found, state, 'An acknowledged change is lost');
         if (asset && state) assert.equal(asset.id, photo.assetId, 'An acknowledged change is lost');
         if (state) await change(photo, found, async () => {});
-        else await change(photo, maybe ?? null, () => upload(photo));
+        else await change(photo, maybe ?? null, () => uploadAgain(photo));
       }
       assert.equal(assets.size, 0, 'A photo shows that was deleted for good, or never sent');
 
