@@ -35,7 +35,7 @@ const keyAlreadyMade = () =>
   new HearthrollError('KEY_ALREADY_MADE', 'This account has its key. Sign in with its password.');
 
 export function createAccountService(context: Context, auth: AuthService) {
-  const { db, vault, catalog, profile, log, now } = context;
+  const { db, vault, catalog, profile, now } = context;
   /** Whatever reads or writes an account's wraps takes its turn. */
   const inTurnOf = createTurnsByKey();
   const guess = createGuessLimit();
@@ -45,14 +45,6 @@ export function createAccountService(context: Context, auth: AuthService) {
   ) {
     return (who: Who, ...rest: Rest) => inTurnOf(who.accountId, () => action(who, ...rest));
   }
-
-  profile.onChange(async () => {
-    const ownerKeyId = (await findOwner(db))?.keyId;
-    if (!ownerKeyId) return;
-    await vault
-      .backUpDeviceKey(ownerKeyId, profile.get())
-      .catch((error) => log.fault("The disks' copy of the device's settings is behind", error));
-  });
 
   /** Does nothing if the account is there already. */
   async function add(account: NewAccount): Promise<void> {
@@ -177,8 +169,11 @@ export function createAccountService(context: Context, auth: AuthService) {
       return { recoveryCode: await vault.makeRecoveryCode(caller, 'waiting') };
     }),
     keepRecoveryCode: inTurn(async (caller: Caller, code: string) => {
-      await keep(caller, 'recovery', recoveryIdOf(code));
-      await confirmRecoveryCode(caller);
+      const id = recoveryIdOf(code);
+      const isKnown = (await vault.statusOf(caller.accountId, 'recovery', id)) !== 'unknown';
+      // In this order, no crash leaves the first code to be handed out once it opens nothing.
+      if (isKnown) await confirmRecoveryCode(caller);
+      await keep(caller, 'recovery', id);
     }),
   };
 }

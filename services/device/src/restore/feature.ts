@@ -7,6 +7,7 @@ import { enqueueErasure, type Erasure } from '../family/erasure';
 import { findStanding, listBuriedPhones } from '../family/queries';
 import type { Feature } from '../feature';
 import { enqueue, enqueueSnapshot, type Jobs } from '../jobs/queue';
+import { keepDeviceBackup } from './device-backup';
 import { insertClues, sealedAssets, setAfterRestore } from './queries';
 import { createSweep } from './sweep';
 
@@ -14,6 +15,7 @@ export function restoreFeature(context: Context, { activity }: { activity: Erasu
   const { db, mirror, vault, catalog, log } = context;
   const closing = new AbortController();
   const sweepOriginals = createSweep(context, closing.signal);
+  const deviceBackup = keepDeviceBackup(context);
 
   const enqueueSweep = (accountId: string) =>
     enqueue(db, 'sweep', { accountId }, { key: accountId });
@@ -36,6 +38,10 @@ export function restoreFeature(context: Context, { activity }: { activity: Erasu
     }
     const unfinished = await mirror.list(paths.incoming(accountId, ''));
     await mirror.remove(unfinished.map((name) => paths.incoming(accountId, name)));
+    // Phones are about to be told of rows that only one of the two catalogs may hold.
+    if (mirror.pair.working.some((disk) => disk.backlog)) {
+      await catalog.snapshot(accountId).catch((error) => log.fault('A snapshot must wait', error));
+    }
     await setAfterRestore(db, accountId, 'unlock');
   }
 
@@ -80,8 +86,12 @@ export function restoreFeature(context: Context, { activity }: { activity: Erasu
 
     async tidy() {
       for (const accountId of await catalog.accountIds()) await enqueueSweep(accountId);
+      await deviceBackup.catchUp();
     },
 
-    close: async () => closing.abort(),
+    async close() {
+      closing.abort();
+      await deviceBackup.settled();
+    },
   } satisfies Feature;
 }

@@ -23,7 +23,7 @@ export function wrapFiles(mirror: Mirror, accountId: string, kind: PassphraseKin
   }
 
   /** The id goes first: left without its wrap, it would be a change that can never be kept. */
-  const dropWaiting = () => mirror.remove([waiting.id, waiting.wrap]);
+  const removeWaiting = () => mirror.remove([waiting.id, waiting.wrap]);
 
   async function statusOf(id: string): Promise<ChangeStatus> {
     if (await holds(waiting.id, id)) return 'waiting';
@@ -31,9 +31,18 @@ export function wrapFiles(mirror: Mirror, accountId: string, kind: PassphraseKin
   }
 
   async function keepWaiting(): Promise<void> {
-    await copy(waiting.id, kept.id);
+    // The id is written last, so a password that Firebase has taken may be left without one.
+    if ((await mirror.currentCopies(waiting.id)).length > 0) await copy(waiting.id, kept.id);
     await copy(waiting.wrap, kept.wrap);
-    await dropWaiting();
+    await removeWaiting();
+  }
+
+  /** A change whose id has taken the old one's place on either disk is finished instead. */
+  async function dropWaiting(): Promise<void> {
+    for (const keptId of await mirror.currentCopies(kept.id)) {
+      if (await holds(waiting.id, keptId.toString())) return keepWaiting();
+    }
+    await removeWaiting();
   }
 
   return {
@@ -43,9 +52,7 @@ export function wrapFiles(mirror: Mirror, accountId: string, kind: PassphraseKin
     copies: (status: WrapStatus) => mirror.currentCopies({ kept, waiting }[status].wrap),
 
     async write(status: WrapStatus, id: string, wrap: Buffer): Promise<void> {
-      const [keptId] = await mirror.currentCopies(kept.id);
-      const isHalfKept = keptId && (await statusOf(keptId.toString())) === 'waiting';
-      await (isHalfKept ? keepWaiting() : dropWaiting());
+      await dropWaiting();
       const target = { kept, waiting }[status];
       await mirror.write(target.wrap, wrap);
       await mirror.write(target.id, id);
