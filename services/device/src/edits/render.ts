@@ -3,6 +3,7 @@ import { changesPicture, type Edit, MAX_FILE_NAME_CHARS, trimOf } from '@hearthr
 import pLimit from 'p-limit';
 import type { Context, KeyHolder } from '../context';
 import { paths } from '../disks/paths';
+import { mendTwin } from '../files/mend-twin';
 import { openFile, openStoredFile, picturePaths, type StoredFile } from '../files/stored-file';
 import { writeFile } from '../files/write-file';
 import type { MediaSource } from '../media';
@@ -85,6 +86,7 @@ export function createRenderer(context: Context) {
       const file = openFile(context, { accountId, fileId, size, key: fileKey });
       const { pictures, mimeType, width, height } = await lookAt(file);
       await file.writePictures(pictures);
+      await mendTwin(context, holder, sha256, file);
       const fileName = editedName(history, mimeType);
       const details = { contentHash: sha256, fileName, mimeType, byteSize: size };
       return { fileId, fileKey, checksum, details, thumbHash: pictures.thumbHash, width, height };
