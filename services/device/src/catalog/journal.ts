@@ -27,7 +27,7 @@ export function createJournal(db: Database, mirror: Mirror, accountId: string, o
   const writtenBefore = Math.max(0, ...heads.map((head) => head.claims[epoch] ?? 0));
   let written = 0;
   let at = Math.max(0, ...heads.map((head) => head.at));
-  let open: { path: string; end: number } | undefined;
+  let open: { path: string; end: number; mayGoOn: () => boolean } | undefined;
 
   const stamp = () => ({
     schemaVersion: SCHEMA_VERSION,
@@ -47,6 +47,7 @@ export function createJournal(db: Database, mirror: Mirror, accountId: string, o
     const [first] = changes;
     const last = changes.at(-1);
     if (!first || !last) return;
+    if (!open?.mayGoOn()) open = undefined;
     const { path, end: start } = open ?? {
       path: paths.catalog(accountId, catalogName(first.change, 'journal')),
       end: 0,
@@ -58,9 +59,10 @@ export function createJournal(db: Database, mirror: Mirror, accountId: string, o
     // A failed write may leave a torn line, after which nothing may follow in the same file.
     open = undefined;
     const end = await appendToMirror(mirror, path, start, [lines]);
+    const mayGoOn = mirror.pair.witness();
     await clearOutbox(db, accountId, written, last.change);
     written = last.change;
-    if (end < MAX_JOURNAL_FILE_BYTES) open = { path, end };
+    if (end < MAX_JOURNAL_FILE_BYTES) open = { path, end, mayGoOn };
   }
 
   return {

@@ -3,7 +3,7 @@ import { asyncNoop, sumBy } from 'es-toolkit';
 import { checksumOf, hasNote, noteOf, writeNote } from './checksums';
 import { type Folder, writeAll } from './folder';
 import { JOURNAL_RESERVE_BYTES, type Mirror } from './mirror';
-import type { Member, Pair } from './pair';
+import { type Member, noSoundDisk, type Pair } from './pair';
 import { openStage, type Way } from './stage';
 import { openPastCache } from './uncached';
 
@@ -15,15 +15,17 @@ type Batches = AsyncIterable<Uint8Array[]> | Iterable<Uint8Array[]>;
 function openOnEach(pair: Pair, path: string, start: number) {
   const files = new Map<Member, Partial<Record<Way, FileHandle>>>();
   for (const disk of pair.working) {
-    files.set(disk, {});
     if (start === 0) disk.backlog?.inStep.add(path);
-    else if (!disk.backlog?.inStep.has(path)) disk.backlog?.miss([path]);
+    if (disk.backlog?.inStep.has(path) === false) disk.backlog.miss([path]);
+    else files.set(disk, {});
   }
   return {
     each: (step: (file: FileHandle, folder: Folder) => Promise<void>, way: Way = 'cached') =>
       pair.write([path], async (disk) => {
         const [{ folder, backlog }, file] = [disk, files.get(disk)];
-        if (!file || backlog?.inStep.has(path) === false) return;
+        if (backlog?.inStep.has(path) === false) return;
+        // It has come to count as sound in the middle of the file, as after both disks dropped out.
+        if (!file) throw noSoundDisk();
         file.cached ??= await folder.open(path, start === 0 ? 'w' : 'r+');
         await step((file[way] ??= await openPastCache(folder, path, 'O_WRONLY')), folder);
       }),

@@ -40,7 +40,7 @@ function ifMissing<T, Else>(work: Promise<T>, otherwise: () => Else | Promise<El
   });
 }
 
-const unlessMissing = <T>(work: Promise<T>) => ifMissing(work, () => undefined);
+export const unlessMissing = <T>(work: Promise<T>) => ifMissing(work, () => undefined);
 
 /** One disk, or the boot medium: file operations that have reached it by the time they resolve. */
 export class Folder {
@@ -49,6 +49,8 @@ export class Folder {
   #marker: string | undefined;
   /** Settles once every folder that has been made has its own name flushed. */
   #foldersMade = Promise.resolve();
+  /** Those whose own names this process has flushed. One that was killed may have made the rest. */
+  readonly #lastingFolders = new Set<string>();
 
   constructor(root: string, fileSystem = nodeFileSystem) {
     this.root = resolve(root);
@@ -103,8 +105,12 @@ export class Folder {
 
   /** Makes a new file's name last, as flushing the file does for its bytes. */
   async flushName(path: string): Promise<void> {
-    await this.#flushFolder(dirname(this.#at(path)));
+    let folder = dirname(this.#at(path));
+    await this.#flushFolder(folder);
     await this.#foldersMade;
+    for (; folder.length > this.root.length; folder = dirname(folder)) {
+      if (!this.#lastingFolders.has(folder)) await this.#flushFolderName(folder);
+    }
   }
 
   /** Replaces the file in one step. Without `flush`, a power cut may leave it cut short. */
@@ -162,6 +168,11 @@ export class Folder {
     await handle.sync().finally(() => handle.close());
   }
 
+  async #flushFolderName(folder: string): Promise<void> {
+    await this.#flushFolder(dirname(folder));
+    this.#lastingFolders.add(folder);
+  }
+
   /** The folder is nearly always there, so it is made only once the step has missed it. */
   #inItsFolder<T>(path: string, step: () => Promise<T>): Promise<T> {
     return ifMissing(step(), () => {
@@ -175,7 +186,7 @@ export class Folder {
     await this.#assertMounted();
     const highest = await this.#fs.mkdir(folder, { recursive: true, mode: OWNER_ONLY_FOLDER });
     for (; highest && folder.length >= highest.length; folder = dirname(folder)) {
-      await this.#flushFolder(dirname(folder));
+      await this.#flushFolderName(folder);
     }
   }
 }

@@ -77,7 +77,8 @@ export class Pair {
   /** Resolves once the step is done on every working disk, one of them sound. */
   async write(touched: Touched, step: (disk: Member) => Promise<unknown>): Promise<void> {
     await this.#recordAbsence();
-    const attempts = this.working.map((disk) =>
+    const { working } = this;
+    const attempts = working.map((disk) =>
       this.attempt(disk, () => step(disk)).catch((error: unknown) => {
         if (disk.state === 'failed') return;
         if (!disk.backlog) throw error;
@@ -86,6 +87,17 @@ export class Pair {
     );
     await allEnded(attempts);
     await this.#recordAbsence();
+    // A disk that was taken back meanwhile is sound, but was given no part in this.
+    if (!working.some((disk) => disk.state === 'ok')) throw noSoundDisk();
+  }
+
+  /**
+   * Gives a test of whether a file that is written by now may be added to unread: a disk that is
+   * sound now has been so ever since. Otherwise the sound disk may be one with less of it.
+   */
+  witness(): () => boolean {
+    const sound = this.#disks.filter((disk) => disk.state === 'ok');
+    return () => sound.some((disk) => disk.state === 'ok');
   }
 
   /** Runs a write on one disk, which is failed from then on if a rejection is its fault. */

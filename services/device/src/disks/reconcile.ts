@@ -6,6 +6,7 @@ import { soundestFirst } from './mirror';
 import type { Pair } from './pair';
 import { paths } from './paths';
 import {
+  beginAlike,
   type Copy,
   copyOver,
   find,
@@ -72,9 +73,10 @@ async function settle(job: Job, facts: FileFacts, isThorough: boolean): Promise<
 
   const agreeOn = (field: 'size' | 'note' | 'checksum', among = copies) =>
     among.every((copy) => copy[field] !== undefined && copy[field] === among[0]?.[field]);
-  const isNeverReplaced = kind === 'original' || kind === 'picture';
-  const isAlike = isNeverReplaced || (agreeOn('note') && (first.size ?? 0) > SMALL_BYTES);
-  if (!isThorough && isAlike && agreeOn('size')) return 'same';
+  if (!isThorough && agreeOn('size')) {
+    const isAlike = kind === 'picture' || (agreeOn('note') && (first.size ?? 0) > SMALL_BYTES);
+    if (kind === 'original' ? await beginAlike(job) : isAlike) return 'same';
+  }
 
   // An only copy is better than none even if it is bad, so it is judged while it is copied.
   const lacking = copies.find((copy) => copy.size === undefined);

@@ -9,6 +9,8 @@ import { paths } from './paths';
 import type { RepairTurn } from './turns';
 
 const BLOCK_BYTES = 1024 * 1024;
+/** Enough of an age file to hold the random part of its header. */
+const BEGINNING_BYTES = 256;
 /** Keys are no larger. Such files are mended on full disks too, and are always read. */
 export const SMALL_BYTES = 16 * 1024;
 
@@ -70,6 +72,20 @@ async function* blocksOf({ pair, path, turn, signal }: Job, copy: Copy): AsyncGe
 
 export async function measure(job: Job, copy: Copy): Promise<void> {
   for (const blocks = blocksOf(job, copy); !(await blocks.next()).done;);
+}
+
+async function readBeginning({ disk }: Copy, path: string): Promise<Buffer> {
+  const file = await disk.folder.open(path, 'r');
+  const bytes = Buffer.alloc(BEGINNING_BYTES);
+  await file.read(bytes, 0, bytes.length, 0).finally(() => file.close());
+  return bytes;
+}
+
+/** An original gets a new header each time that it is written, so this tells one write from another. */
+export async function beginAlike({ path, copies }: Job): Promise<boolean> {
+  const reads = copies.map((copy) => readBeginning(copy, path).catch(() => undefined));
+  const [first, ...others] = await Promise.all(reads);
+  return first !== undefined && others.every((other) => other?.equals(first));
 }
 
 /** A disk that has been unmounted seems to have no files, which must decide nothing. */

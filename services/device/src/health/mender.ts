@@ -5,6 +5,7 @@ import { uniqBy } from 'es-toolkit';
 import { LRUCache } from 'lru-cache';
 import pLimit from 'p-limit';
 import type { Context } from '../context';
+import { unlessMissing } from '../disks/folder';
 import { kindOf, placeOf } from '../disks/kinds';
 import { type Outcome, reconcile } from '../disks/reconcile';
 import type { Damage } from './damage';
@@ -56,13 +57,18 @@ export function createMender(context: Context, damage: Damage, closing: AbortSig
 
     const those = (...wanted: Outcome[]) =>
       [...outcomes].filter(([, outcome]) => wanted.includes(outcome)).map(([path]) => path);
-    for (const path of uniqBy(those('copied'), dirname)) {
-      for (const disk of pair.working) await pair.attempt(disk, () => disk.folder.flushName(path));
+    // Also a copy that was there already may be one that an interrupted repair made.
+    for (const path of uniqBy(those('copied', 'same', 'unsettled'), dirname)) {
+      for (const disk of pair.working) {
+        await pair.attempt(disk, () => unlessMissing(disk.folder.flushName(path)));
+      }
     }
     const { accountId = '' } = placeOf(filePaths[0] ?? '');
     const good = options.isThorough ? those('copied', 'same') : those('copied');
     await damage.acquit(accountId, originalIdsIn(good));
-    await damage.suspect(accountId, originalIdsIn(those('unsettled')));
+    // One that had no row to be judged by may have been committed since.
+    const bad = those('unsettled').filter((path) => factsOf(path).checksum !== undefined);
+    await damage.suspect(accountId, originalIdsIn(bad));
     for (const path of those('unsettled').filter((path) => kindOf(path) === 'other')) {
       log.fault('No copy of a file can be shown to be good', undefined, { path });
       damage.announce();

@@ -94,6 +94,11 @@ export function findSuspectsAmong(db: Database, fileIds: string[]) {
   return db.selectFrom('damaged_files').select('id').where('id', '=', anyOf(fileIds)).execute();
 }
 
+/** No whole copy could be found, whether or not it has been tried to piece one together. */
+export async function isSuspect(db: Database, fileId: string): Promise<boolean> {
+  return (await findSuspectsAmong(db, [fileId])).length > 0;
+}
+
 export async function setChecksum(tx: Database, fileId: string, checksum: number): Promise<void> {
   await tx.updateTable('files').set({ checksum }).where('id', '=', fileId).execute();
 }

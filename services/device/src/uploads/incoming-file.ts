@@ -9,6 +9,8 @@ import { chunkCountOf } from '../vault/payload';
 /** An age file of a known size that is being written to both disks, by one writer. */
 export class IncomingFile extends Encryption {
   readonly size: number;
+  /** False once the sound disk may have less of it than `offset`. */
+  mayGoOn = () => true;
 
   private constructor(size: number, beginning: ReturnType<AccountKey['beginFile']>) {
     super(beginning);
@@ -32,5 +34,6 @@ export class IncomingFile extends Encryption {
     const start = this.offset === 0 ? 0 : this.fileKey.positionOfChunk(chunkCountOf(this.offset));
     const isWhole = () => this.offset === this.size;
     await appendToMirror(mirror, path, start, this.batches(plain, this.size), isWhole);
+    this.mayGoOn = mirror.pair.witness();
   }
 }

@@ -57,6 +57,9 @@ export async function reopenUpload(
     await mirror.remove(hasErrorCode(error, 'DEVICE_FULL') ? [draft, path] : [draft]);
     throw error;
   }
+  // Disks that have been unmounted seem to hold none of it.
+  await mirror.pair.checkLabels();
+  mirror.pair.assertSound();
   if (file.offset > 0) await mirror.move(draft, path);
   return file;
 }

@@ -16,7 +16,7 @@ import { paths } from '../disks/paths';
 import { rewriteOriginal } from '../files/mend';
 import { findFileById } from '../files/queries';
 import { openFile } from '../files/stored-file';
-import { isDamaged } from '../health/queries';
+import { isSuspect } from '../health/queries';
 import { notFound } from '../not-found';
 import { finishUpload } from './finish';
 import { IncomingFile } from './incoming-file';
@@ -122,11 +122,13 @@ export function createUploadService(context: Context) {
       const upload = await queries.findUpload(db, accountId, uploadId);
       if (!upload) {
         // A stored file keeps its upload's id, so a sender who missed the last answer can ask.
-        const stored = (await findFileById(db, accountId, uploadId)) ?? notFound('upload');
+        const stored = await findFileById(db, accountId, uploadId);
+        if (!stored || (await isSuspect(db, uploadId))) notFound('upload');
         if (chunk && chunk.offset !== stored.byte_size) throw offsetMismatch(stored.byte_size);
         await catalog.settle(accountId);
         return statusOfStored(stored);
       }
+      if (!slot.file?.mayGoOn()) slot.file = undefined;
       const file = (slot.file ??= await reopenUpload(mirror, caller, uploadId, upload.byte_size));
       if (chunk) await receive(upload, slot, file, chunk);
       const { offset, size } = file;
@@ -141,7 +143,7 @@ export function createUploadService(context: Context) {
     async begin(caller: Caller, size: number, metadata: UploadMetadata): Promise<UploadStatus> {
       checkSize(size);
       const known = await skipIfKnown(context, caller, size, metadata);
-      if (known && !(await isDamaged(db, known.uploadId))) return known;
+      if (known && !(await isSuspect(db, known.uploadId))) return known;
 
       const { accountId, key } = caller;
       const hashKey = key.keyedHash('content', metadata.sha256);
