@@ -1,9 +1,11 @@
 import { createHash } from 'node:crypto';
 import { open, readdir } from 'node:fs/promises';
 import { join } from 'node:path';
+import { queryOnce } from '@hearthroll/dev/database';
 import { startTestDevice } from '@hearthroll/dev/testing/device';
+import pg from 'pg';
 import { pino } from 'pino';
-import { afterAll, beforeAll, expect, vi } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, vi } from 'vitest';
 
 export const BLOCK = 65_536;
 export const PATIENTLY = { timeout: 90_000, interval: 100 };
@@ -100,6 +102,20 @@ export function useHome(overrides) {
   });
   afterAll(() => home.device?.stop());
   return home;
+}
+
+/** Runs a statement and keeps its locks, until `release` or the end of the test. */
+export async function holdLocks(databaseUrl, statement) {
+  const holder = new pg.Client(databaseUrl);
+  await holder.connect();
+  onTestFinished(() => holder.end());
+  await holder.query(`begin; ${statement}`);
+  const [{ pid }] = (await holder.query('select pg_backend_pid() as pid')).rows;
+  const heldUp = 'select from pg_stat_activity where $1 = any(pg_blocking_pids(pid))';
+  return {
+    reached: () => expect.poll(() => queryOnce(databaseUrl, heldUp, [pid])).not.toEqual([]),
+    release: () => holder.query('commit'),
+  };
 }
 
 export const pathOf = (asset, rendition = 'file', versionId = asset.currentVersionId) =>

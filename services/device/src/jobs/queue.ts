@@ -47,8 +47,8 @@ export async function enqueue<Kind extends keyof Jobs>(
   payload: Jobs[Kind],
   { key, delayMs = 0 }: JobOptions = {},
 ): Promise<void> {
-  await sql`
-    select from graphile_worker.add_job(
+  const { rows } = await sql<{ id: number | null }>`
+    select id from graphile_worker.add_job(
       ${kind},
       ${JSON.stringify(payload)}::json,
       priority => ${PRIORITY[kind]},
@@ -57,6 +57,8 @@ export async function enqueue<Kind extends keyof Jobs>(
       job_key => ${key === undefined ? null : jobKey(kind, key)},
       run_at => now() + ${delayMs} * interval '1 millisecond'
     )`.execute(db);
+  // The queue adds nothing if a worker takes the job with this key in that very moment.
+  if (rows[0]?.id === null) await enqueue(db, kind, payload, { key, delayMs });
 }
 
 export function enqueueAnalysis(db: Database, accountId: string, versionId: string) {

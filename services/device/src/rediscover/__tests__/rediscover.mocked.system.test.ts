@@ -2,9 +2,8 @@ import { useSearchableHome } from '../../search/__tests__/home.mocked';
 import { DAY_MS, EMPTY_EXIF, rememberedDays } from '@hearthroll/contracts';
 import { makeDng, makeJpeg, makePng, makeVideo } from '@hearthroll/dev/testing/media-files';
 import { range } from 'es-toolkit';
-import pg from 'pg';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
-import { outcomeOf } from '../../__tests__/support';
+import { holdLocks, outcomeOf } from '../../__tests__/support';
 import { isScreenshot } from '../../search/screenshots';
 
 const home = useSearchableHome();
@@ -126,10 +125,7 @@ test('categories have counts, covers and pages, and places are counted', async (
 });
 
 test('a favourite shows at once, and becomes the cover, while the index is held up', async () => {
-  const blocker = new pg.Client(home.device.databaseUrl);
-  await blocker.connect();
-  onTestFinished(() => blocker.end());
-  await blocker.query('begin; lock table search_entries in share mode');
+  await holdLocks(home.device.databaseUrl, 'lock table search_entries in share mode');
 
   await favour('morning.jpg', true);
   expect(await namesAt('/categories/favourite/assets')).toEqual(['morning.jpg']);
