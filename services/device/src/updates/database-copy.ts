@@ -16,7 +16,16 @@ const [live, copy] = [database, copyName].map(pg.escapeIdentifier);
 
 // A database can be copied, dropped or renamed only from another one.
 const client = new pg.Client({ database: 'postgres', host, port, user, password, ssl });
-const drop = (name = copy) => client.query(`drop database if exists ${name} with (force)`);
+
+/** `with (force)` would fail whenever autovacuum, which is no role's, is in the database. */
+async function drop(name = copyName): Promise<void> {
+  await client.query(
+    `select pg_terminate_backend(pid) from pg_stat_activity
+     where datname = $1 and pg_has_role(usesysid, 'usage')`,
+    [name],
+  );
+  await client.query(`drop database if exists ${pg.escapeIdentifier(name)}`);
+}
 
 const actions = {
   drop,
@@ -28,7 +37,7 @@ const actions = {
     const found = await client.query('select from pg_database where datname = $1', [copyName]);
     // With no copy, an earlier run has already renamed it.
     if (found.rowCount === 0) return;
-    await drop(live);
+    await drop(database);
     await client.query(`alter database ${copy} rename to ${live}`);
   },
 };
