@@ -61,9 +61,10 @@ export function createFeatures(context: Context, library: Parts) {
     folders,
     importsFeature(context),
     links,
+    // Before search, to which it passes its work on.
+    vision,
     search,
     rediscover,
-    vision,
     feed,
     health,
     restore,

@@ -1,3 +1,4 @@
+import type { DeviceTask } from '@hearthroll/contracts';
 import { groupBy } from 'es-toolkit';
 import type { Feature } from '../feature';
 
@@ -7,11 +8,12 @@ export type Tasks = ReturnType<typeof allTasks>;
 export function allTasks(features: Feature[]) {
   return {
     async tasksOf(account: { accountId: string }) {
-      const lists = await Promise.all(features.map(async (feature) => feature.tasksOf?.(account)));
-      const all = lists.flatMap((tasks) => tasks ?? []);
+      const all: DeviceTask[] = [];
+      // One after another, so that work which passes on to a later feature is seen at either.
+      for (const feature of features) all.push(...((await feature.tasksOf?.(account)) ?? []));
       // Where two features work at one task, it is shown as the one that is further behind.
       return Object.values(groupBy(all, (task) => task.id)).map((parts) =>
-        parts.reduce((shown, part) => (part.remaining >= shown.remaining ? part : shown)),
+        parts.reduce((shown, part) => (part.remaining > shown.remaining ? part : shown)),
       );
     },
     newsOf: (account: { accountId: string }) =>

@@ -2,7 +2,7 @@ import { queryOnce } from '@hearthroll/dev/database';
 import { pictureOf, standInModels } from '@hearthroll/dev/stand-ins/models';
 import { range } from 'es-toolkit';
 import { beforeEach, expect, test, vi } from 'vitest';
-import { pathOf, useHome } from '../../__tests__/support';
+import { holdLocks, pathOf, useHome } from '../../__tests__/support';
 import { LookError } from '../types';
 import { sightOf } from './support';
 
@@ -58,6 +58,25 @@ test('a picture that crashes a model is left out, but none is lost to a model th
     .mockResolvedValue(['horse']);
   await sight.show(pictureOf('ada'), pictureOf('ada'), pictureOf('ada'));
   expect(await sight.search('horse')).toHaveLength(2);
+});
+
+test('work still shows while a picture passes from the models to the search index', async () => {
+  const { databaseUrl } = home.device;
+  const left = (rows) => expect.poll(() => queryOnce(databaseUrl, `select from ${rows}`));
+  let finish;
+  models.findObjects.mockReturnValueOnce(new Promise((resolve) => (finish = resolve)));
+  const { id } = await home.api.add(await pictureOf('ada'));
+  await expect.poll(() => models.findObjects).toHaveBeenCalled();
+  await left(`search_entries where id = '${id}'`).toHaveLength(1);
+
+  const counting = await holdLocks(databaseUrl, 'lock table look_cursors');
+  const asking = indexTasks();
+  await counting.reached();
+  await holdLocks(databaseUrl, 'lock table search_entries in share mode');
+  finish(['dog']);
+  await left('looks where not is_done').toEqual([]);
+  await counting.release();
+  expect(await asking).toHaveLength(1);
 });
 
 test('a purge leaves nothing in the list of work', async () => {
