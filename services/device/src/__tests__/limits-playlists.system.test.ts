@@ -60,7 +60,10 @@ test.each([
   ]) {
     const asset = await home.api.add(Buffer.from(content));
     expect(asset).toMatchObject({ kind: 'video', mimeType, width: null });
-    const read = (name) => outcomeOf(home.api.call('GET', pathOf(asset, name)));
+    async function read(name) {
+      const outcome = await outcomeOf(home.api.call('GET', pathOf(asset, name)));
+      return outcome === '202' ? read(name) : outcome;
+    }
     const json = { edit: { trimEndMs: 1000 }, mode: 'copy' };
     const trim = outcomeOf(home.api.call('POST', `/assets/${asset.id}/edits`, { json }));
     expect(

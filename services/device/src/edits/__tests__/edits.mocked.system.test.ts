@@ -5,7 +5,15 @@ import { makeJpeg, makeVideo } from '@hearthroll/dev/testing/media-files';
 import { makeSteadyVideo } from '@hearthroll/dev/testing/steady-video';
 import sharp from 'sharp';
 import { expect, test, vi } from 'vitest';
-import { filesUnder, outcomeOf, pathOf, PATIENTLY, sha256, useHome } from '../../__tests__/support';
+import {
+  filesUnder,
+  holdLocks,
+  outcomeOf,
+  pathOf,
+  PATIENTLY,
+  sha256,
+  useHome,
+} from '../../__tests__/support';
 import { expectTrimOf } from '../../media/__tests__/editing';
 import { madeFileId } from '../../restore/made-files';
 
@@ -98,10 +106,12 @@ test('a trim starts at the nearest keyframe, shows as a task, and is made once',
 
   const ask = () =>
     send(video, { trimStartMs: 1900, trimEndMs: 4500 }, 'copy', { requestId: 'once' });
+  const saving = await holdLocks(home.device.databaseUrl, 'lock table files in share mode');
   waitMs.mockReturnValueOnce(1);
   expect(await outcomeOf(ask())).toBe('202');
   const kinds = async () => (await home.api.get('/tasks')).tasks.map(({ kind }) => kind);
   expect(await kinds()).toContain('edit');
+  await saving.release();
   const copy = await untilDone(ask);
   expect(copy).toMatchObject({ durationMs: 2500, edit: { trimStartMs: 2000, trimEndMs: 4500 } });
   await expectTrimOf(bytes, await home.api.bytes(pathOf(copy)), 2000, 4500);

@@ -112,6 +112,7 @@ test('a disk that was away during an erasure loses its copy when it returns', as
   await cloud.heard(dee.account.id, 'delete');
   await home.device.restart(() => rename(`${disk}-away`, disk));
   await expectErased(home.device, dee.account);
+  await expect.poll(() => home.api.get('/disks'), PATIENTLY).toMatchObject({ work: null });
   expect(await home.api.bytes(pathOf((await home.api.list())[0]))).toEqual(PHOTO);
 });
 

@@ -9,7 +9,7 @@ import { BLOCK, filesUnder, pathOf, PATIENTLY, sha256, useHome } from '../../__t
 export function useDisks(overrides) {
   const disks = createStandInDisks();
   const home = useHome({ ...disks.options, ...overrides });
-  const until = (check) => vi.waitFor(check, { ...PATIENTLY, timeout: 40_000, interval: 30 });
+  const until = (check) => vi.waitFor(check, { ...PATIENTLY, interval: 30 });
   const health = () => home.api.get('/disks');
 
   /** Every file of a disk but its label, with its hash. */

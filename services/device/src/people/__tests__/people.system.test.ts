@@ -1,6 +1,5 @@
 import { pictureOf, standInModels } from '@hearthroll/dev/stand-ins/models';
 import { tracesOnDevice } from '@hearthroll/dev/testing/traces';
-import { asyncNoop } from 'es-toolkit';
 import { expect, test, vi } from 'vitest';
 import { outcomeOf } from '../../__tests__/support';
 import { useUnluckyHome } from '../../restore/__tests__/support';
@@ -8,6 +7,16 @@ import { sightOf } from '../../vision/__tests__/support';
 
 const findFaces = vi.fn(standInModels().findFaces);
 const home = useUnluckyHome({ createModels: () => ({ ...standInModels(), findFaces }) });
+
+/** Gives the way to let it go on. */
+function holdNextLook() {
+  let finish;
+  const held = new Promise((resolve) => (finish = resolve));
+  findFaces
+    .mockClear()
+    .mockImplementationOnce((preview) => held.then(() => standInModels().findFaces(preview)));
+  return finish;
+}
 
 async function member(username) {
   const api = await home.join(username);
@@ -35,15 +44,11 @@ test('no face is looked for until it is switched on, and off leaves nothing, mid
   const inTheClear = [...words, ...words.map((word) => Buffer.from(word).toString('hex'))];
   expect(await tracesOnDevice(home.device, inTheClear)).toEqual({ tables: [], files: [] });
 
-  let finish = asyncNoop;
-  findFaces.mockClear().mockImplementationOnce(async (preview) => {
-    await new Promise((resolve) => (finish = resolve));
-    return standInModels().findFaces(preview);
-  });
+  const finish = holdNextLook();
   await home.api.add(await pictureOf('twin'));
   await expect.poll(() => findFaces).toHaveBeenCalled();
   await sight.switchFaces(false);
-  await finish();
+  finish();
   await sight.show(pictureOf('ada'));
 
   const ids = [ada, ben].flatMap((person) => [person.id, person.coverFaceId]);
@@ -130,8 +135,10 @@ test('twins in one picture stay two, and a moved face stays moved through edits 
   await expectBothRight();
 
   const onlyBen = { edit: { crop: { x: 0.5, y: 0, w: 0.5, h: 1 } }, mode: 'replaceThis' };
+  const finish = holdNextLook();
   await me.post(`/assets/${second}/edits`, onlyBen);
-  expect(await me.search('ines')).not.toContain(second);
+  await expect.poll(() => me.search('ines')).not.toContain(second);
+  finish();
   await me.idle();
   expect((await me.people())[0]).toMatchObject({ name: 'Ines', faceCount: 2 });
   expect(await outcomeOf(me.call('GET', `/faces/${wrong.id}/picture`))).toBe('404 NOT_FOUND');

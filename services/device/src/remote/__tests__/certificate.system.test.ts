@@ -1,3 +1,4 @@
+import { Resolver } from 'node:dns/promises';
 import { once } from 'node:events';
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import https from 'node:https';
@@ -66,6 +67,9 @@ async function startPebble() {
     run`pebble-challtestsrv -dns01 ${dns} -management ${await freeAddress()} -defaultIPv6= -http01= -https01= -tlsalpn01=`,
     run`pebble -config config.json -dnsserver ${dns}`,
   );
+  const resolver = new Resolver();
+  resolver.setServers([dns]);
+  await vi.waitFor(() => resolver.resolve4('relay.example'), PATIENTLY);
   await vi.waitFor(() => get(directory), PATIENTLY);
 }
 

@@ -12,6 +12,7 @@ import {
 import { freePort } from '@hearthroll/dev/free-port';
 import { mintEmulatorToken } from '@hearthroll/dev/stand-ins/emulator-token-verifier';
 import { startTestRelay, throughRelay } from '@hearthroll/dev/testing/relay';
+import { noop } from 'es-toolkit';
 import sharp from 'sharp';
 import { afterAll, afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { WebSocket } from 'ws';
@@ -90,7 +91,7 @@ describe('home only', () => {
       servername: relayServerName(home.device.id),
       rejectUnauthorized: false,
     });
-    await once(phone.resume(), 'secureConnect');
+    await once(phone.on('error', noop).resume(), 'secureConnect');
     await choose('home');
     await expect.poll(() => openConnections).toBe(0);
   });

@@ -1,4 +1,4 @@
-import { cp, mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { cp, mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { queryOnce } from '@hearthroll/dev/database';
 import { expect, vi } from 'vitest';
 import { PATIENTLY, useHome } from '../../__tests__/support';
@@ -28,16 +28,19 @@ export function useUnluckyHome(overrides) {
     await mkdir(dirOf(disk));
   }
 
-  /** Until all that was queued is done, and no disk is catching up. */
+  /** Until all that was queued is done, and no disk is catching up or being checked. */
   const idle = () =>
     vi.waitFor(async () => {
-      expect((await home.api.get('/device')).diskStates).not.toContain('degraded');
-      expect((await home.api.get('/tasks')).tasks).toEqual([]);
+      // Asking begins a check that is due, which would otherwise begin seconds into another test.
+      const { disks, work } = await home.api.get('/disks');
+      expect(disks.map(({ state }) => state)).not.toContain('degraded');
+      expect(work).toBeNull();
       const due = await query(`
         select task_identifier from graphile_worker.jobs where run_at <= now() union all
         select after_restore from change_counters
         where account_id = '${home.api.account.id}' and after_restore is not null`);
       expect(due).toEqual([]);
+      expect((await home.api.get('/tasks')).tasks).toEqual([]);
     }, PATIENTLY);
 
   const catalogFiles = async (disk, ending = '') =>
@@ -64,9 +67,9 @@ export function useUnluckyHome(overrides) {
     /** Keeps a stopped device's disk as it is. Resolves to the way to plug that in again. */
     async shelve(disk) {
       const shelf = `${dirOf(disk)}-${crypto.randomUUID()}`;
-      const options = { recursive: true, preserveTimestamps: true };
-      await cp(dirOf(disk), shelf, options);
-      return () => pull(disk).then(() => cp(shelf, dirOf(disk), options));
+      await cp(dirOf(disk), shelf, { recursive: true, preserveTimestamps: true });
+      // In one step, or a running device could find its label before its catalog.
+      return () => pull(disk).then(() => rename(shelf, dirOf(disk)));
     },
 
     /** `change` gives each line anew, or nothing for one that is to be damaged. */
