@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import { type Options, Tinypool } from 'tinypool';
+import { withTiedChildren } from './tied-children';
 
 const IDLE_MS = 10_000;
 
@@ -22,7 +23,7 @@ export function createSoleWorker(options: Options) {
       inTurn(() => {
         if (isClosed) throw new Error('The worker is closed');
         failure = undefined;
-        return pool.run(task, { name }).catch((error: unknown) => {
+        return withTiedChildren(() => pool.run(task, { name })).catch((error: unknown) => {
           throw failure ?? error;
         });
       }),

@@ -3,6 +3,7 @@ import type { PictureProblem } from '@hearthroll/contracts';
 import { invariant, noop, pick } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { Tinypool } from 'tinypool';
+import { withTiedChildren } from '../tied-children';
 import { ProblemError } from './decode/problem';
 import { MEMORY_LIMIT_BYTES, NO_FACTS, RESTING_MEMORY_BYTES, TIME_LIMIT_MS } from './job';
 import type { Facts, Job, Notice, Outcome, Products, Reply } from './job';
@@ -104,7 +105,9 @@ export function createWorkerPool(concurrency: number): WorkerPool {
         closing.signal.throwIfAborted();
         const job: Job = { ...task, url, size: source.size };
         const timer = setTimeout(() => stop({ problem: 'TOO_SLOW' }), TIME_LIMIT_MS);
-        const running = slot.run(job, { filename, name, channel, signal: kill.signal });
+        const running = withTiedChildren(() =>
+          slot.run(job, { filename, name, channel, signal: kill.signal }),
+        );
         return (running as Promise<Reply<Product>>)
           .catch((failure: unknown) => ({ failure }))
           .finally(() => clearTimeout(timer));

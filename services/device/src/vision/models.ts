@@ -2,6 +2,7 @@ import { createRequire } from 'node:module';
 import { noop } from 'es-toolkit';
 import pLimit from 'p-limit';
 import { Tinypool } from 'tinypool';
+import { withTiedChildren } from '../tied-children';
 import type { Engines } from '../workers/vision';
 import { LookError, type Models } from './types';
 
@@ -44,7 +45,8 @@ function createHost(idleTimeout: number) {
       await ended;
       if (pool !== current) throw new LookError('INTERRUPTED');
       const signal = AbortSignal.timeout(TIME_LIMIT_MS);
-      return pool.run(task, { filename, name, signal }).catch((error: unknown) => {
+      const running = withTiedChildren(() => pool.run(task, { filename, name, signal }));
+      return running.catch((error: unknown) => {
         throw pool === current ? error : new LookError('INTERRUPTED');
       });
     },

@@ -1,3 +1,4 @@
+import { withTiedChildren } from '../../tied-children';
 import { MEMORY_LIMIT_BYTES, TIME_LIMIT_MS } from '../job';
 import { ProblemError } from './problem';
 
@@ -16,7 +17,7 @@ export interface ToolOptions {
 
 /** A core dump would put plaintext on a disk. */
 const LIMITS = ['ulimit -c 0', `ulimit -d ${MEMORY_LIMIT_BYTES / 1024}`];
-/** Ends a tool that lost its parent. One that streams ends when its pipe breaks. */
+/** Ends a tool that hangs in a pipeline, where killing its shell does not reach it. */
 const CPU_LIMIT = `ulimit -t ${(2 * TIME_LIMIT_MS) / 1000}`;
 
 export const SIDE_INPUT = '/dev/fd/3';
@@ -43,16 +44,18 @@ export async function runTool(
   { input, sideInput, mustSucceed }: ToolOptions = {},
 ): Promise<Buffer> {
   const { execa } = await import('execa');
-  const tool = execa(
-    '/bin/sh',
-    [...script(CPU_LIMIT, sideInput ? WITH_SIDE_INPUT : 'exec "$@"'), command, ...args],
-    {
-      ...options(),
-      stdio: ['pipe', 'pipe', 'ignore', sideInput ?? 'ignore'],
-      input: input ?? '',
-      // execa would copy a picture several times over as its buffer grows.
-      buffer: false,
-    },
+  const tool = withTiedChildren(() =>
+    execa(
+      '/bin/sh',
+      [...script(CPU_LIMIT, sideInput ? WITH_SIDE_INPUT : 'exec "$@"'), command, ...args],
+      {
+        ...options(),
+        stdio: ['pipe', 'pipe', 'ignore', sideInput ?? 'ignore'],
+        input: input ?? '',
+        // execa would copy a picture several times over as its buffer grows.
+        buffer: false,
+      },
+    ),
   );
   const pieces: Buffer[] = [];
   let length = 0;
@@ -79,13 +82,15 @@ export async function* streamTool(
 ): AsyncGenerator<Buffer> {
   const { execa } = await import('execa');
   signal.throwIfAborted();
-  const tool = execa('/bin/sh', [...script('exec nice "$@"'), command, ...args], {
-    ...options(),
-    stdin: 'ignore',
-    stderr: 'ignore',
-    buffer: false,
-    cancelSignal: signal,
-  });
+  const tool = withTiedChildren(() =>
+    execa('/bin/sh', [...script('exec nice "$@"'), command, ...args], {
+      ...options(),
+      stdin: 'ignore',
+      stderr: 'ignore',
+      buffer: false,
+      cancelSignal: signal,
+    }),
+  );
   try {
     for await (const piece of tool.stdout) yield piece as Buffer;
     const { exitCode } = await tool;
