@@ -23,15 +23,11 @@ export const relativeSchema = z.object({ id: z.string(), username: z.string() })
 export type Relative = z.infer<typeof relativeSchema>;
 export const relativeListSchema = z.object({ relatives: z.array(relativeSchema) });
 
-/** What relatives show the asker in all family albums. A phone keeps no other picture of theirs. */
-export const sharedVersionsSchema = z.object({
-  /** Another one whenever `shares` may be. */
-  stamp: z.string(),
-  /** Null if `stamp` is the one that was given as `known`. */
-  shares: z.array(z.object({ accountId: z.string(), versionIds: z.array(z.string()) })).nullable(),
-});
-export type SharedVersions = z.infer<typeof sharedVersionsSchema>;
-export const sharedVersionsQuerySchema = z.object({ known: z.string().max(64).optional() });
+/**
+ * The versions that a phone has kept, and in the answer those of them that its account still sees:
+ * in its library, a family album or a friend's post.
+ */
+export const versionLookupSchema = z.object({ versionIds: z.array(idSchema).max(MAX_BATCH_SIZE) });
 
 /** What is in Recently deleted is left out of an album until it is restored. */
 export const albumSummarySchema = z.object({

@@ -12,6 +12,7 @@ import {
 import { accountFolder } from '../features/pictures/cache-folders';
 import { createPictureCache, type PictureCache } from '../features/pictures/picture-cache';
 import type { Platform } from '../platform/types';
+import { createSavedAnswers, type SavedAnswers } from './saved-answers';
 import { createSavedPages, type SavedPages } from './saved-pages';
 import { scopedStorage, type ScopedStorage } from './scoped-storage';
 
@@ -24,6 +25,7 @@ export interface AccountServices {
   imports: CameraImports;
   feed: Feed;
   library: Library;
+  answers: SavedAnswers;
   pages: SavedPages;
   pictures: PictureCache;
   /** The account's own part of the phone's storage, which goes when it signs out. */
@@ -36,6 +38,7 @@ const storageOf = (platform: Platform, accountId: string) =>
 export function openAccount(platform: Platform, session: Session): AccountServices {
   const { media, account } = session;
   const storage = storageOf(platform, account.id);
+  const answers = createSavedAnswers(storage, session);
   const pages = createSavedPages(storage, session);
   const backup = createBackupEngine({
     media,
@@ -57,7 +60,13 @@ export function openAccount(platform: Platform, session: Session): AccountServic
       timeZone: () => platform.locale.timeZone(),
     }),
     storage,
-    library: createLibrary({ media, backup, storage, onDeltas: pages.follow }),
+    library: createLibrary({
+      media,
+      backup,
+      storage,
+      onDeltas: (deltas) => pages.follow(deltas).then(() => answers.follow(deltas)),
+    }),
+    answers,
     pages,
     pictures: createPictureCache({ cache: platform.cache, media, accountId: account.id }),
   };

@@ -1,6 +1,6 @@
 import { createAlbums, createFolders, type KeyValueStore, type Session } from '@hearthroll/client';
 import { assetPageSchema, MAX_SAVED_PAGES, type Asset, type Delta } from '@hearthroll/contracts';
-import { attempt, difference, isEqual, noop, union } from 'es-toolkit';
+import { attempt, difference, isEqual, noop, pick, union } from 'es-toolkit';
 import pLimit from 'p-limit';
 
 const SOURCES = { album: createAlbums, folder: createFolders };
@@ -11,13 +11,25 @@ export type PageName = `${Kind}/${string}`;
 const NAMES_KEY = 'pages/names';
 const keyOf = (name: PageName) => `pages/${name}`;
 
+/** By id, what each changed asset has become: one asset, or none. */
+export function successorsIn(deltas: Delta[]): Map<string, Asset[]> {
+  const successors = new Map<string, Asset[]>();
+  for (const { assets, removedIds } of deltas) {
+    for (const asset of assets) successors.set(asset.id, asset.deletedAt ? [] : [asset]);
+    for (const id of removedIds) successors.set(id, []);
+  }
+  return successors;
+}
+
+const idsOf = (asset: Asset) => pick(asset, ['id', 'accountId', 'currentVersionId']);
+
 export type SavedPages = ReturnType<typeof createSavedPages>;
 
 /** The first page of the albums and folders that were opened last, for when the device is away. */
 export function createSavedPages(storage: KeyValueStore, session: Pick<Session, 'call'>) {
   const inTurn = pLimit(1);
   /** Of the pages read so far, so that a running backup's changes have none read again. */
-  const assetIds = new Map<PageName, string[]>();
+  const assetIds = new Map<PageName, ReturnType<typeof idsOf>[]>();
 
   async function readList<Item>(key: string): Promise<Item[]> {
     const text = (await storage.getMany([key]))[key] ?? '';
@@ -42,24 +54,24 @@ export function createSavedPages(storage: KeyValueStore, session: Pick<Session, 
     return gone;
   }
 
+  async function idsOn(name: PageName) {
+    const ids = assetIds.get(name) ?? (await readList<Asset>(keyOf(name))).map(idsOf);
+    assetIds.set(name, ids);
+    return ids;
+  }
+
   async function revise(name: PageName, change: (page: Asset[]) => Asset[]): Promise<void> {
     const before = await readList<Asset>(keyOf(name));
     const page = change(before);
-    assetIds.set(
-      name,
-      before.map(({ id }) => id),
-    );
-    if (!isEqual(page, before)) await storage.setMany({ [keyOf(name)]: JSON.stringify(page) });
+    if (isEqual(page, before)) return;
+    assetIds.delete(name);
+    await storage.setMany({ [keyOf(name)]: JSON.stringify(page) });
   }
 
   async function apply(deltas: Delta[]): Promise<void> {
-    const successors = new Map<string, Asset[]>();
-    for (const { assets, removedIds } of deltas) {
-      for (const asset of assets) successors.set(asset.id, asset.deletedAt ? [] : [asset]);
-      for (const id of removedIds) successors.set(id, []);
-    }
+    const successors = successorsIn(deltas);
     for (const name of successors.size > 0 ? await readNames() : []) {
-      if (assetIds.get(name)?.every((id) => !successors.has(id))) continue;
+      if ((await idsOn(name)).every(({ id }) => !successors.has(id))) continue;
       await revise(name, (page) => page.flatMap((asset) => successors.get(asset.id) ?? asset));
     }
   }
@@ -86,6 +98,12 @@ export function createSavedPages(storage: KeyValueStore, session: Pick<Session, 
         drop,
         (name) => name.startsWith(kind) && !kept.some(({ id }) => name === `${kind}/${id}`),
       ),
+
+    inAlbums: () =>
+      inTurn(async () => {
+        const names = (await readNames()).filter((name) => name.startsWith('album'));
+        return (await Promise.all(names.map(idsOn))).flat();
+      }),
 
     dropAssets: (isGone: (asset: Asset) => boolean) =>
       inTurn(async () => {

@@ -5,10 +5,11 @@ import { useEffect, useEffectEvent } from 'react';
 import { z } from 'zod';
 import { useAccountServices } from './context';
 import { FOLLOWS_LIBRARY } from './query-client';
+import type { AnswerName } from './saved-answers';
 
 interface SavedQuery<Answer> {
   /** One answer is kept under each name, and counts only for the key that it answered. */
-  name: string;
+  name: AnswerName;
   /** What another version of the app saved may no longer fit. */
   schema: z.ZodType<Answer>;
   queryKey: QueryKey;
@@ -17,6 +18,8 @@ interface SavedQuery<Answer> {
   /** For an answer that no change of the library alters, which is asked for once a launch. */
   staleTime?: 'static';
 }
+
+const STALE = { updatedAt: 0 };
 
 /** An answer that has not changed stays the same object, and so is not written again. */
 const alreadySaved = new WeakSet<object>();
@@ -31,7 +34,7 @@ export function useSavedQuery<Answer extends object>({
   ...options
 }: SavedQuery<Answer>) {
   const { queryKey, enabled = true } = options;
-  const { storage } = useAccountServices();
+  const { answers } = useAccountServices();
   const queries = useQueryClient();
   const query = useQuery({
     ...options,
@@ -40,21 +43,21 @@ export function useSavedQuery<Answer extends object>({
     gcTime: Infinity,
   });
   const { data } = query;
-  const [storageKey, question] = [`answers/${name}`, hashKey(queryKey)];
+  const question = hashKey(queryKey);
 
   const keepInStep = useEffectEvent(async () => {
+    answers.onRevise(name, (revision) => queries.setQueryData(queryKey, revision, STALE));
     if (data) {
       if (alreadySaved.has(data)) return;
       alreadySaved.add(data);
-      return storage.setMany({ [storageKey]: JSON.stringify({ question, answer: data }) });
+      return answers.save(name, { question, answer: data });
     }
-    const text = (await storage.getMany([storageKey]))[storageKey];
     const { data: saved } = z
       .object({ question: z.literal(question), answer: schema })
-      .safeParse(JSON.parse(text ?? 'null'));
+      .safeParse(await answers.read(name));
     if (!saved || queries.getQueryData(queryKey)) return;
     alreadySaved.add(saved.answer);
-    queries.setQueryData(queryKey, saved.answer, { updatedAt: 0 });
+    queries.setQueryData(queryKey, saved.answer, STALE);
   });
   useEffect(() => {
     if (enabled) keepInStep().catch(noop);

@@ -7,10 +7,10 @@ import {
   MAX_ALBUM_ASSETS,
   MAX_BATCH_SIZE,
   relativeListSchema,
-  sharedVersionsSchema,
+  versionLookupSchema,
   type AlbumChange,
 } from '@hearthroll/contracts';
-import { chunk } from 'es-toolkit';
+import { chunk, difference } from 'es-toolkit';
 import { type Caller, callsOf } from '../connection/calls';
 
 function fitting(assetIds: string[]): string[] {
@@ -47,8 +47,15 @@ export function createAlbums(session: Caller) {
       tell('POST', `/albums/${id}/assets/remove`, { assetIds }),
 
     listRelatives: async () => (await read(relativeListSchema, '/relatives')).relatives,
-    sharedVersions: (known?: string) =>
-      read(sharedVersionsSchema, '/relatives/versions', { known }),
+    /** Those of the versions that were deleted, edited away or withdrawn from this account. */
+    async findGoneVersions(ids: string[]): Promise<string[]> {
+      const gone = [];
+      for (const versionIds of chunk(ids, MAX_BATCH_SIZE)) {
+        const shown = await ask(versionLookupSchema, 'POST', '/versions/lookup', { versionIds });
+        gone.push(...difference(versionIds, shown.versionIds));
+      }
+      return gone;
+    },
     /** Whoever is left out is taken off the album, and their photos with them. */
     setMembers: (id: string, accountIds: string[]) =>
       tell('PUT', `/albums/${id}/members`, { accountIds }),

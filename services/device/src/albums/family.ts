@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { HearthrollError, type Relative, type SharedVersions } from '@hearthroll/contracts';
+import { HearthrollError, type Relative } from '@hearthroll/contracts';
 import { uniq } from 'es-toolkit';
 import type { Context, KeyHolder } from '../context';
 import type { Database } from '../database/tables';
@@ -8,6 +8,7 @@ import { enqueueSnapshot } from '../jobs/queue';
 import { notFound } from '../not-found';
 import { AlbumKey } from '../vault/album-key';
 import * as places from './places';
+import { findShownVersions } from './shown-versions';
 import { type AlbumView, viewAlbum, viewAlbums, viewOwnAlbum } from './view';
 import { deleteAlbum, insertAlbum, updateAlbum } from './writes';
 
@@ -92,16 +93,8 @@ export function createFamilyAlbums({ db, catalog, now }: Context, grants: Grants
       return relatives.map(({ id, username }) => ({ id, username }));
     },
 
-    /**
-     * The stamp is read first, so that a change between the two reads shows the next time. It is
-     * keyed, since relatives' change numbers could be guessed from a plain hash.
-     */
-    async sharedVersions({ accountId, key }: KeyHolder, known?: string): Promise<SharedVersions> {
-      const changes = await places.findRelativesChanges(db, accountId);
-      const stamp = key.keyedHash('stamp', JSON.stringify(changes)).toString('hex');
-      const shares = stamp === known ? null : await places.findRelativesVersions(db, accountId);
-      return { stamp, shares };
-    },
+    shownVersions: ({ accountId }: KeyHolder, versionIds: string[]) =>
+      findShownVersions(db, accountId, versionIds),
 
     async setMembers(maker: KeyHolder, albumId: string, accountIds: string[]): Promise<void> {
       await catalog.commit(maker.accountId, (tx) => changeMembers(tx, maker, albumId, accountIds));

@@ -40,14 +40,19 @@ export function findPlaces(db: Database, albumIds: string[]): Promise<Place[]> {
     .execute();
 }
 
-/** An album row that holds the asset and is shared with the account, and that account's key to it. */
-export function findWayTo(db: Database, accountId: string, assetId: string) {
+/** The entries of the family albums that an account is in. */
+export function sharedEntries(db: Database, accountId: string) {
   return livePlaces(db)
     .innerJoin('album_assets as entry', 'entry.album_id', 'place.id')
     .innerJoin('album_members as mine', 'mine.album_id', 'place.album_id')
+    .where('mine.member_id', '=', accountId);
+}
+
+/** An album row that holds the asset and is shared with the account, and that account's key to it. */
+export function findWayTo(db: Database, accountId: string, assetId: string) {
+  return sharedEntries(db, accountId)
     .select(['place.id', 'own.offering', 'mine.wrapped_key'])
     .where('entry.asset_id', '=', assetId)
-    .where('mine.member_id', '=', accountId)
     .limit(1)
     .executeTakeFirst();
 }
@@ -132,35 +137,5 @@ export function findAlbumStates(db: Database, since: { account_id: string; chang
       ))`.as('has_changed_assets'),
     ])
     .groupBy('place.album_id')
-    .execute();
-}
-
-/** The places of the others in an account's albums, each once for every asset that it holds. */
-function relativesEntries(db: Database, accountId: string) {
-  return livePlaces(db)
-    .innerJoin('album_members as mine', 'mine.album_id', 'place.album_id')
-    .leftJoin('album_assets as entry', 'entry.album_id', 'place.id')
-    .leftJoin('assets', 'assets.id', 'entry.asset_id')
-    .where('mine.member_id', '=', accountId)
-    .where('place.member_id', '!=', accountId);
-}
-
-/** An album's row changes with what is added or taken out, but not with a purge: the count does. */
-export function findRelativesChanges(db: Database, accountId: string) {
-  const state = sql`concat_ws(' ', max(own.change), max(assets.change), count(assets.id))`;
-  return relativesEntries(db, accountId)
-    .select(['place.id', state.as('state')])
-    .groupBy('place.id')
-    .orderBy('place.id')
-    .execute();
-}
-
-export function findRelativesVersions(db: Database, accountId: string) {
-  const shown = sql<string[]>`coalesce(
-    array_agg(current_version_id) filter (where assets.id is not null and deleted_at is null), '{}'
-  )`;
-  return relativesEntries(db, accountId)
-    .select(['place.member_id as accountId', shown.as('versionIds')])
-    .groupBy('place.member_id')
     .execute();
 }

@@ -13,8 +13,7 @@ import {
   newAlbumSchema,
   pageQuerySchema,
   relativeListSchema,
-  sharedVersionsQuerySchema,
-  sharedVersionsSchema,
+  versionLookupSchema,
 } from '@hearthroll/contracts';
 import { z } from 'zod';
 import { type Api, NO_CONTENT, noContent } from '../http/api';
@@ -148,16 +147,18 @@ export function familyAlbumRoutes(api: Api, family: FamilyAlbums): void {
     async ({ caller }) => ({ relatives: await family.listRelatives(caller) }),
   );
 
-  api.get(
-    '/relatives/versions',
+  api.post(
+    '/versions/lookup',
     {
       schema: {
-        summary: 'The versions that relatives show you in family albums',
-        querystring: sharedVersionsQuerySchema,
-        response: { 200: sharedVersionsSchema },
+        summary: "Which of these versions your library, family albums and friends' posts show",
+        body: versionLookupSchema,
+        response: { 200: versionLookupSchema },
       },
     },
-    ({ caller, query }) => family.sharedVersions(caller, query.known),
+    async ({ caller, body }) => ({
+      versionIds: await family.shownVersions(caller, body.versionIds),
+    }),
   );
 
   api.put(

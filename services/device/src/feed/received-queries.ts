@@ -59,9 +59,16 @@ const wholeItems = (db: Database) =>
     .selectAll('item')
     .select(['post.friend_id', 'post.posted_at', 'post.sealed as post_sealed', 'friends.pair_id']);
 
+const shownItems = (db: Database, accountId: string) =>
+  wholeItems(db).where('item.account_id', '=', accountId).where('friends.state', '=', 'paired');
+
 export function findItem(db: Database, accountId: string, id: string) {
-  const own = wholeItems(db).where('item.account_id', '=', accountId);
-  return own.where('item.id', '=', id).where('friends.state', '=', 'paired').executeTakeFirst();
+  return shownItems(db, accountId).where('item.id', '=', id).executeTakeFirst();
+}
+
+export function findItemIds(db: Database, accountId: string, ids: string[]) {
+  const items = shownItems(db, accountId).where('item.id', '=', anyOf(ids));
+  return items.clearSelect().select('item.id').execute();
 }
 
 export function listItems(db: Database, postId: string) {

@@ -15,6 +15,7 @@ import { createPictureCache } from '../../features/pictures/picture-cache';
 import '../../i18n/instance';
 import { AccountContext, ClientContext, PlatformContext } from '../../services/context';
 import { refetchOnChange, refetchOnReturn } from '../../services/query-client';
+import { createSavedAnswers } from '../../services/saved-answers';
 import { createSavedPages } from '../../services/saved-pages';
 import { fakePlatform } from './fake-platform';
 import { fakeBackup, fakeClient, fakeLibrary, fakeSession } from './fake-services';
@@ -68,8 +69,9 @@ export async function renderScreen(
 ) {
   const imports = { state: createStore(() => []) };
   const { storage } = platform;
+  const answers = createSavedAnswers(storage, session);
   const pages = createSavedPages(storage, session);
-  const services = { session, backup, imports, library, pages, pictures, storage };
+  const services = { session, backup, imports, library, answers, pages, pictures, storage };
   const navigation = createNavigationContainerRef();
   // With no expiry there is no timer to outlive the test.
   const forever = { gcTime: Infinity, retry: false };

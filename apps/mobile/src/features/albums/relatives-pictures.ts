@@ -1,52 +1,60 @@
 import { createAlbums } from '@hearthroll/client';
-import { isEqual, noop, throttle } from 'es-toolkit';
+import { ignoring, MAX_BATCH_SIZE } from '@hearthroll/contracts';
+import { debounce, delay, isEqual, noop, uniq } from 'es-toolkit';
 import pLimit from 'p-limit';
 import type { Unsubscribe } from '../../platform/types';
 import type { AccountServices } from '../../services/account-services';
-import { friendsVersionsIn } from '../feed/clear-gone-pictures';
 
-type Services = Pick<AccountServices, 'session' | 'feed' | 'pages' | 'pictures' | 'storage'>;
+type Services = Pick<AccountServices, 'session' | 'answers' | 'pages' | 'pictures'>;
 
-/** A running backup changes the library many times a second. */
-export const CHECK_EVERY_MS = 5000;
+/** The pause between checks, as a running backup changes the library many times a second. */
+export const REST_PER_BATCH_MS = 5000;
+export const RETRY_AFTER_MS = 60_000;
 
-/** Saved, since someone can also leave an album while the app is closed. */
-const CHECKED_KEY = 'albums/checked';
-interface Checked {
-  stamp?: string;
-  relativeIds?: string[];
+async function othersVersions({ session, answers, pages, pictures }: Services): Promise<string[]> {
+  const saved = [...(await answers.covers()), ...(await pages.inAlbums())]
+    .filter(({ accountId }) => accountId !== session.account.id)
+    .map((asset) => asset.currentVersionId);
+  return uniq([...saved, ...(await pictures.othersVersions())]);
 }
 
-async function clearWithdrawn({ session, feed, pages, pictures, storage }: Services) {
-  const last = JSON.parse((await storage.getMany([CHECKED_KEY]))[CHECKED_KEY] ?? '{}') as Checked;
-  const { stamp, shares } = await createAlbums(session).sharedVersions(last.stamp);
-  if (!shares) return;
-
-  const relativeIds = shares.map(({ accountId }) => accountId);
-  const owners = new Set([...relativeIds, ...(last.relativeIds ?? [])]);
-  // A relative can be a friend in the feed too.
-  const posted = friendsVersionsIn(feed.state.getState());
-  const shown = new Set(shares.flatMap(({ versionIds }) => versionIds).concat(posted));
-  const isGone = (versionId: string, ownerId = '') => owners.has(ownerId) && !shown.has(versionId);
-  if (owners.size > 0) {
-    await pictures.forget(isGone);
-    // A saved page holds each photo's name and blur.
-    await pages.dropAssets((asset) => isGone(asset.currentVersionId, asset.accountId));
-  }
-  await storage.setMany({ [CHECKED_KEY]: JSON.stringify({ stamp, relativeIds }) });
+async function clearGone({ session, answers, pages, pictures }: Services, versionIds: string[]) {
+  const gone = new Set(await createAlbums(session).findGoneVersions(versionIds));
+  if (gone.size === 0) return;
+  // A saved cover or page holds each photo's name and blur.
+  await answers.dropCovers(gone);
+  await pages.dropAssets((asset) => gone.has(asset.currentVersionId));
+  await pictures.forget((versionId) => gone.has(versionId));
 }
 
 /**
- * The phone keeps a relative's picture only while a family album shows that version. Whatever
- * changes such an album also moves the library's mark of everyone in it.
+ * The phone keeps another person's picture only while the device shows it that version. Whatever
+ * changes a family album also moves the library's mark of everyone in it.
  */
 export function clearWithdrawnPictures(services: Services): Unsubscribe {
   const { live } = services.session;
   const inTurn = pLimit(1);
-  const checkSoon = throttle(() => {
-    if (live.getState().connection !== 'online' || inTurn.pendingCount > 0) return;
-    inTurn(clearWithdrawn, services).catch(noop);
-  }, CHECK_EVERY_MS);
+  const stopping = new AbortController();
+  const { signal } = stopping;
+  const retry = debounce(checkSoon, RETRY_AFTER_MS, { signal });
+
+  async function check(): Promise<void> {
+    if (signal.aborted || live.getState().connection !== 'online') return;
+    let batchCount = 1;
+    try {
+      const versionIds = await othersVersions(services);
+      batchCount = Math.max(1, versionIds.length / MAX_BATCH_SIZE);
+      // A device too old to be asked has withdrawn nothing by that. Its update reconnects the phone.
+      await clearGone(services, versionIds).catch(ignoring('NOT_FOUND'));
+    } catch {
+      retry();
+    }
+    await delay(batchCount * REST_PER_BATCH_MS, { signal });
+  }
+
+  function checkSoon(): void {
+    if (inTurn.pendingCount === 0) inTurn(check).catch(noop);
+  }
 
   const stop = live.subscribe(({ connection, mark }, before) => {
     if (connection !== 'online') return;
@@ -54,6 +62,6 @@ export function clearWithdrawnPictures(services: Services): Unsubscribe {
   });
   return () => {
     stop();
-    checkSoon.cancel();
+    stopping.abort();
   };
 }

@@ -7,7 +7,7 @@ import type { AccountServices } from '../../services/account-services';
 /** Saved, since a post can also be deleted while the app is closed. */
 const HELD_KEY = 'feed/held-versions';
 
-export const friendsVersionsIn = ({ posts, pictures }: FeedState) =>
+const friendsVersionsIn = ({ posts, pictures }: FeedState) =>
   posts
     .flatMap(({ key, isOwn }) => (isOwn ? [] : (pictures[key]?.assets ?? [])))
     .map((asset) => asset.currentVersionId);

@@ -41,8 +41,10 @@ export interface PictureCache {
   stepOf(picture: Picture): PictureStep;
   /** For a file that would not show, as when the system has emptied the cache. */
   replace(picture: Picture): Promise<void>;
+  /** Of other accounts' pictures that it may hold. Only the first call lists the cache. */
+  othersVersions(): Promise<string[]>;
   /** Removes what is no longer this person's to see. It lists the whole cache, which is slow. */
-  forget(isGone: (versionId: string, ownerId?: string) => boolean): Promise<void>;
+  forget(isGone: (versionId: string) => boolean): Promise<void>;
   /** Tries what has failed again now: the device is back. */
   retry(): void;
   /** Stops every download and removes all of the account's cached files. */
@@ -82,6 +84,8 @@ export function createPictureCache({ cache, media, accountId }: PictureCacheOpti
   const queue = new Set<Want>();
   const changed = new Set<Want>();
   const downloads = new Map<Want, Promise<void>>();
+  const othersVersions = new Set<string>();
+  let hasListedOthers = false;
 
   function tellWatchers() {
     const watchers = [...changed].flatMap((want) => [...want.watchers]);
@@ -114,6 +118,7 @@ export function createPictureCache({ cache, media, accountId }: PictureCacheOpti
 
   async function download(want: Want) {
     const { picture, abort } = want;
+    if (picture.ownerId) othersVersions.add(picture.versionId);
     try {
       const from = await media.get(picture.assetId, picture.versionId, picture.rendition);
       await shelves[picture.rendition].download(fileNameOf(picture), from, abort.signal);
@@ -192,15 +197,25 @@ export function createPictureCache({ cache, media, accountId }: PictureCacheOpti
       if (want) fail(want);
     },
 
+    async othersVersions() {
+      for (const shelf of hasListedOthers ? [] : Object.values(shelves)) {
+        for (const [versionId, ownerId] of (await shelf.names()).map(idsIn)) {
+          if (ownerId) othersVersions.add(versionId);
+        }
+      }
+      hasListedOthers = true;
+      return [...othersVersions];
+    },
+
     async forget(isGone) {
-      const wanted = [...wants.values()].filter(({ picture }) =>
-        isGone(picture.versionId, picture.ownerId),
-      );
+      const wanted = [...wants.values()].filter(({ picture }) => isGone(picture.versionId));
       for (const want of wanted) await downloads.get(want);
       for (const shelf of Object.values(shelves)) {
         for (const name of await shelf.names())
-          if (isGone(...idsIn(name))) await shelf.remove(name);
+          if (isGone(idsIn(name)[0])) await shelf.remove(name);
       }
+      for (const versionId of othersVersions)
+        if (isGone(versionId)) othersVersions.delete(versionId);
       wanted.forEach(fail);
     },
 

@@ -1,9 +1,17 @@
 import { createRediscovery } from '@hearthroll/client';
-import { categoryListSchema, memoryListSchema, type Category } from '@hearthroll/contracts';
+import {
+  assetSchema,
+  categoryListSchema,
+  memorySchema,
+  type Category,
+} from '@hearthroll/contracts';
 import { useAccountServices } from '../../services';
 import { useSavedQuery } from '../../services/use-saved-query';
 import { usePagedAssets } from '../grid';
 import { useRefetchOnceIndexed } from '../search/queries';
+
+/** A saved memory outlasts its cover. */
+const savedMemoriesSchema = memorySchema.extend({ cover: assetSchema.nullable() }).array();
 
 /** The device answers these from its search index, so their keys begin as a search's do. */
 function useRediscovery() {
@@ -15,7 +23,7 @@ export function useMemoryList(today: string, { enabled }: { enabled: boolean }) 
   const device = useRediscovery();
   return useSavedQuery({
     name: 'memories',
-    schema: memoryListSchema.shape.memories,
+    schema: savedMemoriesSchema,
     queryKey: ['search', 'memories', today],
     queryFn: () => device.listMemories(today),
     enabled,

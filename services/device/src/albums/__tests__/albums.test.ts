@@ -214,42 +214,6 @@ describe('a family album', () => {
     await expect.poll(() => markOf(anna), PATIENTLY).toBeGreaterThan(before);
   });
 
-  test('lists the versions that the others show, whenever they may have changed', async () => {
-    let stamp = '';
-    async function news(who = ben) {
-      const reply = await who.get(`/relatives/versions?known=${stamp}`);
-      ({ stamp } = reply);
-      return reply.shares;
-    }
-    const only = (...assets) => [
-      { accountId: anna.account.id, versionIds: assets.map((asset) => asset.currentVersionId) },
-    ];
-    const [album, other] = [await together(), await photo(anna, 2013)];
-    expect(await news(cleo)).toEqual([]);
-    expect(await news()).toEqual(only(hers));
-    expect(await news()).toBeNull();
-
-    await remove(anna, album, [hers]);
-    await add(anna, album, [other]);
-    expect(await news()).toEqual(only(other));
-
-    const edit = { edit: { rotate: 90 }, mode: 'replaceThis' };
-    const turned = await (await anna.post(`/assets/${other.id}/edits`, edit)).json();
-    expect(await news()).toEqual(only(turned));
-    await anna.post('/assets/delete', { assetIds: [other.id] });
-    expect(await news()).toEqual(only());
-    await ben.post(`/albums/${album.id}/leave`);
-    expect(await news()).toEqual([]);
-  });
-
-  test("keys that list's stamp, so that it gives away no relative's change numbers", async () => {
-    const [one, other] = await Promise.all(
-      [ben, cleo].map((who) => who.get('/relatives/versions')),
-    );
-    expect([one.shares, other.shares]).toEqual([[], []]);
-    expect(one.stamp).not.toBe(other.stamp);
-  });
-
   test("has a link that gives only its maker's photos", async () => {
     const album = await together();
     const { token } = await (await anna.post(`/albums/${album.id}/links`, { days: 1 })).json();

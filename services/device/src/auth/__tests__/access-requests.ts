@@ -12,7 +12,7 @@ import { z } from 'zod';
 /** What each id names. In a path, `{id}` goes by the segment before it. */
 const KINDS = {
   asset: ['assets', 'assetId', 'assetIds', 'coverAssetId', 'hostId'],
-  version: ['versionId', 'currentVersionId'],
+  version: ['versionId', 'versionIds', 'currentVersionId'],
   part: ['partId'],
   file: ['cursor'],
   contentHash: ['contentHash', 'contentHashes', 'partOf'],

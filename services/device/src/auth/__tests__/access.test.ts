@@ -20,7 +20,7 @@ const PERSONAL =
 const FOR_MEMBERS_TOO = [
   ...['device', 'diagnostics', 'disks', 'openapi.json', 'relatives'].map((name) => `GET /${name}`),
   ...['GET /countries', 'GET /route', 'GET /towns', 'GET /update', 'GET /vision'],
-  ...['GET /relatives/versions', 'POST /update/check', 'PUT /vision/faces'],
+  ...['POST /update/check', 'POST /versions/lookup', 'PUT /vision/faces'],
 ];
 
 /** Ids that only filter, or that the caller chooses. Another's must count as an unknown one. */
@@ -44,6 +44,7 @@ const TAKES_ANY = {
   'PUT /friends/{id}/posts': ['post'],
   'POST /friends/{id}/pictures': ['post'],
   'POST /friends/{id}/remove': ['friend'],
+  'POST /versions/lookup': ['version'],
 };
 
 const expired = new Set();
