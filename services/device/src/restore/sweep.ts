@@ -6,15 +6,9 @@ import type { Database } from '../database/tables';
 import { daysBefore } from '../days';
 import { paths } from '../disks/paths';
 import { writeAnew } from '../files/mend';
-import {
-  findFileByHash,
-  findFileById,
-  findPartFiles,
-  findPurgedHashes,
-  type HeldFile,
-  insertFile,
-} from '../files/queries';
-import { openFile, openStoredFile, type StoredFile } from '../files/stored-file';
+import { mendTwin } from '../files/mend-twin';
+import { findFileByHash, findFileById, findPurgedHashes, insertFile } from '../files/queries';
+import { type FileAccess, openFile, type StoredFile } from '../files/stored-file';
 import { enqueue } from '../jobs/queue';
 import { guessType } from '../media';
 import { isMadeFileId } from './made-files';
@@ -45,18 +39,12 @@ export function createSweep(context: Context, signal: AbortSignal) {
     return { contentHash: hash.digest('hex'), firstBytes: firstBytes as Buffer };
   }
 
-  /** A phone has sent it again. This copy goes only if that one can be read. */
-  async function dropInFavourOf(twin: HeldFile, holder: KeyHolder, fileId: string): Promise<void> {
-    const { accountId } = holder;
-    for (const file of await findPartFiles(db, holder, twin.asset_id)) {
-      if (file.id === twin.id) await readWhole(openStoredFile(context, holder, file));
-    }
-    await catalog.commit(accountId, async (tx) => {
-      if (!(await isStray(tx, fileId)) || !(await findFileById(tx, accountId, twin.id))) return;
+  const dropInFavourOf = (twinId: string, { accountId, fileId }: FileAccess) =>
+    catalog.commit(accountId, async (tx) => {
+      if (!(await isStray(tx, fileId)) || !(await findFileById(tx, accountId, twinId))) return;
       await buryFile(tx, accountId, fileId);
       await enqueue(tx, 'erase', { accountId, fileIds: [fileId] });
     });
-  }
 
   async function adopt(holder: KeyHolder, fileId: string, found: Found): Promise<void> {
     const { accountId, key } = holder;
@@ -67,8 +55,12 @@ export function createSweep(context: Context, signal: AbortSignal) {
     const wasPurged = async (from: Database) =>
       (await findPurgedHashes(from, accountId, [hashKey])).length > 0;
 
+    // A phone may have sent it again.
     const twin = await findFileByHash(db, accountId, hashKey);
-    if (twin) return dropInFavourOf(twin, holder, fileId);
+    if (twin) {
+      await mendTwin(context, holder, contentHash, file);
+      return dropInFavourOf(twin.id, access);
+    }
     if (await wasPurged(db)) return void passedOver.add(fileId);
 
     const fileName = await recoveredName(fileId, firstBytes);

@@ -1,12 +1,12 @@
 /** A phone is told that an adopted original is backed up, so it has to be as safe as an upload. */
 import { randomBytes } from 'node:crypto';
-import { writeFileSync } from 'node:fs';
+import { existsSync, writeFileSync } from 'node:fs';
 import { readFile, rm } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { crc32 } from 'node:zlib';
 import { createStandInDisks } from '@hearthroll/dev/stand-ins/disks';
 import { expect, test, vi } from 'vitest';
-import { BLOCK, pathOf, PATIENTLY } from '../../__tests__/support';
+import { BLOCK, flipByte, pathOf, PATIENTLY } from '../../__tests__/support';
 import { useUnluckyHome } from './support';
 
 const disks = createStandInDisks();
@@ -54,4 +54,17 @@ test.each([
     for (const place of places) expect(crc32(await readFile(place))).toBe(Number(checksum));
   }, PATIENTLY);
   expect(await home.api.bytes(pathOf(await home.api.settled(bytes)))).toEqual(bytes);
+});
+
+test('a duplicate that no row names mends the stored file before it goes', async () => {
+  const bytes = randomBytes(3 * BLOCK);
+  const { uploadId } = await home.api.upload(bytes);
+  const asset = await home.api.settled(bytes);
+  const stray = home.originalOn(0, uploadId.slice(0, 24) + '0'.repeat(12));
+  writeFileSync(stray, await readFile(home.originalOn(0, uploadId)));
+  for (const disk of [0, 1]) await flipByte(home.originalOn(disk, uploadId), BLOCK);
+
+  await home.snapshot();
+  expect(existsSync(stray)).toBe(false);
+  expect(await home.api.bytes(pathOf(asset))).toEqual(bytes);
 });
