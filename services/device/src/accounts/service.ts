@@ -50,7 +50,7 @@ export function createAccountService(context: Context, auth: AuthService) {
   async function add(account: NewAccount): Promise<void> {
     const id = accountIdSchema.parse(account.id);
     const username = usernameSchema.parse(account.username);
-    if (await findAccount(db, id)) return;
+    if (await findAccount(db, id)) return catalog.settle(id);
     await catalog.commit(id, (tx) =>
       insertAccount(tx, { id, username, role: account.role, created_at: new Date(now()) }),
     );

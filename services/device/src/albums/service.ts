@@ -133,6 +133,9 @@ export function createAlbumService({ db, catalog, now }: Context, family: Family
       for (const row of rows) {
         await catalog.commit(row.account_id, (tx) => removeEntries(tx, row.id, assetIds));
       }
+      // An earlier try may have taken them out, and then failed to write the journal.
+      const people = new Set([album.makerId, ...album.places.map((place) => place.member_id)]);
+      for (const accountId of people) await catalog.settle(accountId);
     },
   };
 }
