@@ -32,6 +32,8 @@ export function configFor(suffix: string, { leftOut = [] as string[], plain = {}
       isolate: true,
       globalSetup: [EMULATORS],
       setupFiles: [...shared.setupFiles, 'dev/testing/patient-cloud.ts'],
+      // What is waited for may take a function's start, or two.
+      expect: { poll: { ...shared.expect.poll, timeout: 200_000 } },
     },
     {
       name: 'e2e',

@@ -2,10 +2,11 @@ import { randomInt } from 'node:crypto';
 import getPort from 'get-port';
 import { LOOPBACK } from './loopback';
 
-const [FIRST_PORT, SHARES, SHARE_SIZE] = [11_000, 4, 5000];
+const [FIRST_PORT, VITEST_SHARES, SHARE_SIZE] = [11_000, 4, 4000];
+const { JEST_WORKER_ID, VITEST_POOL_ID = 0 } = process.env;
 
-/** Each of Vitest's workers has its own, since a port that is not bound yet looks free to all. */
-const share = Number(process.env.VITEST_POOL_ID ?? 0) % SHARES;
+/** Jest and each process of Vitest have their own, since a port looks free to all until it is bound. */
+const share = JEST_WORKER_ID ? VITEST_SHARES : Number(VITEST_POOL_ID) % VITEST_SHARES;
 let turn = randomInt(SHARE_SIZE);
 
 function* portsInTurn(wanted?: number) {

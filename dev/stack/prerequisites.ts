@@ -2,7 +2,7 @@ import { execa } from 'execa';
 import pg from 'pg';
 import which from 'which';
 
-const CONNECT_TIMEOUT_MS = 5000;
+const CONNECT_TIMEOUT_MS = 30_000;
 
 const runs = async (program: string, versionFlag: string) =>
   !(await execa(program, [versionFlag], { reject: false })).failed;

@@ -39,7 +39,9 @@ export const MAX_PASSWORD_CHARS = 200;
 export const MAX_SECRET_GUESSES = 5;
 export const SECRET_GUESS_WINDOW_MS = 5 * 60_000;
 export const SIGN_IN_TIMEOUT_MS = 15_000;
+export const SIGN_OUT_TIMEOUT_MS = 5000;
 export const HOME_PROBE_TIMEOUT_MS = 2000;
+export const FEED_REACH_TIMEOUT_MS = 10_000;
 export const EVENT_HEARTBEAT_MS = 20_000;
 
 export const MAX_UPLOAD_ATTEMPTS = 5;

@@ -4,6 +4,7 @@ import {
   HearthrollError,
   PHONE_KEY_HEADER,
   phonePassOf,
+  SIGN_OUT_TIMEOUT_MS,
   type ErrorCode,
 } from '@hearthroll/contracts';
 import { noop } from 'es-toolkit';
@@ -17,7 +18,6 @@ import type { TokenKeeper } from './tokens';
 
 /** Long enough for sleeping disks to spin up. */
 const REQUEST_TIMEOUT_MS = 30_000;
-const FAREWELL_TIMEOUT_MS = 5000;
 
 interface LinkOptions {
   transport: Transport;
@@ -172,7 +172,7 @@ export function createDeviceLink({ transport, router, phoneKey, tokens, onRevoke
 
     /** Has the device drop this phone's key, if it can be reached. Works after `close`. */
     async revokePhoneKey(): Promise<void> {
-      await withDeadline({ timeoutMs: FAREWELL_TIMEOUT_MS }, async (signal) => {
+      await withDeadline({ timeoutMs: SIGN_OUT_TIMEOUT_MS }, async (signal) => {
         const path = `${API_PREFIX}/phones/current`;
         const to = await resourceOn(await router.reach(), tokens.inHand(), path);
         await sendRequest(transport, 'DELETE', to, { signal });

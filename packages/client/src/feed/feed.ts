@@ -1,5 +1,6 @@
 import {
   commentContentSchema,
+  FEED_REACH_TIMEOUT_MS,
   feedPaths,
   postDraftSchema,
   type PostDraft,
@@ -23,7 +24,6 @@ import type { StopWatching, StoredPair } from './store';
 import { createTimeline } from './timeline';
 import type { FeedComment, FeedPost, FeedState } from './types';
 
-const REACH_TIMEOUT_MS = 10_000;
 const SAVE_EVERY_MS = 1000;
 const RETRY_AFTER_MS = 15_000;
 const REMEMBERED_COMMENTS = 200;
@@ -66,7 +66,7 @@ export function createFeed(ports: FeedPorts, session: Session, storage: KeyValue
   async function assertInReach(): Promise<void> {
     assertReachable(session);
     const askFirestore = () => store().hasPair(accountId, uuid());
-    await withDeadline({ timeoutMs: REACH_TIMEOUT_MS }, () =>
+    await withDeadline({ timeoutMs: FEED_REACH_TIMEOUT_MS }, () =>
       Promise.all([friends.reload(), ensureSignedIn().then(askFirestore)]),
     );
   }
