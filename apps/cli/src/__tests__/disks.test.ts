@@ -22,6 +22,8 @@ test('import says when full disks hold up previews, and sends again what both ha
   expect(held.stderr).toContain('gets its previews once there is room');
   disks.hooks.before = undefined;
   disks.set({ isFull: false });
+  // Until then the device may read the file, and would mend one disk's loss from the other.
+  expect((await run('import', folder, '--wait=previews')).exitCode).toBe(0);
   const before = await ids();
 
   for (const disk of device.diskDirs) {

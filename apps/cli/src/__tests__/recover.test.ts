@@ -56,7 +56,7 @@ beforeAll(async () => {
   const folder = await (await api.post('/folders', { name: 'Fuji' })).json();
   await add(carded, 'DSCF1.mp4', { folderId: folder.id });
   await api.post('/assets/delete', { assetIds: [await add(binned, 'oops.mp4')] });
-  await (await home.join('kit')).upload(randomBytes(100), { filename: 'private.mp4' });
+  await (await home.join('kit')).add(randomBytes(100), { filename: 'private.mp4' });
 });
 
 /** A copy of one disk, an empty folder, and a command line that can reach no device. */

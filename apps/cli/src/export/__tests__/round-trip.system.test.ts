@@ -128,7 +128,7 @@ test('an export that is imported into a new account gives the same library', asy
     const captionsOf = (some) => some.map(({ caption }) => caption).sort();
     expect(captionsOf((await session.media.listAssets()).assets)).toEqual(captionsOf(assets));
   }
-}, 180_000);
+});
 
 test("later exports follow the library, and leave alone what is somebody else's", async () => {
   const [anna, ben] = [await user('anna'), await user('ben')];

@@ -68,6 +68,8 @@ async function behindProxy(contents) {
     const reply = await ports.transport.request({ method, url: deviceUrl + url, headers, body });
     response.writeHead(reply.status, reply.headers).end(reply.body);
   });
+  // Only a verdict drops a connection.
+  server.keepAliveTimeout = 0;
   await once(server.listen(0, LOOPBACK), 'listening');
   onTestFinished(() => server.close().closeAllConnections());
 

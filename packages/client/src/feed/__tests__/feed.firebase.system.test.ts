@@ -7,6 +7,7 @@ import {
   MAX_SECRET_GUESSES,
 } from '@hearthroll/contracts';
 import { createCleanup } from '@hearthroll/dev/cleanup';
+import { queryOnce } from '@hearthroll/dev/database';
 import { functionsEmulatorUrl } from '@hearthroll/dev/firebase/emulators';
 import { adminStore } from '@hearthroll/dev/firebase/traces';
 import { launchChromium } from '@hearthroll/dev/preview/chromium';
@@ -51,6 +52,15 @@ const copiesOf = ({ device, id }) =>
   filesUnder(`${device.diskDirs[1]}/accounts/${id}/feed`).then((files) =>
     files.filter((file) => file.endsWith('.age')),
   );
+
+/** One photo's thumbnail, preview and original. Each gets its row once its file is whole. */
+async function untilPhotoIsCopied(person) {
+  const { device, id } = person;
+  const rows = () =>
+    queryOnce(device.databaseUrl, 'select id from received_files where account_id = $1', [id]);
+  await expect.poll(rows).toHaveLength(3);
+  await expect.poll(() => copiesOf(person)).toHaveLength(3);
+}
 
 /** Every document of Firestore that has to do with these pairs or people. */
 async function dump(...ids) {
@@ -131,12 +141,14 @@ test('a post to two friends shows once, and each has their own conversation', as
   expect(stateOf(ada).posts).toHaveLength(2);
   const stops = [ada.feed.watchReactions(stateOf(ada).posts[0]), cy.feed.watchReactions(cys)];
 
+  const reactionsOf = (person) => stateOf(person).reactions[own.key];
   await ben.feed.comment(bens, withBen, ' Lovely light ');
   await ben.feed.setLiked(bens, true);
   await cy.feed.setLiked(cys, true);
+  // So far they are only handed over, and a later write from another phone could land first.
+  await expect.poll(() => reactionsOf(ada)).toMatchObject({ comments: [{}], likes: [{}, {}] });
   await cy.feed.setLiked(cys, false);
   await ada.feed.comment(own, withCy, 'Wish you were here');
-  const reactionsOf = (person) => stateOf(person).reactions[own.key];
   await expect
     .poll(() => reactionsOf(ada))
     .toMatchObject({
@@ -207,7 +219,7 @@ test('a document that was forged or moved is skipped, and the longest texts fit'
 
 test('only its author deletes a post, which takes its comments, likes and copies', async () => {
   const post = await sees(ada, 'At the seaside');
-  await expect.poll(() => copiesOf(ben)).toHaveLength(3);
+  await untilPhotoIsCopied(ben);
   expect(await copiesOf(cy)).toEqual([]);
   const before = await dump(post.id);
   await callCloud(ben, 'deletePost', { postId: post.id, pairIds: post.friendIds });
@@ -302,6 +314,8 @@ test('a post that the server refused waits with its pictures, also after a resta
 test("a friend's device follows a change of route, with none of the author's phones", async () => {
   await postPhoto(ada, [withBen], 'On the move');
   const post = await sees(ben, 'On the move');
+  // A copy that the end of the old route cuts off is fetched again only minutes later.
+  await untilPhotoIsCopied(ben);
   const obstacle = () =>
     ben.feed.loadPictures(post).then(() => stateOf(ben).pictures[post.key].obstacle);
   for (const [route, expected] of Object.entries({ home: 'theirRoute', relay: null })) {
@@ -312,7 +326,7 @@ test("a friend's device follows a change of route, with none of the author's pho
 
 test('removing a friend clears the feed, the keys and the copies on both sides', async () => {
   await postPhoto(ben, [withBen], 'From the loft');
-  for (const person of [ada, ben]) await expect.poll(() => copiesOf(person)).toHaveLength(3);
+  for (const person of [ada, ben]) await untilPhotoIsCopied(person);
 
   await ben.feed.friends.remove(withBen);
   await expect.poll(() => dump(withBen)).toEqual([]);

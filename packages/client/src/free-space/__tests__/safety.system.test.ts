@@ -12,7 +12,12 @@ import {
   sessionOf,
   signedInComputer,
 } from '../../../../../apps/cli/src/__tests__/support';
-import { apiFor, BLOCK, flipByte } from '../../../../../services/device/src/__tests__/support';
+import {
+  apiFor,
+  BLOCK,
+  flipByte,
+  PATIENTLY,
+} from '../../../../../services/device/src/__tests__/support';
 import { useDisks } from '../../../../../services/device/src/health/__tests__/support';
 import { sha256 } from '../../backup/__tests__/phone';
 import { createFreeablePhone, idsOf, reasonsOf, signal } from './phone';
@@ -179,7 +184,7 @@ it('offers and removes the safe photos and no other, whatever befalls the rest a
     endOnFailure: true,
   });
   expect(fatesMet).toEqual(new Set(['safe', ...FATES]));
-}, 180_000);
+});
 
 it('reads a large video to its last byte over several calls, and frees it once it is mended', async () => {
   const { phone, take, backUp, copyOf } = await connect(await signedInComputer(home.device));
@@ -203,7 +208,7 @@ it('reads a large video to its last byte over several calls, and frees it once i
   expect(await free()).toEqual({ 'long.mp4': 'unsound' });
   expect(offsets[0]).toBeLessThanOrEqual(MAX_VERIFY_BYTES);
   const expected = sha256(await readFile(sound));
-  await until(async () => expect(sha256(await readFile(rotten))).toBe(expected));
+  await expect.poll(async () => sha256(await readFile(rotten)), PATIENTLY).toBe(expected);
 
   onResume = () => utimes(rotten, 1e9, 1e9);
   expect(await free()).toEqual({ 'long.mp4': 'unsound' });

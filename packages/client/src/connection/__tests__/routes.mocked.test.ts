@@ -22,6 +22,12 @@ import { createSessionStorage } from '../../session/saved-session';
 import { findDevice, reachDevice } from '../find-device';
 import { makeCertificate, startTunnelProxy } from './tunnel-proxy';
 
+// Here home is left by cutting its wire. One that is only slow must not lose to the route.
+vi.mock('@hearthroll/contracts', async (importOriginal) => ({
+  ...(await importOriginal()),
+  HOME_PROBE_TIMEOUT_MS: 100_000,
+}));
+
 const PASSED = { fault: null, isUndone: false };
 
 let relay, device, owner, trusted, tunnelPort;
