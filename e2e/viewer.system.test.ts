@@ -139,7 +139,7 @@ test('tells what the file says, and shares, saves and favourites the original', 
     `400 × 300 · ${Number((file.content.length / 1000).toPrecision(3))} kB`,
     'Canon EOS R6',
     'RF35mm F1.8',
-    /^Exposure1\/250 sApertureƒ\/2.8ISO200Focal length35 mm$/,
+    /^Exposure1\/250\ssApertureƒ\/2.8ISO200Focal length35\smm$/,
     '47.62500° N, 122.25000° W',
     'on your home device and on this phone',
   ]) {

@@ -44,12 +44,12 @@ export function findOverflow(): string[] {
   });
 }
 
-/** Only a far too narrow column breaks a word this short, a code's group, or a time from its AM. */
+/** Only a far too narrow column breaks a word this short, a code's group, or a number from its unit. */
 export function findBrokenWords(): string[] {
   const texts = [...document.querySelectorAll('body *:not([aria-hidden="true"] *)')]
     .flatMap((element) => [...element.childNodes])
     .filter((node) => node instanceof Text);
-  const words = /(?<=^|\s)(([\d:]+\u00A0)?[a-z]{2,8}|\w{4})\b/gi;
+  const words = /(?<=^|\s)(([\d:.]+\u00A0)?[a-z]{2,8}|\w{4})\b/gi;
   return texts.flatMap((text) =>
     [...text.data.matchAll(words)].flatMap(({ 0: word, index }) => {
       const range = new Range();

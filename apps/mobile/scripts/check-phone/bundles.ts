@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { statSync } from 'node:fs';
 import path from 'node:path';
+import { formatBytes } from '@hearthroll/contracts';
 import { difference, uniq } from 'es-toolkit';
 import { execa } from 'execa';
-import prettyBytes from 'pretty-bytes';
 import { inApp } from '../app-dir';
 import { findAll, packageDir, reactNative, read, type System } from './tools';
 
@@ -48,6 +48,6 @@ export async function checkBundle(system: System, outDir: string): Promise<strin
   await execa(path.join(packageDir('hermes-compiler'), 'hermesc', hermesc), [
     ...['-w', '-O', '-emit-binary', '-out', bytecode, bundle],
   ]);
-  const size = prettyBytes(statSync(bytecode).size);
+  const size = formatBytes(statSync(bytecode).size);
   return `${sources.length} modules, none from dev/; ${size} of Hermes bytecode`;
 }

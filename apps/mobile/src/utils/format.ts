@@ -4,8 +4,9 @@
  */
 import { DAY_MS, dayOf } from '@hearthroll/contracts';
 import { memoize } from 'es-toolkit';
-import prettyBytes from 'pretty-bytes';
 import { hourCycle, i18n } from '../i18n';
+
+export { formatBytes } from '@hearthroll/contracts';
 
 const MINUTE_S = 60;
 const HOUR_MIN = 60;
@@ -42,11 +43,6 @@ const timeOfDay = {
   h12: wallClockFormat({ hour: 'numeric', minute: '2-digit', hourCycle: 'h12' }),
   h23: wallClockFormat({ hour: '2-digit', minute: '2-digit', hourCycle: 'h23' }),
 };
-
-/** `3.42 MB` */
-export function formatBytes(bytes: number): string {
-  return prettyBytes(bytes);
-}
 
 /** `20,000`. Inside a sentence, write `{{count, number}}` instead. */
 export function formatCount(count: number): string {
@@ -104,11 +100,11 @@ export function formatOffset(takenAt: string): string {
   return offset.endsWith('00:00') ? 'UTC' : `UTC${offset.replace('-', '−')}`;
 }
 
+/** A line may end at a space, and after any Chinese character. */
+const onOneLine = (words: string) =>
+  words.replace(' ', NO_BREAK_SPACE).replace(/[\u4E00-\u9FFF]/g, `$&${WORD_JOINER}`);
+
 /** `8:45 PM` or `20:45`, as the phone's own clock would show it. */
 export function formatTime(takenAt: string): string {
-  return timeOfDay[hourCycle.getState()](dayOf(takenAt), takenAt.slice(11, 19));
+  return onOneLine(timeOfDay[hourCycle.getState()](dayOf(takenAt), takenAt.slice(11, 19)));
 }
-
-/** Keeps a time together: a line may end at a space, and after any Chinese character. */
-export const onOneLine = (words: string) =>
-  words.replace(' ', NO_BREAK_SPACE).replace(/[\u4E00-\u9FFF]/g, `$&${WORD_JOINER}`);

@@ -1,8 +1,7 @@
 import type { IncomingHttpHeaders } from 'node:http';
-import type { SharedItem } from '@hearthroll/contracts';
+import { formatBytes, type SharedItem } from '@hearthroll/contracts';
 import { compact } from 'es-toolkit';
 import { html } from 'ghtml';
-import prettyBytes from 'pretty-bytes';
 import { pathOfFile } from '../page-files';
 import { type Reader, readerOf } from '../words/reader';
 import { frame, mark, notice } from './frame';
@@ -49,7 +48,7 @@ function summary({ words, days }: Reader, path: string, totals: Totals | null): 
       <span>${kinds.join(words.and)}</span>
     </p>
     <a class="button" href="${path}/album.zip">
-      !${icon('download')} ${words.downloadAll} <small>${prettyBytes(totals.byteSize)}</small>
+      !${icon('download')} ${words.downloadAll} <small>${formatBytes(totals.byteSize)}</small>
     </a>`;
 }
 

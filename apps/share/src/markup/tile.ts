@@ -1,7 +1,6 @@
-import { dayOf, HOUR_MS, type SharedItem } from '@hearthroll/contracts';
+import { dayOf, formatBytes, HOUR_MS, type SharedItem } from '@hearthroll/contracts';
 import { html } from 'ghtml';
 import { Duration } from 'luxon';
-import prettyBytes from 'pretty-bytes';
 import type { Reader } from '../words/reader';
 import { icon } from './icons';
 
@@ -29,7 +28,7 @@ export function tile({ words, days }: Reader, albumPath: string, item: SharedIte
     data-kind="${item.kind}"
     data-name="${item.fileName}"
     data-day="${day}"
-    data-size="${prettyBytes(item.byteSize)}"
+    data-size="${formatBytes(item.byteSize)}"
     data-width="${item.width}"
     data-height="${item.height}"
     data-blur="${item.thumbHash}"

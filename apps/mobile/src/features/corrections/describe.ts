@@ -2,13 +2,7 @@ import { isWithoutLocation } from '@hearthroll/client';
 import { type Asset, DAY_MS, dayOf, type LocationResult } from '@hearthroll/contracts';
 import { compact, uniq } from 'es-toolkit';
 import { i18n } from '../../i18n';
-import {
-  formatDayTitle,
-  formatOffset,
-  formatTime,
-  formatTimeSpan,
-  onOneLine,
-} from '../../utils/format';
+import { formatDayTitle, formatOffset, formatTime, formatTimeSpan } from '../../utils/format';
 
 /** The one value that all of them have. */
 export function sharedBy<Value>(assets: Asset[], valueOf: (asset: Asset) => Value) {
@@ -17,11 +11,11 @@ export function sharedBy<Value>(assets: Asset[], valueOf: (asset: Asset) => Valu
 }
 
 export const describeMoment = (takenAt: string) =>
-  `${formatDayTitle(takenAt)} · ${onOneLine(formatTime(takenAt))}`;
+  `${formatDayTitle(takenAt)} · ${formatTime(takenAt)}`;
 
 export function describeSpan(from: string, to: string): string {
   return dayOf(from) === dayOf(to)
-    ? `${formatDayTitle(from)} · ${uniq([from, to].map(formatTime)).map(onOneLine).join(' – ')}`
+    ? `${formatDayTitle(from)} · ${uniq([from, to].map(formatTime)).join(' – ')}`
     : `${formatDayTitle(from)} – ${formatDayTitle(to)}`;
 }
 

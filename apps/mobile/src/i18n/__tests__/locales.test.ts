@@ -4,6 +4,7 @@ import { flattenObject, uniq } from 'es-toolkit';
 import { i18n, LANGUAGES } from '..';
 
 const PLURAL_SUFFIX = /_(one|other)$/;
+const LOOSE_UNIT = /[\d}] (s|min|h|mm|MP|°C|[kMGT]B)\b/;
 
 const bundleOf = (language: string) => i18n.getResourceBundle(language, 'translation');
 const wordsOf = (language: string): Record<string, string> => flattenObject(bundleOf(language));
@@ -33,5 +34,9 @@ describe.each(LANGUAGES)('%s', (language) => {
         !words[key].trim() || String(blanksIn(words[key])) !== String(blanksIn(english[key])),
     );
     expect(faulty).toEqual([]);
+  });
+
+  test('lets no line end between a number and its unit', () => {
+    expect(Object.values(words).filter((sentence) => LOOSE_UNIT.test(sentence))).toEqual([]);
   });
 });

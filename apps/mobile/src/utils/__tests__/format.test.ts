@@ -49,16 +49,16 @@ test.each([
 ])('a video of %d ms lasts %s', (ms, text) => expect(formatDuration(ms)).toBe(text));
 
 test.each([
-  [-3, '1 s'],
-  [40, '40 s'],
-  [59.5, '1 min'],
-  [3590, '1 h'],
-  [7800, '2 h 10 min'],
+  [-3, '1\u00A0s'],
+  [40, '40\u00A0s'],
+  [59.5, '1\u00A0min'],
+  [3590, '1\u00A0h'],
+  [7800, '2\u00A0h 10\u00A0min'],
   [260_000, '3 days'],
 ])('a wait of %d s reads %s', (seconds, text) => expect(formatTimeSpan(seconds)).toBe(text));
 
 test('sizes and counts are short and grouped', () => {
-  expect([0, 3_420_000, 5e9].map(formatBytes)).toEqual(['0 B', '3.42 MB', '5 GB']);
+  expect([0, 3_420_000, 5e9].map(formatBytes)).toEqual(['0\u00A0B', '3.42\u00A0MB', '5\u00A0GB']);
   expect(formatCount(20_000)).toBe('20,000');
 });
 
