@@ -8,7 +8,7 @@ export { Dialog } from './Dialog';
 export { EmptyState } from './EmptyState';
 export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
-export { ListCell } from './ListCell';
+export { List, type ListRef } from './List';
 export { Loading } from './Loading';
 export { Logo } from './Logo';
 export { Menu, type MenuItem } from './Menu';

@@ -1,7 +1,6 @@
 import { HearthrollError } from '@hearthroll/contracts';
-import { FlashList } from '@shopify/flash-list';
 import { act, render, screen } from '@testing-library/react-native';
-import { ListCell, ProgressBar, showError, showToast, SwitchRow, Text, Toasts } from '..';
+import { List, ProgressBar, showError, showToast, SwitchRow, Text, Toasts } from '..';
 import { press } from '../../__tests__/support/render-screen';
 
 test('a toast’s action runs, and then cannot be reached again', async () => {
@@ -43,12 +42,7 @@ test.each([
   ['gone', 'first'],
 ])('a list that has shrunk bears a late measurement of a cell that has %s', async (_, kept) => {
   const list = (data: string[]) => (
-    <FlashList
-      CellRendererComponent={ListCell}
-      data={data}
-      keyExtractor={String}
-      renderItem={({ item }) => <Text>{item}</Text>}
-    />
+    <List data={data} keyExtractor={String} renderItem={({ item }) => <Text>{item}</Text>} />
   );
   render(list(['first', 'second']));
   let cell = await screen.findByText('second');

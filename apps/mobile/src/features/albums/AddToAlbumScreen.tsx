@@ -1,12 +1,11 @@
 import type { AlbumSummary } from '@hearthroll/contracts';
 import { spacing } from '@hearthroll/design-tokens';
-import { FlashList } from '@shopify/flash-list';
 import BookImage from 'lucide-react-native/icons/book-image';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState, useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Blank, Card, ListCell, NotLoaded, Screen, useTabBarInset } from '../../components';
+import { Blank, Card, List, NotLoaded, Screen, useTabBarInset } from '../../components';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useAccountServices } from '../../services';
 import { useChange } from '../actions/use-change';
@@ -55,8 +54,7 @@ export function AddToAlbumScreen({ route, navigation }: RootScreenProps<'AddToAl
   return (
     <Screen title={t('albums.add.title')} onBack={navigation.goBack} scroll={false}>
       {list.data ? (
-        <FlashList
-          CellRendererComponent={ListCell}
+        <List
           data={list.data}
           keyExtractor={(album) => album.id}
           maintainVisibleContentPosition={{ disabled: true }}

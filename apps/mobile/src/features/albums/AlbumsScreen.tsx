@@ -1,5 +1,4 @@
 import { spacing } from '@hearthroll/design-tokens';
-import { FlashList } from '@shopify/flash-list';
 import { chunk } from 'es-toolkit';
 import BookImage from 'lucide-react-native/icons/book-image';
 import Camera from 'lucide-react-native/icons/camera';
@@ -14,7 +13,7 @@ import {
   Blank,
   EmptyState,
   IconButton,
-  ListCell,
+  List,
   Menu,
   NotLoaded,
   Row,
@@ -120,8 +119,7 @@ export function AlbumsScreen({ navigation }: TabScreenProps<'Albums'>) {
       }
     >
       {albumCards && folderCards ? (
-        <FlashList<Line>
-          CellRendererComponent={ListCell}
+        <List<Line>
           data={[
             ...(albumCards.length > 0 ? chunk(albumCards, columns) : (['noAlbums'] as const)),
             'foldersHeading',

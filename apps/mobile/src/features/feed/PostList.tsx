@@ -1,12 +1,11 @@
 import { isNewPost, type FeedPost } from '@hearthroll/client';
 import { radii, spacing } from '@hearthroll/design-tokens';
 import { useIsFocused, useNavigation, useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, ListCell, useTabBarInset } from '../../components';
+import { Button, List, useTabBarInset, type ListRef } from '../../components';
 import { COLUMN_WIDTH } from '../../components/Screen';
 import { useAccountServices } from '../../services';
 import { PostCard } from './PostCard';
@@ -51,7 +50,7 @@ export function PostList({ posts, header, footer, isRefreshing, ...handlers }: P
     [isAtTop, posts, seenUntilMs],
   );
 
-  const list = useRef<FlashListRef<FeedPost>>(null);
+  const list = useRef<ListRef<FeedPost>>(null);
   useScrollToTop(list);
   const sendingKey = posts[0]?.delivery && posts[0].key;
   const hasPosted = useRef(false);
@@ -67,8 +66,7 @@ export function PostList({ posts, header, footer, isRefreshing, ...handlers }: P
 
   return (
     <>
-      <FlashList
-        CellRendererComponent={ListCell}
+      <List
         ref={list}
         testID="feed"
         data={shown}

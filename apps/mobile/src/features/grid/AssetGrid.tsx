@@ -1,7 +1,6 @@
 import type { TimelineItem } from '@hearthroll/client';
 import type { Asset } from '@hearthroll/contracts';
 import { sizes, spacing } from '@hearthroll/design-tokens';
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -9,7 +8,7 @@ import { useStore } from 'zustand';
 import {
   describeTrouble,
   EmptyState,
-  ListCell,
+  List,
   Loading,
   Notice,
   Skeleton,
@@ -122,8 +121,7 @@ export function AssetGrid(props: AssetGridProps) {
           </ScrollView>
         ) : (
           width > 0 && (
-            <FlashList
-              CellRendererComponent={ListCell}
+            <List
               testID="asset-grid"
               data={assets}
               numColumns={columns}

@@ -1,11 +1,9 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Images from 'lucide-react-native/icons/images';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTransition } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { EmptyState, Skeleton } from '../../components';
+import { describeTrouble, EmptyState, Skeleton } from '../../components';
 import { useAccountServices } from '../../services';
 import { GRID_GUTTER } from './layout';
 
@@ -13,7 +11,7 @@ export function NoPhotos() {
   const { t } = useTranslation();
   const { library, session } = useAccountServices();
   const phase = useStore(library.state, (state) => state.phase);
-  const isInReach = useStore(session.live, (live) => live.connection === 'online');
+  const isOutOfReach = useStore(session.live, (live) => live.connection !== 'online');
   const [isRetrying, startRetry] = useTransition();
 
   if (phase === 'loading' || isRetrying) {
@@ -30,12 +28,12 @@ export function NoPhotos() {
     session.reconnect();
     startRetry(() => library.refresh());
   };
+  const words = { offline: t('library.unavailableHint') };
   return (
     <EmptyState
-      icon={isInReach ? CircleAlert : WifiOff}
       tone="warning"
+      {...describeTrouble({ code: 'INTERNAL' }, words, isOutOfReach)}
       title={t('library.unavailable')}
-      message={t(isInReach ? 'errors.INTERNAL' : 'library.unavailableHint')}
       action={{ label: t('common.tryAgain'), onPress: retry }}
     />
   );

@@ -1,11 +1,10 @@
 import { spacing } from '@hearthroll/design-tokens';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import Scale from 'lucide-react-native/icons/scale';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Card, Loading, Row, Screen, Text, useTabBarInset } from '../../components';
+import { Card, List, Loading, Row, Screen, Text, useTabBarInset } from '../../components';
 import { COLUMN_WIDTH } from '../../components/Screen';
 import type { RootScreenProps } from '../../navigation/routes';
 import { usePlatform } from '../../services';
@@ -39,7 +38,7 @@ export function LicencesScreen({ navigation }: RootScreenProps<'Licences'>) {
       <View style={[styles.column, { paddingBottom }]}>
         {libraries.data ? (
           <Card variant="rows" style={styles.card}>
-            <FlashList
+            <List
               data={libraries.data}
               keyExtractor={({ title }) => title}
               ListHeaderComponent={

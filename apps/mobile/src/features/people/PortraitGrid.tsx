@@ -1,9 +1,8 @@
 import { spacing } from '@hearthroll/design-tokens';
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { ListCell, NotLoaded, useTabBarInset, type AwaitedQuery } from '../../components';
+import { List, NotLoaded, useTabBarInset, type AwaitedQuery } from '../../components';
 import type { PagedList } from './queries';
 
 const LEAST_COLUMNS = 3;
@@ -56,8 +55,7 @@ export function PortraitGrid<Item extends { id: string }>(props: PortraitGridPro
     >
       {items?.length ? (
         width > 0 && (
-          <FlashList
-            CellRendererComponent={ListCell}
+          <List
             data={items}
             numColumns={columns}
             keyExtractor={({ id }) => id}

@@ -1,19 +1,10 @@
 import { MAX_PAGE_SIZE, type VisitedPlace } from '@hearthroll/contracts';
 import { spacing } from '@hearthroll/design-tokens';
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Globe from 'lucide-react-native/icons/globe';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  Blank,
-  EmptyState,
-  ListCell,
-  NotLoaded,
-  Screen,
-  Text,
-  useTabBarInset,
-} from '../../components';
+import { Blank, EmptyState, List, NotLoaded, Screen, Text, useTabBarInset } from '../../components';
 import type { RootScreenProps } from '../../navigation/routes';
 import { describeCount } from '../albums/describe-album';
 import { KIND_ICONS } from '../search/kind-icons';
@@ -48,8 +39,7 @@ export function CountriesScreen({ navigation }: RootScreenProps<'Countries'>) {
           )}
         </Blank>
       ) : (
-        <FlashList
-          CellRendererComponent={ListCell}
+        <List
           data={countries.data}
           keyExtractor={({ id }) => id}
           // Without its key, a recycled shelf would stay scrolled as the last one was.

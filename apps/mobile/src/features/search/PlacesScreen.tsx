@@ -1,11 +1,10 @@
 import { MAX_PAGE_SIZE, type VisitedPlace } from '@hearthroll/contracts';
 import { spacing } from '@hearthroll/design-tokens';
-import { FlashList } from '@shopify/flash-list';
 import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, ListCell, NotLoaded, Screen, useTabBarInset } from '../../components';
+import { EmptyState, List, NotLoaded, Screen, useTabBarInset } from '../../components';
 import type { RootScreenProps } from '../../navigation/routes';
 import { Chip } from './Chip';
 import { PlaceTile } from './CoverTile';
@@ -55,8 +54,7 @@ export function PlacesScreen({ route, navigation }: RootScreenProps<'Places'>) {
           />
         ) : (
           width > 0 && (
-            <FlashList
-              CellRendererComponent={ListCell}
+            <List
               key={within}
               data={shown}
               numColumns={columns}
