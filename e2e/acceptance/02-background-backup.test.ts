@@ -3,7 +3,7 @@ import { expect, test } from './home';
 
 test('a background run backs up three new photos, byte for byte', async ({ phone }) => {
   await phone.signIn();
-  await button(phone, 'Nothing on this phone to back up').waitFor();
+  await button(phone, 'Nothing here to back up').waitFor();
   const photos = await makePhotos(3);
   await phone.roll.add(photos, { notify: false });
   expect(await stored(phone)).toEqual([]);

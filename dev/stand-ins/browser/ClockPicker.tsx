@@ -16,12 +16,14 @@ export function ClockPicker({ mode, value, label, scheme, onChange }: ClockPicke
       }}
       style={{
         colorScheme: scheme,
+        boxSizing: 'border-box',
+        maxWidth: '100%',
         height: sizes.touchTarget,
         padding: `0 ${spacing.snug}px`,
         border: 0,
         borderRadius: radii.control,
         background: 'color-mix(in srgb, currentColor 8%, transparent)',
-        font: '16px system-ui',
+        font: '16px Roboto, sans-serif',
       }}
     />
   );

@@ -24,6 +24,7 @@ export const sizes = {
   touchTarget: 44,
   control: 50,
   row: 64,
+  iconTile: 36,
   tab: 54,
   progressBar: 8,
 } as const;

@@ -1,3 +1,4 @@
+import { sizes } from '@hearthroll/design-tokens';
 import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { useTheme, type Tone } from '../theme';
@@ -8,7 +9,7 @@ interface IconTileProps {
   size?: number;
 }
 
-export function IconTile({ icon: Icon, tone = 'info', size = 36 }: IconTileProps) {
+export function IconTile({ icon: Icon, tone = 'info', size = sizes.iconTile }: IconTileProps) {
   const { ink, tint } = useTheme().tones[tone];
   return (
     <View

@@ -15,7 +15,7 @@ export const describeMoment = (takenAt: string) =>
 
 export function describeSpan(from: string, to: string): string {
   return dayOf(from) === dayOf(to)
-    ? `${formatDayTitle(from)} · ${uniq([from, to].map(formatTime)).join(' – ')}`
+    ? `${formatDayTitle(from)}\n${uniq([from, to].map(formatTime)).join(' – ')}`
     : `${formatDayTitle(from)} – ${formatDayTitle(to)}`;
 }
 

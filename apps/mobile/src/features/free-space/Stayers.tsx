@@ -1,4 +1,5 @@
 import type { Stayer, StayReason } from '@hearthroll/client';
+import { sizes } from '@hearthroll/design-tokens';
 import { groupBy } from 'es-toolkit';
 import type { LucideIcon } from 'lucide-react-native';
 import Clock from 'lucide-react-native/icons/clock';
@@ -49,7 +50,11 @@ function Group({ reason, stayers }: { reason: StayReason; stayers: Stayer[] }) {
         subtitle={t(`space.reasons.${reason}.advice`)}
       />
       {stayers.slice(0, shownCount).map(({ item }) => (
-        <WorkRow key={item.localId} picture={<JobPicture job={item} />} title={item.fileName} />
+        <WorkRow
+          key={item.localId}
+          picture={<JobPicture job={item} size={sizes.iconTile} />}
+          title={item.fileName}
+        />
       ))}
       {stayers.length > shownCount && (
         <Button

@@ -19,7 +19,7 @@ const paused = (pauseReason, remainingCount) => ({
 
 test.each([
   ['All backed up', {}],
-  ['Nothing on this phone to back up', { doneCount: 0 }],
+  ['Nothing here to back up', { doneCount: 0 }],
   ['Checking for new photos…', { activity: 'starting' }],
   ['Checking for new photos…', { activity: 'scanning' }],
   ['Couldn’t check for new photos', { scanFault: { code: 'FILE_UNREADABLE' } }],
