@@ -2,7 +2,7 @@ import type { Edit, Trim } from '@hearthroll/contracts';
 import pLimit from 'p-limit';
 import { ProblemError } from './decode/problem';
 import { formatOf } from './format';
-import { type EditedPhoto, type Outcome, type Splice, TIME_LIMIT_MS } from './job';
+import { type Outcome, type Splice, TIME_LIMIT_MS } from './job';
 import { patched } from './location/patches';
 import { isIndexed } from './scan-limit';
 import { withToolJob } from './tool-job';
@@ -37,6 +37,13 @@ async function* spliced(source: MediaSource, { head, ranges }: Splice, signal: A
       yield piece;
     }
   }
+}
+
+async function joined(source: MediaSource, splice: Splice, signal: AbortSignal) {
+  if (splice.ranges.length === 0) return splice.head;
+  const pieces = [];
+  for await (const piece of spliced(source, splice, signal)) pieces.push(piece);
+  return Buffer.concat(pieces);
 }
 
 /** Makes edited files. What is wrong with a source is thrown as a `ProblemError`. */
@@ -79,9 +86,10 @@ export function createMediaEditor() {
   }
 
   return {
-    async editPhoto(source: MediaSource, fileName: string, edit: Edit): Promise<EditedPhoto> {
+    async editPhoto(source: MediaSource, fileName: string, edit: Edit) {
       const format = await formatOf(source, fileName);
-      return productOf(await workers.run('makeEdit', source, { format, edit }));
+      const made = productOf(await workers.run('makeEdit', source, { format, edit }));
+      return { bytes: await joined(source, made, closing.signal), showsTheSame: made.showsTheSame };
     },
     /** Decodes an edited file in the worker that made it, which is running and behind no backup. */
     look: async (source: MediaSource, fileName = ''): Promise<Look> => {

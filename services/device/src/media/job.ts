@@ -56,8 +56,7 @@ export interface Splice {
   ranges: { start: number; end: number }[];
 }
 
-export interface EditedPhoto {
-  bytes: Uint8Array;
+export interface EditedPhoto extends Splice {
   /** Its picture was found to be its source's, byte for byte. */
   showsTheSame: boolean;
 }

@@ -1,13 +1,13 @@
 import { connect } from 'node:net';
 import { finished } from 'node:stream/promises';
 import type { Job } from '../job';
+import { createKeptBuffer } from '../kept-buffer';
 
 const END_OF_HEAD = '\r\n\r\n';
-const MAX_KEPT_BYTES = 64 * 1024 * 1024;
 
 /** For all sockets: each read is copied out of it before the next begins. */
 const landing = Buffer.alloc(256 * 1024);
-let kept = Buffer.alloc(0);
+const bufferForStart = createKeptBuffer();
 
 /** Not with `node:http`, which leaves two more copies of every byte for V8 to collect. */
 async function readInto(bytes: Buffer, { url }: Job, start: number): Promise<Buffer> {
@@ -38,12 +38,5 @@ async function readInto(bytes: Buffer, { url }: Job, start: number): Promise<Buf
 export const readRange = (job: Job, start: number, length: number) =>
   readInto(Buffer.alloc(Math.min(length, job.size - start)), job, start);
 
-/**
- * The file's first bytes, good until the next call. They go into the memory of the file before,
- * since a large new buffer for each photo makes V8 collect its whole heap as often.
- */
-export function readStart(job: Job, length: number): Promise<Buffer> {
-  if (length > MAX_KEPT_BYTES) return readRange(job, 0, length);
-  kept = length > kept.length ? Buffer.alloc(length) : kept.fill(0);
-  return readInto(kept.subarray(0, length), job, 0);
-}
+/** The file's first bytes, good until the next call. */
+export const readStart = (job: Job, length: number) => readInto(bufferForStart(length), job, 0);

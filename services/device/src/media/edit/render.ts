@@ -22,7 +22,7 @@ import { identify } from '../format';
 import type { EditedPhoto, Job } from '../job';
 import { photoWithoutLocation } from '../location/photo';
 import { wakeExiftool } from '../metadata/running-exiftool';
-import { picturePrint } from './picture-print';
+import { removeOnlyLocation } from './location-only';
 import { withOrientation, withTagsOf } from './tags';
 
 /** Optimised coding holds the whole picture in memory. */
@@ -135,18 +135,12 @@ export async function renderEdit(job: Job, edit: Edit): Promise<EditedPhoto> {
   if (job.size > MAX_PICTURE_BYTES) throw new ProblemError('TOO_LARGE');
   const bytes = await readStart(job, job.size);
   const isRaw = job.format.kind === 'raw' || (await identify(bytes, '')).kind === 'raw';
-  if (edit.withoutLocation && !changesPicture(edit)) {
-    const print = await picturePrint(bytes);
-    const erased = await photoWithoutLocation(bytes, isRaw);
-    return {
-      bytes: erased,
-      showsTheSame: print !== null && print === (await picturePrint(erased)),
-    };
-  }
+  if (edit.withoutLocation && !changesPicture(edit)) return removeOnlyLocation(bytes, isRaw);
   wakeExiftool();
   const changed = await changePicture(job, bytes, isRaw, edit);
   return {
-    bytes: edit.withoutLocation ? await photoWithoutLocation(changed, false) : changed,
+    head: edit.withoutLocation ? await photoWithoutLocation(changed, false) : changed,
+    ranges: [],
     showsTheSame: false,
   };
 }
