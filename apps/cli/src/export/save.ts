@@ -1,6 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createReadStream, createWriteStream, existsSync, rmSync } from 'node:fs';
-import { link, mkdir, mkdtemp, rename, rm, stat, utimes } from 'node:fs/promises';
+import { link, mkdir, mkdtemp, rename, stat, unlink, utimes } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { noop } from 'es-toolkit';
@@ -68,7 +68,7 @@ export async function saveFile(
     await utimes(partial, new Date(), modifiedAt).catch(noop);
     await publish(partial, target);
   } finally {
-    await rm(partial, { force: true });
+    await unlink(partial).catch(noop);
   }
 }
 

@@ -15,7 +15,8 @@ import { type AssetFile, filesOf, recordOf } from './record';
 import { isOutOfRoom, repeatFile } from './save';
 import { createSidecars, factsOf, hasGuessedDate } from './sidecar';
 
-const DOWNLOADS_AT_ONCE = 4;
+/** Enough that some files arrive while those before them are flushed. */
+const DOWNLOADS_AT_ONCE = 8;
 
 /** A file of the export. Copies share theirs. */
 interface Slot {
