@@ -4,7 +4,6 @@ import { addAsset } from '../assets/intake';
 import type { Context, KeyHolder } from '../context';
 import type { Database } from '../database/tables';
 import { daysBefore } from '../days';
-import { paths } from '../disks/paths';
 import { writeAnew } from '../files/mend';
 import { mendTwin } from '../files/mend-twin';
 import { findFileByHash, findFileById, findPurgedHashes, insertFile } from '../files/queries';
