@@ -8,7 +8,7 @@ import type { StoredFile } from './stored-file';
 
 /**
  * Call before `fresh` gives way to a stored file of the same bytes. If there is one, it is whole on
- * every sound disk once this resolves.
+ * every sound disk, and so on at least one, once this resolves.
  */
 export async function mendTwin(
   context: Context,
@@ -21,6 +21,7 @@ export async function mendTwin(
   const twin = await findFileByHash(db, accountId, key.keyedHash('content', contentHash));
   const row = twin && (await findFileRow(db, accountId, twin.id));
   if (!row) return;
+  mirror.pair.assertSound();
 
   const { id, byte_size: size } = row;
   const original = { id, size, path: paths.original(accountId, id), key: key.openFileKey(row) };

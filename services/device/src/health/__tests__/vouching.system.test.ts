@@ -90,3 +90,18 @@ test('a file that is suspected to be damaged is taken again when it is offered',
   expect(await home.api.upload(file.bytes)).toMatchObject({ assetId: file.asset.id });
   await file.expectWhole();
 });
+
+test('a duplicate stays while its stored twin is only on a disk that is away', async () => {
+  setDisk(1, 'unplugged');
+  const file = await store();
+  const strayId = file.id.slice(0, 24) + '0'.repeat(12);
+  await cp(file.on(0), home.originalOn(1, strayId));
+  disks.set({ conditions: ['unplugged', 'sound'] });
+  await look();
+
+  await query("select graphile_worker.add_job('sweep', $1)", [{ accountId: home.api.account.id }]);
+  const sweeps = "select from graphile_worker.jobs where task_identifier = 'sweep'";
+  await until(async () => expect(await query(sweeps)).toEqual([]));
+  expect(await query('select from tombstones where id = $1', [strayId])).toEqual([]);
+  expect(home.log.join()).toContain(strayId);
+});
