@@ -32,8 +32,8 @@ test('a version is shown while it is current, to its owner and in a family album
   expect(await shownTo(cleo, shared)).toEqual([]);
 
   await anna.post(`/albums/${id}/assets/remove`, idsOf(removed));
-  const edit = { edit: { rotate: 90 }, mode: 'replaceThis' };
-  const turned = await answerTo(anna, 'POST', `/assets/${edited.id}/edits`, edit);
+  const edit = { edit: { rotate: 90 }, mode: 'replaceThis', requestId: 'once' };
+  const turned = await (await anna.post(`/assets/${edited.id}/edits`, edit)).json();
   await anna.post('/assets/delete', idsOf(deleted, purged));
   await anna.post('/assets/purge', idsOf(purged));
   const all = [...shared, secret, turned];

@@ -42,7 +42,9 @@ test('both disks drop out and return while a sender pauses', async () => {
   const body = new PassThrough();
   body.write(bytes.subarray(0, 40 * BLOCK));
   const sending = outcomeOf(home.api.patch(uploadId, 0, body));
-  await until(() => expect(existsSync(home.pathOn(0, 'incoming', uploadId))).toBe(true));
+  for (const disk of [0, 1]) {
+    await until(() => expect(existsSync(home.pathOn(disk, 'incoming', uploadId))).toBe(true));
+  }
   await plug('unplugged', 'unplugged');
   await plug('sound', 'sound');
   body.end(bytes.subarray(40 * BLOCK));
