@@ -60,6 +60,10 @@ export class Pair {
     return this.#disks.find((disk) => disk.state === 'ok');
   }
 
+  get allSound(): Member[] {
+    return this.#disks.filter((disk) => disk.state === 'ok');
+  }
+
   onChange(listener: () => void): void {
     this.#changeListeners.push(listener);
   }
@@ -96,7 +100,7 @@ export class Pair {
    * sound now has been so ever since. Otherwise the sound disk may be one with less of it.
    */
   witness(): () => boolean {
-    const sound = this.#disks.filter((disk) => disk.state === 'ok');
+    const sound = this.allSound;
     return () => sound.some((disk) => disk.state === 'ok');
   }
 

@@ -26,9 +26,9 @@ export async function mendTwin(
   const { id, byte_size: size } = row;
   const original = { id, size, path: paths.original(accountId, id), key: key.openFileKey(row) };
   const readings = await Promise.allSettled(
-    mirror.pair.disks
-      .filter((disk) => disk.state === 'ok')
-      .map(({ folder }) => authenticate(folder, key, original, { start: 0, end: size })),
+    mirror.pair.allSound.map(({ folder }) =>
+      authenticate(folder, key, original, { start: 0, end: size }),
+    ),
   );
   if (readings.every(({ status }) => status === 'fulfilled')) return;
   await rewriteOriginal(context, holder, id, fresh.read(0, size));

@@ -23,7 +23,7 @@ export function keepDeviceBackup({ db, mirror, vault, profile, log }: Context) {
   async function writeIfBehind(): Promise<void> {
     const key = vault.keyOf((await findOwner(db))?.id ?? '');
     if (!key) return;
-    for (const { folder } of mirror.pair.disks.filter((disk) => disk.state === 'ok')) {
+    for (const { folder } of mirror.pair.allSound) {
       const backup = await openDeviceBackup(folder, key);
       if (backup && !isEqual(backup.choices, profile.get())) return write();
     }

@@ -53,7 +53,7 @@ export class AccountKey {
   }
 
   /** Lets SQL match a value that nobody without the key can recognise. */
-  keyedHash(kind: 'content' | 'import' | 'pairing' | 'stamp' | 'term', value: string): Buffer {
+  keyedHash(kind: 'content' | 'import' | 'pairing' | 'term', value: string): Buffer {
     return createHmac('sha256', this.#searchKey).update(`${kind}/${value}`).digest();
   }
 
