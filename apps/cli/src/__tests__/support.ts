@@ -139,3 +139,10 @@ export async function hearthroll(
   const [bytes, stderr] = await printed;
   return { exitCode, bytes, stdout: bytes.toString(), stderr };
 }
+
+/** A signed-in computer, with its session and a way to run commands on it. */
+export async function userOn(device: TestDevice, name: string) {
+  const ports = await signedInComputer(device, device.address, name);
+  const session = sessionOf(await restoredClient(ports));
+  return { ports, session, run: (...args: string[]) => hearthroll(ports, args) };
+}

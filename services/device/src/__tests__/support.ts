@@ -111,9 +111,11 @@ export async function holdLocks(databaseUrl, statement) {
   onTestFinished(() => holder.end());
   await holder.query(`begin; ${statement}`);
   const [{ pid }] = (await holder.query('select pg_backend_pid() as pid')).rows;
-  const heldUp = 'select from pg_stat_activity where $1 = any(pg_blocking_pids(pid))';
+  const blocked = 'select from pg_stat_activity where $1 = any(pg_blocking_pids(pid))';
+  const heldUp = () => queryOnce(databaseUrl, blocked, [pid]);
   return {
-    reached: () => expect.poll(() => queryOnce(databaseUrl, heldUp, [pid])).not.toEqual([]),
+    heldUp,
+    reached: () => expect.poll(heldUp).not.toEqual([]),
     release: () => holder.query('commit'),
   };
 }

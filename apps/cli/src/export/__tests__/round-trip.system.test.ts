@@ -9,13 +9,7 @@ import { makeJpeg } from '@hearthroll/dev/testing/media-files';
 import { sum } from 'es-toolkit';
 import { exiftoolPath } from 'exiftool-vendored';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
-import {
-  folderOf,
-  hearthroll,
-  restoredClient,
-  sessionOf,
-  signedInComputer,
-} from '../../__tests__/support';
+import { folderOf, userOn } from '../../__tests__/support';
 import { readXmp } from '../../sidecars/xmp';
 import { CAPTION, describeLibrary, fillLibrary, LISBON, ODD_TITLE, upload } from './sample-library';
 
@@ -24,11 +18,10 @@ beforeAll(async () => void (device = await startTestDevice()));
 afterAll(() => device?.stop());
 
 async function user(name) {
-  const ports = await signedInComputer(device, device.address, name);
-  const session = sessionOf(await restoredClient(ports));
-  const albums = createAlbums(session);
+  const signedIn = await userOn(device, name);
+  const albums = createAlbums(signedIn.session);
   for (const { id } of await albums.list()) await albums.delete(id);
-  return { ports, session, albums, run: (...args) => hearthroll(ports, args) };
+  return { ...signedIn, albums };
 }
 
 const exiftool = async (...args) =>

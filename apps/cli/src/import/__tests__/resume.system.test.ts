@@ -2,24 +2,12 @@ import { startTestDevice } from '@hearthroll/dev/testing/device';
 import { makeJpeg } from '@hearthroll/dev/testing/media-files';
 import { orderBy } from 'es-toolkit';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import {
-  folderOf,
-  hearthroll,
-  restoredClient,
-  sessionOf,
-  signedInComputer,
-} from '../../__tests__/support';
+import { folderOf, userOn } from '../../__tests__/support';
 import { describeLibrary, upload } from '../../export/__tests__/sample-library';
 
 let device;
 beforeAll(async () => void (device = await startTestDevice()));
 afterAll(() => device?.stop());
-
-async function user(name) {
-  const ports = await signedInComputer(device, device.address, name);
-  const session = sessionOf(await restoredClient(ports));
-  return { ports, session, run: (...args) => hearthroll(ports, args) };
-}
 
 const FULL = JSON.stringify({ code: 'DEVICE_FULL', message: 'Full.', params: {} });
 
@@ -27,7 +15,7 @@ const FULL = JSON.stringify({ code: 'DEVICE_FULL', message: 'Full.', params: {} 
 test.each(['asc', 'desc'])(
   'a stopped import tells a photo from its unfinished copy, listed by their parts %s',
   async (order) => {
-    const [anna, ben] = [await user('anna'), await user('ben')];
+    const [anna, ben] = [await userOn(device, 'anna'), await userOn(device, 'ben')];
     const id = await upload(anna.session, await makeJpeg(), 'a.jpg');
     const { contentHash: partOf } = await anna.session.media.getAsset(id);
     for (const name of ['first edit.jpg', 'second edit.jpg']) {

@@ -4,9 +4,8 @@ import { cp, readFile, rm, stat } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { queryOnce } from '@hearthroll/dev/database';
 import { makeJpeg } from '@hearthroll/dev/testing/media-files';
-import pg from 'pg';
-import { afterEach, expect, onTestFinished, test } from 'vitest';
-import { flipByte, outcomeOf, pathOf, sha256 } from '../../__tests__/support';
+import { afterEach, expect, test } from 'vitest';
+import { flipByte, holdLocks, outcomeOf, pathOf, sha256 } from '../../__tests__/support';
 import { useDisks } from './support';
 
 const { disks, home, until, states, look, setDisk, store, holdAt, untilWhole } = useDisks();
@@ -35,23 +34,19 @@ test('a copy that a killed rebuild left is flushed before its disk counts as sou
 });
 
 test('a file that the check meets just before its commit is not suspected', async () => {
-  const client = new pg.Client(home.device.databaseUrl);
-  await client.connect();
-  onTestFinished(() => client.end());
   const bytes = randomBytes(100);
   const { uploadId } = await home.api.begin(bytes);
-  await client.query(`begin; select from uploads where id = '${uploadId}' for update`);
+  const lockRow = `select from uploads where id = '${uploadId}' for update`;
+  const committing = await holdLocks(home.device.databaseUrl, lockRow);
   const sending = outcomeOf(home.api.patch(uploadId, 0, bytes));
-  const blocked = 'select from pg_stat_activity where $1 = any(pg_blocking_pids(pid))';
-  const [{ pid }] = (await client.query('select pg_backend_pid() as pid')).rows;
-  await until(async () => expect(await query(blocked, [pid])).toHaveLength(1));
+  await until(async () => expect(await committing.heldUp()).toHaveLength(1));
 
   const original = home.originalOn(0, uploadId);
   const written = sha256(await readFile(original));
   const looking = holdAt((call, path) => call === 'stat' && path === original);
   await home.api.post('/disks/check');
   await looking.reached;
-  await client.query('rollback');
+  await committing.release();
   expect(await sending).toBe('204');
   looking.release();
   await untilWhole();
